@@ -1,0 +1,84 @@
+import { dayOf } from '../time/clock.js';
+
+const byId = (records) => new Map(records.map((record) => [record.id, record]));
+
+function once(compute) {
+  let value;
+  return () => (value ??= compute());
+}
+
+/** Computes something from a program the first time it is asked for, and keeps it as long as that program lives. */
+export function perProgram(compute) {
+  const cache = new WeakMap();
+  return (program) => {
+    if (!cache.has(program)) cache.set(program, compute(program));
+    return cache.get(program);
+  };
+}
+
+function sortSessions(sessions, rooms) {
+  const keyed = sessions.map((session, row) => ({
+    session,
+    row,
+    start: Date.parse(session.start),
+    order: rooms.get(session.roomId)?.order ?? -1,
+  }));
+  keyed.sort((a, b) => a.start - b.start || a.order - b.order || a.row - b.row);
+  return keyed.map((entry) => entry.session);
+}
+
+/**
+ * The program as screens read it: the snapshot's own fields, with `sessions` sorted by start and then room order,
+ * and look-ups by id that give undefined for an unknown one. Only what the timeline needs is built up front.
+ */
+export function openProgram(snapshot) {
+  const rooms = byId(snapshot.rooms);
+  const categories = byId(snapshot.categories);
+  const sessions = sortSessions(snapshot.sessions, rooms);
+  const sessionsById = once(() => byId(sessions));
+  const talksById = once(() => byId(snapshot.talks));
+  const peopleById = once(() => byId(snapshot.people));
+
+  return Object.freeze({
+    ...snapshot,
+    sessions,
+    room: (id) => rooms.get(id),
+    category: (id) => categories.get(id),
+    session: (id) => sessionsById().get(id),
+    talk: (id) => talksById().get(id),
+    person: (id) => peopleById().get(id),
+    sessionsOn: (day) => sessions.filter((session) => dayOf(session.start) === day),
+  });
+}
+
+/**
+ * A session or a talk with when and where it happens, or undefined if the program has none of that id.
+ * A talk without times of its own takes its session's. `type` is 'session' or 'talk'.
+ */
+export function resolveTarget(program, type, id) {
+  const talk = type === 'talk' ? program.talk(id) : undefined;
+  const session = program.session(type === 'talk' ? talk?.sessionId : id);
+  if (!session) return undefined;
+  return {
+    type,
+    id,
+    record: talk ?? session,
+    session,
+    talk,
+    start: talk?.start ?? session.start,
+    end: talk?.end ?? talkEnd(program, talk, session),
+    rooms: session.roomIds.map(program.room),
+  };
+}
+
+/** A talk with only a start runs until the next one starts. */
+function talkEnd(program, talk, session) {
+  if (!talk?.start) return session.end;
+  const start = Date.parse(talk.start);
+  let end = Date.parse(session.end) >= start ? session.end : talk.start;
+  for (const id of session.talkIds) {
+    const next = program.talk(id).start;
+    if (next && Date.parse(next) > start && Date.parse(next) < Date.parse(end)) end = next;
+  }
+  return end;
+}

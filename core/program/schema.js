@@ -1,0 +1,149 @@
+import * as z from 'zod';
+
+// Every object strips unknown keys. Parsing is therefore also the allow-list that keeps abstracts out of a snapshot.
+// Absent text is '', never null.
+const id = z.string().min(1);
+const text = z.string();
+const instant = z.string().regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d[+-]\d\d:\d\d$/);
+const fraction = z.number().min(0).max(1);
+const imageUrl = z.string().regex(/^\/images\/[0-9a-f]{16,64}\.(png|jpg|webp)$/);
+const version = z.number().int().positive();
+const publishedAt = z.iso.datetime({ offset: true });
+
+const category = z.object({ id, nameJa: text, nameEn: text, color: z.string().regex(/^#[0-9A-Fa-f]{6}$/) });
+
+const room = z.object({
+  id,
+  nameJa: text,
+  nameEn: text,
+  floorMapId: id.nullable(),
+  hotspot: z.object({ x: fraction, y: fraction, w: fraction, h: fraction }).nullable(),
+  order: z.number().int(),
+});
+
+const session = z.object({
+  id,
+  titleJa: text,
+  titleEn: text,
+  categoryId: id,
+  // The first of roomIds; null for a band across the timeline.
+  roomId: id.nullable(),
+  roomIds: z.array(id),
+  start: instant,
+  end: instant,
+  chairIds: z.array(id),
+  // One entry for each of chairIds. An empty role is an ordinary chair.
+  chairDetails: z.array(z.object({ role: text, affiliation: text })),
+  talkIds: z.array(id),
+  noteJa: text,
+  noteEn: text,
+});
+
+const talk = z.object({
+  id,
+  sessionId: id,
+  number: text,
+  titleJa: text,
+  titleEn: text,
+  start: instant.nullable(),
+  end: instant.nullable(),
+  speakerIds: z.array(id),
+  authorIds: z.array(id),
+  affiliations: z.array(text),
+  // Empty, or matched to affiliations by position.
+  affiliationsEn: z.array(text),
+  // For each of authorIds, positions in affiliations, from 0.
+  authorAffiliations: z.array(z.array(z.number().int().min(0))),
+  hasAbstract: z.boolean(),
+  withdrawn: z.boolean(),
+});
+
+const person = z.object({ id, nameJa: text, nameKana: text, nameEn: text, affiliation: text, affiliationEn: text });
+
+const floorMap = z.object({ id, floorLabel: text, imageUrl });
+
+const guidePage = z.object({
+  id,
+  kind: z.enum(['overview', 'access']),
+  titleJa: text,
+  titleEn: text,
+  bodyJa: text,
+  bodyEn: text,
+  imageUrls: z.array(imageUrl),
+});
+
+const contentShape = {
+  congress: z.object({ id, nameJa: text, nameEn: text }),
+  eventTimeZone: id,
+  days: z.array(z.iso.date()).min(1),
+  categories: z.array(category),
+  rooms: z.array(room),
+  sessions: z.array(session).min(1),
+  talks: z.array(talk),
+  people: z.array(person),
+  floorMaps: z.array(floorMap),
+  guidePages: z.array(guidePage),
+  // Pixel size by image URL, so that a screen can lay an image out before it loads.
+  imageSizes: z.record(imageUrl, z.object({ width: z.number().positive(), height: z.number().positive() })),
+};
+
+/** The screens follow ids without checking them, so a program with a dangling one is not valid. */
+function checkReferences(content, context) {
+  const check = (kind, records, wanted) => {
+    const known = new Set(records.map((record) => record.id));
+    const missing = wanted.find((wantedId) => !known.has(wantedId));
+    if (missing !== undefined) context.addIssue({ code: 'custom', message: `Unknown ${kind} "${missing}"` });
+  };
+  const { sessions, talks } = content;
+  check(
+    'category',
+    content.categories,
+    sessions.map((s) => s.categoryId),
+  );
+  check(
+    'room',
+    content.rooms,
+    sessions.flatMap((s) => s.roomIds),
+  );
+  check(
+    'talk',
+    talks,
+    sessions.flatMap((s) => s.talkIds),
+  );
+  check(
+    'session',
+    sessions,
+    talks.map((t) => t.sessionId),
+  );
+  check(
+    'person',
+    content.people,
+    sessions.flatMap((s) => s.chairIds),
+  );
+  check(
+    'person',
+    content.people,
+    talks.flatMap((t) => [...t.authorIds, ...t.speakerIds]),
+  );
+  check(
+    'floor map',
+    content.floorMaps,
+    content.rooms.flatMap((r) => r.floorMapId ?? []),
+  );
+  check(
+    'day',
+    content.days.map((day) => ({ id: day })),
+    sessions.map((s) => s.start.slice(0, 10)),
+  );
+}
+
+/** What a workbook yields: a snapshot that has no version yet. */
+export const contentSchema = z.object(contentShape).superRefine(checkReferences);
+
+export const snapshotSchema = z.object({ version, publishedAt, ...contentShape }).superRefine(checkReferences);
+
+export const versionSchema = z.object({ version, publishedAt, congressId: id });
+
+export const abstractSchema = z.object({ talkId: id, bodyJa: text, bodyEn: text });
+
+export const abstractsReplySchema = z.object({ version, abstracts: z.array(abstractSchema) });
