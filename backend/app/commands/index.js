@@ -1,0 +1,21 @@
+// Each command imports what it needs when it runs, so that none waits for another's libraries.
+import { Command } from 'commander';
+import { AppError } from '../errors.js';
+import { addAccountCommands } from './account.js';
+
+function createProgram() {
+  const program = new Command('congress').description('Runs the congress app and manages its program.');
+  program.showHelpAfterError();
+  addAccountCommands(program);
+  return program;
+}
+
+export async function runCommand(argv) {
+  try {
+    await createProgram().parseAsync(argv);
+  } catch (error) {
+    // A system error, such as a full disk, explains itself. Anything else is a bug, and its stack helps to find it.
+    console.error(error instanceof AppError || error.syscall ? error.message : error.stack);
+    process.exitCode = 1;
+  }
+}

@@ -1,0 +1,18 @@
+/**
+ * A failure that its caller can act on. The API sends it as `{error: {code, message}}` and the command prints its
+ * message alone, so the message must hold nothing secret. `retryAfter` is in seconds.
+ */
+export class AppError extends Error {
+  constructor(code, message, { status = 400, retryAfter, cause } = {}) {
+    super(message, { cause });
+    Object.assign(this, { name: 'AppError', code, status, retryAfter });
+  }
+}
+
+/** The value as the zod schema reads it, or a 400 that names the first field at fault. */
+export function parseInput(schema, value) {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const [{ path, message }] = result.error.issues;
+  throw new AppError('invalid_request', path.length ? `${path.join('.')}: ${message}` : message);
+}

@@ -1,0 +1,20 @@
+import { LogController } from 'fastify';
+
+/** One line for each write and each refusal, with no query, header or body. Plain reads show at the debug level. */
+class RequestLog extends LogController {
+  incomingRequest() {}
+
+  requestCompleted(_error, request, reply) {
+    const level = request.method === 'GET' && reply.statusCode < 400 ? 'debug' : 'info';
+    if (!request.log.isLevelEnabled?.(level)) return;
+    const { method, url, ip } = request;
+    const path = url.split('?')[0].slice(0, 200);
+    request.log[level]({ method, path, status: reply.statusCode, ms: Math.round(reply.elapsedTime), ip }, 'request');
+  }
+}
+
+export const loggingOptions = ({ logLevel }) => ({
+  logger: logLevel === 'silent' ? false : { level: logLevel },
+  logController: new RequestLog(),
+  childLoggerFactory: (logger) => logger,
+});

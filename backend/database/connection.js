@@ -1,0 +1,39 @@
+import { Kysely, sql } from 'kysely';
+import { AppError } from '../app/errors.js';
+import { migrate } from './migrate.js';
+
+/** Where the data is, without the password that DATABASE_URL may hold. */
+export function describeDatabase({ databaseUrl, dataDir }) {
+  if (!databaseUrl) return `SQLite in ${dataDir}`;
+  if (!URL.canParse(databaseUrl)) return 'PostgreSQL';
+  const { host, pathname } = new URL(databaseUrl);
+  return `PostgreSQL at ${host}${pathname}`;
+}
+
+async function connect(settings) {
+  const { createDialect } = await (settings.databaseUrl ? import('./postgres.js') : import('./sqlite.js'));
+  let db;
+  try {
+    db = new Kysely({ dialect: await createDialect(settings) });
+    await sql`select 1`.execute(db);
+    return db;
+  } catch (cause) {
+    await db?.destroy();
+    const setting = settings.databaseUrl ? 'DATABASE_URL, and that PostgreSQL is running' : 'CONGRESS_DATA_DIR';
+    const reason = cause.message || cause.code;
+    const message = `Cannot open the database (${describeDatabase(settings)}): ${reason}. Check ${setting}.`;
+    throw new AppError('database_unreachable', message, { status: 503, cause });
+  }
+}
+
+/** A Kysely instance on the current schema. The caller ends it with `destroy()`. */
+export async function openDatabase(settings) {
+  const db = await connect(settings);
+  try {
+    await migrate(db);
+    return db;
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}

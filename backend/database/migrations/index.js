@@ -1,0 +1,7 @@
+// Columns are text, integer, bigint or binary, with no auto-increment: those read the same from SQLite and PostgreSQL,
+// and pass through a backup unchanged. A released migration is never edited; add one after it.
+import * as foundation from './001-foundation.js';
+import * as program from './002-program.js';
+import * as accounts from './003-accounts.js';
+
+export const MIGRATIONS = { '001-foundation': foundation, '002-program': program, '003-accounts': accounts };

@@ -1,0 +1,35 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import Database from 'better-sqlite3';
+import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
+
+const WAIT_FOR_WRITER_MS = 30_000;
+
+// A plain BEGIN that reads and then writes fails at once if another process wrote in between. IMMEDIATE waits its turn.
+class WaitingDriver extends SqliteDriver {
+  async beginTransaction(connection, { accessMode }) {
+    await connection.executeQuery(CompiledQuery.raw(accessMode === 'read only' ? 'begin' : 'begin immediate'));
+  }
+}
+
+// Switching a new file to WAL does not wait for other processes that are doing the same.
+async function switchToWal(database) {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return database.pragma('journal_mode = wal');
+    } catch (error) {
+      if (error.code !== 'SQLITE_BUSY' || attempt === 100) throw error;
+      await sleep(50);
+    }
+  }
+}
+
+export async function createDialect({ dataDir }) {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const database = new Database(join(dataDir, 'congress.sqlite'), { timeout: WAIT_FOR_WRITER_MS });
+  await switchToWal(database);
+  database.pragma('synchronous = full');
+  database.pragma('foreign_keys = on');
+  return Object.assign(new SqliteDialect({ database }), { createDriver: () => new WaitingDriver({ database }) });
+}

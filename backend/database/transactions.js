@@ -1,0 +1,31 @@
+import { sql } from 'kysely';
+import { isPostgres } from './dialects.js';
+
+const WRITER_LOCK = 20270717;
+const lastWrite = new WeakMap();
+
+/**
+ * Runs `work(trx)` as the only write transaction of any process, on either database, so it may read and then write
+ * what follows from that, and transactions commit in the order they ran. Throwing rolls back.
+ * Inside, query `trx` alone (SQLite has one connection, so `db` would wait forever), and do nothing slow.
+ * Given a transaction, it joins that one.
+ */
+export function writeTransaction(db, work) {
+  if (db.isTransaction) return work(db);
+  const run = () =>
+    db.transaction().execute(async (trx) => {
+      if (isPostgres(trx)) await sql`select pg_advisory_xact_lock(${sql.lit(WRITER_LOCK)})`.execute(trx);
+      return work(trx);
+    });
+  // Writers queue here and not at the lock, where they would take every pooled connection from readers.
+  const result = (lastWrite.get(db) ?? Promise.resolve()).then(run);
+  const ignore = () => {};
+  lastWrite.set(db, result.then(ignore, ignore));
+  return result;
+}
+
+/** Runs `work(trx)` on one unchanging view of the database, without holding up other processes' writers. */
+export function readTransaction(db, work) {
+  if (db.isTransaction) return work(db);
+  return db.transaction().setAccessMode('read only').setIsolationLevel('repeatable read').execute(work);
+}

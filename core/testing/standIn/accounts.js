@@ -1,0 +1,3 @@
+export function createAccounts(_state) {
+  return { routes: {}, controls: {} };
+}
