@@ -1,0 +1,65 @@
+import { perProgram } from '../program/lookups.js';
+import { familyNameFirst, KANA_ROWS, kanaRowOf, sortKey } from './sortKeys.js';
+
+/** In Japanese, the group of names in Latin letters. */
+export const LATIN = 'latin';
+/** The group of names that the program gives no way to order. */
+export const OTHER = 'other';
+
+const LETTERS = Array.from('ABCDEFGHIJKLMNOPQRSTUVWXYZ');
+const JAPANESE = /[\u3040-\u30ff\u3400-\u9fff]/;
+
+function byReading(person) {
+  const key = sortKey(person.nameKana || person.nameJa);
+  const group = kanaRowOf(key);
+  return group && { group, key };
+}
+
+function bySpelling(name, group) {
+  if (!name || JAPANESE.test(name)) return undefined;
+  const key = sortKey(familyNameFirst(name));
+  return /^[a-z]/.test(key) ? { group: group ?? key[0].toUpperCase(), key } : undefined;
+}
+
+const unplaced = (person) => ({ group: OTHER, key: sortKey(person.nameJa || person.nameEn) });
+
+const ORDERS = {
+  ja: {
+    groups: [...KANA_ROWS, LATIN, OTHER],
+    place: (person) => byReading(person) ?? bySpelling(person.nameJa || person.nameEn, LATIN) ?? unplaced(person),
+  },
+  en: {
+    groups: [...LETTERS, OTHER],
+    place: (person) =>
+      bySpelling(person.nameEn || person.nameJa) ?? { group: OTHER, key: sortKey(person.nameKana || person.nameJa) },
+  },
+};
+
+function arrange(program, { groups, place }) {
+  const members = new Map(groups.map((id) => [id, []]));
+  program.people.forEach((person, row) => {
+    const { group, key } = place(person);
+    members.get(group).push({ person, key, row });
+  });
+  const inOrder = (a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : a.row - b.row);
+  return groups
+    .map((id) => ({
+      id,
+      people: members
+        .get(id)
+        .sort(inOrder)
+        .map((entry) => entry.person),
+    }))
+    .filter((group) => group.people.length > 0);
+}
+
+const GROUPS = {
+  ja: perProgram((program) => arrange(program, ORDERS.ja)),
+  en: perProgram((program) => arrange(program, ORDERS.en)),
+};
+
+/**
+ * Everyone in the program, once, as `{id, people}` groups that are not empty. In Japanese the ids are the kana rows
+ * あ to わ, LATIN and OTHER; in English, A to Z by family name and OTHER.
+ */
+export const nameGroups = (program, language) => GROUPS[language](program);

@@ -1,0 +1,44 @@
+// The three sources change at different times, so each has an index of its own. The builders are generators.
+import { affiliationsOf } from '../people/affiliations.js';
+import { nameGroups } from '../people/nameIndex.js';
+import { FIELDS } from './fields.js';
+import { buildSegment } from './segment.js';
+
+/** Part of a stored index's key. Raise it with any change to folding, to the fields or to a segment's shape. */
+export const INDEX_FORMAT = 1;
+
+const NO_ABSTRACT = { bodyJa: '', bodyEn: '' };
+
+const talksInOrder = (program) => program.sessions.flatMap((session) => session.talkIds.map(program.talk));
+
+const RECORDS = {
+  session: (program) => program.sessions,
+  talk: talksInOrder,
+  person: (program) => nameGroups(program, 'ja').flatMap((group) => group.people),
+  affiliation: (program) => [...affiliationsOf(program).values()].sort((a, b) => b.personIds.size - a.personIds.size),
+  room: (program) => program.rooms,
+  category: (program) => program.categories,
+  guide: (program) => program.guidePages,
+};
+
+/** Returns a segment for each type of record in the program. */
+export function* indexProgram(program) {
+  const index = {};
+  for (const [type, recordsOf] of Object.entries(RECORDS)) {
+    index[type] = yield* buildSegment(recordsOf(program), (record) => FIELDS[type](record, program));
+  }
+  return index;
+}
+
+/**
+ * Returns a segment that lines up with the program's talks, so it is good for that edition of the program only.
+ * `abstractOf(talkId)` gives `{bodyJa, bodyEn}` or nothing.
+ */
+export function indexAbstracts(program, abstractOf) {
+  // Stored abstracts can be older than the program, and still hold that of a talk withdrawn since.
+  return buildSegment(talksInOrder(program), (talk) =>
+    FIELDS.abstract((talk.hasAbstract && abstractOf(talk.id)) || NO_ABSTRACT),
+  );
+}
+
+export const indexNotices = (notices) => buildSegment(notices, FIELDS.notice);
