@@ -1,0 +1,92 @@
+import { createHash } from 'node:crypto';
+import { plainText } from '@congress/core/text/markup.js';
+import { decodeHTMLStrict } from 'entities/decode';
+import { quote, Refusal } from '../report.js';
+
+// A cell is a string, number, boolean or Date, or `{text, marked}`: Excel's formatted text, without and with tags.
+
+const EXCEL_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!|#{2,})$/;
+const GARBLED = /[\0\x80-\x84\x86-\x9f\ufffd]/;
+const LINE_BREAK = /\r\n?|[\v\f\x85\u2028\u2029]/g;
+const CONTROL = /[\0-\x08\x0e-\x1f\x7f\ufeff]/g;
+const REFERENCE = /&(#\d{1,7}|#x[\da-f]{1,6}|[a-z][a-z\d]{1,31});/gi;
+
+const tidy = (text) => text.replace(LINE_BREAK, '\n').replace(CONTROL, '').trim();
+
+/** Trims a cell and evens out its line breaks, and refuses what Excel or a wrong encoding has already destroyed. */
+export function cleanCell(cell) {
+  if (cell.marked) return cleanCell(cell.text) && { text: tidy(cell.text), marked: tidy(cell.marked) };
+  if (typeof cell !== 'string' || cell === '') return cell;
+  if (GARBLED.test(cell)) {
+    throw new Refusal('The text has garbled characters. Type them again, or save the file as .xlsx or "CSV UTF-8".');
+  }
+  const text = tidy(cell);
+  if (EXCEL_ERROR.test(text)) {
+    throw new Refusal(
+      `The cell holds the Excel error ${quote(text)}. Correct the formula or type the value, and save again in Excel.`,
+    );
+  }
+  return text;
+}
+
+export const TYPE_AS_TEXT = 'Format the column as Text (文字列) and type the value again.';
+
+/** The cell's characters as they were typed. */
+export function toText(cell) {
+  if (cell instanceof Date) throw new Refusal(`Excel has turned this cell into a date or time. ${TYPE_AS_TEXT}`);
+  if (typeof cell === 'boolean') return cell ? 'TRUE' : 'FALSE';
+  // Excel shows 15 digits, which hides the rounding errors of formulas.
+  if (typeof cell === 'number') return String(Number(cell.toPrecision(15)));
+  return cell.text ?? cell;
+}
+
+/** The cell's characters, with Excel's own formatting written as tags. */
+export const toTagged = (cell) => cell.marked ?? toText(cell);
+
+const resolveReference = (reference) => decodeHTMLStrict(reference).replace(CONTROL, '');
+
+export const resolveReferences = (text) => (text.includes('&') ? text.replace(REFERENCE, resolveReference) : text);
+
+/** Text that is shown as it stands. */
+export const toPlain = (cell) => resolveReferences(toText(cell)).trim();
+
+export const oneLine = (text) => text.replace(/\s{2,}|[\n\t]/g, ' ').trim();
+
+export const toLine = (cell) => oneLine(toPlain(cell));
+
+/** A title or an abstract: tags stay, and references are resolved unless the result would be read as markup. */
+export function toMarkup(cell) {
+  const source = toTagged(cell);
+  if (!source.includes('&')) return source;
+  const resolvedAt = new Set();
+  let shift = 0;
+  const text = source.replace(REFERENCE, (reference, _name, index) => {
+    const characters = resolveReference(reference);
+    if (characters !== reference) resolvedAt.add(index + shift);
+    shift += characters.length - reference.length;
+    return characters;
+  });
+  return text.replace(/<[^<>&]*>|&[a-z]+;/gi, (token, index) => {
+    const madeByReference = token.split('').some((_, offset) => resolvedAt.has(index + offset));
+    if (!madeByReference || plainText(token) === token) return token;
+    return (token[0] === '<' ? '&lt;' : '&amp;') + token.slice(1);
+  });
+}
+
+/** Full-width ASCII and spaces as their half-width forms. Unlike NFKC, this keeps every position. */
+export const narrow = (text) =>
+  text.replace(/[！-～\u3000]/g, (wide) =>
+    wide === '\u3000' ? ' ' : String.fromCharCode(wide.charCodeAt(0) - 0xfee0),
+  );
+
+/** A dash stands for "none" in a printed table. */
+export const isNothing = (text) => /^[-‐–—―−ー－]*$/.test(text);
+
+/** A name without its width and spaces. */
+export const spellingKey = (name) => name.normalize('NFKC').replace(/[\s\p{Cf}]/gu, '');
+
+/** A name without its width, spaces and case. */
+export const nameKey = (name) => spellingKey(name).toLowerCase();
+
+/** An id that stays the same from one import to the next, and is safe in a URL. */
+export const derivedId = (prefix, key) => `${prefix}-${createHash('sha256').update(key).digest('hex').slice(0, 12)}`;

@@ -1,0 +1,45 @@
+import Encoding from 'encoding-japanese';
+import Papa from 'papaparse';
+import { Refusal } from '../report.js';
+import { checkExtent, findHeader, isBlank } from './grid.js';
+
+const DELIMITERS = [',', '\t', ';'];
+const PREVIEW_LENGTH = 100_000;
+
+// Lists of people are full of semicolons and commas, so counting delimiters misleads. The header tells.
+function chooseDelimiter(kind, text) {
+  const known = DELIMITERS.map((delimiter) => {
+    const { data } = Papa.parse(text.slice(0, PREVIEW_LENGTH), { delimiter, newline: '\n', skipEmptyLines: 'greedy' });
+    return findHeader(
+      kind,
+      data.map((cells) => ({ cells })),
+    ).known;
+  });
+  return DELIMITERS[known.indexOf(Math.max(...known))];
+}
+
+export function readCsv(kind, bytes) {
+  const decoded = Encoding.convert(bytes, { from: 'UTF16,UTF8,SJIS', to: 'UNICODE', type: 'string' });
+  const text = decoded.replace(/\r\n?/g, '\n');
+  const lines = [];
+  let number = 0;
+  let width = 0;
+  Papa.parse(text, {
+    delimiter: chooseDelimiter(kind, text),
+    newline: '\n',
+    step({ data: cells, errors }) {
+      number += 1;
+      if (errors.length > 0) {
+        throw new Refusal(
+          `In row ${number}, a cell that opens with a quotation mark does not end with one, so the rows from there on cannot be told apart. Put the whole cell in "...", and write each " inside it twice.`,
+        );
+      }
+      const used = cells.findLastIndex((cell) => !isBlank(cell)) + 1;
+      if (used === 0) return;
+      width = Math.max(width, used);
+      checkExtent(lines.length + 1, width);
+      lines.push({ number, cells: cells.slice(0, used), written: cells.length });
+    },
+  });
+  return lines;
+}

@@ -1,0 +1,144 @@
+// The sheets and columns of a workbook. Each has a list of other names; the first is the one that the template uses.
+
+const inBothLanguages = (field, names) => ({
+  [`${field}Ja`]: [...names.flatMap((name) => [name, `${name}（日本語）`, `${name}（和文）`, `和文${name}`]), field],
+  [`${field}En`]: names.flatMap((name) => [`${name}（英語）`, `${name}（英文）`, `英文${name}`, `英語${name}`]),
+});
+
+const inEnglish = (field, names) => ({ [`${field}En`]: inBothLanguages(field, names)[`${field}En`] });
+
+const AUTHORS = ['著者', '演者', '著者名', '演者名', '発表者'];
+const AFFILIATIONS = ['所属', '所属機関', '所属先'];
+const TIMES = {
+  start: ['開始', '開始時刻', '開始時間', 'startTime'],
+  end: ['終了', '終了時刻', '終了時間', 'endTime'],
+};
+
+/** `required` lists the columns that a sheet must have; of an inner list, one is enough. */
+export const SHEETS = {
+  congress: {
+    names: ['大会', '学会', '学術集会', '大会情報'],
+    required: [['id'], ['nameJa']],
+    columns: {
+      id: ['大会ID', '学会ID'],
+      ...inBothLanguages('name', ['大会名', '学会名', '学術集会名', '名称', '名前']),
+      timeZone: ['タイムゾーン', '時間帯'],
+    },
+  },
+  sessions: {
+    names: ['セッション', 'session'],
+    required: [['id'], ['titleJa', 'titleEn'], ['category'], ['room'], ['date'], ['start'], ['end']],
+    columns: {
+      id: ['セッションID', 'sessionId'],
+      ...inBothLanguages('title', ['セッション名', 'タイトル', '題名', 'セッションタイトル']),
+      category: ['カテゴリ', 'カテゴリー', '区分', '種別', '分類', 'セッション種別'],
+      room: ['会場', '会場名', '部屋', 'rooms'],
+      date: ['日付', '開催日', '日程', '年月日'],
+      ...TIMES,
+      chairs: ['座長', '座長名', '司会', 'chair'],
+      // 備考 is no name for the note: secretariats keep private remarks under it, and the note is public.
+      ...inBothLanguages('note', ['公開注記', '注記', '共催']),
+    },
+  },
+  talks: {
+    names: ['演題', 'talk'],
+    required: [['id'], ['sessionId'], ['titleJa', 'titleEn']],
+    columns: {
+      id: ['演題ID', 'talkId'],
+      sessionId: ['セッションID', 'セッション'],
+      number: ['演題番号', '番号'],
+      ...inBothLanguages('title', ['演題名', 'タイトル', '題名', '演題タイトル']),
+      ...TIMES,
+      authors: [...AUTHORS, 'author'],
+      affiliations: [...AFFILIATIONS, 'affiliation'],
+      ...inEnglish('authors', AUTHORS),
+      ...inEnglish('affiliations', AFFILIATIONS),
+      ...inBothLanguages('abstract', ['抄録', '抄録本文', '要旨']),
+      withdrawn: ['取り下げ', '取下げ', '取下', '演題取り下げ'],
+    },
+  },
+  rooms: {
+    names: ['会場', '部屋', 'room'],
+    required: [['nameJa']],
+    columns: {
+      ...inBothLanguages('name', ['会場名', '会場', '名称', '名前']),
+      floor: ['フロア', '階', 'フロア名'],
+      x: ['左位置'],
+      y: ['上位置'],
+      w: ['幅', 'width'],
+      h: ['高さ', 'height'],
+    },
+  },
+  categories: {
+    names: ['カテゴリ', 'カテゴリー', '区分', '種別', '分類', 'category'],
+    required: [['nameJa']],
+    columns: {
+      ...inBothLanguages('name', ['カテゴリ名', 'カテゴリー名', 'カテゴリ', 'カテゴリー', '区分', '名称', '名前']),
+      color: ['色', 'カラー', 'colour'],
+    },
+  },
+  people: {
+    names: ['人名', '人物', '氏名', '人名索引', '索引'],
+    required: [['nameJa']],
+    columns: {
+      ...inBothLanguages('name', ['氏名', '名前', '人名']),
+      nameKana: [
+        'ふりがな',
+        'フリガナ',
+        'よみ',
+        '読み',
+        'よみがな',
+        'ヨミガナ',
+        'かな',
+        'カナ',
+        '氏名かな',
+        '氏名カナ',
+      ],
+    },
+  },
+  floors: {
+    names: ['フロア', 'フロアマップ', '会場図', 'floor'],
+    required: [['label'], ['image']],
+    columns: { label: ['フロア名', 'フロア', '階', '名称', 'ラベル'], image: ['画像', '画像ファイル'] },
+  },
+  guide: {
+    names: ['案内', 'ガイド', 'ご案内'],
+    required: [['kind'], ['titleJa', 'titleEn'], ['bodyJa', 'bodyEn']],
+    columns: {
+      kind: ['種類', '種別'],
+      ...inBothLanguages('title', ['タイトル', '題名', '見出し']),
+      ...inBothLanguages('body', ['本文']),
+      images: ['画像', '画像ファイル', 'image'],
+    },
+  },
+};
+
+export const REQUIRED_SHEETS = ['congress', 'sessions'];
+
+const headingKey = (text) =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s\p{Cf}_\-.:*()[\]【】]|必須|任意|一覧$/gu, '');
+
+const indexNames = (entries) =>
+  new Map(entries.flatMap(([field, names]) => [field, ...names].map((name) => [headingKey(name), field])));
+
+const SHEET_NAMES = indexNames(Object.entries(SHEETS).map(([kind, { names }]) => [kind, names]));
+const COLUMN_NAMES = new Map(
+  Object.entries(SHEETS).map(([kind, { columns }]) => [kind, indexNames(Object.entries(columns))]),
+);
+const LONGEST_HEADING = 60;
+
+export const sheetKind = (name) => SHEET_NAMES.get(headingKey(name));
+
+export const columnField = (kind, cell) =>
+  typeof cell === 'string' && cell.length <= LONGEST_HEADING ? COLUMN_NAMES.get(kind).get(headingKey(cell)) : undefined;
+
+export const sheetLabel = (kind) => `${kind} (${SHEETS[kind].names[0]})`;
+
+export const columnLabel = (kind, field) => `${field} (${SHEETS[kind].columns[field][0]})`;
+
+/** A, B ... Z, AA, from 0. */
+export const columnLetter = (index) =>
+  (index < 26 ? '' : columnLetter(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));

@@ -1,0 +1,20 @@
+const MB = 1024 * 1024;
+
+export const LIMITS = {
+  fileBytes: 64 * MB,
+  unpackedBytes: 128 * MB,
+  rows: 100_000,
+  columns: 500,
+  cells: 5_000_000,
+  cellLength: 20_000,
+  // An .xlsx file stores repeated text once, so its size does not bound the text of its cells.
+  sheetLength: 40_000_000,
+  idLength: 100,
+  imageBytes: 10 * MB,
+  imageSide: 8192,
+  allImageBytes: 100 * MB,
+};
+
+export const megabytes = (bytes) => `${Math.ceil(bytes / MB)} MB`;
+
+export const grouped = (number) => number.toLocaleString('en-US');

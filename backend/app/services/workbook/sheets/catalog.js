@@ -1,0 +1,59 @@
+import { derivedId, nameKey, toLine } from '../cells/text.js';
+import { sheetLabel } from '../layout.js';
+import { quote } from '../report.js';
+
+/**
+ * Rooms or categories, found by name. With `rows` they are those of the sheet, and another name is an error; without,
+ * each new name makes one. `details(row)` gives a record's other fields, and gets no row for one made that way.
+ */
+export function createCatalog({ sheet, noun, rows, details }) {
+  const records = [];
+  const byName = new Map();
+  const firstRow = new Map();
+
+  function add(nameJa, nameEn, rest) {
+    const record = { id: derivedId(noun, nameKey(nameJa)), nameJa, nameEn, ...rest };
+    records.push(record);
+    byName.set(nameKey(nameJa), record);
+    return record;
+  }
+
+  for (const row of rows) {
+    const name = row.require('nameJa', `the ${noun}'s name`, toLine);
+    const nameEn = row.read('nameEn', toLine);
+    const rest = details(row);
+    if (!name) continue;
+    const first = firstRow.get(nameKey(name));
+    if (first) {
+      row.error(
+        'nameJa',
+        `${quote(name)} is also in row ${first}. Keep one of the two rows, or give them different names.`,
+      );
+    } else {
+      firstRow.set(nameKey(name), row.number);
+      add(name, nameEn, rest);
+    }
+  }
+
+  // Sessions may use an English name too, where it leaves no doubt.
+  const byEnglishName = new Map();
+  for (const record of records.filter(({ nameEn }) => nameEn)) {
+    const key = nameKey(record.nameEn);
+    byEnglishName.set(key, byEnglishName.has(key) ? null : record);
+  }
+
+  return {
+    records,
+    find(name, row, field) {
+      const key = nameKey(name);
+      const known = byName.get(key) ?? byEnglishName.get(key);
+      if (known) return known;
+      if (rows.length === 0) return add(name, '', details());
+      row.error(
+        field,
+        `${quote(name)} is not in the ${sheetLabel(sheet)} sheet. Correct the name, or add the ${noun} there.`,
+      );
+      return undefined;
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { formatMinutes, DAY_MINUTES } from '../cells/times.js';
+import { toId } from '../cells/values.js';
+import { quote } from '../report.js';
+
+// What sessions and talks have in common: a permanent id, and a start and an end.
+
+export const idKey = (id) => id.normalize('NFKC');
+
+/** Reads each row's id. One that an earlier row has is reported, and comes back undefined. */
+export function createIdReader(noun) {
+  const firstRow = new Map();
+  return (row) => {
+    const id = row.require('id', `an id that no other ${noun} has, and keep it from then on`, toId);
+    if (!id) return undefined;
+    const first = firstRow.get(idKey(id));
+    if (!first) {
+      firstRow.set(idKey(id), row.number);
+      return id;
+    }
+    row.error(
+      'id',
+      `The id ${quote(id)} is in both row ${first} and row ${row.number}. Give the newer ${noun} an id of its own.`,
+    );
+    return undefined;
+  };
+}
+
+/** Program times for the clock readings `from` and `to` of a row on `day`. Each is null where it is absent or refused. */
+export function placeInTime(row, day, from, to, timeAt) {
+  const at = (field, clock) => (day && clock && row.read(field, () => timeAt(day, clock))) || null;
+  const start = at('start', from);
+  const end = at('end', to);
+  if (start && end ? Date.parse(end) < Date.parse(start) : from && to && to.minutes < from.minutes) {
+    const [startText, endText, nextDay] = [from.minutes, to.minutes, to.minutes + DAY_MINUTES].map(formatMinutes);
+    row.error(
+      'end',
+      `The end, ${endText}, is before the start, ${startText}. Correct one of them or, if it ends on the next day, write ${nextDay}.`,
+    );
+    return { start, end: null };
+  }
+  return { start, end };
+}

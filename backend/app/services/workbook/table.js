@@ -1,0 +1,107 @@
+import { findHeader, isBlank } from './files/grid.js';
+import { columnField, columnLabel, columnLetter, SHEETS } from './layout.js';
+import { grouped, LIMITS } from './limits.js';
+import { quote } from './report.js';
+import { Row } from './row.js';
+
+export const REMARK = '※';
+
+function mapColumns({ kind, name, report }, header, body) {
+  const columns = new Map();
+  const unknown = [];
+  const width = body.reduce((widest, line) => Math.max(widest, line.cells.length), header.cells.length);
+  for (let index = 0; index < Math.min(width, header.written ?? width); index += 1) {
+    const cell = header.cells[index];
+    const heading = String(cell?.text ?? cell ?? '').trim();
+    const field = columnField(kind, heading);
+    if (columns.has(field)) {
+      const first = columns.get(field);
+      report.error(
+        { sheet: name, row: header.number, column: heading, cell: `${columnLetter(index)}${header.number}` },
+        `Column ${columnLetter(first.index)}, ${quote(first.heading)}, is already the ${field} column. Remove or rename one of the two.`,
+      );
+    } else if (field) {
+      columns.set(field, { index, heading });
+    } else if (heading) {
+      unknown.push(quote(heading));
+    } else if (body.some((line) => !isBlank(line.cells[index]))) {
+      unknown.push(`${columnLetter(index)} (no heading)`);
+    }
+  }
+  return { columns, unknown };
+}
+
+/** A remark, such as the template's line of help, or the header repeated for printing. */
+function isFurniture({ kind, columns }, { cells }) {
+  for (const [field, { index }] of columns) {
+    const cell = cells[index]?.text ?? cells[index];
+    if (isBlank(cell)) continue;
+    if (typeof cell !== 'string' || !(cell.trimStart().startsWith(REMARK) || columnField(kind, cell) === field))
+      return false;
+  }
+  return true;
+}
+
+function textLength({ columns }, lines) {
+  let length = 0;
+  for (const { cells } of lines) {
+    for (const { index } of columns.values()) length += (cells[index]?.text ?? cells[index])?.length ?? 0;
+  }
+  return length;
+}
+
+/** The rows under a sheet's header, or null, with the reason reported, if they cannot be read. */
+export function readTable(kind, { name, lines }, report) {
+  if (!lines) return null;
+  if (lines.length === 0) return [];
+  const { required } = SHEETS[kind];
+  const labels = (fields) => fields.map((field) => columnLabel(kind, field)).join(' or ');
+  const { at } = findHeader(kind, lines);
+  if (at < 0) {
+    report.error(
+      { sheet: name },
+      `No header row was found. Put a row above the data that names the columns: ${required.map(labels).join(', ')}.`,
+    );
+    return null;
+  }
+
+  const header = lines[at];
+  const body = lines.slice(at + 1);
+  const place = { sheet: name, row: header.number };
+  const { columns, unknown } = mapColumns({ kind, name, report }, header, body);
+  const table = { kind, name, report, columns };
+  const missing = required.filter((fields) => !fields.some((field) => columns.has(field)));
+  for (const fields of missing) {
+    report.error(
+      { ...place, column: labels(fields) },
+      'The header has no such column. Add it, or correct its heading.',
+    );
+  }
+  // A line that lacks required columns may be data that happens to hold a heading's word, and data is never echoed.
+  if (unknown.length > 0 && missing.length <= required.length / 2) {
+    report.warn(
+      place,
+      `Unknown columns, neither read nor stored: ${unknown.join(', ')}. If one is part of the program, correct its heading.`,
+    );
+  }
+  if (missing.length > 0) return null;
+  if (textLength(table, body) > LIMITS.sheetLength) {
+    report.error(
+      { sheet: name },
+      `The sheet has more than ${grouped(LIMITS.sheetLength)} characters. Delete what is not part of the program.`,
+    );
+    return null;
+  }
+
+  return body.flatMap((line) => {
+    // The cells of such a row are shifted, perhaps out of a private column, so none of them is read.
+    if (line.cells.length > header.written) {
+      report.error(
+        { sheet: name, row: line.number, column: columnLetter(line.cells.length - 1) },
+        `The row has ${line.cells.length} cells but the header has ${header.written}. Put "..." around any cell that holds the file's separator (comma, semicolon or tab).`,
+      );
+      return [];
+    }
+    return isFurniture(table, line) ? [] : [new Row(table, line)];
+  });
+}
