@@ -1,0 +1,28 @@
+import { idFromName } from '../folder/edits.js';
+import { localized } from '../text/localized.js';
+import { plainText } from '../text/markup.js';
+
+const hexOf = (name) => idFromName(name).replace(/-/g, '');
+
+/** Names a target's event on every device. Being hexadecimal, it is also a valid Google event id. */
+export const eventKey = (congressId, targetType, targetId) => hexOf(['event', congressId, targetType, targetId]);
+
+/** Changes whenever the event needs rewriting. */
+export const digestOf = ({ title, location, notes, start, end }) => hexOf([title, location, notes, start, end]);
+
+export const plainTitle = (record, language) =>
+  plainText(localized(record, 'title', language)).replace(/\s*\n\s*/g, ' ');
+
+/** The calendar event for what resolveTarget gives. It is made from the public program alone, and all of it is plain text. */
+export function eventFor(program, { type, id, session, talk, start, end, rooms }, language) {
+  const talkLine = talk && `${talk.number} ${plainTitle(talk, language)}`.trim();
+  return {
+    key: eventKey(program.congress.id, type, id),
+    title: plainTitle(session, language),
+    location: rooms.map((room) => localized(room, 'name', language)).join(' / '),
+    notes: [talkLine, localized(program.congress, 'name', language)].filter(Boolean).join('\n'),
+    start,
+    end,
+    timeZone: program.eventTimeZone,
+  };
+}

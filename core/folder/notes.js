@@ -1,0 +1,35 @@
+import { createNote, editRecord, idFromName } from './edits.js';
+import { MAX_NOTE_LENGTH } from './records.js';
+
+/** Past this a draft is not stored at all: Android cannot read back a value of more than about 2 MB. */
+export const MAX_DRAFT_LENGTH = 100_000;
+
+/** Text past the limit stays on the device as the note's `overflow`, so that it is there to be shortened later. */
+export const wholeText = (note) => (note.deleted ? '' : note.text + (note.overflow ?? ''));
+
+function split(whole) {
+  if (whole.length <= MAX_NOTE_LENGTH) return { text: whole, overflow: '' };
+  const text = Array.from(whole).slice(0, MAX_NOTE_LENGTH).join('');
+  return { text, overflow: whole.slice(text.length) };
+}
+
+const newNote = (fields, whole, now) => {
+  const { text, overflow } = split(whole);
+  return { ...createNote({ ...fields, text }, now), overflow };
+};
+
+/**
+ * The records that store an editor's draft `{id, targetType, targetId, target, text, baseText}`. `baseText` is what
+ * the editor last showed or saved. If the note holds other text by now, from another tab or device, that is kept as a copy.
+ */
+export function saveDraft(notes, { text, baseText, ...fields }, now = Date.now()) {
+  const stored = notes[fields.id];
+  const storedText = stored ? wholeText(stored) : '';
+  if (text === storedText) return [];
+  if (!stored) return [newNote(fields, text, now)];
+
+  const edited = editRecord(stored, split(text), now);
+  if (storedText === baseText || storedText === '') return [edited];
+  const id = idFromName(['unseen', stored.id, stored.updatedAt]);
+  return [{ ...newNote({ ...stored, id }, storedText, now), copyOf: stored.id }, edited];
+}
