@@ -1,8 +1,11 @@
 import Fastify from 'fastify';
 import { apiRoutes } from '../routes/api.js';
+import { webRoutes } from '../routes/web.js';
 import { refusal, replyWithError } from './middleware/errorReplies.js';
 import { loggingOptions } from './middleware/requestLog.js';
 import { sweepCounters } from './services/counters.js';
+import { watchProgram } from './services/program/servedProgram.js';
+import { createUnlocking } from './services/unlock/unlocking.js';
 
 const SWEEP_EVERY_MS = 10 * 60_000;
 
@@ -12,7 +15,7 @@ function sweepWhileOpen(app) {
   app.addHook('onClose', async () => clearInterval(timer));
 }
 
-/** The server, not yet listening. Controllers find `db` and `settings` on `request.server`. */
+/** The server, not yet listening. Controllers find its decorations on `request.server`. */
 export async function createApp({ db, settings }) {
   const app = Fastify({
     ...loggingOptions(settings),
@@ -25,10 +28,13 @@ export async function createApp({ db, settings }) {
   });
   app.decorate('db', db);
   app.decorate('settings', settings);
+  app.decorate('currentProgram', watchProgram(db));
+  app.decorate('unlocking', createUnlocking(db));
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((request, reply) => replyWithError(refusal(404), request, reply));
   sweepWhileOpen(app);
 
   await app.register(apiRoutes);
+  await app.register(webRoutes);
   return app;
 }

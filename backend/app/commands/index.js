@@ -2,10 +2,16 @@
 import { Command } from 'commander';
 import { AppError } from '../errors.js';
 import { addAccountCommands } from './account.js';
+import { addPasswordCommands } from './password.js';
+import { addProgramCommands } from './program.js';
+import { addServeCommand } from './serve.js';
 
 function createProgram() {
   const program = new Command('congress').description('Runs the congress app and manages its program.');
   program.showHelpAfterError();
+  addServeCommand(program);
+  addProgramCommands(program);
+  addPasswordCommands(program);
   addAccountCommands(program);
   return program;
 }

@@ -1,4 +1,7 @@
 import { createApp } from '../../app/createApp.js';
+import { saveDraft } from '../../app/services/program/drafts.js';
+import { previewPublish, publish } from '../../app/services/program/publishing.js';
+import { findPasswordOwner, revokeTokens, setPassword } from '../../app/services/unlock/passwords.js';
 import { readSettings } from '../../config/settings.js';
 import { openDatabase } from '../../database/connection.js';
 import { createStorage } from './databases.js';
@@ -27,5 +30,20 @@ export async function createTestApp({ kind = 'sqlite', env } = {}) {
     await storage.remove();
   }
 
-  return { app, db, settings, dataDir: storage.dataDir, env: storage.env, call, close };
+  return {
+    app,
+    db,
+    settings,
+    dataDir: storage.dataDir,
+    env: storage.env,
+    call,
+    close,
+    /** Publishes a snapshot's content under the next version, whatever version it states. */
+    async publish(content, abstracts = [], images = []) {
+      await saveDraft(db, { content, abstracts, images });
+      return publish(db, { confirmed: (await previewPublish(db)).basis });
+    },
+    setPassword: async (password) => setPassword(db, (await findPasswordOwner(db)).congressId, password),
+    revokeTokens: () => revokeTokens(db),
+  };
 }

@@ -1,0 +1,48 @@
+import { localized } from '@congress/core/text/localized.js';
+import { plainText } from '@congress/core/text/markup.js';
+import { dayOf, formatSpan } from '@congress/core/time/clock.js';
+
+const MAX_LISTED = 15;
+
+// A cell must not be able to move the terminal's cursor or start a line of its own.
+const oneLine = (text) => text.replace(/\p{Cc}+/gu, ' ');
+const label = (entry) =>
+  oneLine(`${entry.id} ${[...plainText(localized(entry, 'title', 'ja'))].slice(0, 40).join('')}`);
+
+function place({ start, end, rooms }) {
+  const names = rooms.map((room) => localized(room, 'name', 'ja')).join(', ');
+  return oneLine(`${dayOf(start)} ${formatSpan(start, end)} ${names}`).trim();
+}
+
+function list(verb, entries, describe = label) {
+  const lines = entries.slice(0, MAX_LISTED).map((entry) => `  ${verb} ${describe(entry)}`);
+  return entries.length > MAX_LISTED ? [...lines, `  ... and ${entries.length - MAX_LISTED} more ${verb}`] : lines;
+}
+
+function describeKind(title, counts, diff, total) {
+  const parts = [`${counts.added} added`, `${counts.removed} removed`];
+  if (counts.withdrawn > 0) parts.push(`${counts.withdrawn} withdrawn`);
+  parts.push(`${counts.newTime} with a new time`, `${counts.newRoom} with a new room`);
+  return [
+    `${title}: ${parts.join(', ')}`,
+    ...list('removed', diff.removed),
+    ...list('withdrawn', diff.withdrawn),
+    ...list('moved', diff.moved, (entry) => `${label(entry)}: ${place(entry.before)} -> ${place(entry)}`),
+    ...(total.before > 0 ? list('added', diff.added) : []),
+  ];
+}
+
+/** The result of `previewPublish`, for the terminal. */
+export function formatPreview({ congressId, congressName, nextVersion, replacesSample, ...preview }) {
+  const { totals, changes, diff, concerns } = preview;
+  const { sessions, talks, abstracts } = totals;
+  return [
+    oneLine(`Draft of ${congressName} (${congressId}): `) +
+      `${sessions.after} sessions, ${talks.after} talks, ${abstracts.after} abstracts.`,
+    `Publishing it makes version ${nextVersion}${replacesSample ? ', in place of the sample' : ''}.`,
+    ...describeKind('Sessions', changes.sessions, diff.sessions, sessions),
+    ...describeKind('Talks', changes.talks, diff.talks, talks),
+    `Abstracts: ${abstracts.after - abstracts.before + abstracts.removed} added, ${abstracts.removed} removed`,
+    ...concerns.map((concern) => `Caution: ${concern.message}`),
+  ].join('\n');
+}

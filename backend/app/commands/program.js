@@ -1,0 +1,81 @@
+import { SAMPLE_CONGRESS_ID } from '@congress/core/program/edition.js';
+import { BUNDLED_PROGRAM_DIR, IS_CHECKOUT } from '../../config/paths.js';
+import { AppError } from '../errors.js';
+import { printNewPassword } from './password.js';
+import { ask } from './prompt.js';
+import { formatPreview } from './previewText.js';
+import { withDatabase } from './withDatabase.js';
+
+const loadPublishing = () => import('../services/program/publishing.js');
+
+async function template(path) {
+  await (await import('../services/workbook/template.js')).writeTemplate(path);
+  console.log(`Wrote ${path}. Fill it in, then run "congress import ${path}".`);
+}
+
+async function importWorkbook(path) {
+  const { readWorkbook } = await import('../services/workbook/readWorkbook.js');
+  const { formatReport } = await import('../services/workbook/report.js');
+  const workbook = await readWorkbook(path);
+  if (workbook.errors.length > 0) {
+    throw new AppError('invalid_workbook', `${formatReport(workbook)}\nNothing was imported.`);
+  }
+  if (workbook.warnings.length > 0) console.log(`${formatReport(workbook)}\n`);
+  await withDatabase(async (db) => {
+    await (await import('../services/program/drafts.js')).saveDraft(db, workbook);
+    console.log(formatPreview(await (await loadPublishing()).previewPublish(db)));
+  });
+  if (workbook.content.congress.id === SAMPLE_CONGRESS_ID) {
+    console.log("Caution: this is the sample's congress id, whose password is public. Give a real congress its own.");
+  }
+  console.log('Attendees see nothing of it until you run "congress publish".');
+}
+
+async function confirm(preview) {
+  const reasons = preview.concerns.map((concern) => concern.message).join('\n');
+  const hint = 'Nothing was published. If this is what you mean, run "congress publish --yes".';
+  if (!process.stdin.isTTY) throw new AppError('needs_confirmation', `${reasons}\n${hint}`);
+  console.log(formatPreview(preview));
+  const answer = (await ask('Publish anyway? [y/N] ')).normalize('NFKC');
+  if (!/^\s*y(es)?\s*$/i.test(answer)) throw new AppError('cancelled', 'Nothing was published.');
+}
+
+async function publishDraft(db, { yes }) {
+  const { previewPublish, publish } = await loadPublishing();
+  const preview = await previewPublish(db);
+  if (preview.concerns.length > 0 && !yes) await confirm(preview);
+  const { edition, password } = await publish(db, { confirmed: preview.basis });
+  console.log(`Published version ${edition.version} of ${preview.congressName} (${edition.congressId}).`);
+  if (password) printNewPassword(password);
+}
+
+async function bundle() {
+  if (!IS_CHECKOUT) {
+    throw new AppError(
+      'not_a_checkout',
+      'A store build needs the app\'s source, which an installed package lacks. Run "npx congress bundle" in a ' +
+        "checkout of the project, with CONGRESS_DATA_DIR or DATABASE_URL set to this server's data.",
+    );
+  }
+  const { writeBundle } = await import('../services/program/bundle.js');
+  const { edition, imageCount } = await withDatabase((db) => writeBundle(db, BUNDLED_PROGRAM_DIR));
+  console.log(
+    `Wrote version ${edition.version} of ${edition.congressId}, with ${imageCount} images, to ${BUNDLED_PROGRAM_DIR}.`,
+  );
+  if (edition.congressId === SAMPLE_CONGRESS_ID)
+    console.log('This is the sample. Publish your own before a store build.');
+}
+
+export function addProgramCommands(program) {
+  program.command('template <path>').description('write a workbook to fill in').action(template);
+  program
+    .command('import <path>')
+    .description('check a workbook (.xlsx or a folder of CSV files), store it as the draft and preview the changes')
+    .action(importWorkbook);
+  program
+    .command('publish')
+    .description('publish the draft as the next version')
+    .option('-y, --yes', 'do not ask, even if it replaces the congress or removes much of it')
+    .action((options) => withDatabase((db) => publishDraft(db, options)));
+  program.command('bundle').description("write the published program into the app's assets").action(bundle);
+}

@@ -1,0 +1,20 @@
+import { refusal } from '../middleware/errorReplies.js';
+import { encodePublic } from './encoding.js';
+
+const IMAGE_TYPES = { png: 'image/png', jpg: 'image/jpeg', webp: 'image/webp' };
+
+export async function showVersion(request, reply) {
+  return encodePublic(request, reply, (await request.server.currentProgram()).version);
+}
+
+export async function showSnapshot(request, reply) {
+  return encodePublic(request, reply, (await request.server.currentProgram()).snapshot);
+}
+
+export async function showImage(request, reply) {
+  const [name, extension] = /^[0-9a-f]+\.(png|jpg|webp)$/.exec(request.params.name) ?? [];
+  const bytes = name && (await (await request.server.currentProgram()).image(name));
+  if (!bytes) throw refusal(404);
+  reply.type(IMAGE_TYPES[extension]).header('cache-control', 'public, max-age=31536000, immutable');
+  return bytes;
+}

@@ -1,0 +1,25 @@
+import { AppError } from '../errors.js';
+import { bearerToken, networkAddress } from '../middleware/caller.js';
+import { encodeFor } from './encoding.js';
+
+export async function unlock(request, reply) {
+  const password = request.body?.password;
+  if (typeof password !== 'string') throw new AppError('invalid_request', 'Send {"password": "..."} as JSON.');
+  const { currentProgram, unlocking } = request.server;
+  const program = await currentProgram();
+  const caller = { installId: request.headers['x-install-id'], address: networkAddress(request) };
+  const token = await unlocking.exchangePassword(program.edition.congressId, password, caller);
+
+  if (!/\breturn=minimal\b/i.test(request.headers.prefer ?? '')) {
+    return encodeFor(request, reply, program.abstractsWithToken(token));
+  }
+  reply.header('preference-applied', 'return=minimal');
+  return { token, ...program.edition };
+}
+
+export async function showAbstracts(request, reply) {
+  const { currentProgram, unlocking } = request.server;
+  const program = await currentProgram();
+  await unlocking.requireToken(program.edition.congressId, bearerToken(request));
+  return encodeFor(request, reply, program.abstracts);
+}

@@ -1,0 +1,25 @@
+import { createHash } from 'node:crypto';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+
+// Brotli's top two levels take ten to twenty times as long, which the first request after a publish would wait for.
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+
+const COMPRESSORS = {
+  br: (bytes) => promisify(brotliCompress)(bytes, BROTLI),
+  gzip: (bytes) => promisify(gzip)(bytes, { level: 9 }),
+};
+
+/** A JSON text that many will fetch. Each encoding of it is made once, off the main thread, when first asked for. */
+export function prepareBody(json) {
+  const bytes = Buffer.from(json);
+  const encodings = { identity: bytes };
+  return {
+    bytes,
+    // Weak, since it stands for every encoding.
+    etag: `W/"${createHash('sha256').update(bytes).digest('base64url').slice(0, 27)}"`,
+    /** A buffer, or while it is being made a promise of one. */
+    encoded: (encoding) =>
+      (encodings[encoding] ??= COMPRESSORS[encoding](bytes).then((result) => (encodings[encoding] = result))),
+  };
+}

@@ -1,0 +1,93 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { countChanges, diffPrograms } from '@congress/core/program/diff.js';
+import { SAMPLE_CONGRESS_ID } from '@congress/core/program/edition.js';
+import { readTransaction, writeTransaction } from '../../../database/transactions.js';
+import { AppError } from '../../errors.js';
+import { addPasswordIfMissing, prepareFirstPassword } from '../unlock/passwords.js';
+import { countRecords, findConcerns } from './concerns.js';
+import { noProgram, readEdition } from './editions.js';
+import { FRESH_FOR_MS } from './servedProgram.js';
+
+const PROGRAM_COLUMNS = ['congressId', 'congressName', 'content', 'abstracts'];
+
+const basisOf = (draft, edition) => `${draft?.id} ${edition?.version} ${edition?.publishedAt}`;
+const conflict = (code, message) => new AppError(code, message, { status: 409 });
+const changedMeanwhile = () =>
+  conflict('changed_meanwhile', 'Someone else has just imported or published. Check the program and try again.');
+
+/** The draft, or else the published program, beside what it would replace. */
+async function readPlan(db) {
+  const columns = ['congressId', 'congressName', 'content'];
+  const { draft, edition } = await readTransaction(db, async (trx) => ({
+    draft: await trx.selectFrom('draft').select('id').select(columns).executeTakeFirst(),
+    edition: await trx.selectFrom('edition').select(['version', 'publishedAt']).select(columns).executeTakeFirst(),
+  }));
+  if (!draft && !edition) throw noProgram();
+  const { congressId, congressName, content } = draft ?? edition;
+  const before = edition && JSON.parse(edition.content);
+  const after = draft ? JSON.parse(content) : before;
+  const summary = {
+    hasDraft: Boolean(draft),
+    congressId,
+    congressName,
+    nextVersion: (edition?.version ?? 0) + 1,
+    concerns: findConcerns(before, after),
+    basis: basisOf(draft, edition),
+  };
+  return { summary, before, after };
+}
+
+/** What `publish` would do. Ids mean nothing across congresses, so all of another congress counts as added. */
+export async function previewPublish(db) {
+  const { summary, before, after } = await readPlan(db);
+  const continues = before?.congress.id === after.congress.id;
+  const diff = diffPrograms(continues ? before : { ...after, sessions: [], talks: [] }, after);
+  return {
+    ...summary,
+    replacesSample: !continues && before?.congress.id === SAMPLE_CONGRESS_ID,
+    totals: countRecords(continues ? before : undefined, after),
+    changes: { sessions: countChanges(diff.sessions), talks: countChanges(diff.talks) },
+    diff,
+  };
+}
+
+async function promoteDraft(trx, { version, publishedAt }) {
+  await trx.deleteFrom('edition').execute();
+  const row = await trx.selectFrom('draft').select(PROGRAM_COLUMNS).executeTakeFirstOrThrow();
+  await trx
+    .insertInto('edition')
+    .values({ version, publishedAt, ...row })
+    .execute();
+  await trx.deleteFrom('draft').execute();
+  await trx.updateTable('images').set({ published: 1 }).where('published', '=', 0).execute();
+}
+
+/**
+ * Publishes the draft as the next version, or with `orRepublish` and no draft, the same content anew.
+ * `confirmed` is the `basis` of a preview that a person has agreed to, and holds for that very draft alone.
+ * Gives `{edition, password}`, the password only if this publish made one.
+ */
+export async function publish(db, { orRepublish = false, confirmed } = {}) {
+  const { summary } = await readPlan(db);
+  const { hasDraft, congressId, concerns, basis } = summary;
+  if (!hasDraft && !orRepublish) throw conflict('no_draft', 'There is no draft. Run "congress import <path>" first.');
+  if (confirmed && confirmed !== basis) throw changedMeanwhile();
+  if (concerns.length > 0 && !confirmed) {
+    throw conflict('needs_confirmation', concerns.map((concern) => concern.message).join(' '));
+  }
+  const first = await prepareFirstPassword(db, congressId);
+
+  const result = await writeTransaction(db, async (trx) => {
+    const previous = await readEdition(trx);
+    const draft = await trx.selectFrom('draft').select('id').executeTakeFirst();
+    if (basisOf(draft, previous) !== basis) throw changedMeanwhile();
+    // Devices choose by this time, so it rises even if the clock was set back.
+    const time = Math.max(Date.now(), previous ? Date.parse(previous.publishedAt) + 1 : 0);
+    const stamp = { version: summary.nextVersion, publishedAt: new Date(time).toISOString() };
+    await (hasDraft ? promoteDraft(trx, stamp) : trx.updateTable('edition').set(stamp).execute());
+    const added = first && (await addPasswordIfMissing(trx, congressId, first.hash));
+    return { edition: { ...stamp, congressId }, password: added ? first.password : undefined };
+  });
+  await sleep(FRESH_FOR_MS + 2);
+  return result;
+}

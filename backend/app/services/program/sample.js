@@ -1,0 +1,37 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { writeTransaction } from '../../../database/transactions.js';
+import { addPasswordIfMissing, prepareFirstPassword } from '../unlock/passwords.js';
+import { readEdition } from './editions.js';
+
+/** The sample congress, through the importer that any workbook goes through. */
+export async function readSample() {
+  const { writeSampleWorkbook } = await import('../../../database/seeders/sample/index.js');
+  const { readWorkbook } = await import('../workbook/readWorkbook.js');
+  const dir = await mkdtemp(join(tmpdir(), 'congress-sample-'));
+  try {
+    await writeSampleWorkbook(dir);
+    return await readWorkbook(dir);
+  } finally {
+    await rm(dir, { recursive: true, force: true });
+  }
+}
+
+/** Publishes the sample if nothing has been published. A waiting draft is left as it is. */
+export async function loadSampleIfEmpty(db) {
+  if (await readEdition(db)) return;
+  const { programRow, storeImages } = await import('./drafts.js');
+  const sample = await readSample();
+  const row = programRow(sample);
+  const first = await prepareFirstPassword(db, row.congressId);
+  await writeTransaction(db, async (trx) => {
+    if (await readEdition(trx)) return;
+    await trx
+      .insertInto('edition')
+      .values({ version: 1, publishedAt: new Date().toISOString(), ...row })
+      .execute();
+    await storeImages(trx, sample.images, { published: true });
+    if (first) await addPasswordIfMissing(trx, row.congressId, first.hash);
+  });
+}

@@ -1,0 +1,60 @@
+import { noProgram, readEdition, readImage, readPublished } from './editions.js';
+import { prepareBody } from './preparedBody.js';
+
+/**
+ * How long a server answers from memory before it asks the database whether another process has published.
+ * Whoever changes the edition waits this long afterwards, so by the time they report success every server shows it.
+ */
+export const FRESH_FOR_MS = 50;
+
+function prepare(db, { edition, snapshotJson, abstractsJson }) {
+  const abstracts = prepareBody(abstractsJson);
+  const images = new Map();
+  let unlocked;
+  return {
+    edition,
+    version: prepareBody(JSON.stringify(edition)),
+    snapshot: prepareBody(snapshotJson),
+    abstracts,
+    abstractsWithToken(token) {
+      if (unlocked?.token !== token) {
+        unlocked = { token, body: prepareBody(`{"token":${JSON.stringify(token)},${abstracts.bytes.subarray(1)}`) };
+      }
+      return unlocked.body;
+    },
+    async image(name) {
+      const bytes = images.get(name) ?? (await readImage(db, name));
+      if (bytes) images.set(name, bytes);
+      return bytes;
+    },
+  };
+}
+
+/** Gives a function that resolves to the published program, ready to send. All its parts are of one version. */
+export function watchProgram(db) {
+  let served;
+  let check = { startedAt: -Infinity, result: Promise.resolve() };
+
+  async function refresh() {
+    const edition = await readEdition(db);
+    if (!edition) throw noProgram();
+    if (edition.version !== served?.edition.version || edition.publishedAt !== served.edition.publishedAt) {
+      served = prepare(db, await readPublished(db));
+    }
+    return served;
+  }
+
+  return function currentProgram() {
+    const now = performance.now();
+    if (now - check.startedAt < FRESH_FOR_MS) return check.result;
+    // A check waits for the one before, so that a new version loads once. Until it starts, later callers can share it.
+    const next = { startedAt: Infinity };
+    const start = () => {
+      next.startedAt = performance.now();
+      return refresh();
+    };
+    next.result = check.result.then(start, start);
+    check = next;
+    return next.result;
+  };
+}

@@ -1,0 +1,62 @@
+import { createHmac, randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+import { promisify } from 'node:util';
+import { AppError } from '../../errors.js';
+
+const COST = 2 ** 14;
+// Node has four worker threads, and compression and file reads need the others.
+const MAX_RUNNING = 2;
+const MAX_WAITING = 400;
+
+const derive = (password, salt, cost) => promisify(scrypt)(password, salt, 32, { N: cost });
+
+/** A Japanese keyboard types full-width letters and spaces. Case is kept. */
+export const normalizePassword = (typed) => typed.normalize('NFKC').trim();
+
+export const busy = () =>
+  new AppError('busy', 'Many people are unlocking at once. Try again in a moment.', { status: 429, retryAfter: 1 });
+
+export async function hashPassword(password) {
+  const salt = randomBytes(16).toString('base64url');
+  const key = await derive(normalizePassword(password), salt, COST);
+  return ['scrypt', COST, salt, key.toString('base64url')].join('$');
+}
+
+function createLanes() {
+  const waiting = [];
+  let running = 0;
+  return {
+    isFull: () => waiting.length >= MAX_WAITING,
+    async run(job) {
+      if (running < MAX_RUNNING) running++;
+      else await new Promise((resolve) => waiting.push(resolve));
+      try {
+        return await job();
+      } finally {
+        if (waiting.length > 0) waiting.shift()();
+        else running--;
+      }
+    },
+  };
+}
+
+/** Checks guesses against a hash. Once one is right, its HMAC under a key held in memory decides the rest at once. */
+export function createVerifier() {
+  const secret = randomBytes(32);
+  const lanes = createLanes();
+  let known;
+
+  async function matches(typed, hash) {
+    const password = normalizePassword(typed);
+    const digest = createHmac('sha256', secret).update(password).digest();
+    const recall = () => (known?.hash === hash ? timingSafeEqual(digest, known.digest) : undefined);
+    async function compute() {
+      const [, cost, salt, key] = hash.split('$');
+      const right = timingSafeEqual(await derive(password, salt, Number(cost)), Buffer.from(key, 'base64url'));
+      if (right) known = { hash, digest };
+      return right;
+    }
+    return recall() ?? lanes.run(() => recall() ?? compute());
+  }
+
+  return { matches, isBusy: lanes.isFull };
+}
