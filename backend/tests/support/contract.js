@@ -1,6 +1,7 @@
 import { createStandIn } from '@congress/core/testing/standIn/index.js';
 import { DATABASE_KINDS } from './databases.js';
-import { createTestApp, withBearer } from './testApp.js';
+import { withBearer } from './http.js';
+import { createTestApp } from './testApp.js';
 
 function createStandInApi() {
   const standIn = createStandIn();

@@ -1,5 +1,6 @@
 import { runCommand, startServe } from './command.js';
 import { createStorage } from './databases.js';
+import { callServer } from './http.js';
 
 /**
  * A real `congress serve` process on a free port with its own data, serving `workbook` or else the sample.
@@ -34,6 +35,7 @@ export async function startLiveServer({ workbook, password, env: extraEnv, kind,
     congress,
     publish,
     kill,
+    call: (method, path, options) => callServer(server.url, method, path, options),
     /** Starts it again after `kill`, on the same port. */
     async start() {
       const port = server.url && { PORT: new URL(server.url).port };

@@ -5,8 +5,12 @@ import { findPasswordOwner, revokeTokens, setPassword } from '../../app/services
 import { readSettings } from '../../config/settings.js';
 import { openDatabase } from '../../database/connection.js';
 import { createStorage } from './databases.js';
+import { callServer } from './http.js';
 
-export const withBearer = (headers, token) => ({ ...headers, ...(token && { authorization: `Bearer ${token}` }) });
+/** Makes a request seem to come from the address that the test gave. */
+function poseAsAddress({ socket, headers }) {
+  Object.defineProperty(socket, 'remoteAddress', { value: headers['x-test-address'], configurable: true });
+}
 
 /**
  * The real app in this process, on an empty database.
@@ -18,11 +22,12 @@ export async function createTestApp({ kind = 'sqlite', env } = {}) {
   const db = await openDatabase(settings);
   const app = await createApp({ db, settings });
 
-  async function call(method, url, { body, token, headers, address } = {}) {
-    const reply = await app.inject({ method, url, body, headers: withBearer(headers, token), remoteAddress: address });
-    const isJson = reply.body && /json/.test(reply.headers['content-type']) && !reply.headers['content-encoding'];
-    return { status: reply.statusCode, headers: reply.headers, body: isJson ? reply.json() : reply.rawPayload };
-  }
+  // Fastify's inject() requires an ES module, which Jest cannot do, so requests go over a real socket.
+  app.server.prependListener('request', poseAsAddress);
+  const origin = await app.listen({ host: '127.0.0.1', port: 0 });
+
+  const call = (method, url, { address = '127.0.0.1', headers, ...options } = {}) =>
+    callServer(origin, method, url, { ...options, headers: { ...headers, 'x-test-address': address } });
 
   async function close() {
     await app.close();
