@@ -22,12 +22,13 @@ export function createSyncWorld() {
       folders = createMemoryFolders(backup);
       epoch += 1;
     },
-    addDevice: (skew = 0) => createDevice(world, skew),
+    addDevice: (skew) => createDevice(world, skew),
   };
   return world;
 }
 
-function createDevice(world, skew) {
+/** A device that syncs through `world.send`, with a clock that is `skew` off `world.now`. */
+export function createDevice(world, skew = 0) {
   const device = {
     folder: byKind(() => ({})),
     cursor: null,

@@ -1,0 +1,38 @@
+import { codeCheckSchema, codeRequestSchema } from '@congress/core/accounts/schema.js';
+import { CODE_MINUTES } from '@congress/core/accounts/signIn.js';
+import { parseInput } from '../errors.js';
+import { bearerToken, networkAddress } from '../middleware/caller.js';
+import { eraseAccount } from '../services/accounts/accounts.js';
+import { redeemCode, requestCode } from '../services/accounts/codes.js';
+import { revokeToken } from '../services/accounts/tokens.js';
+import { createMailer } from '../services/mail/mailer.js';
+import { signInMail } from '../services/mail/signInMail.js';
+
+const browserLanguage = (request) => (/^(ja|\*|$)/i.test(request.headers['accept-language'] ?? '') ? 'ja' : 'en');
+
+/** Made when the server starts, so that a malformed SMTP_URL stops it there. */
+export function createCodeSender({ db, settings, log }) {
+  const send = createMailer(settings, log);
+  return async (request) => {
+    const { email, language = browserLanguage(request) } = parseInput(codeRequestSchema, request.body);
+    await requestCode(db, { email, address: networkAddress(request) }, (code) => send(signInMail(email, code, language)));
+    return { expiresInSeconds: CODE_MINUTES * 60 };
+  };
+}
+
+export async function signIn(request) {
+  const session = await redeemCode(request.server.db, parseInput(codeCheckSchema, request.body));
+  return { ...session, role: session.account.role };
+}
+
+export async function signOut(request) {
+  await revokeToken(request.server.db, bearerToken(request));
+  return {};
+}
+
+export const showAccount = async (request) => request.account;
+
+export async function deleteAccount(request) {
+  await eraseAccount(request.server.db, request.account);
+  return {};
+}

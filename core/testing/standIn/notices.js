@@ -1,0 +1,68 @@
+import { v4 as randomId } from 'uuid';
+import { readCursor, writeCursor } from '../../accounts/cursor.js';
+import {
+  editedNotice,
+  listChanges,
+  mayEdit,
+  mayWithdraw,
+  newNotice,
+  POSTS_PER_HOUR,
+  withdrawnNotice,
+} from '../../accounts/notices.js';
+import { newNoticeSchema, noticeEditSchema } from '../../accounts/schema.js';
+import { ok, refuse } from './replies.js';
+import { taking } from './signIn.js';
+
+export function createNotices({ signedIn, epoch }) {
+  // Every version of every notice, in order.
+  const log = [];
+  const posts = new Map();
+  const latest = (versions) => new Map(versions.map((notice) => [notice.id, notice]));
+  const find = (id) => latest(log).get(id);
+
+  function post(account, notice, status = 200) {
+    posts.set(account.id, (posts.get(account.id) ?? 0) + 1);
+    if (posts.get(account.id) > POSTS_PER_HOUR[account.role]) return refuse(429, 'too_many_requests', { 'retry-after': '3600' });
+    log.push(notice);
+    return { ...ok(notice), status };
+  }
+
+  function edit(account, notice, text) {
+    if (!notice) return refuse(404, 'not_found');
+    if (!mayEdit(account, notice)) return refuse(403, 'forbidden');
+    if (notice.status === 'withdrawn') return refuse(409, 'withdrawn');
+    const edited = editedNotice(notice, account, text, Date.now());
+    return edited === notice ? ok(notice) : post(account, edited);
+  }
+
+  const publish = ({ account, input: { id = randomId(), ...text } }) =>
+    find(id) ? edit(account, find(id), text) : post(account, newNotice(account, { id, ...text }, Date.now()), 201);
+
+  function withdraw(notice) {
+    if (notice.status !== 'withdrawn') log.push(withdrawnNotice(notice, Date.now()));
+    return ok(find(notice.id));
+  }
+
+  const senders = (handler) => signedIn(handler, ['staff', 'exhibitor']);
+
+  return {
+    withdrawBoothNotices: ({ id }) =>
+      [...latest(log).values()]
+        .filter((notice) => notice.authorUserId === id && notice.senderType === 'exhibitor')
+        .forEach(withdraw),
+    routes: {
+      'GET /notices': ({ query }) => {
+        const { position, reset } = readCursor(query.since, epoch, log.length);
+        const changed = [...latest(log.slice(position)).values()].reverse();
+        return ok({ ...listChanges(changed), cursor: writeCursor(epoch, log.length), reset });
+      },
+      'POST /notices': senders(taking(newNoticeSchema, publish)),
+      'PUT /notices/:id': senders(taking(noticeEditSchema, ({ account, params, input }) => edit(account, find(params.id), input))),
+      'POST /notices/:id/withdraw': senders(({ account, params }) => {
+        const notice = find(params.id);
+        if (!notice) return refuse(404, 'not_found');
+        return mayWithdraw(account, notice) ? withdraw(notice) : refuse(403, 'forbidden');
+      }),
+    },
+  };
+}
