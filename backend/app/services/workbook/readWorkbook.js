@@ -1,5 +1,6 @@
 import { contentSchema } from '@congress/core/program/schema.js';
 import { createTimekeeper } from './cells/times.js';
+import { withoutExamples } from './examples.js';
 import { createImageStore } from './files/images.js';
 import { readSheets } from './files/readSheets.js';
 import { REQUIRED_SHEETS, sheetLabel, SHEETS } from './layout.js';
@@ -15,9 +16,10 @@ import { readTable } from './table.js';
 
 /** The rows of every kind of sheet: none for one that is absent, and null for one that could not be read. */
 function readTables(sheets, report) {
-  const tables = Object.fromEntries(
+  const written = Object.fromEntries(
     Object.keys(SHEETS).map((kind) => [kind, sheets[kind] ? readTable(kind, sheets[kind], report) : []]),
   );
+  const tables = withoutExamples(written, sheets, report);
   for (const kind of REQUIRED_SHEETS.filter((required) => tables[required]?.length === 0)) {
     if (sheets[kind])
       report.error(

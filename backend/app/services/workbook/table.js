@@ -1,10 +1,10 @@
+import { toWithdrawn } from './cells/values.js';
 import { findHeader, isBlank } from './files/grid.js';
 import { columnField, columnLabel, columnLetter, SHEETS } from './layout.js';
 import { grouped, LIMITS } from './limits.js';
 import { quote } from './report.js';
 import { Row } from './row.js';
-
-export const REMARK = '※';
+import { REMARK } from './templateRows.js';
 
 function mapColumns({ kind, name, report }, header, body) {
   const columns = new Map();
@@ -40,6 +40,18 @@ function isFurniture({ kind, columns }, { cells }) {
       return false;
   }
   return true;
+}
+
+/** Staff strike out what is cancelled. Publishing it as it stands would say the opposite. */
+function checkStruck({ kind, columns }, row, struck) {
+  if (row.read('withdrawn', toWithdrawn) !== false) return;
+  const [field] = [...columns].find(([name, { index }]) => struck.has(index) && !isBlank(row.raw(name))) ?? [];
+  const orWithdraw = kind === 'talks' ? ', mark the talk as withdrawn (取り下げ)' : '';
+  if (field)
+    row.error(
+      field,
+      `Text is struck through, but the app would show it as valid. Delete it${orWithdraw} or remove the line.`,
+    );
 }
 
 function textLength({ columns }, lines) {
@@ -102,6 +114,9 @@ export function readTable(kind, { name, lines }, report) {
       );
       return [];
     }
-    return isFurniture(table, line) ? [] : [new Row(table, line)];
+    if (isFurniture(table, line)) return [];
+    const row = new Row(table, line);
+    if (line.struck) checkStruck(table, row, line.struck);
+    return [row];
   });
 }

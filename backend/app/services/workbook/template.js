@@ -1,11 +1,59 @@
+import { writeFile } from 'node:fs/promises';
 import writeXlsxFile from 'write-excel-file/node';
-import { SHEETS } from './layout.js';
+import { columnLetter, SHEETS } from './layout.js';
+import { EXAMPLES, HELP, REMARK } from './templateRows.js';
 
-/** Writes an .xlsx workbook for staff to fill in. */
-export async function writeTemplate(path) {
-  const sheets = Object.values(SHEETS).map(({ names, columns }) => ({
+const AS_TEXT = { type: String, format: '@' };
+const AS_TIME = { type: Date, format: '[h]:mm' };
+// As Text, 1-2 does not become a date, nor 001 the number 1.
+const FORMATS = {
+  id: AS_TEXT,
+  sessionId: AS_TEXT,
+  number: AS_TEXT,
+  color: AS_TEXT,
+  date: { type: Date, format: 'yyyy/m/d' },
+  start: AS_TIME,
+  end: AS_TIME,
+};
+const WIDE = /^(title|name|author|affiliation|abstract|body|chairs|note|image)/;
+const HEADER_STYLE = { fontWeight: 'bold', textColor: '#FFFFFF', backgroundColor: '#215878' };
+const HELP_STYLE = {
+  fontSize: 9,
+  textColor: '#555555',
+  backgroundColor: '#FFF6DB',
+  wrap: true,
+  alignVertical: 'top',
+  height: 64,
+};
+const FIRST_DATA_ROW = 3;
+
+function buildSheet([kind, { names, columns }]) {
+  const fields = Object.keys(columns);
+  return {
     sheet: names[0],
-    data: [Object.values(columns).map(([heading]) => heading)],
-  }));
-  await writeXlsxFile(sheets).toFile(path);
+    stickyRowsCount: FIRST_DATA_ROW - 1,
+    columns: fields.map((field) => ({ width: WIDE.test(field) ? 42 : 22 })),
+    data: [
+      fields.map((field) => ({ value: columns[field][0], ...HEADER_STYLE })),
+      fields.map((field) => ({ value: `${REMARK} ${HELP[kind][field]}`, ...HELP_STYLE })),
+      ...EXAMPLES[kind].map((example) => fields.map((field) => ({ value: example[field], ...FORMATS[field] }))),
+    ],
+  };
+}
+
+/** The library formats only the cells that it writes. This gives each whole column the style of its first example. */
+function styleColumns(xml) {
+  return xml.replace(/<col min="(\d+)"/g, (column, number) => {
+    const style = new RegExp(`<c r="${columnLetter(number - 1)}${FIRST_DATA_ROW}" s="(\\d+)"`).exec(xml);
+    return style ? `${column} style="${style[1]}"` : column;
+  });
+}
+
+const COLUMN_STYLES = { files: { transform: { 'xl/worksheets/sheet{id}.xml': { transform: styleColumns } } } };
+
+/** Writes an .xlsx workbook for staff to fill in. Fails with EEXIST rather than replace a file, which may be filled in. */
+export async function writeTemplate(path) {
+  const options = { fontFamily: 'Yu Gothic', fontSize: 11, features: [COLUMN_STYLES] };
+  const bytes = await writeXlsxFile(Object.entries(SHEETS).map(buildSheet), options).toBuffer();
+  await writeFile(path, bytes, { flag: 'wx' });
 }

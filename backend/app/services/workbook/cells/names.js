@@ -5,7 +5,7 @@ import { isNothing, narrow, oneLine, resolveReferences, spellingKey, toTagged } 
 
 const LIST = String.raw`\d{1,3}(?: ?\)? ?[,、・･~–-] ?\d{1,3}|\) ?\d{1,3}){0,30}`;
 const RAISED = '[⁰¹²³⁴-⁹]';
-const NUMBERS = String.raw`(?:<sup> ?\(?${LIST} ?\)?,? ?</sup>\)?|<sup>,</sup>|${RAISED}{1,3}(?:[,˒]${RAISED}{1,3}){0,30}[⁾)]?){1,30}|${LIST}\)`;
+const NUMBERS = String.raw`<sup> ?\(?${LIST} ?\)? ?</sup>\)?|${RAISED}{1,3}(?:(?:[⁾)]?[,˒]|[⁾)])${RAISED}{1,3}){0,30}[⁾)]?|${LIST}\)`;
 const SEPARATOR = new RegExp(String.raw`(${NUMBERS})(?: ?[,・･;、､\n]|$)|[;、､\n]`, 'gi');
 const LAST_NUMBERS = new RegExp(String.raw`(?:${NUMBERS})$`, 'i');
 const ONLY_NUMBERS = new RegExp(`^${LIST}$`);
@@ -15,7 +15,12 @@ const LONGEST_ENTRY = 500;
 
 /** The text of a list of people or affiliations. Of Excel's own formatting, only raised numbers mean something here. */
 export const toListText = (cell) =>
-  resolveReferences(cell.marked?.replace(/<\/?(I|SUB)>/g, '') ?? toTagged(cell)).replace(/<br ?\/?>/gi, '\n');
+  resolveReferences(cell.marked?.replace(/<\/?(I|SUB)>/g, '') ?? toTagged(cell))
+    .replace(/<br ?\/?>/gi, '\n')
+    .replace(/<\/sup>( ?[,，]? ?)<sup>/gi, '$1')
+    // Whatever is typed after a raised number comes out raised too.
+    .replace(/([\s,，、・;；]{1,5})(<\/sup>)/gi, '$2$1')
+    .replace(/<sup>([^\d０-９<>]{0,5})<\/sup>/gi, '$1');
 
 function parseNumbers(text) {
   const ranges = text.normalize('NFKC').matchAll(/(\d+)(?: ?\)? ?[~–-] ?(\d+))?/g);

@@ -11,6 +11,9 @@ const LINE_BREAK = /\r\n?|[\v\f\x85\u2028\u2029]/g;
 const CONTROL = /[\0-\x08\x0e-\x1f\x7f\ufeff]/g;
 const REFERENCE = /&(#\d{1,7}|#x[\da-f]{1,6}|[a-z][a-z\d]{1,31});/gi;
 
+/** Stands for a formula whose result the file does not hold. */
+export const UNCALCULATED = '#UNCALCULATED!';
+
 const tidy = (text) => text.replace(LINE_BREAK, '\n').replace(CONTROL, '').trim();
 
 /** Trims a cell and evens out its line breaks, and refuses what Excel or a wrong encoding has already destroyed. */
@@ -21,6 +24,8 @@ export function cleanCell(cell) {
     throw new Refusal('The text has garbled characters. Type them again, or save the file as .xlsx or "CSV UTF-8".');
   }
   const text = tidy(cell);
+  if (text === UNCALCULATED)
+    throw new Refusal('The formula has no result in the file. Open the file in Excel and save it again.');
   if (EXCEL_ERROR.test(text)) {
     throw new Refusal(
       `The cell holds the Excel error ${quote(text)}. Correct the formula or type the value, and save again in Excel.`,

@@ -6,7 +6,7 @@ import { isNothing, nameKey, narrow, toText, TYPE_AS_TEXT } from './text.js';
 const MONTH = '(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
 // What Excel writes to a CSV file after it has taken 1-2 or 1-2-3 for a date, in Japanese and in English.
 const DATE_SHAPED = new RegExp(
-  `^((\\d{4}年)?\\d\\d?月\\d\\d?日|\\d{4}年\\d\\d?月|(19|20)\\d\\d/\\d\\d?/\\d\\d?|\\d\\d?/\\d\\d?/(19|20)\\d\\d|(19|20)\\d\\d-[01]\\d-[0-3]\\d|\\d\\d?-${MONTH}(-\\d{2,4})?|${MONTH}-\\d\\d)( 0?0:00(:00)?)?$`,
+  `^((\\d{4}年)?\\d\\d?月\\d\\d?日|\\d{4}年\\d\\d?月|(19|20)\\d\\d/\\d\\d?/\\d\\d?|\\d\\d?/\\d\\d?/(19|20)\\d\\d|(19|20)\\d\\d-[01]\\d-[0-3]\\d|\\d\\d?-${MONTH}(-\\d{2,4})?|${MONTH}-\\d\\d)([ T]0?0:00[:.0Z]*)?$`,
 );
 
 /** An id or a talk number, unchanged. Excel rewrites many of them, and the original cannot be told from the result. */

@@ -40,8 +40,9 @@ async function listFile(path) {
       'A CSV file is only one sheet. Give the path of the folder that holds congress.csv and sessions.csv.',
     );
   }
+  const bytes = await readWhole(path);
   const { openXlsx } = await import('./xlsx.js');
-  return openXlsx(await readWhole(path)).map((source) => ({ ...source, kind: sheetKind(source.name) }));
+  return openXlsx(bytes);
 }
 
 /**

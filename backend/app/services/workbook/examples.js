@@ -1,0 +1,49 @@
+import { SHEETS } from './layout.js';
+import { EXAMPLE, EXAMPLES } from './templateRows.js';
+
+const textOf = (row, field) => String(row.raw(field).text ?? row.raw(field)).trim();
+
+const isMarked = (kind, row, field) =>
+  textOf(row, field).startsWith(EXAMPLE) ||
+  (kind === 'congress' && field === 'id' && textOf(row, field) === EXAMPLES.congress[0].id);
+
+// Dates and times are not compared, as a spreadsheet may write them anew when it saves.
+const isUntouched = (kind, row, fields) =>
+  EXAMPLES[kind].some((example) =>
+    fields.every(
+      (field) => !row.has(field) || example[field] instanceof Date || textOf(row, field) === (example[field] ?? ''),
+    ),
+  );
+
+/**
+ * Keeps the template's examples out of a real program: an untouched row is left out, and one that is partly filled in
+ * is an error. Only a template with nothing of the user's in it is read as it is, so that the commands can be tried.
+ */
+export function withoutExamples(tables, sheets, report) {
+  const own = { ...tables };
+  const leftOut = [];
+  for (const [kind, rows] of Object.entries(tables).filter(([, rows]) => rows)) {
+    const fields = Object.keys(SHEETS[kind].columns);
+    own[kind] = rows.filter((row) => {
+      const marked = fields.filter((field) => !(row.raw(field) instanceof Date) && isMarked(kind, row, field));
+      if (marked.length > 0 && isUntouched(kind, row, fields)) {
+        leftOut.push({ sheet: sheets[kind].name, row: row.number });
+        return false;
+      }
+      for (const field of marked)
+        row.error(field, "The cell still holds the template's example. Type over it, or clear it.");
+      return true;
+    });
+  }
+  if (leftOut.length > 0 && Object.values(own).every((rows) => rows?.length === 0)) {
+    report.warn(
+      {},
+      `This is the template with nothing filled in, so the program is its examples. Type over the rows marked ${EXAMPLE}.`,
+    );
+    // The example floor names an image that is not there.
+    return { ...tables, floors: [] };
+  }
+  for (const place of leftOut)
+    report.warn(place, 'This example from the template was left out. You can delete the row.');
+  return own;
+}

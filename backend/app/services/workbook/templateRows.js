@@ -1,0 +1,153 @@
+// What the template holds under each header: a line of help for every column, and examples.
+
+export const REMARK = '※';
+export const EXAMPLE = '（例）';
+
+const ENGLISH = '英語表示用。省略できます。';
+const PERMANENT = '必須。重複しない記号。お気に入りとメモが紐づくため、公開後は変えないでください。';
+const TITLE = '日本語・英語の少なくとも一方が必須。<SUP> <SUB> <I> <B> <U> <BR> が使えます。';
+
+export const HELP = {
+  congress: {
+    id: '必須。大会ごとの半角英数字（jacr2027 など）。公開後は変えないでください。',
+    nameJa: '必須。アプリに表示する大会名。',
+    nameEn: ENGLISH,
+    timeZone: '空欄なら Asia/Tokyo。',
+  },
+  sessions: {
+    id: PERMANENT,
+    titleJa: TITLE,
+    titleEn: ENGLISH,
+    category: '必須。「カテゴリ」シートを使う場合は、その名前に合わせます。',
+    room: '複数なら ; で区切ります。空欄は全会場にまたがる帯（休憩など）になります。',
+    date: '必須。2027/7/17 のように年から入力します。',
+    start: '必須。9:00 のように入力します。',
+    end: '必須。日付をまたぐときは 25:30 のように入力します。',
+    chairs: '「氏名 (所属)」を ; 、 改行で区切ります。役割は「コメンテーター: 氏名」。',
+    noteJa: '共催社名など。参加者全員に公開されます。',
+    noteEn: ENGLISH,
+  },
+  talks: {
+    id: PERMANENT,
+    sessionId: '必須。「セッション」シートのID。行の順が発表順になります。',
+    number: 'プログラムに表示する番号。あとから変更できます。',
+    titleJa: TITLE,
+    titleEn: ENGLISH,
+    start: '省略できます。日付はセッションと同じです。',
+    end: '省略できます。',
+    authors: '; 、 改行で区切り、「氏名1,2)」か「氏名 (所属)」と書きます。発表者に ○、同姓同名には #2 を付けます。',
+    affiliations: '「1) A大学 2) B病院」のように番号を付けます。1つだけなら番号は不要です。',
+    authorsEn: '著者と同じ順・同じ人数で ; 区切り。省略できます。',
+    affiliationsEn: '所属と同じ順・同じ数。省略できます。',
+    abstractJa: 'パスワードを入力した参加者だけが読めます。',
+    abstractEn: ENGLISH,
+    withdrawn: '取り下げた演題は、行を消さずに「取り下げ」と入力します。',
+  },
+  rooms: {
+    nameJa: '行の順が表示順になります。シートが空ならセッションから自動で作ります。',
+    nameEn: ENGLISH,
+    floor: '「フロア」シートのフロア名。省略できます。',
+    x: '図の左端からの位置（0〜1）。',
+    y: '図の上端からの位置（0〜1）。',
+    w: '図に対する幅（0〜1）。',
+    h: '図に対する高さ（0〜1）。',
+  },
+  categories: {
+    nameJa: 'シートが空ならセッションから自動で作ります。',
+    nameEn: ENGLISH,
+    color: '#2B6CB0 のような色コード。空欄なら自動で決まります。',
+  },
+  people: {
+    nameJa: '著者・座長と同じ表記。全角半角と空白の違いは無視します。',
+    nameEn: ENGLISH,
+    nameKana: '人名索引の並び順と検索に使います。',
+  },
+  floors: {
+    label: '1F など。フロアマップが不要なら空のままにします。',
+    image: 'このファイルと同じフォルダに置いた PNG・JPEG・WebP のファイル名。',
+  },
+  guide: {
+    kind: '「概要」または「アクセス」。',
+    titleJa: '日本語・英語の少なくとも一方が必須。',
+    titleEn: ENGLISH,
+    bodyJa: '改行はそのまま表示されます。',
+    bodyEn: ENGLISH,
+    images: '画像のファイル名。複数なら ; で区切ります。',
+  },
+};
+
+const DAY = new Date('2027-07-17T00:00:00Z');
+const clock = (hours, minutes) => new Date(Date.UTC(1899, 11, 30, hours, minutes));
+
+// Every name and title starts with EXAMPLE, which is how the importer keeps them out of a real program.
+export const EXAMPLES = {
+  congress: [
+    {
+      id: 'template-example',
+      nameJa: '（例）第1回 学術集会',
+      nameEn: '（例）The 1st Annual Meeting',
+      timeZone: 'Asia/Tokyo',
+    },
+  ],
+  sessions: [
+    {
+      id: 'EX-S1',
+      titleJa: '（例）心不全の運動療法',
+      titleEn: '（例）Exercise in Heart Failure',
+      category: '（例）シンポジウム',
+      room: '（例）第1会場',
+      date: DAY,
+      start: clock(9, 0),
+      end: clock(10, 30),
+      chairs: '（例）山田 太郎 (A大学); コメンテーター: 佐藤 花子 (B病院)',
+      noteJa: '（例）共催：C株式会社',
+    },
+    {
+      id: 'EX-S2',
+      titleJa: '（例）休憩',
+      category: '（例）その他',
+      date: DAY,
+      start: clock(10, 30),
+      end: clock(10, 45),
+    },
+  ],
+  talks: [
+    {
+      id: 'EX-T1',
+      sessionId: 'EX-S1',
+      number: '1-1',
+      titleJa: '（例）peak VO<SUB>2</SUB> と予後',
+      start: clock(9, 0),
+      end: clock(9, 15),
+      authors: '（例）鈴木 一郎1)、○高橋 恵1,2)',
+      affiliations: '1) A大学 2) B病院',
+      authorsEn: '（例）Ichiro Suzuki; Megumi Takahashi',
+      affiliationsEn: '1) A University 2) B Hospital',
+      abstractJa: '（例）【目的】…【方法】…【結果】…【結論】…',
+    },
+    {
+      id: 'EX-T2',
+      sessionId: 'EX-S1',
+      number: '1-2',
+      titleJa: '（例）在宅での運動指導',
+      authors: '（例）田中 健 (B病院)',
+      withdrawn: '取り下げ',
+    },
+  ],
+  rooms: [{ nameJa: '（例）第1会場', nameEn: '（例）Room 1' }],
+  categories: [
+    { nameJa: '（例）シンポジウム', nameEn: '（例）Symposium', color: '#2B6CB0' },
+    { nameJa: '（例）その他', nameEn: '（例）Other' },
+  ],
+  people: [{ nameJa: '（例）山田 太郎', nameEn: '（例）Taro Yamada', nameKana: '（例）やまだ たろう' }],
+  floors: [{ label: '（例）1F', image: 'floor1.png' }],
+  guide: [
+    {
+      kind: '概要',
+      titleJa: '（例）開催概要',
+      titleEn: '（例）Overview',
+      bodyJa: '（例）会期：2027年7月17日(土)',
+      bodyEn: '（例）July 17, 2027',
+    },
+  ],
+};
