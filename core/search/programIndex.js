@@ -1,4 +1,5 @@
-// The three sources change at different times, so each has an index of its own. The builders are generators.
+// The three sources change at different times, so each has an index of its own: an object of segments by name.
+// The builders are generators, as in segment.js.
 import { affiliationsOf } from '../people/affiliations.js';
 import { nameGroups } from '../people/nameIndex.js';
 import { FIELDS } from './fields.js';
@@ -21,7 +22,7 @@ const RECORDS = {
   guide: (program) => program.guidePages,
 };
 
-/** Returns a segment for each type of record in the program. */
+/** It has a segment for each type of record in the program. */
 export function* indexProgram(program) {
   const index = {};
   for (const [type, recordsOf] of Object.entries(RECORDS)) {
@@ -31,14 +32,15 @@ export function* indexProgram(program) {
 }
 
 /**
- * Returns a segment that lines up with the program's talks, so it is good for that edition of the program only.
+ * Its one segment lines up with the program's talks, so it is good for that edition of the program only.
  * `abstractOf(talkId)` gives `{bodyJa, bodyEn}` or nothing.
  */
-export function indexAbstracts(program, abstractOf) {
+export function* indexAbstracts(program, abstractOf) {
   // Stored abstracts can be older than the program, and still hold that of a talk withdrawn since.
-  return buildSegment(talksInOrder(program), (talk) =>
-    FIELDS.abstract((talk.hasAbstract && abstractOf(talk.id)) || NO_ABSTRACT),
-  );
+  const fieldsOf = (talk) => FIELDS.abstract((talk.hasAbstract && abstractOf(talk.id)) || NO_ABSTRACT);
+  return { abstract: yield* buildSegment(talksInOrder(program), fieldsOf) };
 }
 
-export const indexNotices = (notices) => buildSegment(notices, FIELDS.notice);
+export function* indexNotices(notices) {
+  return { notice: yield* buildSegment(notices, FIELDS.notice) };
+}

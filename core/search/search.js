@@ -1,30 +1,28 @@
 import { fold } from '../text/fold.js';
 import { queryWords } from '../text/match.js';
-import { Rank, searchSegment } from './segment.js';
+import { matchRecords } from './matches.js';
 
 const TYPES = ['session', 'talk', 'person', 'affiliation', 'room', 'category', 'guide', 'notice'];
 
-/** Groups swap places only for a clear reason, so that the list holds still while a word is typed. */
-function standing(type, best) {
-  if (best === Rank.EXACT) return type === 'talk' ? -1 : best;
-  return Math.max(best, Rank.TITLE);
-}
+/** How many results of a group show until it is expanded. */
+export const PREVIEW_SIZE = 3;
 
 /**
- * Finds the records that hold every word of a query. `program`, and the optional `abstracts` and `notices`, are the
- * indexes of programIndex.js. Gives the folded `words`, and `groups` of `{type, ids}` with the best first in both.
+ * Finds the records that hold every word of a query. `segments` is the indexes of programIndex.js merged into one
+ * object, with or without abstracts and notices.
+ * Gives the folded `words`, and `groups` of `{type, count, ids(limit)}`, the best first.
  */
-export function search({ program, abstracts, notices }, query) {
+export function search(segments, query) {
   const words = queryWords(query);
-  const groups = [];
-  if (words.length === 0) return { words, groups };
+  if (words.length === 0) return { words, groups: [] };
 
-  const whole = fold(query);
-  TYPES.forEach((type, order) => {
-    const segment = type === 'notice' ? notices : program[type];
-    if (!segment) return;
-    const { ids, best } = searchSegment(segment, words, whole, type === 'talk' ? abstracts : undefined);
-    if (ids.length > 0) groups.push({ type, ids, place: standing(type, best) * TYPES.length + order });
-  });
-  return { words, groups: groups.sort((a, b) => a.place - b.place).map(({ type, ids }) => ({ type, ids })) };
+  // Groups swap places only for a clear reason, so that the list holds still while a word is typed.
+  const [byNumber, byTitle, others] = [[], [], []];
+  for (const type of TYPES) {
+    const options = type === 'talk' ? { bodies: segments.abstract, exact: fold(query) } : {};
+    const found = segments[type] && matchRecords(segments[type], words, options);
+    if (!found) continue;
+    (found.isExact ? byNumber : found.inTitle ? byTitle : others).push({ type, count: found.count, ids: found.ids });
+  }
+  return { words, groups: [...byNumber, ...byTitle, ...others] };
 }

@@ -1,27 +1,28 @@
 import { openProgram } from '../program/lookups.js';
 import { resultCard } from '../search/cards.js';
+import { packIndex, unpackIndex } from '../search/packing.js';
 import { indexAbstracts, indexNotices, indexProgram } from '../search/programIndex.js';
 import { search } from '../search/search.js';
 import { finish } from '../search/segment.js';
 
-const throughStorage = (steps) => JSON.parse(JSON.stringify(finish(steps)));
+const throughStorage = (steps) => unpackIndex(packIndex(finish(steps)));
 
 /** Search over a snapshot, put together as the app does it. Without `abstracts` they count as locked. */
 export function searchable(snapshot, { abstracts, notices } = {}) {
   const program = openProgram(snapshot);
   const byTalk = new Map(abstracts?.map((abstract) => [abstract.talkId, abstract]));
   const abstractOf = (id) => byTalk.get(id);
-  const indexes = {
-    program: throughStorage(indexProgram(program)),
-    abstracts: abstracts && throughStorage(indexAbstracts(program, abstractOf)),
-    notices: notices && finish(indexNotices(notices)),
+  const segments = {
+    ...throughStorage(indexProgram(program)),
+    ...(abstracts && throughStorage(indexAbstracts(program, abstractOf))),
+    ...(notices && finish(indexNotices(notices))),
   };
   const results = (query) => {
-    const { words, groups } = search(indexes, query);
-    return groups.flatMap(({ type, ids }) => ids.map((id) => ({ type, id, words })));
+    const { words, groups } = search(segments, query);
+    return groups.flatMap(({ type, ids }) => ids().map((id) => ({ type, id, words })));
   };
   return {
-    indexes,
+    segments,
     /** 'type:id' of each result, in the order shown. */
     find: (query) => results(query).map(({ type, id }) => `${type}:${id}`),
     cards: (query, language = 'ja', limit = Infinity) =>

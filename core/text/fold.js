@@ -65,8 +65,7 @@ function foldUnits(text, starts, ends) {
 const isAttached = (point) =>
   (point >= 0x300 && point <= 0x36f) || (point >= 0xfe00 && point <= 0xfe0f) || point >= 0xe0100;
 
-/** Text from any number of UTF-16 code units. */
-export function fromUnits(units) {
+function fromUnits(units) {
   if (units.length <= ARGUMENT_LIMIT) return String.fromCharCode.apply(null, units);
   const pieces = [];
   for (let at = 0; at < units.length; at += ARGUMENT_LIMIT)
