@@ -3,9 +3,12 @@ import { EXAMPLE, EXAMPLES } from './templateRows.js';
 
 const textOf = (row, field) => String(row.raw(field).text ?? row.raw(field)).trim();
 
-const isMarked = (kind, row, field) =>
-  textOf(row, field).startsWith(EXAMPLE) ||
-  (kind === 'congress' && field === 'id' && textOf(row, field) === EXAMPLES.congress[0].id);
+/** Whether a cell holds a text that only the template would, unlike its ids and times. */
+function isMarked(kind, row, field) {
+  const text = textOf(row, field);
+  const telling = text.includes(EXAMPLE) || (kind === 'congress' && field === 'id');
+  return telling && EXAMPLES[kind].some((example) => example[field] === text);
+}
 
 // Dates and times are not compared, as a spreadsheet may write them anew when it saves.
 const isUntouched = (kind, row, fields) =>
@@ -25,7 +28,7 @@ export function withoutExamples(tables, sheets, report) {
   for (const [kind, rows] of Object.entries(tables).filter(([, rows]) => rows)) {
     const fields = Object.keys(SHEETS[kind].columns);
     own[kind] = rows.filter((row) => {
-      const marked = fields.filter((field) => !(row.raw(field) instanceof Date) && isMarked(kind, row, field));
+      const marked = fields.filter((field) => isMarked(kind, row, field));
       if (marked.length > 0 && isUntouched(kind, row, fields)) {
         leftOut.push({ sheet: sheets[kind].name, row: row.number });
         return false;

@@ -7,8 +7,11 @@ import { Refusal } from './report.js';
 export class Row {
   #table;
   #cells;
+  #shifted;
 
-  constructor(table, { number, cells }) {
+  /** The cells of a `shifted` row may have moved out of a private column, so only its id is read. */
+  constructor(table, { number, cells }, { shifted = false } = {}) {
+    this.#shifted = shifted;
     this.#table = table;
     this.#cells = cells;
     this.number = number;
@@ -25,6 +28,7 @@ export class Row {
 
   /** The cell put through `parse`. If that refuses it, the error is reported and the result is undefined. */
   read(field, parse = toPlain) {
+    if (this.#shifted && field !== 'id') return undefined;
     try {
       const cell = this.raw(field);
       if ((cell.text ?? cell).length > LIMITS.cellLength) {

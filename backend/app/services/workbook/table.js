@@ -62,14 +62,40 @@ function textLength({ columns }, lines) {
   return length;
 }
 
+/** Sorting a sheet can move its header down, and what is above the header is not read. */
+function checkAboveHeader(table, above, body) {
+  const id = table.columns.get('id')?.index;
+  const shape = ({ cells }) => String(cells[id]).replace(/\d+/g, '0');
+  const lookAlike = (line) =>
+    body.some((other) => other.cells.length === line.cells.length && shape(other) === shape(line));
+  for (const line of above.filter((candidate) => !isBlank(candidate.cells[id]) && candidate.cells.length > 2)) {
+    if (isFurniture(table, line) || !lookAlike(line)) continue;
+    new Row(table, line).error('id', 'This row looks like data, but it is above the header. Move the header above it.');
+  }
+}
+
+function toRow(table, header, line) {
+  const shifted = line.cells.length > header.written;
+  const row = new Row(table, line, { shifted });
+  if (shifted) {
+    table.report.error(
+      { sheet: table.name, row: line.number, column: columnLetter(line.cells.length - 1) },
+      `The row has ${line.cells.length} cells but the header has ${header.written}. Put "..." around any cell that holds the file's separator (comma, semicolon or tab).`,
+    );
+  }
+  if (line.struck) checkStruck(table, row, line.struck);
+  return row;
+}
+
 /** The rows under a sheet's header, or null, with the reason reported, if they cannot be read. */
 export function readTable(kind, { name, lines }, report) {
   if (!lines) return null;
   if (lines.length === 0) return [];
   const { required } = SHEETS[kind];
   const labels = (fields) => fields.map((field) => columnLabel(kind, field)).join(' or ');
-  const { at } = findHeader(kind, lines);
-  if (at < 0) {
+  const { at, known } = findHeader(kind, lines);
+  // With so few headings, the best line is data that happens to hold a heading's word.
+  if (known < required.length / 2) {
     report.error(
       { sheet: name },
       `No header row was found. Put a row above the data that names the columns: ${required.map(labels).join(', ')}.`,
@@ -82,18 +108,17 @@ export function readTable(kind, { name, lines }, report) {
   const place = { sheet: name, row: header.number };
   const { columns, unknown } = mapColumns({ kind, name, report }, header, body);
   const table = { kind, name, report, columns };
+  if (unknown.length > 0) {
+    report.warn(
+      place,
+      `Unknown columns, neither read nor stored: ${unknown.join(', ')}. If one is part of the program, correct its heading.`,
+    );
+  }
   const missing = required.filter((fields) => !fields.some((field) => columns.has(field)));
   for (const fields of missing) {
     report.error(
       { ...place, column: labels(fields) },
       'The header has no such column. Add it, or correct its heading.',
-    );
-  }
-  // A line that lacks required columns may be data that happens to hold a heading's word, and data is never echoed.
-  if (unknown.length > 0 && missing.length <= required.length / 2) {
-    report.warn(
-      place,
-      `Unknown columns, neither read nor stored: ${unknown.join(', ')}. If one is part of the program, correct its heading.`,
     );
   }
   if (missing.length > 0) return null;
@@ -104,19 +129,6 @@ export function readTable(kind, { name, lines }, report) {
     );
     return null;
   }
-
-  return body.flatMap((line) => {
-    // The cells of such a row are shifted, perhaps out of a private column, so none of them is read.
-    if (line.cells.length > header.written) {
-      report.error(
-        { sheet: name, row: line.number, column: columnLetter(line.cells.length - 1) },
-        `The row has ${line.cells.length} cells but the header has ${header.written}. Put "..." around any cell that holds the file's separator (comma, semicolon or tab).`,
-      );
-      return [];
-    }
-    if (isFurniture(table, line)) return [];
-    const row = new Row(table, line);
-    if (line.struck) checkStruck(table, row, line.struck);
-    return [row];
-  });
+  checkAboveHeader(table, lines.slice(0, at), body);
+  return body.filter((line) => !isFurniture(table, line)).map((line) => toRow(table, header, line));
 }

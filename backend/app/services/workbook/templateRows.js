@@ -79,7 +79,7 @@ export const HELP = {
 const DAY = new Date('2027-07-17T00:00:00Z');
 const clock = (hours, minutes) => new Date(Date.UTC(1899, 11, 30, hours, minutes));
 
-// Every name and title starts with EXAMPLE, which is how the importer keeps them out of a real program.
+// Every name and title holds EXAMPLE, which is how the importer keeps them out of a real program.
 export const EXAMPLES = {
   congress: [
     {
@@ -120,9 +120,9 @@ export const EXAMPLES = {
       start: clock(9, 0),
       end: clock(9, 15),
       authors: '（例）鈴木 一郎1)、○高橋 恵1,2)',
-      affiliations: '1) A大学 2) B病院',
+      affiliations: '1) （例）A大学 2) B病院',
       authorsEn: '（例）Ichiro Suzuki; Megumi Takahashi',
-      affiliationsEn: '1) A University 2) B Hospital',
+      affiliationsEn: '1) （例）A University 2) B Hospital',
       abstractJa: '（例）【目的】…【方法】…【結果】…【結論】…',
     },
     {
@@ -131,7 +131,6 @@ export const EXAMPLES = {
       number: '1-2',
       titleJa: '（例）在宅での運動指導',
       authors: '（例）田中 健 (B病院)',
-      withdrawn: '取り下げ',
     },
   ],
   rooms: [{ nameJa: '（例）第1会場', nameEn: '（例）Room 1' }],

@@ -3,7 +3,7 @@ import { quote, Refusal } from '../report.js';
 import { isBalanced, maskBrackets, splitAt } from './brackets.js';
 import { isNothing, narrow, oneLine, resolveReferences, spellingKey, toTagged } from './text.js';
 
-const LIST = String.raw`\d{1,3}(?: ?\)? ?[,、・･~–-] ?\d{1,3}|\) ?\d{1,3}){0,30}`;
+const LIST = String.raw`\d{1,3}(?:(?: ?\))? ?[,、・･~–-] ?\d{1,3}|\) ?\d{1,3}){0,30}`;
 const RAISED = '[⁰¹²³⁴-⁹]';
 const NUMBERS = String.raw`<sup> ?\(?${LIST} ?\)? ?</sup>\)?|${RAISED}{1,3}(?:(?:[⁾)]?[,˒]|[⁾)])${RAISED}{1,3}){0,30}[⁾)]?|${LIST}\)`;
 const SEPARATOR = new RegExp(String.raw`(${NUMBERS})(?: ?[,・･;、､\n]|$)|[;、､\n]`, 'gi');
@@ -12,6 +12,7 @@ const ONLY_NUMBERS = new RegExp(`^${LIST}$`);
 const SPEAKER = /^[○〇◯◎★●]\s*/;
 const ORDINARY_CHAIR = /^(座長|chair(s|person)?)$/i;
 const LONGEST_ENTRY = 500;
+const LONGEST_RANGE = 30;
 
 /** The text of a list of people or affiliations. Of Excel's own formatting, only raised numbers mean something here. */
 export const toListText = (cell) =>
@@ -23,9 +24,9 @@ export const toListText = (cell) =>
     .replace(/<sup>([^\d０-９<>]{0,5})<\/sup>/gi, '$1');
 
 function parseNumbers(text) {
-  const ranges = text.normalize('NFKC').matchAll(/(\d+)(?: ?\)? ?[~–-] ?(\d+))?/g);
+  const ranges = text.normalize('NFKC').matchAll(/(\d+)(?:(?: ?\))? ?[~–-] ?(\d+))?/g);
   return [...ranges].flatMap(([, from, to = from]) =>
-    Number(to) < Number(from)
+    to - from < 0 || to - from > LONGEST_RANGE
       ? [Number(from), Number(to)]
       : Array.from({ length: to - from + 1 }, (_, step) => Number(from) + step),
   );

@@ -5,6 +5,7 @@ import { checkExtent, findHeader, isBlank } from './grid.js';
 
 const DELIMITERS = [',', '\t', ';'];
 const PREVIEW_LENGTH = 100_000;
+const EXCEL_ROWS = 1_048_576;
 
 // Lists of people are full of semicolons and commas, so counting delimiters misleads. The header tells.
 function chooseDelimiter(kind, text) {
@@ -27,6 +28,8 @@ export function readCsv(kind, bytes) {
   Papa.parse(text, {
     delimiter: chooseDelimiter(kind, text),
     newline: '\n',
+    // The fast mode splits the whole file before any limit can stop it.
+    fastMode: false,
     step({ data: cells, errors }) {
       number += 1;
       if (errors.length > 0) {
@@ -35,9 +38,10 @@ export function readCsv(kind, bytes) {
         );
       }
       const used = cells.findLastIndex((cell) => !isBlank(cell)) + 1;
-      if (used === 0) return;
+      // Excel may write empty rows down to its own last one.
+      if (used === 0 && number <= EXCEL_ROWS) return;
       width = Math.max(width, used);
-      checkExtent(lines.length + 1, width);
+      checkExtent(number > EXCEL_ROWS ? number : lines.length + 1, width);
       lines.push({ number, cells: cells.slice(0, used), written: cells.length });
     },
   });
