@@ -24,7 +24,7 @@ const gramOf = (first, second) => first * 0x10000 + second;
 const sharedRow = (gram, rows) => (((gram * 0.6180339887498949) % 1) * rows) | 0;
 
 /** Judged on a sample: the choice affects only speed. */
-function commonGrams(texts) {
+function* commonGrams(texts) {
   const step = Math.ceil(texts.length / SAMPLE_SIZE);
   const sample = texts.filter((_, place) => place % step === 0);
   const counts = new Map();
@@ -32,6 +32,7 @@ function commonGrams(texts) {
     const grams = new Set();
     for (let i = 0; i < text.length; i += 1) grams.add(text[i]).add(text.slice(i, i + 2));
     grams.forEach((gram) => counts.set(gram, (counts.get(gram) ?? 0) + 1));
+    yield;
   }
   return [...counts]
     .filter(([gram, count]) => count >= MIN_SHARE * SAMPLE_SIZE && !gram.includes(BREAK))
@@ -47,11 +48,10 @@ export function* buildFilter(texts, titleEnds) {
   const blocks = Math.ceil(texts.length / BLOCK);
   const meanLength = texts.reduce((sum, text) => sum + text.length, 0) / (texts.length || 1);
   const shared = Math.max(MIN_SHARED_ROWS, Math.ceil(SHARED_ROWS_PER_CHARACTER * meanLength));
-  const grams = commonGrams(texts);
+  const grams = yield* commonGrams(texts);
   const common = Object.fromEntries(grams.map((gram, n) => [gram, shared + 3 * n]));
   const commonRows = new Map(grams.map((gram) => [numberOf(gram), common[gram]]));
   const bits = new Int32Array((shared + 3 * grams.length) * blocks);
-  yield;
 
   for (let place = 0; place < texts.length; place += 1) {
     const text = texts[place];

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { bruteForceSearch, naiveFold } from '../testing/bruteForceSearch.js';
 import { searchable } from '../testing/searchable.js';
 import { buildCategory, buildPerson, buildRoom, buildSession, buildSnapshot, buildTalk } from '../testing/snapshots.js';
+import { plainText } from '../text/markup.js';
 import { matchRanges, queryWords } from '../text/match.js';
 
 // Few pieces, so that words often match, and most of them changed by folding.
@@ -87,6 +88,32 @@ test('finds what a brute-force search finds, locked or unlocked', () => {
     }),
   );
   expect(found).toBeGreaterThan(2000);
+});
+
+test('talks rank by exact number, then a leading word, then titles, then authors, then abstracts', () => {
+  fc.assert(
+    fc.property(congress, queries, ({ snapshot, abstracts }, typed) => {
+      const { find } = searchable(snapshot, { abstracts });
+      const outsideAbstracts = bruteForceSearch(snapshot);
+      for (const one of typed) {
+        const words = queryWords(one);
+        const notOnlyInAbstract = outsideAbstracts(one);
+        const rank = (key) => {
+          const talk = snapshot.talks.find(({ id }) => key === `talk:${id}`);
+          const titles = [talk.number, talk.titleJa, talk.titleEn].map((title) => naiveFold(plainText(title)));
+          if (!words.every((word) => titles.some((title) => title.includes(word)))) {
+            return notOnlyInAbstract.includes(key) ? 3 : 4;
+          }
+          if (titles[0] === naiveFold(one)) return 0;
+          return titles.some((title) => title.startsWith(words[0])) ? 1 : 2;
+        };
+        const talks = find(one).filter((key) => key.startsWith('talk:'));
+        const place = (key) => Number(key.slice('talk:t'.length));
+        expect(talks).toEqual([...talks].sort((a, b) => rank(a) - rank(b) || place(a) - place(b)));
+      }
+    }),
+    { numRuns: 40 },
+  );
 });
 
 test('every card marks every word of the query', () => {
