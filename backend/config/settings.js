@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { AppError } from '../app/errors.js';
 import { DEFAULT_DATA_DIR, WEB_BUILD_DIR } from './paths.js';
@@ -20,10 +21,15 @@ function readDatabaseUrl(text) {
   return text || null;
 }
 
+const isProxy = (entry) => /^(loopback|linklocal|uniquelocal)$/.test(entry) || isIP(entry.replace(/\/\d+$/, ''));
+
 // Fastify's `true` believes the leftmost forwarded address, which the client writes itself. Ours means one proxy.
 function readTrustProxy(text) {
   if (/^(0|false|no|)$/i.test(text)) return false;
-  if (!/^(\d+|true|yes)$/i.test(text)) return text;
+  if (!/^(\d+|true|yes)$/i.test(text)) {
+    if (text.split(',').every((entry) => isProxy(entry.trim()))) return text;
+    refuse(`TRUST_PROXY must be the number of proxies, or their addresses separated by commas, not "${text}".`);
+  }
   const proxies = Number(text) || 1;
   return (_address, hop) => hop < proxies;
 }

@@ -14,3 +14,19 @@ export async function listTables(db) {
     : sql`select name from sqlite_master where type = 'table' and name not like 'sqlite_%' order by rowid`;
   return (await query.execute(db)).rows.map((row) => row.name);
 }
+
+/** Every row of a table, a few at a time. Call it inside a transaction. */
+export async function* readRows(trx, table) {
+  if (!isPostgres(trx)) return yield* trx.selectFrom(table).selectAll().stream();
+  await sql`declare table_rows no scroll cursor for select * from ${sql.table(table)}`.execute(trx);
+  for (;;) {
+    const { rows } = await sql`fetch 200 from table_rows`.execute(trx);
+    if (rows.length === 0) break;
+    yield* rows;
+  }
+  await sql`close table_rows`.execute(trx);
+}
+
+export async function dropAllTables(trx) {
+  for (const table of (await listTables(trx)).reverse()) await trx.schema.dropTable(table).execute();
+}

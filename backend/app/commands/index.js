@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { AppError } from '../errors.js';
 import { addAccountCommands } from './account.js';
+import { addBackupCommands } from './backup.js';
 import { addPasswordCommands } from './password.js';
 import { addProgramCommands } from './program.js';
 import { addServeCommand } from './serve.js';
@@ -13,6 +14,7 @@ function createProgram() {
   addProgramCommands(program);
   addPasswordCommands(program);
   addAccountCommands(program);
+  addBackupCommands(program);
   return program;
 }
 

@@ -35,3 +35,14 @@ export function tally(replies) {
   for (const code of replies.map((reply) => reply.body.error?.code ?? 'ok')) counts[code] = (counts[code] ?? 0) + 1;
   return counts;
 }
+
+/** A program like `buildProgram`'s, as sheets for `writeCsvWorkbook`. */
+export function buildSheets(options) {
+  const [{ congress, sessions, talks }, abstracts] = buildProgram(options);
+  const when = { date: '2027-07-17', start: '09:00', end: '10:00' };
+  return {
+    congress: [congress],
+    sessions: sessions.map(({ id, titleJa }) => ({ id, titleJa, category: '口演', room: `会場 ${id}`, ...when })),
+    talks: talks.map(({ id, sessionId, titleJa }, i) => ({ id, sessionId, titleJa, abstractJa: abstracts[i]?.bodyJa })),
+  };
+}

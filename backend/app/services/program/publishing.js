@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { countChanges, diffPrograms } from '@congress/core/program/diff.js';
 import { SAMPLE_CONGRESS_ID } from '@congress/core/program/edition.js';
 import { readTransaction, writeTransaction } from '../../../database/transactions.js';
@@ -6,7 +5,7 @@ import { AppError } from '../../errors.js';
 import { addPasswordIfMissing, prepareFirstPassword } from '../unlock/passwords.js';
 import { countRecords, findConcerns } from './concerns.js';
 import { noProgram, readEdition } from './editions.js';
-import { FRESH_FOR_MS } from './servedProgram.js';
+import { waitForServers } from './servedProgram.js';
 
 const PROGRAM_COLUMNS = ['congressId', 'congressName', 'content', 'abstracts'];
 
@@ -88,6 +87,6 @@ export async function publish(db, { orRepublish = false, confirmed } = {}) {
     const added = first && (await addPasswordIfMissing(trx, congressId, first.hash));
     return { edition: { ...stamp, congressId }, password: added ? first.password : undefined };
   });
-  await sleep(FRESH_FOR_MS + 2);
+  await waitForServers();
   return result;
 }

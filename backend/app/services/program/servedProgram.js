@@ -1,11 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { noProgram, readEdition, readImage, readPublished } from './editions.js';
 import { prepareBody } from './preparedBody.js';
 
-/**
- * How long a server answers from memory before it asks the database whether another process has published.
- * Whoever changes the edition waits this long afterwards, so by the time they report success every server shows it.
- */
-export const FRESH_FOR_MS = 50;
+// How long a server answers from memory before it asks the database whether another process has published.
+const FRESH_FOR_MS = 50;
+
+/** Whoever changes the edition waits for this, so that by the time they report success every server shows it. */
+export const waitForServers = () => sleep(FRESH_FOR_MS + 2);
 
 function prepare(db, { edition, snapshotJson, abstractsJson }) {
   const abstracts = prepareBody(abstractsJson);

@@ -1,0 +1,81 @@
+import { mkdir, rm, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { dropAllTables, listTables, readRows } from '../../../database/dialects.js';
+import { appliedMigrations, migrate, MIGRATIONS_TABLE } from '../../../database/migrate.js';
+import { readTransaction, writeTransaction } from '../../../database/transactions.js';
+import { AppError } from '../../errors.js';
+import { startNewEpoch } from '../epoch.js';
+import { readEdition } from '../program/editions.js';
+import { waitForServers } from '../program/servedProgram.js';
+import { readBackupFile, readBackupHeader, writeBackupFile } from './backupFile.js';
+
+const ROWS_PER_INSERT = 200;
+
+const dataTables = async (trx) => (await listTables(trx)).filter((table) => table !== MIGRATIONS_TABLE);
+
+async function* allRows(trx) {
+  for (const table of await dataTables(trx)) for await (const row of readRows(trx, table)) yield [table, row];
+}
+
+async function refuseToOverwriteOthers(path) {
+  const size = (await stat(path).catch(() => null))?.size;
+  if (size && !(await readBackupHeader(path).catch(() => null))) {
+    throw new AppError('file_exists', `${path} exists and is not a backup. Give the name of a new file.`);
+  }
+}
+
+/** Writes every table as of one moment. Gives the file's header, `{createdAt, edition, migrations}`. */
+export async function backUp(db, path) {
+  await refuseToOverwriteOthers(path);
+  return readTransaction(db, async (trx) => {
+    const [edition, migrations] = [await readEdition(trx), await appliedMigrations(trx)];
+    const header = { createdAt: new Date().toISOString(), edition, migrations };
+    await writeBackupFile(path, header, allRows(trx));
+    return header;
+  });
+}
+
+async function insertRows(trx, entries) {
+  let batch = { rows: [] };
+  const flush = () => batch.rows.length > 0 && trx.insertInto(batch.table).values(batch.rows).execute();
+  for await (const [table, row] of entries) {
+    if (table !== batch.table || batch.rows.length === ROWS_PER_INSERT) {
+      await flush();
+      batch = { table, rows: [] };
+    }
+    batch.rows.push(row);
+  }
+  await flush();
+}
+
+/** Builds the schema as it was at the backup, fills it, and brings it up to date, so old backups stay good. */
+async function replaceAll(trx, path) {
+  const entries = readBackupFile(path);
+  const { value: header } = await entries.next();
+  try {
+    await dropAllTables(trx);
+    await migrate(trx, header.migrations);
+    for (const table of (await dataTables(trx)).reverse()) await trx.deleteFrom(table).execute();
+    await insertRows(trx, entries);
+  } finally {
+    await entries.return();
+  }
+  await migrate(trx);
+  await startNewEpoch(trx);
+}
+
+/** Replaces the whole database, or on any failure nothing. What it replaces is first backed up in `dataDir`. */
+export async function restore(db, path, { dataDir }) {
+  const header = await readBackupHeader(path);
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  const replacedPath = join(dataDir, `before-restore-${new Date().toISOString().replaceAll(':', '')}.backup`);
+  await writeTransaction(db, async (trx) => {
+    await backUp(trx, replacedPath);
+    await replaceAll(trx, path).catch(async (error) => {
+      await rm(replacedPath);
+      throw error;
+    });
+  });
+  await waitForServers();
+  return { ...header, replacedPath };
+}
