@@ -41,7 +41,7 @@ describe('images', () => {
     });
     const sheets = workbook({
       floors: [{ label: '1F', image: 'map.png' }],
-      rooms: [{ nameJa: '第1会場', floor: '１ｆ', x: 0.1, y: '０．２', w: '35%', h: '0,4' }],
+      rooms: [{ nameJa: '第1会場', floor: '１ｆ', x: '1E-01', y: '０．２', w: '35%', h: '0,4' }],
       guide: [{ kind: 'アクセス', titleJa: '交通', bodyJa: '駅から\n5分', images: '図\\copy.PNG; ガイド.png' }],
     });
     const result = await readWorkbook(await write(folder, sheets));
@@ -127,6 +127,14 @@ describe('limits', () => {
       '20,000 characters',
     );
     expectRefusal(await importSheets(workbook({ talks: [Array(LIMITS.columns + 1).fill('x')] })), {}, '500 columns');
+  });
+
+  test('the length of a line', async () => {
+    expectRefusal(
+      await importCsv(workbook({ talks: [['x'.repeat(LIMITS.lineLength + 1)]] })),
+      {},
+      '1,000,000 characters',
+    );
   });
 
   test('rows', async () => {

@@ -30,6 +30,7 @@ test.each([
   ['林 健、○山田 太郎、〇森 恵、◎ 原 実、★岡 学', ['林 健', '○山田 太郎', '○森 恵', '○原 実', '○岡 学']],
   ['&#39641;橋 一郎; O&#39;Neil', ['○髙橋 一郎', "O'Neil"]],
   ['演者1; 演者2', ['○演者1', '演者2']],
+  ['山田\u00a0太郎', ['○山田 太郎']],
   ['―', []],
 ])('authors %j', async (authors, expected) => {
   expect(await authorsOf({ authors })).toEqual(expected);

@@ -109,6 +109,7 @@ test('a real row that happens to begin like an example is read', async () => {
 test('it never replaces an existing file', async () => {
   const path = scratch('.xlsx');
   await writeFile(path, 'a week of work');
-  await expect(writeTemplate(path)).rejects.toMatchObject({ code: 'EEXIST' });
+  await expect(writeTemplate(path)).rejects.toThrow('already exists');
+  await expect(writeTemplate(scratch('.csv'))).rejects.toThrow('ends in .xlsx');
   expect(await readFile(path, 'utf8')).toBe('a week of work');
 });

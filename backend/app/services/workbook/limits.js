@@ -7,6 +7,7 @@ export const LIMITS = {
   columns: 500,
   cells: 5_000_000,
   cellLength: 20_000,
+  lineLength: 1_000_000,
   // An .xlsx file stores repeated text once, so its size does not bound the text of its cells.
   sheetLength: 40_000_000,
   idLength: 100,

@@ -90,7 +90,10 @@ function toRow(table, header, line) {
 /** The rows under a sheet's header, or null, with the reason reported, if they cannot be read. */
 export function readTable(kind, { name, lines }, report) {
   if (!lines) return null;
-  if (lines.length === 0) return [];
+  if (lines.length === 0) {
+    report.warn({ sheet: name }, 'The sheet is empty, without even a header. If it should hold data, export it again.');
+    return [];
+  }
   const { required } = SHEETS[kind];
   const labels = (fields) => fields.map((field) => columnLabel(kind, field)).join(' or ');
   const { at, known } = findHeader(kind, lines);
@@ -98,7 +101,7 @@ export function readTable(kind, { name, lines }, report) {
   if (known < required.length / 2) {
     report.error(
       { sheet: name },
-      `No header row was found. Put a row above the data that names the columns: ${required.map(labels).join(', ')}.`,
+      `No header row was found. Put a row above the data that names the columns: ${required.map(labels).join(', ')}. If it is there, the text is garbled: save as .xlsx or "CSV UTF-8".`,
     );
     return null;
   }

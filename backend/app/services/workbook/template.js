@@ -1,5 +1,7 @@
 import { writeFile } from 'node:fs/promises';
+import { extname } from 'node:path';
 import writeXlsxFile from 'write-excel-file/node';
+import { AppError } from '../../errors.js';
 import { columnLetter, SHEETS } from './layout.js';
 import { EXAMPLES, HELP, REMARK } from './templateRows.js';
 
@@ -26,6 +28,10 @@ const HELP_STYLE = {
   height: 64,
 };
 const FIRST_DATA_ROW = 3;
+const WRITE_FAULTS = {
+  EEXIST: 'already exists. Choose a new file name, such as program-2.xlsx',
+  ENOENT: 'is in a folder that does not exist. Make the folder first',
+};
 
 function buildSheet([kind, { names, columns }]) {
   const fields = Object.keys(columns);
@@ -51,9 +57,20 @@ function styleColumns(xml) {
 
 const COLUMN_STYLES = { files: { transform: { 'xl/worksheets/sheet{id}.xml': { transform: styleColumns } } } };
 
-/** Writes an .xlsx workbook for staff to fill in. Fails with EEXIST rather than replace a file, which may be filled in. */
+/** Writes an .xlsx workbook for staff to fill in. It never replaces a file, which may be filled in already. */
 export async function writeTemplate(path) {
+  if (!/^(\.xlsx)?$/i.test(extname(path))) {
+    throw new AppError(
+      'invalid_path',
+      'The template is an Excel workbook. Give it a name that ends in .xlsx, such as program.xlsx.',
+    );
+  }
   const options = { fontFamily: 'Yu Gothic', fontSize: 11, features: [COLUMN_STYLES] };
   const bytes = await writeXlsxFile(Object.entries(SHEETS).map(buildSheet), options).toBuffer();
-  await writeFile(path, bytes, { flag: 'wx' });
+  try {
+    await writeFile(path, bytes, { flag: 'wx' });
+  } catch (error) {
+    if (!WRITE_FAULTS[error.code]) throw error;
+    throw new AppError('invalid_path', `Nothing was written: "${path}" ${WRITE_FAULTS[error.code]}.`);
+  }
 }

@@ -55,7 +55,7 @@ export const resolveReferences = (text) => (text.includes('&') ? text.replace(RE
 /** Text that is shown as it stands. */
 export const toPlain = (cell) => resolveReferences(toText(cell)).trim();
 
-export const oneLine = (text) => text.replace(/\s{2,}|[\n\t]/g, ' ').trim();
+export const oneLine = (text) => text.replace(/\s{2,}|[^\S \u3000]/g, ' ').trim();
 
 export const toLine = (cell) => oneLine(toPlain(cell));
 
@@ -71,17 +71,18 @@ export function toMarkup(cell) {
     shift += characters.length - reference.length;
     return characters;
   });
-  return text.replace(/<[^<>&]*>|&[a-z]+;/gi, (token, index) => {
+  const escaped = text.replace(/<[^<>&]*>|&[a-z]+;/gi, (token, index) => {
     const madeByReference = token.split('').some((_, offset) => resolvedAt.has(index + offset));
     if (!madeByReference || plainText(token) === token) return token;
     return (token[0] === '<' ? '&lt;' : '&amp;') + token.slice(1);
   });
+  return escaped.trim();
 }
 
-/** Full-width ASCII and spaces as their half-width forms. Unlike NFKC, this keeps every position. */
+/** Full-width ASCII as half-width, and every kind of space as a plain one. Unlike NFKC, this keeps every position. */
 export const narrow = (text) =>
-  text.replace(/[！-～\u3000]/g, (wide) =>
-    wide === '\u3000' ? ' ' : String.fromCharCode(wide.charCodeAt(0) - 0xfee0),
+  text.replace(/[！-～]|[^\S\n ]/g, (wide) =>
+    wide < '！' || wide > '～' ? ' ' : String.fromCharCode(wide.charCodeAt(0) - 0xfee0),
   );
 
 /** A dash stands for "none" in a printed table. */

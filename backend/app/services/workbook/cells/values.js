@@ -61,8 +61,8 @@ export function toColor(cell) {
 export function toFraction(cell) {
   const text = narrow(toText(cell));
   if (text === '') return null;
-  const [, digits, percent] = /^(\d+(?:[.,]\d+)?|\.\d+) ?(%?)$/.exec(text) ?? [];
-  const value = Number(`${digits?.replace(',', '.')}e${percent ? -2 : 0}`);
+  const [, digits, exponent = 0, percent] = /^(\d+(?:[.,]\d+)?|\.\d+)(?:e([+-]?\d\d?))? ?(%?)$/i.exec(text) ?? [];
+  const value = Number(`${digits?.replace(',', '.')}e${exponent - (percent ? 2 : 0)}`);
   if (!(value <= 1))
     throw new Refusal(
       `${quote(text)} is not a fraction of the image. Write a number from 0 to 1, such as 0.25, not pixels.`,

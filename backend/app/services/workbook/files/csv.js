@@ -1,11 +1,14 @@
 import Encoding from 'encoding-japanese';
 import Papa from 'papaparse';
+import { grouped, LIMITS } from '../limits.js';
 import { Refusal } from '../report.js';
 import { checkExtent, findHeader, isBlank } from './grid.js';
 
 const DELIMITERS = [',', '\t', ';'];
 const PREVIEW_LENGTH = 100_000;
 const EXCEL_ROWS = 1_048_576;
+// The parser splits a whole line before its cells can be counted.
+const OVERLONG_LINE = new RegExp(`^.{${LIMITS.lineLength + 1}}`, 'm');
 
 // Lists of people are full of semicolons and commas, so counting delimiters misleads. The header tells.
 function chooseDelimiter(kind, text) {
@@ -22,6 +25,11 @@ function chooseDelimiter(kind, text) {
 export function readCsv(kind, bytes) {
   const decoded = Encoding.convert(bytes, { from: 'UTF16,UTF8,SJIS', to: 'UNICODE', type: 'string' });
   const text = decoded.replace(/\r\n?/g, '\n');
+  if (OVERLONG_LINE.test(text)) {
+    throw new Refusal(
+      `A line of the file has more than ${grouped(LIMITS.lineLength)} characters. Save the sheet again as CSV.`,
+    );
+  }
   const lines = [];
   let number = 0;
   let width = 0;
