@@ -94,6 +94,7 @@ test.each([
   ['authors', '山田 太郎 (A大学、佐藤 花子', 'bracket without its partner'],
   ['authors', '山田 太郎 A大学)', 'bracket without its partner'],
   ['authors', '山田 太郎, 佐藤 花子', 'more than one person'],
+  ['authors', '山田 太郎1), 森 恵, 林 健2)', 'more than one person'],
   ['authors', '山田太郎・佐藤花子', 'more than one person'],
   ['authors', 'Taro Yamada, Hanako Sato', 'more than one person'],
   ['authors', '林 (A大学), 森 (B病院)', 'more than one person'],

@@ -3,6 +3,7 @@ import { quote, Refusal } from '../report.js';
 import { isBalanced, maskBrackets, splitAt } from './brackets.js';
 import { isNothing, narrow, oneLine, resolveReferences, spellingKey, toTagged } from './text.js';
 
+// Affiliation numbers: 1,2) or 1)2) or 1-3), in <sup> tags, or as raised digits. Counts are bounded to keep matching linear.
 const LIST = String.raw`\d{1,3}(?:(?: ?\))? ?[,、・･~–-] ?\d{1,3}|\) ?\d{1,3}){0,30}`;
 const RAISED = '[⁰¹²³⁴-⁹]';
 const NUMBERS = String.raw`<sup> ?\(?${LIST} ?\)? ?</sup>\)?|${RAISED}{1,3}(?:(?:[⁾)]?[,˒]|[⁾)])${RAISED}{1,3}){0,30}[⁾)]?|${LIST}\)`;
@@ -43,7 +44,7 @@ export function identify(written) {
 function holdsSeveral(name) {
   if (/\) ?[,・･/]/.test(name)) return true;
   const parts = name.split(/[,・･/]/).map((part) => part.trim());
-  const japanese = parts.filter((part) => /\p{sc=Han}/u.test(part) && spellingKey(part).length > 2);
+  const japanese = parts.filter((part) => /\p{sc=Han}|\p{sc=Hiragana}/u.test(part));
   const western = parts.filter((part) => /^\p{Lu}[\p{L}.'-]* .*\p{Lu}\p{L}+$/u.test(part));
   return japanese.length > 1 || (name.includes(',') && japanese.length + western.length > 1);
 }
