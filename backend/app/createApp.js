@@ -1,13 +1,17 @@
+import { createServer } from 'node:http';
 import Fastify from 'fastify';
 import { apiRoutes } from '../routes/api.js';
 import { webRoutes } from '../routes/web.js';
 import { refusal, replyWithError } from './middleware/errorReplies.js';
 import { loggingOptions } from './middleware/requestLog.js';
+import { withVersionShortcut } from './middleware/versionShortcut.js';
 import { sweepCounters } from './services/counters.js';
 import { watchProgram } from './services/program/servedProgram.js';
 import { createUnlocking } from './services/unlock/unlocking.js';
 
 const SWEEP_EVERY_MS = 10 * 60_000;
+// Longer than proxies keep an idle connection, so that none sends a request on one that we are closing.
+const HTTP_OPTIONS = { keepAliveTimeout: 72_000 };
 
 function sweepWhileOpen(app) {
   const sweep = () => sweepCounters(app.db).catch((error) => app.log.warn({ code: error.code }, 'sweep failed'));
@@ -17,18 +21,19 @@ function sweepWhileOpen(app) {
 
 /** The server, not yet listening. Controllers find its decorations on `request.server`. */
 export async function createApp({ db, settings }) {
+  const currentProgram = watchProgram(db);
   const app = Fastify({
+    serverFactory: (route) => createServer(HTTP_OPTIONS, withVersionShortcut(currentProgram, route)),
     ...loggingOptions(settings),
     trustProxy: settings.trustProxy,
     // A route that takes more sets its own limit.
     bodyLimit: 64 * 1024,
-    requestTimeout: 5 * 60_000,
     return503OnClosing: false,
     frameworkErrors: replyWithError,
   });
   app.decorate('db', db);
   app.decorate('settings', settings);
-  app.decorate('currentProgram', watchProgram(db));
+  app.decorate('currentProgram', currentProgram);
   app.decorate('unlocking', createUnlocking(db));
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((request, reply) => replyWithError(refusal(404), request, reply));

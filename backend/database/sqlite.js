@@ -5,6 +5,7 @@ import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
 
 const WAIT_FOR_WRITER_MS = 30_000;
+const MAX_KEPT_STATEMENTS = 200;
 
 // A plain BEGIN that reads and then writes fails at once if another process wrote in between. IMMEDIATE waits its turn.
 class WaitingDriver extends SqliteDriver {
@@ -25,11 +26,23 @@ async function switchToWal(database) {
   }
 }
 
+// Kysely prepares every statement anew, which takes longer than running most of ours.
+function reuseStatements(database) {
+  const prepare = database.prepare.bind(database);
+  const statements = new Map();
+  database.prepare = (text) => {
+    if (statements.size >= MAX_KEPT_STATEMENTS) statements.clear();
+    if (!statements.has(text)) statements.set(text, prepare(text));
+    return statements.get(text);
+  };
+}
+
 export async function createDialect({ dataDir }) {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const database = new Database(join(dataDir, 'congress.sqlite'), { timeout: WAIT_FOR_WRITER_MS });
   await switchToWal(database);
   database.pragma('synchronous = full');
   database.pragma('foreign_keys = on');
+  reuseStatements(database);
   return Object.assign(new SqliteDialect({ database }), { createDriver: () => new WaitingDriver({ database }) });
 }

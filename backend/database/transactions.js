@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { isPostgres } from './dialects.js';
 
@@ -19,8 +20,9 @@ export function writeTransaction(db, work) {
     });
   // Writers queue here and not at the lock, where they would take every pooled connection from readers.
   const result = (lastWrite.get(db) ?? Promise.resolve()).then(run);
-  const ignore = () => {};
-  lastWrite.set(db, result.then(ignore, ignore));
+  // SQLite never waits, so without a pause a long queue would keep the process from answering anything else.
+  const pause = () => nextTurn();
+  lastWrite.set(db, result.then(pause, pause));
   return result;
 }
 

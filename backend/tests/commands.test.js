@@ -73,6 +73,26 @@ test('a bad workbook leaves the draft as it was, and a large removal needs --yes
   expect((await congress(['publish', '--yes'])).stdout).toContain('Published version 2');
 });
 
+test('the preview shows that corrected words were read', async () => {
+  await congress(['import', await workbook()]);
+  await congress(['publish']);
+  const sheets = buildSheets();
+  Object.assign(sheets.sessions[1], { titleJa: '訂正', start: '09:30' });
+  sheets.talks[0].abstractJa = '訂正';
+  sheets.talks[1].authors = '山田 太郎';
+  const { stdout } = await congress(['import', await writeCsvWorkbook(join(storage.dataDir, 'workbook'), sheets)]);
+  expect(stdout.split('\n').slice(2, -2)).toEqual([
+    'Sessions: 0 added, 0 removed, 1 with a new time, 0 with a new room, 1 corrected',
+    '  moved s1 訂正: 2027-07-17 09:00–10:00 会場 s1 -> 2027-07-17 09:30–10:00 会場 s1',
+    '  corrected s1',
+    'Talks: 0 added, 0 removed, 0 with a new time, 0 with a new room, 1 corrected',
+    '  corrected t1',
+    'Abstracts: 0 added, 0 removed, 1 corrected',
+    '  corrected t0',
+    'Also changed: people',
+  ]);
+});
+
 const before = sharedData('programs/36c3-before');
 (before ? test : test.skip)('the preview of a real update gives its counts', async () => {
   await congress(['import', before]);

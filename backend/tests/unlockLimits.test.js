@@ -62,6 +62,11 @@ describe.each(DATABASE_KINDS)('unlock limits (%s)', (kind) => {
     expect(tally(await Promise.all(range(20).map(() => atVenue('a new password', null))))).toEqual({ ok: 20 });
   });
 
+  test('a crowd with the right password is never paced', async () => {
+    await start();
+    expect(tally(await crowd(500, PASSWORD))).toEqual({ ok: 500 });
+  });
+
   test('a 1 MB password is refused unread, and counts no failure', async () => {
     await start();
     expect(await tryPassword(api, 'x'.repeat(2 ** 20))).toMatchObject({

@@ -19,30 +19,44 @@ function list(verb, entries, describe = label) {
   return entries.length > MAX_LISTED ? [...lines, `  ... and ${entries.length - MAX_LISTED} more ${verb}`] : lines;
 }
 
-function describeKind(title, counts, diff, total) {
+const amount = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+function listCorrected(ids) {
+  const more = ids.length > MAX_LISTED ? ` and ${ids.length - MAX_LISTED} more` : '';
+  return ids.length > 0 ? [oneLine(`  corrected ${ids.slice(0, MAX_LISTED).join(', ')}${more}`)] : [];
+}
+
+function describeKind(title, kind, preview) {
+  const [counts, diff, total, corrected] = ['changes', 'diff', 'totals', 'corrections'].map(
+    (part) => preview[part][kind],
+  );
   const parts = [`${counts.added} added`, `${counts.removed} removed`];
   if (counts.withdrawn > 0) parts.push(`${counts.withdrawn} withdrawn`);
   parts.push(`${counts.newTime} with a new time`, `${counts.newRoom} with a new room`);
+  if (corrected.length > 0) parts.push(`${corrected.length} corrected`);
   return [
     `${title}: ${parts.join(', ')}`,
     ...list('removed', diff.removed),
     ...list('withdrawn', diff.withdrawn),
     ...list('moved', diff.moved, (entry) => `${label(entry)}: ${place(entry.before)} -> ${place(entry)}`),
     ...(total.before > 0 ? list('added', diff.added) : []),
+    ...listCorrected(corrected),
   ];
 }
 
 /** The result of `previewPublish`, for the terminal. */
 export function formatPreview({ congressId, congressName, nextVersion, replacesSample, ...preview }) {
-  const { totals, changes, diff, concerns } = preview;
+  const { totals, corrections, concerns } = preview;
   const { sessions, talks, abstracts } = totals;
   return [
     oneLine(`Draft of ${congressName} (${congressId}): `) +
-      `${sessions.after} sessions, ${talks.after} talks, ${abstracts.after} abstracts.`,
+      `${amount(sessions.after, 'session')}, ${amount(talks.after, 'talk')}, ${amount(abstracts.after, 'abstract')}.`,
     `Publishing it makes version ${nextVersion}${replacesSample ? ', in place of the sample' : ''}.`,
-    ...describeKind('Sessions', changes.sessions, diff.sessions, sessions),
-    ...describeKind('Talks', changes.talks, diff.talks, talks),
-    `Abstracts: ${abstracts.after - abstracts.before + abstracts.removed} added, ${abstracts.removed} removed`,
+    ...describeKind('Sessions', 'sessions', preview),
+    ...describeKind('Talks', 'talks', preview),
+    `Abstracts: ${abstracts.after - abstracts.before + abstracts.removed} added, ${abstracts.removed} removed, ${corrections.abstracts.length} corrected`,
+    ...listCorrected(corrections.abstracts),
+    ...(corrections.otherParts.length > 0 ? [`Also changed: ${corrections.otherParts.join(', ')}`] : []),
     ...concerns.map((concern) => `Caution: ${concern.message}`),
   ].join('\n');
 }

@@ -1,6 +1,6 @@
 import { LogController } from 'fastify';
 
-/** One line for each write and each refusal, with no query, header or body. Plain reads show at the debug level. */
+/** One line for each write and each refusal, with no query, header or body. Other reads show at the debug level. */
 class RequestLog extends LogController {
   incomingRequest() {}
 

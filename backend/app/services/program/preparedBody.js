@@ -13,13 +13,13 @@ const COMPRESSORS = {
 /** A JSON text that many will fetch. Each encoding of it is made once, off the main thread, when first asked for. */
 export function prepareBody(json) {
   const bytes = Buffer.from(json);
-  const encodings = { identity: bytes };
+  const encodings = {};
   return {
     bytes,
+    // Too short to gain from compression. As a string, Node sends it in one write with the headers.
+    shortText: bytes.length < 512 ? json : undefined,
     // Weak, since it stands for every encoding.
     etag: `W/"${createHash('sha256').update(bytes).digest('base64url').slice(0, 27)}"`,
-    /** A buffer, or while it is being made a promise of one. */
-    encoded: (encoding) =>
-      (encodings[encoding] ??= COMPRESSORS[encoding](bytes).then((result) => (encodings[encoding] = result))),
+    encoded: (encoding) => (encodings[encoding] ??= COMPRESSORS[encoding](bytes)),
   };
 }

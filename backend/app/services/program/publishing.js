@@ -4,6 +4,7 @@ import { readTransaction, writeTransaction } from '../../../database/transaction
 import { AppError } from '../../errors.js';
 import { addPasswordIfMissing, prepareFirstPassword } from '../unlock/passwords.js';
 import { countRecords, findConcerns } from './concerns.js';
+import { findCorrections } from './corrections.js';
 import { noProgram, readEdition } from './editions.js';
 import { waitForServers } from './servedProgram.js';
 
@@ -15,16 +16,17 @@ const changedMeanwhile = () =>
   conflict('changed_meanwhile', 'Someone else has just imported or published. Check the program and try again.');
 
 /** The draft, or else the published program, beside what it would replace. */
-async function readPlan(db) {
-  const columns = ['congressId', 'congressName', 'content'];
+async function readPlan(db, { withAbstracts = false } = {}) {
+  const columns = PROGRAM_COLUMNS.filter((column) => withAbstracts || column !== 'abstracts');
   const { draft, edition } = await readTransaction(db, async (trx) => ({
     draft: await trx.selectFrom('draft').select('id').select(columns).executeTakeFirst(),
     edition: await trx.selectFrom('edition').select(['version', 'publishedAt']).select(columns).executeTakeFirst(),
   }));
   if (!draft && !edition) throw noProgram();
-  const { congressId, congressName, content } = draft ?? edition;
-  const before = edition && JSON.parse(edition.content);
-  const after = draft ? JSON.parse(content) : before;
+  const { congressId, congressName } = draft ?? edition;
+  const parse = (row) => ({ ...JSON.parse(row.content), abstracts: withAbstracts ? JSON.parse(row.abstracts) : [] });
+  const before = edition && parse(edition);
+  const after = draft ? parse(draft) : before;
   const summary = {
     hasDraft: Boolean(draft),
     congressId,
@@ -38,7 +40,7 @@ async function readPlan(db) {
 
 /** What `publish` would do. Ids mean nothing across congresses, so all of another congress counts as added. */
 export async function previewPublish(db) {
-  const { summary, before, after } = await readPlan(db);
+  const { summary, before, after } = await readPlan(db, { withAbstracts: true });
   const continues = before?.congress.id === after.congress.id;
   const diff = diffPrograms(continues ? before : { ...after, sessions: [], talks: [] }, after);
   return {
@@ -46,6 +48,7 @@ export async function previewPublish(db) {
     replacesSample: !continues && before?.congress.id === SAMPLE_CONGRESS_ID,
     totals: countRecords(continues ? before : undefined, after),
     changes: { sessions: countChanges(diff.sessions), talks: countChanges(diff.talks) },
+    corrections: findCorrections(continues ? before : after, after),
     diff,
   };
 }

@@ -45,7 +45,7 @@ export function createVerifier() {
   const lanes = createLanes();
   let known;
 
-  async function matches(typed, hash) {
+  function guess(typed, hash) {
     const password = normalizePassword(typed);
     const digest = createHmac('sha256', secret).update(password).digest();
     const recall = () => (known?.hash === hash ? timingSafeEqual(digest, known.digest) : undefined);
@@ -55,8 +55,11 @@ export function createVerifier() {
       if (right) known = { hash, digest };
       return right;
     }
-    return recall() ?? lanes.run(() => recall() ?? compute());
+    return {
+      isKnownRight: () => recall() === true,
+      check: async () => recall() ?? lanes.run(() => recall() ?? compute()),
+    };
   }
 
-  return { matches, isBusy: lanes.isFull };
+  return { guess, isBusy: lanes.isFull };
 }

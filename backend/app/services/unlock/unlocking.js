@@ -16,11 +16,8 @@ export function createUnlocking(db) {
     /** The unlock token for the right password. `caller` is `{installId, address}`. */
     async exchangePassword(congressId, password, caller) {
       if (verifier.isBusy()) throw busy();
-      let stored;
-      const right = await limit(caller, async () => {
-        stored = await readPassword(db, congressId);
-        return Boolean(stored) && verifier.matches(password, stored.hash);
-      });
+      const stored = await readPassword(db, congressId);
+      const right = stored && (await limit(caller, verifier.guess(password, stored.hash)));
       if (!right) throw new AppError('wrong_password', 'Incorrect password', { status: 401 });
       return tokenFor(congressId, stored);
     },
