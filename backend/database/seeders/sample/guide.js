@@ -4,7 +4,7 @@ import { ACCESS_MAP } from './venue.js';
 export const CONGRESS_NAME = { nameJa: '架空心臓リハビリ学会 2027', nameEn: 'Fictional Cardiac Rehab 2027' };
 
 const sections = (entries) =>
-  entries.map(([heading, ...lines]) => [`<B>${heading}</B>`, ...lines].join('\n')).join('\n\n');
+  entries.map(([heading, ...lines]) => [`【${heading}】`, ...lines].join('\n')).join('\n\n');
 
 export const GUIDE_PAGES = [
   {
