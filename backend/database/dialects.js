@@ -1,5 +1,7 @@
 import { PostgresAdapter, sql } from 'kysely';
 
+export const MIGRATIONS_TABLE = 'migrations';
+
 export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 
 /** The column type for bytes. */
@@ -28,5 +30,7 @@ export async function* readRows(trx, table) {
 }
 
 export async function dropAllTables(trx) {
+  // First, since read transactions wait on this one.
+  await trx.schema.dropTable(MIGRATIONS_TABLE).execute();
   for (const table of (await listTables(trx)).reverse()) await trx.schema.dropTable(table).execute();
 }

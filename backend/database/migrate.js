@@ -1,10 +1,8 @@
 // Kysely's own migrator takes no lock between processes on SQLite, and cannot run inside a restore's transaction.
 import { AppError } from '../app/errors.js';
-import { listTables } from './dialects.js';
+import { listTables, MIGRATIONS_TABLE } from './dialects.js';
 import { MIGRATIONS } from './migrations/index.js';
 import { writeTransaction } from './transactions.js';
-
-export const MIGRATIONS_TABLE = 'migrations';
 
 export async function appliedMigrations(db) {
   if (!(await listTables(db)).includes(MIGRATIONS_TABLE)) return [];

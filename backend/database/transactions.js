@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { isPostgres } from './dialects.js';
+import { isPostgres, MIGRATIONS_TABLE } from './dialects.js';
 
 const WRITER_LOCK = 20270717;
 const lastWrite = new WeakMap();
@@ -29,5 +29,10 @@ export function writeTransaction(db, work) {
 /** Runs `work(trx)` on one unchanging view of the database, without holding up other processes' writers. */
 export function readTransaction(db, work) {
   if (db.isTransaction) return work(db);
-  return db.transaction().setAccessMode('read only').setIsolationLevel('repeatable read').execute(work);
+  const transaction = db.transaction().setAccessMode('read only').setIsolationLevel('repeatable read');
+  return transaction.execute(async (trx) => {
+    // A view taken during a restore would see the rebuilt tables as empty. This waits for it before taking one.
+    if (isPostgres(trx)) await sql`lock table ${sql.table(MIGRATIONS_TABLE)} in access share mode`.execute(trx);
+    return work(trx);
+  });
 }

@@ -1,12 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { backUp, restore } from '../app/services/backup/backups.js';
 import { countEvent } from '../app/services/counters.js';
 import { readEpoch } from '../app/services/epoch.js';
 import { saveDraft } from '../app/services/program/drafts.js';
 import { listTables } from '../database/dialects.js';
+import { readTransaction } from '../database/transactions.js';
 import { mailedCode, plainNote, STAFF, tokenFor } from './support/accounts.js';
 import { DATABASE_KINDS } from './support/databases.js';
 import { buildProgram, PASSWORD, range, tryPassword } from './support/programs.js';
@@ -58,6 +60,19 @@ describe.each(PAIRS)('a backup of %s, restored to %s', (from, to) => {
     expect((await target.call('GET', '/program/version')).body.congressId).toBe('test-congress');
     const { token } = (await tryPassword(source, PASSWORD)).body;
     expect((await target.call('GET', '/program/abstracts', { token })).status).toBe(200);
+  });
+
+  test('never shows a reader a half-restored database', async () => {
+    const countEditions = (trx) => trx.selectFrom('edition').select('version').execute();
+    const counts = new Set();
+    let restoring = true;
+    const restored = restore(target.db, file, target).finally(() => (restoring = false));
+    while (restoring) {
+      counts.add((await readTransaction(target.db, countEditions)).length);
+      await nextTurn();
+    }
+    await restored;
+    expect(counts).toEqual(new Set([1]));
   });
 
   test('can be undone from the copy that it leaves', async () => {

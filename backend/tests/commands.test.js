@@ -1,5 +1,8 @@
+import { once } from 'node:events';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { request } from 'node:http';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sharedData } from '@congress/core/testing/sharedData.js';
 import { SAMPLE_PASSWORD } from '../database/seeders/sample/index.js';
 import { runCommand } from './support/command.js';
@@ -110,6 +113,18 @@ test('a backup made while serving brings the program back', async () => {
   expect((await server.congress(['restore', file])).code).toBe(0);
   expect((await server.call('GET', '/program/snapshot')).body).toEqual(snapshot);
   expect(await readdir(server.dataDir)).toContainEqual(expect.stringMatching(/^before-restore/));
+});
+
+test('on SIGTERM the server finishes a request under way, then exits', async () => {
+  server = await startLiveServer({ workbook: await workbook(), password: PASSWORD });
+  const headers = { 'content-type': 'application/json', expect: '100-continue' };
+  const sent = request(`${server.url}/unlock`, { method: 'POST', headers });
+  await once(sent, 'continue');
+  const exited = server.kill('SIGTERM');
+  while (!server.logs().includes('stopping')) await sleep(10);
+  const [reply] = await once(sent.end(JSON.stringify({ password: PASSWORD })), 'response');
+  expect(reply.resume().statusCode).toBe(200);
+  expect(await exited).toMatchObject({ code: 0 });
 });
 
 test('a busy port, an unreachable database and a bad setting each get one plain line', async () => {

@@ -1,7 +1,7 @@
 import { mkdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { dropAllTables, listTables, readRows } from '../../../database/dialects.js';
-import { appliedMigrations, migrate, MIGRATIONS_TABLE } from '../../../database/migrate.js';
+import { dropAllTables, listTables, MIGRATIONS_TABLE, readRows } from '../../../database/dialects.js';
+import { appliedMigrations, migrate } from '../../../database/migrate.js';
 import { readTransaction, writeTransaction } from '../../../database/transactions.js';
 import { AppError } from '../../errors.js';
 import { startNewEpoch } from '../epoch.js';
