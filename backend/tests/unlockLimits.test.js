@@ -45,6 +45,19 @@ describe.each(DATABASE_KINDS)('unlock limits (%s)', (kind) => {
     expect((await atVenue(PASSWORD, 'neighbour')).status).toBe(200);
   });
 
+  test('a neighbour unlocks at the first try while twenty guessers keep at it', async () => {
+    await start();
+    await inOneWrite(300, (trx) => countEvent(trx, `unlock address ${VENUE}`, { windowMs: 60_000 }));
+    let guesses = 0;
+    let guessing = true;
+    const guessers = range(20).map(async () => {
+      while (guessing) await atVenue('wrong', `guess-${guesses++}`);
+    });
+    const reply = await atVenue(PASSWORD, 'neighbour').finally(() => (guessing = false));
+    await Promise.all(guessers);
+    expect(reply.status).toBe(200);
+  });
+
   test('a busy reply counts no failure against the install', async () => {
     await start();
     const now = holdClock();
