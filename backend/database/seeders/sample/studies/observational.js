@@ -124,7 +124,7 @@ export function writePrognosis(study, random) {
     `【方法】${cohort.methodsJa}主要評価項目は${years ? `${years}年以内の` : ''}${outcome.definitionJa}とし，${cohort.covariates.ja}で調整した${years ? 'Cox比例ハザード' : 'ロジスティック回帰'}モデルで解析した。`,
     `【結果】${cohort.foundJa}${outcome.ja}は全体で${total}例（${percent(total, exposed + unexposed)}）に生じ，該当群で高率であった（${rates}，${years ? 'log-rank検定' : 'χ<SUP>2</SUP>検定'} p<0.05）。` +
       `多変量解析でも${topic.ja}は独立した予測因子であった（${years ? 'ハザード比' : 'オッズ比'}${estimate}，95%信頼区間${low}–${high}，${p}）。${random.pick(['男女別の解析でも同様の傾向を示した。', '欠測値を多重代入法で補完しても結果は変わらなかった。', '既知の因子に加えるとモデルの判別能は向上した。'])}`,
-    `【結論】${topic.ja}の評価は，${outcome.ja}のリスクが高い患者の把握に役立つ。${topic.adviceJa}により転帰が改善するか，今後の検証が望まれる。`,
+    `【結論】${topic.ja}の評価は，${outcome.ja}のリスクが高い患者の把握に役立つ。該当する患者では${topic.adviceJa}が望まれる。`,
   ];
   const abstractEn = [
     `<B>Purpose:</B> ${population.backgroundEn} We assessed the prognostic value of ${topic.en}.`,

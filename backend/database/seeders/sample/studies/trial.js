@@ -59,7 +59,7 @@ export function writeTrial(study, random) {
   const abstractJa = [
     `【目的】${population.backgroundJa}${topic.rationaleJa}そこで，${topic.ja}の併用により${outcome.ja}が改善するかを検討した。`,
     `【方法】${periodJa(random.integer(2022, 2024), 2026, random)}に${ward ? '当院へ入院し心臓リハビリテーションを行った' : '当院の外来で登録した'}${population.ja}${cohort.size}例（${cohort.age}歳，男性${cohort.men}）を対象とし，` +
-      `${randomized ? '無作為に' : '導入の前後の時期により'}介入群${sizes[0]}例と対照群${sizes[1]}例に分けた。介入群では通常のプログラムに加え，${topic.protocolJa}。` +
+      `${randomized ? '無作為に' : '登録時期により'}介入群${sizes[0]}例と対照群${sizes[1]}例に分けた。介入群では通常のプログラムに加え，${topic.protocolJa}。` +
       `主要評価項目は${outcome.nameJa}とし，開始時から${ward ? '退院時' : `${months}か月後`}までの変化量を共分散分析で比較した。有意水準はp<0.05とした。`,
     `【結果】開始時の患者背景に群間差はなく，予定した介入の実施率は${completion}%であった。介入群の${outcome.ja}は${before.ja}から${after.ja}となり，` +
       (worked ? '変化量は対照群より有意に大きかった' : '変化量に対照群との有意差はなかった') +
