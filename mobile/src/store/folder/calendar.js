@@ -18,19 +18,22 @@ export const selectGoogleConnected = (state) => selectSetting(state, 'googleConn
 
 const destinationsOf = (state) => (selectGoogleConnected(state) ? ['device', 'google'] : ['device']);
 
-const say = (key, tone, values) => showToast({ text: i18n.t(`folder.calendar.${key}`, values), tone });
+const text = (key, values) => i18n.t(`folder.calendar.${key}`, values);
+
+const say = (key, tone, values) => showToast({ text: text(key, values), tone });
+
+const complain = (key, actionKey, run) =>
+  showToast({ text: text(key), tone: 'danger', action: { label: text(actionKey), run } });
 
 const reportFailure = (error, destination, retry) => (dispatch) => {
   const again = () => dispatch(retry());
   const reconnect = async () => (await dispatch(connectGoogle())) && again();
-  const failed = destination === 'google' ? 'googleFailed' : 'deviceFailed';
-  const [text, label, run] = {
-    denied: ['denied', 'openSettings', openAppSettings],
-    noCalendar: ['noCalendar', 'retry', again],
-    signIn: ['signInAgain', 'connect', reconnect],
-  }[error.reason] ?? [failed, 'retry', again];
-  const action = { label: i18n.t(`folder.calendar.${label}`), run };
-  dispatch(showToast({ text: i18n.t(`folder.calendar.${text}`), tone: 'danger', action }));
+  const byReason = {
+    denied: complain('denied', 'openSettings', openAppSettings),
+    noCalendar: complain('noCalendar', 'retry', again),
+    signIn: complain('signInAgain', 'connect', reconnect),
+  };
+  dispatch(byReason[error.reason] ?? complain(`${destination}Failed`, 'retry', again));
 };
 
 const remember = (congressId, done) =>
@@ -114,8 +117,8 @@ export const connectGoogle = () => async (dispatch) => {
     const connected = await (await loadGoogle()).account.connect();
     if (connected) await dispatch(changeSetting('googleConnected', true));
     return connected;
-  } catch (error) {
-    dispatch(reportFailure({ cause: error }, 'google', connectGoogle));
+  } catch {
+    dispatch(complain('connectFailed', 'retry', () => dispatch(connectGoogle())));
     return false;
   }
 };

@@ -25,8 +25,7 @@ export const unstar = (targetType, targetId) => async (dispatch) => {
   const done = await dispatch(
     changeFavorite(targetType, targetId, (favorite) => isLive(favorite) && deleteRecord(favorite)),
   );
-  if (done) dispatch(removeEventsOf(favoriteId(targetType, targetId)));
-  return done;
+  if (done) await dispatch(removeEventsOf(favoriteId(targetType, targetId)));
 };
 
 export const setFavoriteTag = (targetType, targetId, tagId, isOn) =>
