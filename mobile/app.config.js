@@ -1,0 +1,58 @@
+const { palettes } = require('./src/styles/colors.js');
+
+const applicationId = process.env.CONGRESS_APP_ID ?? 'org.example.congress';
+
+const fontFamily = (name, packageName, files) => ({
+  fontFamily: name,
+  fontDefinitions: files.map((file) => ({
+    path: require.resolve(`@expo-google-fonts/${packageName}/${file}/${name.replaceAll(' ', '')}_${file}.ttf`),
+    weight: parseInt(file, 10),
+  })),
+});
+
+const fonts = [
+  fontFamily('Montserrat', 'montserrat', ['400Regular', '500Medium', '600SemiBold', '700Bold']),
+  fontFamily('Noto Sans JP', 'noto-sans-jp', ['400Regular', '700Bold']),
+];
+
+const calendarPermission = 'The app adds the sessions you choose to your calendar, and keeps them up to date.';
+
+module.exports = {
+  name: 'Congress',
+  slug: 'congress-companion',
+  version: require('./package.json').version,
+  // The second scheme takes Google's OAuth redirect.
+  scheme: ['congress', applicationId],
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icons/icon.png',
+  locales: { ja: './assets/locales/ja.json' },
+  ios: {
+    bundleIdentifier: applicationId,
+    supportsTablet: true,
+    // Without this, a signed-out user's folder would not reach their next phone.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false, CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: applicationId,
+    adaptiveIcon: { foregroundImage: './assets/icons/adaptive-icon.png', backgroundColor: palettes.light.bar },
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'VIBRATE'].map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
+  web: { output: 'single' },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/icons/splash-icon.png', imageWidth: 160, backgroundColor: palettes.light.splash },
+    ],
+    [
+      'expo-font',
+      { android: { fonts }, ios: { fonts: fonts.flatMap((font) => font.fontDefinitions.map((file) => file.path)) } },
+    ],
+    ['expo-calendar', { calendarPermission, remindersPermission: false }],
+    // Its backup rules would leave the folder out of Android's backups.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-localization', { supportedLocales: ['ja', 'en'] }],
+    './plugins/withStorageSize.js',
+  ],
+};

@@ -1,0 +1,97 @@
+import axios from 'axios';
+import { serverAddress } from '../platform/system.js';
+import { ApiError } from './ApiError.js';
+
+/** Counted from the last progress, or a large download on venue Wi-Fi could never finish. */
+const STALL_MS = 15_000;
+
+export const http = axios.create({ validateStatus: null, transformResponse: [] });
+
+const watchers = new Set();
+
+/** Calls `listener(reached)` after each request. Returns a function that stops it. */
+export function watchReachability(listener) {
+  watchers.add(listener);
+  return () => watchers.delete(listener);
+}
+
+async function send(endpoint, { body, params, token, headers, bytes, onProgress, signal }) {
+  const baseURL = serverAddress();
+  if (!baseURL) throw new ApiError('offline');
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  let timer;
+  let settled = false;
+  const progressed = () => {
+    clearTimeout(timer);
+    if (!settled) timer = setTimeout(abort, STALL_MS);
+  };
+  progressed();
+  signal?.addEventListener('abort', abort);
+  try {
+    return await http.request({
+      ...endpoint,
+      baseURL,
+      params,
+      data: body,
+      headers: { Accept: 'application/json', ...(token && { Authorization: `Bearer ${token}` }), ...headers },
+      responseType: bytes ? 'arraybuffer' : 'text',
+      signal: controller.signal,
+      onUploadProgress: body && progressed,
+      onDownloadProgress: ({ loaded, total, event }) => {
+        progressed();
+        // A compressed reply counts its progress in uncompressed bytes.
+        const size = Number(event?.target?.getResponseHeader?.('X-Content-Length')) || total;
+        if (size && !settled) onProgress?.(Math.min(1, loaded / size));
+      },
+    });
+  } catch {
+    throw new ApiError('offline');
+  } finally {
+    settled = true;
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', abort);
+  }
+}
+
+function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new ApiError('offline');
+  }
+}
+
+function read({ status, headers, data }, { schema, bytes }) {
+  if (bytes) {
+    if (status !== 200 || !/^image\//.test(headers['content-type'])) throw new ApiError('invalid');
+    return new Uint8Array(data);
+  }
+  if (status === 204 && !schema) return null;
+  const body = parseJson(data);
+  if (status >= 300) {
+    if (typeof body?.error?.code !== 'string') throw new ApiError('offline');
+    const { code, message } = body.error;
+    throw new ApiError('refused', { status, code, message, body, retryAfter: Number(headers['retry-after']) || 0 });
+  }
+  if (!schema) return body;
+  const result = schema.safeParse(body);
+  if (!result.success) throw new ApiError('invalid');
+  return result.data;
+}
+
+/**
+ * Calls one of `endpoints` and resolves to its JSON, checked by the zod `schema`, or to an image's `bytes`.
+ * Other options: `body`, `params`, `token`, `headers`, `signal` and `onProgress(fraction)`. Rejects with an ApiError.
+ */
+export async function request(endpoint, options = {}) {
+  let reached = true;
+  try {
+    return read(await send(endpoint, options), options);
+  } catch (error) {
+    reached = error.kind !== 'offline';
+    throw error;
+  } finally {
+    if (!options.signal?.aborted) for (const watcher of watchers) watcher(reached);
+  }
+}

@@ -1,0 +1,5 @@
+/**
+ * Everything on the device is stored under this name. A release that changes a stored shape raises it, and migrates
+ * from the earlier names at launch.
+ */
+export const STORAGE_FORMAT = 'congress-1';

@@ -1,0 +1,41 @@
+/** Adds the text fonts after the first paint, which shows in the system's font and waits for nothing. */
+export function loadFonts() {
+  const link = document.querySelector('link[rel="fonts"]');
+  if (link) link.rel = 'stylesheet';
+}
+
+/**
+ * Has the service worker store every script, font and icon. Resolves to whether the app now opens offline, which it
+ * cannot without HTTPS. Call it only when all of this build's code is loaded: a newer build then takes over the cache
+ * without breaking this tab, and `onNewBuild` is called.
+ */
+export async function cacheApp(onNewBuild) {
+  const workers = navigator.serviceWorker;
+  if (!workers || __DEV__) return false;
+  const hadBuild = Boolean(workers.controller);
+  workers.oncontrollerchange = () => hadBuild && onNewBuild();
+
+  const registration = await workers.register('/sw.js');
+  const adopt = (worker) => {
+    const takeOver = () => worker.state === 'installed' && worker.postMessage({ type: 'SKIP_WAITING' });
+    worker.addEventListener('statechange', takeOver);
+    takeOver();
+  };
+  const arriving = registration.installing ?? registration.waiting;
+  if (arriving) adopt(arriving);
+  else registration.update().catch(() => {}); // Offline, the stored build serves.
+  registration.onupdatefound = () => adopt(registration.installing);
+
+  navigator.storage?.persist?.();
+  if (registration.active) return true;
+  return new Promise((resolve) => {
+    arriving.addEventListener('statechange', () => {
+      if (arriving.state === 'activated' || arriving.state === 'redundant') resolve(arriving.state === 'activated');
+    });
+  });
+}
+
+/** Safari clears a site's storage after a week without a visit, unless it is on the Home Screen. */
+export const suggestsHomeScreen = () => /iPhone|iPad/.test(navigator.userAgent) && !navigator.standalone;
+
+export const reloadApp = () => location.reload();

@@ -1,0 +1,1 @@
+export { bundledEdition, loadBundledSnapshot } from '../../assets/program/index.js';

@@ -1,0 +1,5 @@
+import 'react-native-gesture-handler';
+import 'react-native-get-random-values';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+preventAutoHideAsync();

@@ -1,0 +1,1 @@
+// A browser has all that the app needs.

@@ -1,0 +1,36 @@
+import { addEventListener, createURL, getInitialURL } from 'expo-linking';
+import { getLocales } from 'expo-localization';
+import { hide } from 'expo-splash-screen';
+import { Share } from 'react-native';
+
+/** Null in a build that was given no server. */
+export const serverAddress = () => process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '') || null;
+
+export const systemLanguages = () => getLocales().map((locale) => locale.languageCode);
+
+export const hideSplash = () => hide();
+
+export const linkSource = () => ({
+  prefixes: [createURL('/'), serverAddress()].filter(Boolean),
+  getInitialURL,
+  subscribe(listener) {
+    const subscription = addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+  // The OAuth library takes Google's redirect, which is no screen.
+  filter: (url) => !url.includes('oauthredirect'),
+});
+
+/** Resolves to 'shared', or to 'copied' where the link went to the clipboard instead. */
+export async function shareLink(title, path) {
+  const url = serverAddress() ? serverAddress() + path : createURL(path);
+  await Share.share({ title, message: `${title}\n${url}` });
+  return 'shared';
+}
+
+/** What a font size given in px must be multiplied by. A phone scales text by itself. */
+export const browserFontScale = () => 1;
+
+// Only a browser has a page.
+export function setPageTitle() {}
+export function setPageLanguage() {}

@@ -1,0 +1,24 @@
+import { startAbstracts } from './abstracts/start.js';
+import { startAccount } from './account/start.js';
+import { startFolder } from './folder/start.js';
+import { startNotices } from './notices/start.js';
+import { startOfflineCopy } from './offlineCopy.js';
+import { startProgramUpdates } from './program/update.js';
+import { startSearch } from './search/start.js';
+import { watchConnection } from './watchConnection.js';
+
+/** Runs once the first screen is drawn. Each part is a thunk that returns a function to stop it, as this one does. */
+export const startBackgroundWork = () => (dispatch) => {
+  const parts = [
+    watchConnection,
+    startFolder,
+    startAbstracts,
+    startProgramUpdates,
+    startNotices,
+    startAccount,
+    startSearch,
+    startOfflineCopy,
+  ];
+  const stops = parts.map((start) => dispatch(start()));
+  return () => stops.forEach((stop) => stop());
+};

@@ -1,0 +1,20 @@
+import { NO_FILTERS, knownFilters } from '@congress/core/program/filters.js';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { selectProgram } from './program/slice.js';
+import { rootReducer } from './rootReducer.js';
+
+const slice = createSlice({
+  name: 'filters',
+  initialState: NO_FILTERS,
+  reducers: {
+    filterToggled(state, { payload: { filter, id } }) {
+      state[filter] = state[filter].includes(id)
+        ? state[filter].filter((other) => other !== id)
+        : [...state[filter], id];
+    },
+    filtersCleared: () => NO_FILTERS,
+  },
+}).injectInto(rootReducer);
+
+export const { filterToggled, filtersCleared } = slice.actions;
+export const selectFilters = createSelector([selectProgram, slice.selectSlice], knownFilters);

@@ -1,0 +1,68 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { fetchImage } from '../api/program.js';
+import { i18n } from '../locales/i18n.js';
+import { cacheApp, reloadApp } from '../platform/appCache.js';
+import { bundledEdition } from '../platform/bundledProgram.js';
+import { hasImage, keepOnlyImages, storeImage } from '../platform/images.js';
+import { cameToForeground, reconnected } from './connection.js';
+import { listen } from './listen.js';
+import { programOpened, selectSnapshot } from './program/slice.js';
+import { readStoredSnapshot } from './program/stored.js';
+import { rootReducer } from './rootReducer.js';
+import { changeSetting, selectSetting } from './settings.js';
+import { showToast } from './toasts.js';
+
+const slice = createSlice({
+  name: 'offlineCopy',
+  // status is 'saving', 'ready' or 'incomplete'.
+  initialState: { status: 'saving', imagesStored: 0 },
+  reducers: {
+    statusChanged(state, { payload }) {
+      state.status = payload;
+    },
+    imageStored(state) {
+      state.imagesStored += 1;
+    },
+  },
+}).injectInto(rootReducer);
+
+export const selectOfflineStatus = (state) => slice.selectSlice(state).status;
+export const selectImagesStored = (state) => slice.selectSlice(state).imagesStored;
+
+async function storeImages(dispatch, snapshot) {
+  const urls = Object.keys(snapshot.imageSizes);
+  for (const url of urls) {
+    if (await hasImage(url)) continue;
+    await storeImage(url, await fetchImage(url));
+    dispatch(slice.actions.imageStored());
+  }
+  await keepOnlyImages(urls);
+  return true;
+}
+
+const completeCopy = () => async (dispatch, getState) => {
+  const offerReload = () =>
+    dispatch(showToast({ text: i18n.t('shell.newBuild'), action: { label: i18n.t('shell.reload'), run: reloadApp } }));
+  const announced = selectSetting(getState(), 'readyAnnounced');
+  const parts = await Promise.all(
+    [
+      cacheApp(offerReload),
+      storeImages(dispatch, selectSnapshot(getState())),
+      // A browser with full storage shows a program that it could not keep.
+      Promise.resolve(bundledEdition || announced || readStoredSnapshot()),
+    ].map((part) => part.catch(() => false)),
+  );
+  const ready = parts.every(Boolean);
+  dispatch(slice.actions.statusChanged(ready ? 'ready' : 'incomplete'));
+  if (ready && !announced && !bundledEdition) {
+    dispatch(showToast({ text: i18n.t('shell.offline.ready'), tone: 'success' }));
+    dispatch(changeSetting('readyAnnounced', true));
+  }
+};
+
+/** Keeps the app's files and the program's images on the device, and tries again whenever that may help. */
+export const startOfflineCopy = () => (dispatch) => {
+  let queue = dispatch(completeCopy());
+  const again = () => (queue = queue.then(() => dispatch(completeCopy())));
+  return dispatch(listen([programOpened, reconnected, cameToForeground], again));
+};

@@ -1,0 +1,43 @@
+import { watchReachability } from '../api/client.js';
+import { fetchEdition } from '../api/program.js';
+import { watchForeground, watchNetwork } from '../platform/lifecycle.js';
+import { cameToForeground, offlineChanged, reconnected, selectIsOffline, wentToBackground } from './connection.js';
+import { applyLanguage } from './settings.js';
+
+// Walking back into Wi-Fi range, or passing a captive portal, often raises no network event.
+const PROBE_MS = 30_000;
+
+export const watchConnection = () => (dispatch, getState) => {
+  let connected = true;
+  let inForeground = true;
+  let lastPrompt = -Infinity;
+  const prompt = () => {
+    lastPrompt = performance.now();
+    dispatch(reconnected());
+  };
+  const probe = setInterval(() => {
+    if (inForeground && selectIsOffline(getState())) fetchEdition().catch(() => {});
+  }, PROBE_MS);
+
+  const stops = [
+    () => clearInterval(probe),
+    watchReachability((reached) => {
+      const wasOffline = selectIsOffline(getState());
+      dispatch(offlineChanged(!reached));
+      // Spaced out, since one call that always fails beside one that succeeds would prompt each other for ever.
+      if (reached && wasOffline && performance.now() - lastPrompt > PROBE_MS / 2) prompt();
+    }),
+    watchNetwork((isConnected) => {
+      if (!isConnected) dispatch(offlineChanged(true));
+      else if (!connected) prompt();
+      connected = isConnected;
+    }),
+    watchForeground((isInForeground) => {
+      if (isInForeground === inForeground) return;
+      inForeground = isInForeground;
+      if (inForeground) dispatch(applyLanguage());
+      dispatch(inForeground ? cameToForeground() : wentToBackground());
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
+};

@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+
+const styles = StyleSheet.create({
+  text: { fontFamily: '"Montserrat Variable", "Noto Sans JP Variable", sans-serif' },
+});
+
+export const fontFor = () => styles.text;
+
+export const anyTextFont = styles.text;
