@@ -1,26 +1,62 @@
 import { editionOf, supersedes } from '@congress/core/program/edition.js';
+import { createAction } from '@reduxjs/toolkit';
 import { fetchEdition, fetchSnapshot } from '../../api/program.js';
+import { i18n } from '../../locales/i18n.js';
 import { cameToForeground, reconnected } from '../connection.js';
 import { listen } from '../listen.js';
+import { perStore } from '../perStore.js';
+import { showToast } from '../toasts.js';
+import { recordUpdate } from './changes.js';
+import { problemOf } from './problems.js';
 import { programOpened, selectSnapshot } from './slice.js';
 import { storeSnapshot } from './stored.js';
 
-/** Takes the server's program if it is newer. Resolves to 'updated', 'current' or 'failed'. */
-export const checkForUpdate = () => async (dispatch, getState) => {
-  const isNewer = (edition) => {
-    const current = selectSnapshot(getState());
-    return supersedes(edition, current && editionOf(current));
-  };
-  try {
-    if (selectSnapshot(getState()) && !isNewer(await fetchEdition())) return 'current';
-    const snapshot = await fetchSnapshot();
-    if (!isNewer(editionOf(snapshot))) return 'current';
-    await storeSnapshot(snapshot);
-    dispatch(programOpened(snapshot));
-    return 'updated';
-  } catch {
-    return 'failed';
-  }
+/** The user asks to see "What changed". The store cannot navigate, so the app listens for this. */
+export const changesRequested = createAction('program/changesRequested');
+
+// `unsaved` is true while a browser shows a program that it had no room to keep.
+const workOf = perStore(() => ({ check: null, unsaved: false }));
+
+const announce = (hasChanges) => (dispatch) => {
+  const action = { label: i18n.t('updates.whatChanged'), run: () => dispatch(changesRequested()) };
+  dispatch(showToast({ text: i18n.t('updates.announced'), tone: 'success', ...(hasChanges && { action }) }));
+};
+
+const check = () => async (dispatch, getState) => {
+  const work = workOf(getState);
+  const save = (snapshot) =>
+    storeSnapshot(snapshot).then(
+      () => true,
+      () => false,
+    );
+  const before = selectSnapshot(getState());
+  const isNewer = (edition) => supersedes(edition, before && editionOf(before));
+
+  if (work.unsaved) work.unsaved = !(await save(before));
+  if (before && !isNewer(await fetchEdition())) return 'current';
+  const snapshot = await fetchSnapshot();
+  // A cache on the way gave an older program than the server has just named.
+  if (!isNewer(editionOf(snapshot))) return 'invalid';
+
+  const saved = await save(snapshot);
+  // Showing it would bring the old program back at the next launch, without a word.
+  if (!saved && before && !work.unsaved) return 'storage';
+  work.unsaved = !saved;
+  dispatch(programOpened(snapshot));
+  if (before) dispatch(announce(await dispatch(recordUpdate(before, snapshot))));
+  return 'updated';
+};
+
+/**
+ * Takes the server's program if it is newer: validated, stored in one step, and only then shown. Resolves to 'updated',
+ * 'current' or one of `problemOf`. A call during a check shares that check.
+ */
+export const checkForUpdate = () => (dispatch, getState) => {
+  const work = workOf(getState);
+  work.check ??= dispatch(check())
+    .catch(problemOf)
+    .finally(() => (work.check = null));
+  return work.check;
 };
 
 export const startProgramUpdates = () => (dispatch) => {

@@ -1,0 +1,18 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { rootReducer } from '../rootReducer.js';
+
+// The password itself never enters the store.
+const slice = createSlice({
+  name: 'unlockSheet',
+  // stage is 'typing', 'checking', 'busy' (waiting for a crowded server) or 'downloading'.
+  initialState: { open: false, stage: 'typing', problem: null },
+  reducers: {
+    openUnlockSheet: (state) => ({ ...state, open: true, problem: null }),
+    closeUnlockSheet: (state) => ({ ...state, open: false }),
+    stageReached: (state, { payload }) => ({ ...state, stage: payload, problem: null }),
+    attemptEnded: (state, { payload = null }) => ({ ...state, stage: 'typing', problem: payload }),
+  },
+}).injectInto(rootReducer);
+
+export const { openUnlockSheet, closeUnlockSheet, stageReached, attemptEnded } = slice.actions;
+export const selectUnlockSheet = slice.selectSlice;

@@ -1,0 +1,89 @@
+import { requestToken } from '../../api/unlock.js';
+import { i18n } from '../../locales/i18n.js';
+import { problemOf } from '../program/problems.js';
+import { selectCongressId } from '../program/slice.js';
+import { checkForUpdate } from '../program/update.js';
+import { showToast } from '../toasts.js';
+import { acceptGrant, lockAbstracts, refreshAbstracts } from './refresh.js';
+import { attemptEnded, closeUnlockSheet, selectUnlockSheet, stageReached } from './sheet.js';
+import { selectAbstracts } from './slice.js';
+import { readInstallId } from './stored.js';
+import { blockedFor, passwordAccepted, passwordRefused, selectWaitSeconds } from './wait.js';
+
+const MAX_BUSY_REPLIES = 30;
+
+const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
+/** Keeps asking a crowded server for as long as the sheet is open. */
+const askServer = (password) => async (dispatch, getState) => {
+  const installId = await readInstallId();
+  for (let replies = 1; ; replies += 1) {
+    try {
+      return await requestToken(password, installId);
+    } catch (error) {
+      if (error.code !== 'busy' || replies === MAX_BUSY_REPLIES) throw error;
+      dispatch(stageReached('busy'));
+      // Spread out, or a whole hall would come back in the same instant.
+      await pause(((error.retryAfter || 1) + Math.random()) * 1000);
+      if (!selectUnlockSheet(getState()).open) throw error;
+    }
+  }
+};
+
+const explainRefusal = (error) => (dispatch) => {
+  switch (error.code) {
+    case 'wrong_password':
+      dispatch(passwordRefused());
+      return 'incorrect';
+    case 'too_large':
+      return 'incorrect';
+    case 'blocked':
+      dispatch(blockedFor(error.retryAfter));
+      return null;
+    case 'busy':
+      return 'busy';
+    default:
+      return problemOf(error);
+  }
+};
+
+/** Resolves to a problem that keeps the password field on screen, or to null. */
+const attempt = (password) => async (dispatch, getState) => {
+  const grant = await dispatch(askServer(password));
+  dispatch(passwordAccepted());
+  if (grant.congressId !== selectCongressId(getState())) {
+    const outcome = await dispatch(checkForUpdate());
+    if (grant.congressId !== selectCongressId(getState())) {
+      return outcome === 'current' || outcome === 'updated' ? 'otherCongress' : outcome;
+    }
+  }
+  await dispatch(acceptGrant(grant));
+  dispatch(stageReached('downloading'));
+  const problem = await dispatch(refreshAbstracts());
+  if (problem === 'revoked') return 'server';
+  if (selectAbstracts(getState()) && !problem) {
+    dispatch(closeUnlockSheet());
+    dispatch(showToast({ text: i18n.t('abstracts.unlocked'), tone: 'success' }));
+  }
+  return null;
+};
+
+export const submitPassword = (typed) => async (dispatch, getState) => {
+  if (selectUnlockSheet(getState()).stage !== 'typing' || selectWaitSeconds(getState())) return;
+  const password = typed.trim();
+  if (!password) {
+    dispatch(attemptEnded('empty'));
+    return;
+  }
+  dispatch(stageReached('checking'));
+  dispatch(attemptEnded(await dispatch(attempt(password)).catch((error) => dispatch(explainRefusal(error)))));
+};
+
+export const lockAgain = () => async (dispatch) => {
+  try {
+    await dispatch(lockAbstracts());
+    dispatch(showToast({ text: i18n.t('abstracts.lockedAgain'), tone: 'success' }));
+  } catch {
+    dispatch(showToast({ text: i18n.t('abstracts.lockFailed'), tone: 'danger' }));
+  }
+};

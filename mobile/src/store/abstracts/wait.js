@@ -1,0 +1,58 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { readValue, writeValue } from '../../platform/keyValue.js';
+import { listen } from '../listen.js';
+import { rootReducer } from '../rootReducer.js';
+
+// The wait never reads the clock, which a user can change. It counts the time that the app runs, and stores what is left.
+
+export const MAX_FAILURES = 5;
+const WAIT_SECONDS = 60;
+const KEY = 'unlock-wait';
+
+const slice = createSlice({
+  name: 'unlockWait',
+  initialState: { failures: 0, seconds: 0 },
+  reducers: {
+    waitRestored: (_, { payload }) => payload,
+    passwordRefused: ({ failures }) =>
+      failures + 1 < MAX_FAILURES ? { failures: failures + 1, seconds: 0 } : { failures: 0, seconds: WAIT_SECONDS },
+    blockedFor: (_, { payload }) => ({ failures: 0, seconds: Math.min(payload || WAIT_SECONDS, WAIT_SECONDS) }),
+    passwordAccepted: () => ({ failures: 0, seconds: 0 }),
+    ticked: (state, { payload }) => ({ ...state, seconds: payload }),
+  },
+}).injectInto(rootReducer);
+
+const { waitRestored, ticked } = slice.actions;
+export const { passwordRefused, blockedFor, passwordAccepted } = slice.actions;
+export const selectWaitSeconds = (state) => slice.selectSlice(state).seconds;
+export const selectTriesLeft = (state) => MAX_FAILURES - slice.selectSlice(state).failures;
+
+export const startWait = () => (dispatch, getState) => {
+  let timer;
+  let stopped = false;
+  const countDown = () => {
+    clearInterval(timer);
+    const seconds = selectWaitSeconds(getState());
+    if (!seconds || stopped) return;
+    const end = performance.now() + seconds * 1000;
+    timer = setInterval(() => {
+      const left = Math.max(0, Math.round((end - performance.now()) / 1000));
+      if (!left) clearInterval(timer);
+      dispatch(ticked(left));
+    }, 1000);
+  };
+  // If this cannot be stored, the server still holds the device to its wait.
+  const save = () => writeValue(KEY, slice.selectSlice(getState())).catch(() => {});
+
+  const changes = [passwordRefused, blockedFor, passwordAccepted];
+  const stops = [dispatch(listen([...changes, waitRestored], countDown)), dispatch(listen([...changes, ticked], save))];
+  readValue(KEY).then(
+    (stored) => stored && dispatch(waitRestored(stored)),
+    () => {},
+  );
+  return () => {
+    stopped = true;
+    clearInterval(timer);
+    stops.forEach((stop) => stop());
+  };
+};
