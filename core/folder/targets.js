@@ -2,8 +2,6 @@
 import { resolveTarget } from '../program/lookups.js';
 import { describeTarget } from './records.js';
 
-export const targetKey = (targetType, targetId) => `${targetType}/${targetId}`;
-
 /** When and where, as one comparable text. A favorite's `seen` is the one that the user last looked at. */
 export const placeOf = ({ start, end, roomIds }) =>
   JSON.stringify([Date.parse(start), Date.parse(end), [...roomIds].sort()]);

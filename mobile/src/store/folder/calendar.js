@@ -18,7 +18,7 @@ export const selectGoogleConnected = (state) => selectSetting(state, 'googleConn
 
 const destinationsOf = (state) => (selectGoogleConnected(state) ? ['device', 'google'] : ['device']);
 
-const text = (key, values) => i18n.t(`folder.calendar.${key}`, values);
+const text = (key, values) => i18n.t(`calendar.${key}`, values);
 
 const say = (key, tone, values) => showToast({ text: text(key, values), tone });
 

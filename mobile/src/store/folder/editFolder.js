@@ -7,7 +7,7 @@ import { updateFolder } from './folderThunks.js';
 
 /** What a record should remember of its session or talk, or null if the program has no such item. */
 export function currentTarget(program, targetType, targetId) {
-  const live = targetType !== 'none' && resolveTarget(program, targetType, targetId);
+  const live = ['session', 'talk'].includes(targetType) && resolveTarget(program, targetType, targetId);
   return live ? describeTarget(live) : null;
 }
 

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { useBusy } from '../../hooks/useBusy.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import { selectGoogleConnected } from '../../store/folder/calendar.js';
+import { Button } from '../common/Button.js';
+import { ConfirmDialog } from '../common/ConfirmDialog.js';
+
+/**
+ * Calls `run(destination)`. With Google connected it asks which calendar: writing to both would show each event twice
+ * on a phone whose own calendar is that Google account's.
+ */
+export function CalendarButton({ icon, label, run }) {
+  const { t } = useLocale();
+  const hasGoogle = useSelector(selectGoogleConnected);
+  const [isAsking, setAsking] = useState(false);
+  const [busy, whileBusy] = useBusy();
+  const close = () => setAsking(false);
+
+  function start(destination) {
+    close();
+    return whileBusy(() => run(destination));
+  }
+
+  const choices = ['google', 'device'].map((name) => ({ label: t(`calendar.${name}`), onPress: () => start(name) }));
+  const actions = [...choices, { label: t('common.cancel'), kind: 'secondary', onPress: close }];
+  return (
+    <>
+      <Button
+        kind="secondary"
+        icon={icon}
+        label={label}
+        busy={busy}
+        onPress={() => (hasGoogle ? setAsking(true) : start('device'))}
+      />
+      {isAsking && <ConfirmDialog visible title={t('calendar.choose')} actions={actions} onClose={close} />}
+    </>
+  );
+}

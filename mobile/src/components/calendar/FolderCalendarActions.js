@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { useBusy } from '../../hooks/useBusy.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import { exportToCalendar, syncCalendars } from '../../store/folder/calendar.js';
+import { Button } from '../common/Button.js';
+import { CalendarButton } from './CalendarButton.js';
+
+export function FolderCalendarActions() {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const [busy, whileBusy] = useBusy();
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        kind="secondary"
+        icon="sync-outline"
+        label={t('calendar.sync')}
+        busy={busy}
+        onPress={() => whileBusy(() => dispatch(syncCalendars()))}
+      />
+      <CalendarButton
+        icon="calendar-outline"
+        label={t('calendar.exportAll')}
+        run={(destination) => dispatch(exportToCalendar(destination))}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+import { View } from 'react-native';
+import { Text } from '../common/Text.js';
+
+const GROUNDS = { warning: 'bg-warning-tint', danger: 'bg-danger-tint', soft: 'bg-sunken' };
+
+export function Badge({ label, tone = 'soft' }) {
+  return (
+    <View className={`shrink self-start rounded-sm px-2 py-0.5 ${GROUNDS[tone]}`}>
+      <Text size="xs" weight="bold" tone={tone}>
+        {label}
+      </Text>
+    </View>
+  );
+}

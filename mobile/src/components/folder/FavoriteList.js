@@ -1,0 +1,87 @@
+import { groupByDay, groupByTag } from '@congress/core/folder/views.js';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { useLocale } from '../../hooks/useLocale.js';
+import { selectFavoriteEntries, selectTagRecords } from '../../store/folder/selectors.js';
+import { changeSetting, selectSetting } from '../../store/settings.js';
+import { FolderCalendarActions } from '../calendar/FolderCalendarActions.js';
+import { EmptyState } from '../common/EmptyState.js';
+import { List } from '../common/List.js';
+import { Pill } from '../common/Pill.js';
+import { Text } from '../common/Text.js';
+import { FavoriteRow } from './FavoriteRow.js';
+import { TagName } from './TagName.js';
+
+const GROUPINGS = { byTag: groupByTag, byTime: groupByDay };
+
+const rowsOf = (groups) =>
+  groups.flatMap((group) => [
+    { key: group.key, group },
+    ...group.entries.map((entry) => ({ key: `${group.key}/${entry.favorite.id}`, entry })),
+  ]);
+
+function GroupHeading({ group }) {
+  const { t, day } = useLocale();
+  const withoutTag = () => t(group.tag === null ? 'folder.untagged' : 'folder.removed');
+  return (
+    <View className="pb-2 pt-3">
+      {group.tag ? (
+        <TagName tag={group.tag} heading weight="bold" />
+      ) : (
+        <Text heading weight="bold">
+          {group.day ? day(group.day) : withoutTag()}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const renderRow = ({ item: { group, entry } }) =>
+  group ? (
+    <GroupHeading group={group} />
+  ) : (
+    <View className="pb-2">
+      <FavoriteRow favorite={entry.favorite} tags={entry.tags} />
+    </View>
+  );
+
+export function FavoriteList() {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const entries = useSelector(selectFavoriteEntries);
+  const tags = useSelector(selectTagRecords);
+  const grouping = useSelector((state) => selectSetting(state, 'folderGrouping')) ?? 'byTag';
+  const rows = useMemo(() => rowsOf(GROUPINGS[grouping](entries, tags)), [grouping, entries, tags]);
+
+  const header = (
+    <View className="gap-2">
+      <FolderCalendarActions />
+      {rows.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {Object.keys(GROUPINGS).map((name) => (
+            <Pill
+              key={name}
+              label={t(`folder.${name}`)}
+              selected={name === grouping}
+              onPress={() => dispatch(changeSetting('folderGrouping', name))}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+
+  return (
+    <List
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => (row.group ? 'heading' : 'favorite')}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <EmptyState icon="star-outline" title={t('folder.empty.title')} hint={t('folder.empty.hint')} />
+      }
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { isUpdated } from '@congress/core/folder/targets.js';
+import { resolveTarget } from '@congress/core/program/lookups.js';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { useLocale } from '../../hooks/useLocale.js';
+import { useProgram } from '../../hooks/useProgram.js';
+import { unstar } from '../../store/folder/favorites.js';
+import { Card } from '../common/Card.js';
+import { IconButton } from '../common/IconButton.js';
+import { TargetRow } from '../program/TargetRow.js';
+import { Badge } from './Badge.js';
+import { TagName } from './TagName.js';
+import { TargetSummary } from './TargetSummary.js';
+
+export function FavoriteRow({ favorite, tags }) {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const program = useProgram();
+  const { targetType, targetId } = favorite;
+  const target = resolveTarget(program, targetType, targetId);
+
+  // With no detail screen to open, the row itself offers the way out.
+  if (!target) {
+    return (
+      <Card className="flex-row items-center justify-between p-3">
+        <TargetSummary record={favorite} />
+        <IconButton
+          icon="trash-outline"
+          label={t('folder.removeFavorite')}
+          onPress={() => dispatch(unstar(targetType, targetId))}
+        />
+      </Card>
+    );
+  }
+
+  const updated = isUpdated(program, favorite);
+  return (
+    <TargetRow target={target}>
+      {(updated || tags.length > 0) && (
+        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+          {updated && <Badge tone="warning" label={t('folder.updated')} />}
+          {tags.map((tag) => (
+            <TagName key={tag.id} tag={tag} size="sm" tone="soft" />
+          ))}
+        </View>
+      )}
+    </TargetRow>
+  );
+}

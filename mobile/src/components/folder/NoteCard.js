@@ -1,0 +1,25 @@
+import { useLocale } from '../../hooks/useLocale.js';
+import { useOpenNote } from '../../hooks/useOpenNote.js';
+import { Card } from '../common/Card.js';
+import { Text } from '../common/Text.js';
+import { Badge } from './Badge.js';
+import { TargetSummary } from './TargetSummary.js';
+
+// More than three lines' worth at any width. Laying out a whole note to show three lines of it is slow.
+const PREVIEW_LENGTH = 300;
+
+export function NoteCard({ note, showTarget }) {
+  const { t } = useLocale();
+  const openNote = useOpenNote();
+  const preview = note.text.trim().slice(0, PREVIEW_LENGTH);
+  return (
+    <Card className="gap-2 p-3" onPress={() => openNote({ id: note.id })}>
+      {showTarget && note.targetType !== 'none' && <TargetSummary record={note} />}
+      <Text numberOfLines={3} tone={preview ? 'ink' : 'muted'}>
+        {preview || t('folder.notes.blank')}
+      </Text>
+      {note.isDraft && <Badge tone="danger" label={t('folder.notes.notSaved')} />}
+      {Boolean(note.copyOf) && <Badge tone="warning" label={t('folder.notes.copy')} />}
+    </Card>
+  );
+}

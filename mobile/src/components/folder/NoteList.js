@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useLocale } from '../../hooks/useLocale.js';
+import { useOpenNote } from '../../hooks/useOpenNote.js';
+import { selectNotes } from '../../store/folder/selectors.js';
+import { Button } from '../common/Button.js';
+import { EmptyState } from '../common/EmptyState.js';
+import { List } from '../common/List.js';
+import { NoteCard } from './NoteCard.js';
+
+const renderNote = ({ item }) => (
+  <View className="pt-2">
+    <NoteCard note={item} showTarget />
+  </View>
+);
+
+export function NoteList() {
+  const { t } = useLocale();
+  const openNote = useOpenNote();
+  return (
+    <List
+      data={useSelector(selectNotes)}
+      renderItem={renderNote}
+      keyExtractor={(note) => note.id}
+      ListHeaderComponent={<Button icon="add" label={t('folder.notes.new')} onPress={() => openNote({})} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon="document-text-outline"
+          title={t('folder.notes.emptyTitle')}
+          hint={t('folder.notes.emptyHint')}
+        />
+      }
+    />
+  );
+}

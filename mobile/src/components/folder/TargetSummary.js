@@ -1,0 +1,30 @@
+import { presentTarget } from '@congress/core/folder/targets.js';
+import { View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
+import { useProgram } from '../../hooks/useProgram.js';
+import { RichText } from '../common/RichText.js';
+import { Text } from '../common/Text.js';
+import { Badge } from './Badge.js';
+
+/** The title and time of the session or talk that a favorite or a note points at, greyed if the program has lost it. */
+export function TargetSummary({ record }) {
+  const { t, text, when } = useLocale();
+  const { status, title, start, end } = presentTarget(useProgram(), record);
+  return (
+    <View className="shrink gap-1">
+      <RichText
+        source={text(title, 'title')}
+        size="sm"
+        weight="semibold"
+        tone={status === 'live' ? 'brand' : 'muted'}
+        numberOfLines={2}
+      />
+      {start && (
+        <Text size="sm" tone="muted">
+          {when(start, end)}
+        </Text>
+      )}
+      {status !== 'live' && <Badge label={t(`folder.${status}`)} />}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Screen } from '../../components/common/Screen.js';
+import { Segments } from '../../components/common/Segments.js';
+import { FavoriteList } from '../../components/folder/FavoriteList.js';
+import { NoteList } from '../../components/folder/NoteList.js';
+import { TagList } from '../../components/folder/TagList.js';
+import { WhenFolderReady } from '../../components/folder/WhenFolderReady.js';
+import { useLocale } from '../../hooks/useLocale.js';
+
+const SEGMENTS = { favorites: FavoriteList, notes: NoteList, tags: TagList };
+
+export function FolderScreen() {
+  const { t } = useLocale();
+  const [segment, setSegment] = useState('favorites');
+  const options = Object.keys(SEGMENTS).map((value) => ({ value, label: t(`folder.segments.${value}`) }));
+  const Segment = SEGMENTS[segment];
+  return (
+    <Screen title={t('folder.title')} back={false}>
+      <View className="w-full max-w-reading self-center px-4 pt-3">
+        <Segments label={t('folder.show')} options={options} value={segment} onChange={setSegment} />
+      </View>
+      <WhenFolderReady>
+        <Segment />
+      </WhenFolderReady>
+    </Screen>
+  );
+}

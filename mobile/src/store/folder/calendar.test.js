@@ -1,0 +1,70 @@
+import { favoriteId } from '@congress/core/folder/edits.js';
+import { at } from '@congress/core/testing/snapshots.js';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { i18n } from '../../locales/i18n.js';
+import { loadCalendar, loadGoogle } from '../../platform/calendars/calendars.js';
+import { createMemoryCalendar } from '../../platform/calendars/memoryCalendar.js';
+import { programOpened } from '../program/slice.js';
+import { selectToast } from '../toasts.js';
+import { connectGoogle, exportToCalendar, syncCalendars } from './calendar.js';
+import { star, unstar } from './favorites.js';
+import { openStore, snapshotWith } from './testing/folderStore.js';
+
+jest.mock('../../platform/calendars/calendars.js', () => ({ loadCalendar: jest.fn(), loadGoogle: jest.fn() }));
+
+let calendars;
+let store;
+const toast = () => selectToast(store.getState());
+const startsIn = (destination) => [...calendars[destination].events.values()].map((event) => event.start);
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  await i18n.changeLanguage('en');
+  calendars = { device: createMemoryCalendar(), google: createMemoryCalendar() };
+  loadCalendar.mockImplementation(async (destination) => calendars[destination]);
+  const connect = async () => {
+    calendars.google.failure = null;
+    return true;
+  };
+  loadGoogle.mockResolvedValue({ account: { connect } });
+  store = await openStore();
+  await store.dispatch(connectGoogle());
+  await store.dispatch(star('talk', 't1'));
+  await store.dispatch(star('talk', 't2'));
+});
+
+test('two talks of one session, exported twice, moved and synced, are two events at the new time', async () => {
+  await Promise.all(['device', 'device', 'google'].map((destination) => store.dispatch(exportToCalendar(destination))));
+  await store.dispatch(star('session', 's2'));
+  store.dispatch(programOpened(snapshotWith({ start: at('09:30') })));
+  await store.dispatch(syncCalendars());
+  expect([startsIn('device'), startsIn('google')]).toEqual(Array(2).fill([at('09:30'), at('09:30')]));
+
+  await store.dispatch(syncCalendars());
+  expect(toast().text).toBe('Your calendar is up to date');
+});
+
+test.each([
+  ['unavailable', 'Google Calendar could not be updated', 'Retry'],
+  ['signIn', 'Connect Google Calendar again to continue', 'Connect'],
+])('after Google fails as %s, the toast adds the same item again', async (failure, text, label) => {
+  calendars.google.failure = failure;
+  await store.dispatch(exportToCalendar('google', favoriteId('talk', 't1')));
+  expect(toast()).toMatchObject({ text, action: { label } });
+
+  if (failure === 'unavailable') calendars.google.failure = null;
+  await toast().action.run();
+  expect([startsIn('google').length, toast().text]).toEqual([1, 'Added to your calendar']);
+});
+
+test("one calendar's failure spares the other, and the removal is made up at the next sync", async () => {
+  await store.dispatch(exportToCalendar('device'));
+  await store.dispatch(exportToCalendar('google'));
+  calendars.device.failure = 'denied';
+  await store.dispatch(unstar('talk', 't1'));
+  expect([startsIn('device').length, startsIn('google').length]).toEqual([2, 1]);
+
+  calendars.device.failure = null;
+  await (await openStore()).dispatch(syncCalendars());
+  expect(startsIn('device')).toHaveLength(1);
+});

@@ -1,0 +1,127 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { programOpened } from '../program/slice.js';
+import { createStore } from '../store.js';
+import { selectToast } from '../toasts.js';
+import { setFavoriteTag, star, unstar } from './favorites.js';
+import { selectFolder } from './folderSlice.js';
+import { eraseFolder, loadWholeFolder } from './folderThunks.js';
+import { deleteNote, saveNote } from './notes.js';
+import { openNote } from './openNote.js';
+import { restoreStars, selectFavorite } from './stars.js';
+import { saveTag } from './tags.js';
+import { openStore, snapshotWith } from './testing/folderStore.js';
+
+const identity = { id: 'n1', targetType: 'none', targetId: null };
+const draft = (text, baseText = '', id = 'n1') => ({ ...identity, id, text, baseText });
+const textsOf = (store) => Object.values(selectFolder(store.getState()).notes).map((note) => note.text);
+const starOf = (store) => selectFavorite(store.getState(), 'session', 's1');
+const failNextWrite = () => AsyncStorage.setItem.mockRejectedValueOnce(new Error('full'));
+const addTag = async (store, name) => (await store.dispatch(saveTag({ name, color: '#215878' }))).tag;
+
+beforeEach(() => AsyncStorage.clear());
+
+test('launch reads the stars and no note', async () => {
+  const earlier = await openStore();
+  await earlier.dispatch(star('session', 's1'));
+  await earlier.dispatch(saveNote(draft('text')));
+  AsyncStorage.multiGet.mockClear();
+
+  const store = createStore();
+  store.dispatch(programOpened(snapshotWith()));
+  await store.dispatch(restoreStars());
+  expect(starOf(store)).toBeDefined();
+  expect(AsyncStorage.multiGet.mock.calls.flat(2)).toEqual([expect.stringContaining('/favorites/')]);
+});
+
+test('each congress has its own folder, and erasing removes them all', async () => {
+  const store = await openStore();
+  await store.dispatch(star('session', 's1'));
+  store.dispatch(programOpened(snapshotWith({}, { congress: { id: 'next-year', nameJa: '次回', nameEn: '' } })));
+  expect(starOf(store)).toBeUndefined();
+  await store.dispatch(saveNote(draft('next year')));
+
+  store.dispatch(programOpened(snapshotWith()));
+  await store.dispatch(loadWholeFolder());
+  expect([Boolean(starOf(store)), textsOf(store)]).toEqual([true, []]);
+  await store.dispatch(eraseFolder());
+  expect([starOf(store), await AsyncStorage.getAllKeys()]).toEqual([undefined, []]);
+});
+
+test("a tab that has not heard of another's changes does not overwrite them", async () => {
+  const first = await openStore();
+  const [a, b] = [await addTag(first, 'a'), await addTag(first, 'b')];
+  await first.dispatch(star('session', 's1'));
+  await first.dispatch(saveNote(draft('base')));
+  const second = await openStore();
+
+  await first.dispatch(setFavoriteTag('session', 's1', a.id, true));
+  await first.dispatch(saveNote(draft('first', 'base')));
+  await second.dispatch(setFavoriteTag('session', 's1', b.id, true));
+  await second.dispatch(saveNote(draft('second', 'base')));
+
+  const later = await openStore();
+  expect(starOf(later).tagIds).toEqual([a.id, b.id]);
+  expect(textsOf(later).sort()).toEqual(['first', 'second']);
+});
+
+test('starring again brings the tags back', async () => {
+  const store = await openStore();
+  const tag = await addTag(store, 'a');
+  await store.dispatch(star('session', 's1'));
+  await store.dispatch(setFavoriteTag('session', 's1', tag.id, true));
+  await store.dispatch(unstar('session', 's1'));
+  await store.dispatch(star('session', 's1'));
+  expect(starOf(store).tagIds).toEqual([tag.id]);
+});
+
+test('a star that cannot be written is not shown, and the user is told', async () => {
+  const store = await openStore();
+  failNextWrite();
+  await store.dispatch(star('session', 's1'));
+  expect([starOf(store), selectToast(store.getState()).tone]).toEqual([undefined, 'danger']);
+});
+
+test('a note that cannot be written outlives its editor, and is stored once there is room', async () => {
+  const store = await openStore();
+  await store.dispatch(saveNote(draft('old', '', 'n0')));
+  const editor = openNote(store, identity, () => {});
+  editor.type('precious');
+  failNextWrite();
+  await editor.flush();
+  expect(openNote(store, identity, () => {}).view()).toMatchObject({ text: 'precious', status: 'failed' });
+
+  await store.dispatch(deleteNote('n0'));
+  expect(textsOf(await openStore()).sort()).toEqual(['', 'precious']);
+});
+
+test('typing during a save is saved too, as the same note', async () => {
+  const editor = openNote(await openStore(), identity, () => {});
+  editor.type('a');
+  const saving = editor.flush();
+  editor.type('ab');
+  await saving;
+  expect([editor.view().status, textsOf(await openStore())]).toEqual(['saved', ['ab']]);
+});
+
+test('an idle editor shows what was written elsewhere, and one being typed in keeps both texts', async () => {
+  const store = await openStore();
+  const editor = openNote(store, identity, () => {});
+  store.subscribe(editor.follow);
+  await store.dispatch(saveNote(draft('theirs')));
+  expect(editor.view()).toMatchObject({ initialText: 'theirs', revision: 1 });
+
+  editor.type('theirs, mine');
+  await store.dispatch(saveNote(draft('theirs again', 'theirs')));
+  await editor.flush();
+  expect([editor.view().revision, textsOf(store)]).toEqual([1, ['theirs, mine', 'theirs again']]);
+});
+
+test('deleting a note with unsaved text does not bring it back', async () => {
+  const store = await openStore();
+  await store.dispatch(saveNote(draft('a')));
+  const editor = openNote(store, identity, () => {});
+  editor.type('ab');
+  await editor.remove();
+  await editor.flush();
+  expect(selectFolder(store.getState()).notes.n1).toMatchObject({ deleted: true, text: '' });
+});

@@ -1,0 +1,49 @@
+import { folderKeyPrefix, KINDS } from '@congress/core/folder/records.js';
+import { refreshTargets } from '@congress/core/folder/targets.js';
+import { watchValues } from '../../platform/keyValue.js';
+import { watchPageClose } from '../../platform/pageClose.js';
+import { listen } from '../listen.js';
+import { programOpened, selectCongressId, selectProgram } from '../program/slice.js';
+import { selectFolder } from './folderSlice.js';
+import { rereadRecords, updateFolder } from './folderThunks.js';
+
+const OTHER_TAB_DELAY_MS = 20;
+
+// Also loads the folder. What fails here is tried again at the next launch, and My Folder tells of a failed read.
+const followProgram = () => (dispatch, getState) =>
+  dispatch(
+    updateFolder(selectCongressId(getState()), (folder) => refreshTargets(selectProgram(getState()), folder)),
+  ).catch(() => {});
+
+// A sync in another tab writes hundreds of records, so they are taken over in batches.
+const followOtherTabs = () => (dispatch, getState) => {
+  let places = [];
+  let timer;
+  const reread = () => {
+    dispatch(rereadRecords(selectCongressId(getState()), places)).catch(() => {});
+    places = [];
+  };
+  const stop = watchValues((key) => {
+    const prefix = folderKeyPrefix(selectCongressId(getState()));
+    const [kind, id] = key.slice(prefix.length).split('/');
+    if (!key.startsWith(prefix) || !KINDS.includes(kind)) return;
+    if (places.push({ kind, id }) === 1) timer = setTimeout(reread, OTHER_TAB_DELAY_MS);
+  });
+  return () => {
+    clearTimeout(timer);
+    stop();
+  };
+};
+
+// Cancelling the event makes the browser ask first.
+const guardDrafts = () => (_, getState) =>
+  watchPageClose((event) => {
+    if (Object.keys(selectFolder(getState()).drafts).length > 0) event.preventDefault();
+  });
+
+export const startFolder = () => (dispatch) => {
+  const parts = [followOtherTabs(), guardDrafts(), listen([programOpened], () => dispatch(followProgram()))];
+  const stops = parts.map((part) => dispatch(part));
+  dispatch(followProgram());
+  return () => stops.forEach((stop) => stop());
+};
