@@ -1,0 +1,48 @@
+import { useEffect, useMemo } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { WHOLE_MAP, panBy, roomAt, viewOf, zoomBy } from './mapView.js';
+
+/** The position of a map: the style that shows it, and the gesture and controls that change it. */
+export function useMapView({ stage, rooms, selected, onSelect }) {
+  const view = useSharedValue(WHOLE_MAP);
+  const hotspot = selected?.hotspot;
+
+  useEffect(() => {
+    view.set(hotspot ? viewOf(hotspot, stage) : WHOLE_MAP);
+  }, [hotspot, stage, view]);
+
+  const style = useAnimatedStyle(() => {
+    const { scale, x, y } = view.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+
+  const controls = useMemo(
+    () => ({
+      zoom: (factor, point) => view.set(zoomBy(view.get(), stage, factor, point)),
+      pan: (dx, dy) => view.set(panBy(view.get(), stage, dx, dy)),
+      reset: () => view.set(WHOLE_MAP),
+    }),
+    [stage, view],
+  );
+
+  const gesture = useMemo(() => {
+    const pinch = Gesture.Pinch().onChange((event) => {
+      view.set(zoomBy(view.get(), stage, event.scaleChange, { x: event.focalX, y: event.focalY }));
+    });
+    const drag = Gesture.Pan()
+      .averageTouches(true)
+      .onChange((event) => {
+        view.set(panBy(view.get(), stage, event.changeX, event.changeY));
+      });
+    const tap = Gesture.Tap()
+      .runOnJS(true)
+      .onEnd((event, completed) => {
+        const room = completed && roomAt(rooms, view.get(), stage, event);
+        if (room) onSelect(room);
+      });
+    return Gesture.Race(Gesture.Simultaneous(pinch, drag), tap);
+  }, [rooms, onSelect, stage, view]);
+
+  return { style, controls, gesture };
+}
