@@ -1,5 +1,5 @@
 const { palettes } = require('./src/styles/colors.js');
-const { spacing, radii, readingWidth } = require('./src/styles/spacing.js');
+const { spacing, radii, readingWidth, narrowWidth } = require('./src/styles/spacing.js');
 const { textSizes } = require('./src/styles/type.js');
 
 const mapValues = (object, change) =>
@@ -17,6 +17,7 @@ module.exports = {
     spacing: mapValues(spacing, px),
     borderRadius: mapValues(radii, px),
     fontSize: mapValues(textSizes, ({ size, line }) => [rem(size), rem(line)]),
+    screens: { roomy: px(narrowWidth) },
     extend: { maxWidth: { reading: px(readingWidth), dialog: px(420) } },
   },
   plugins: [

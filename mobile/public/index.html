@@ -36,6 +36,17 @@
       nav :focus-visible {
         outline-color: var(--bar-active);
       }
+      .icon {
+        flex: none;
+        width: 1em;
+        height: 1em;
+        overflow: hidden;
+        font-family: Ionicons;
+        line-height: 1;
+      }
+      .icon::before {
+        content: attr(data-glyph);
+      }
     </style>
   </head>
   <body>

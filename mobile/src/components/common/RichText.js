@@ -1,0 +1,53 @@
+import { markRuns, parseMarkup } from '@congress/core/text/markup.js';
+import { Platform, Text as NativeText } from 'react-native';
+import { useColors } from '../../hooks/useColors.js';
+import { textSizes } from '../../styles/type.js';
+import { Text } from './Text.js';
+
+const RAISED = { from: '0123456789+-=(),n', to: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁼⁽⁾˒ⁿ' };
+
+// A phone cannot raise nested text off its baseline. There a superscript is drawn with Unicode's raised characters,
+// or after a caret where it has none, so that 10⁶ never reads as 106.
+function raise(text) {
+  const raised = [...text].map((character) => RAISED.to[RAISED.from.indexOf(character)]);
+  return raised.every(Boolean) ? raised.join('') : `^${text}`;
+}
+
+function scriptStyle(run, fontSize) {
+  if (Platform.OS === 'web') return { fontSize: '0.72em', lineHeight: 0, verticalAlign: run.sup ? 'super' : 'sub' };
+  return run.sub && { fontSize: fontSize * 0.68 };
+}
+
+const isPlain = (run) => Object.keys(run).length === 1;
+
+/** A title or an abstract with its markup applied, and the `ranges` of its plain text highlighted. */
+export function RichText({ source, ranges, runs = parseMarkup(source), ...props }) {
+  const colors = useColors();
+  const pieces = ranges?.length ? markRuns(runs, ranges) : runs;
+  if (pieces.every(isPlain)) return <Text {...props}>{pieces.map((run) => run.text).join('')}</Text>;
+
+  const fontSize = props.style?.fontSize ?? textSizes[props.size ?? 'base'].size;
+  return (
+    <Text {...props}>
+      {pieces.map((run, index) =>
+        isPlain(run) ? (
+          run.text
+        ) : (
+          <NativeText
+            key={index}
+            testID={run.hit ? 'hit' : undefined}
+            style={[
+              run.b && { fontWeight: '700' },
+              run.i && { fontStyle: 'italic' },
+              run.u && { textDecorationLine: 'underline' },
+              run.hit && { backgroundColor: colors.highlight, color: colors.ink },
+              (run.sup || run.sub) && scriptStyle(run, fontSize),
+            ]}
+          >
+            {run.sup && Platform.OS !== 'web' ? raise(run.text) : run.text}
+          </NativeText>
+        ),
+      )}
+    </Text>
+  );
+}

@@ -1,0 +1,15 @@
+import { View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
+
+/** Grey bars where text is on its way. */
+export function Skeleton() {
+  const { t } = useLocale();
+  return (
+    <View role="progressbar" aria-label={t('common.loading')} className="gap-3 p-4">
+      <View className="h-5 w-2/3 rounded-sm bg-line" />
+      <View className="h-4 rounded-sm bg-sunken" />
+      <View className="h-4 rounded-sm bg-sunken" />
+      <View className="h-4 w-1/2 rounded-sm bg-sunken" />
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { createContext, useContext } from 'react';
+import { Text as NativeText } from 'react-native';
+import { fontFor } from '../../styles/fonts.js';
+
+// Tailwind finds only class names that are written out whole.
+const SIZES = {
+  xs: 'text-xs',
+  sm: 'text-sm',
+  base: 'text-base',
+  lg: 'text-lg',
+  xl: 'text-xl',
+  '2xl': 'text-2xl',
+  '3xl': 'text-3xl',
+};
+const WEIGHTS = { regular: 'font-normal', medium: 'font-medium', semibold: 'font-semibold', bold: 'font-bold' };
+const TONES = {
+  ink: 'text-ink',
+  soft: 'text-soft',
+  muted: 'text-muted',
+  brand: 'text-brand',
+  danger: 'text-danger',
+  success: 'text-success',
+  warning: 'text-warning',
+  'on-brand': 'text-on-brand',
+  'on-gold': 'text-on-gold',
+  'bar-active': 'text-bar-active',
+  'bar-idle': 'text-bar-idle',
+};
+
+const InsideText = createContext(false);
+
+/** All of the app's text. Inside another Text it inherits what it does not set. `heading` is true, or a level. */
+export function Text({ size, weight, tone, heading, className = '', style, children, ...props }) {
+  const nested = useContext(InsideText);
+  const look = nested
+    ? `${SIZES[size] ?? ''} ${WEIGHTS[weight] ?? ''} ${TONES[tone] ?? ''}`
+    : `${SIZES[size ?? 'base']} ${WEIGHTS[weight ?? 'regular']} ${TONES[tone ?? 'ink']}`;
+  if (heading) Object.assign(props, { role: 'heading', 'aria-level': heading === true ? 2 : heading });
+  return (
+    <NativeText className={`${look} ${className}`} style={nested ? style : [fontFor(children), style]} {...props}>
+      {typeof children === 'object' && !nested ? <InsideText value={true}>{children}</InsideText> : children}
+    </NativeText>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Input } from './Input.js';
+import { Text } from './Text.js';
+
+const lengthOf = (text) => [...text].length;
+
+/** A labelled Input with its error or hint. `limit` shows a counter, and never cuts what is typed. */
+export function TextField({ label, error, hint, limit, trailing, onChangeText, onFocus, onBlur, ...props }) {
+  const [length, setLength] = useState(() => lengthOf(props.defaultValue ?? ''));
+  const [focused, setFocused] = useState(false);
+  const border = error ? 'border-danger' : focused ? 'border-brand' : 'border-outline';
+  return (
+    <View className="gap-1">
+      <Text size="sm" weight="semibold" tone="soft">
+        {label}
+      </Text>
+      <View
+        className={`flex-row rounded border bg-surface pl-3 ${trailing ? 'items-center' : 'pr-3'} ${border} ${props.multiline ? 'min-h-48' : ''}`}
+      >
+        <Input
+          label={label}
+          aria-invalid={Boolean(error)}
+          onChangeText={(text) => {
+            if (limit) setLength(lengthOf(text));
+            onChangeText?.(text);
+          }}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...props}
+        />
+        {trailing}
+      </View>
+      {error || hint || limit ? (
+        <View className="flex-row gap-2">
+          <Text size="sm" tone={error ? 'danger' : 'muted'} role={error ? 'alert' : undefined} className="flex-1">
+            {error || hint}
+          </Text>
+          {limit ? <Text size="sm" tone={length > limit ? 'danger' : 'muted'}>{`${length} / ${limit}`}</Text> : null}
+        </View>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import { plainText } from '@congress/core/text/markup.js';
+import { formatSpan } from '@congress/core/time/clock.js';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
+import { useProgram } from '../../hooks/useProgram.js';
+import { useStarred } from '../../hooks/useStarred.js';
+import { Card } from '../common/Card.js';
+import { Icon } from '../common/Icon.js';
+import { RichText } from '../common/RichText.js';
+import { Text } from '../common/Text.js';
+import { CategoryLabel } from './CategoryLabel.js';
+
+/**
+ * A session or a talk, as `resolveTarget` gives it, on a card that opens it. `ranges` are highlighted in the title,
+ * `params` go to the screen it opens, and `place={false}` leaves out the day and room, under a heading that gives them.
+ */
+export function TargetRow({ target, eyebrow, ranges, params, place = true, children }) {
+  const { t, text, when, rooms } = useLocale();
+  const navigation = useNavigation();
+  const program = useProgram();
+  const { type, id, record, talk, session, start, end } = target;
+  const starred = useStarred(type, id);
+  const title = text(record, 'title');
+  const tags = [eyebrow, talk?.number, talk?.withdrawn && t('details.withdrawn')].filter(Boolean).join('  ·  ');
+  const placed = [when(start, end), rooms(target.rooms)].filter(Boolean).join('  ·  ');
+  const facts = place ? placed : talk?.start && formatSpan(start, end);
+
+  return (
+    <Card
+      testID={`${type}-${id}`}
+      label={[tags, plainText(title), facts, starred && t('common.starred')].filter(Boolean).join(', ')}
+      onPress={() => navigation.push(talk ? 'Talk' : 'Session', { id, ...params })}
+      className="gap-1"
+    >
+      <View className="flex-row items-center gap-2">
+        {!talk && <CategoryLabel category={program.category(session.categoryId)} />}
+        <Text size="sm" weight="bold" tone={talk?.withdrawn ? 'danger' : 'brand'} className="flex-1">
+          {tags}
+        </Text>
+        {starred && <Icon name="star" size={16} tone="star" />}
+      </View>
+      <RichText source={title} ranges={ranges} weight="semibold" className={talk?.withdrawn ? 'line-through' : ''} />
+      {facts ? (
+        <Text size="sm" tone="soft">
+          {facts}
+        </Text>
+      ) : null}
+      {children}
+    </Card>
+  );
+}
