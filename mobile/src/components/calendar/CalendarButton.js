@@ -22,8 +22,7 @@ export function CalendarButton({ icon, label, run }) {
     return whileBusy(() => run(destination));
   }
 
-  const choices = ['google', 'device'].map((name) => ({ label: t(`calendar.${name}`), onPress: () => start(name) }));
-  const actions = [...choices, { label: t('common.cancel'), kind: 'secondary', onPress: close }];
+  const actions = ['google', 'device'].map((name) => ({ label: t(`calendar.${name}`), onPress: () => start(name) }));
   return (
     <>
       <Button

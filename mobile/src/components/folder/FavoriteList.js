@@ -25,7 +25,7 @@ function GroupHeading({ group }) {
   const { t, day } = useLocale();
   const withoutTag = () => t(group.tag === null ? 'folder.untagged' : 'folder.removed');
   return (
-    <View className="pb-2 pt-3">
+    <View className="px-3 pb-2 pt-3 roomy:px-4">
       {group.tag ? (
         <TagName tag={group.tag} heading weight="bold" />
       ) : (
@@ -41,7 +41,7 @@ const renderRow = ({ item: { group, entry } }) =>
   group ? (
     <GroupHeading group={group} />
   ) : (
-    <View className="pb-2">
+    <View className="px-3 pb-2 roomy:px-4">
       <FavoriteRow favorite={entry.favorite} tags={entry.tags} />
     </View>
   );
@@ -55,7 +55,7 @@ export function FavoriteList() {
   const rows = useMemo(() => rowsOf(GROUPINGS[grouping](entries, tags)), [grouping, entries, tags]);
 
   const header = (
-    <View className="gap-2">
+    <View className="gap-2 px-3 pt-3 roomy:px-4">
       <FolderCalendarActions />
       {rows.length > 0 && (
         <View className="flex-row flex-wrap gap-2">

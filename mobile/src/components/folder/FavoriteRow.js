@@ -22,7 +22,7 @@ export function FavoriteRow({ favorite, tags }) {
   // With no detail screen to open, the row itself offers the way out.
   if (!target) {
     return (
-      <Card className="flex-row items-center justify-between p-3">
+      <Card className="flex-row items-center justify-between">
         <TargetSummary record={favorite} />
         <IconButton
           icon="trash-outline"
@@ -35,7 +35,7 @@ export function FavoriteRow({ favorite, tags }) {
 
   const updated = isUpdated(program, favorite);
   return (
-    <TargetRow target={target}>
+    <TargetRow target={target} extraLabel={updated && t('folder.updated')}>
       {(updated || tags.length > 0) && (
         <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
           {updated && <Badge tone="warning" label={t('folder.updated')} />}

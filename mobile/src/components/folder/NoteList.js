@@ -9,7 +9,7 @@ import { List } from '../common/List.js';
 import { NoteCard } from './NoteCard.js';
 
 const renderNote = ({ item }) => (
-  <View className="pt-2">
+  <View className="px-3 pb-2 roomy:px-4">
     <NoteCard note={item} showTarget />
   </View>
 );
@@ -22,7 +22,11 @@ export function NoteList() {
       data={useSelector(selectNotes)}
       renderItem={renderNote}
       keyExtractor={(note) => note.id}
-      ListHeaderComponent={<Button icon="add" label={t('folder.notes.new')} onPress={() => openNote({})} />}
+      ListHeaderComponent={
+        <View className="p-3 roomy:p-4">
+          <Button icon="add" label={t('folder.notes.new')} onPress={() => openNote({})} />
+        </View>
+      }
       ListEmptyComponent={
         <EmptyState
           icon="document-text-outline"

@@ -33,7 +33,7 @@ export function TagList() {
             {t('folder.tags.used', { number: tags.length, max: MAX_TAGS })}
           </Text>
           {tags.map((tag) => (
-            <Card key={tag.id} className="flex-row items-center py-1 pl-4 pr-1">
+            <Card key={tag.id} flush className="flex-row items-center py-1 pl-4 pr-1">
               <View className="flex-1">
                 <TagName tag={tag} weight="medium" />
               </View>

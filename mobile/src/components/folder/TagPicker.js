@@ -42,10 +42,10 @@ export function TagPicker({ favorite, onClose }) {
   }
 
   const footer = (
-    <View className="grow gap-2">
+    <>
       <Button label={t('common.done')} onPress={finish} />
       <Button kind="plain" label={t('folder.removeFavorite')} onPress={remove} />
-    </View>
+    </>
   );
 
   return (

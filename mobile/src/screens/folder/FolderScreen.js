@@ -17,7 +17,7 @@ export function FolderScreen() {
   const Segment = SEGMENTS[segment];
   return (
     <Screen title={t('folder.title')} back={false}>
-      <View className="w-full max-w-reading self-center px-4 pt-3">
+      <View className="w-full max-w-reading self-center px-3 pt-3 roomy:px-4">
         <Segments label={t('folder.show')} options={options} value={segment} onChange={setSegment} />
       </View>
       <WhenFolderReady>
