@@ -63,3 +63,20 @@ const GROUPS = {
  * あ to わ, LATIN and OTHER; in English, A to Z by family name and OTHER.
  */
 export const nameGroups = (program, language) => GROUPS[language](program);
+
+/**
+ * Groups as list rows, `{group}` before each group's `{person}` rows, with the row at which each group `starts`.
+ * `only`, if given, is the set of ids to keep.
+ */
+export function nameRows(groups, only) {
+  const rows = [];
+  const starts = new Map();
+  for (const { id, people } of groups) {
+    const kept = only ? people.filter((person) => only.has(person.id)) : people;
+    if (kept.length === 0) continue;
+    starts.set(id, rows.length);
+    rows.push({ group: id, count: kept.length });
+    for (const person of kept) rows.push({ person });
+  }
+  return { rows, starts };
+}

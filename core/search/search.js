@@ -4,9 +4,6 @@ import { matchRecords } from './matches.js';
 
 const TYPES = ['session', 'talk', 'person', 'affiliation', 'room', 'category', 'guide', 'notice'];
 
-/** How many results of a group show until it is expanded. */
-export const PREVIEW_SIZE = 3;
-
 /**
  * Finds the records that hold every word of a query. `segments` is the indexes of programIndex.js merged into one
  * object, with or without abstracts and notices.
@@ -26,3 +23,6 @@ export function search(segments, query) {
   }
   return { words, groups: [...byNumber, ...byTitle, ...others] };
 }
+
+/** The ids of the people whose names or affiliations hold every word. */
+export const searchPeople = (segments, words) => matchRecords(segments.person, words, {})?.ids() ?? [];
