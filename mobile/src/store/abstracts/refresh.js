@@ -14,8 +14,6 @@ import {
   selectAbstracts,
   selectAbstractsAreStale,
   selectAbstractsRead,
-  selectDownloadProblem,
-  selectIsUnlocked,
   unlockFound,
 } from './slice.js';
 import {
@@ -125,7 +123,6 @@ export const acceptGrant = (grant) => (dispatch, getState) => {
   return work.inTurn(async () => {
     await storeGrant(grant);
     dispatch(unlockFound(grant.congressId));
-    if (selectDownloadProblem(getState())) dispatch(downloadEnded());
   });
 };
 
@@ -135,6 +132,6 @@ export const lockAbstracts = () => async (dispatch, getState) => {
   interrupt(work);
   await removeFlag();
   interrupt(work);
-  if (selectIsUnlocked(getState())) dispatch(abstractsLocked());
+  dispatch(abstractsLocked());
   await work.inTurn(() => dispatch(lockNow()));
 };

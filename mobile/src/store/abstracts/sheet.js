@@ -1,10 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { rootReducer } from '../rootReducer.js';
+import { abstractsLocked, downloadEnded } from './slice.js';
 
 // The password itself never enters the store.
 const slice = createSlice({
   name: 'unlockSheet',
-  // stage is 'typing', 'checking', 'busy' (waiting for a crowded server) or 'downloading'.
+  // stage is 'typing', 'checking', 'busy' (waiting for a crowded server) or 'downloading' (until that succeeds).
   initialState: { open: false, stage: 'typing', problem: null },
   reducers: {
     openUnlockSheet: (state) => ({ ...state, open: true, problem: null }),
@@ -12,6 +13,11 @@ const slice = createSlice({
     stageReached: (state, { payload }) => ({ ...state, stage: payload, problem: null }),
     attemptEnded: (state, { payload = null }) => ({ ...state, stage: 'typing', problem: payload }),
   },
+  extraReducers: (builder) =>
+    builder.addMatcher(
+      (action) => abstractsLocked.match(action) || (downloadEnded.match(action) && action.payload === 'revoked'),
+      (state) => (state.stage === 'downloading' ? { ...state, stage: 'typing' } : state),
+    ),
 }).injectInto(rootReducer);
 
 export const { openUnlockSheet, closeUnlockSheet, stageReached, attemptEnded } = slice.actions;

@@ -5,6 +5,7 @@ import { programOpened } from '../program/slice.js';
 import { lockAbstracts, refreshAbstracts } from './refresh.js';
 import { UNLOCK_FLAG } from './restore.js';
 import { downloadEnded } from './slice.js';
+import { finishUnlock } from './unlock.js';
 import { startWait } from './wait.js';
 
 const FIRST_RETRY_MS = 2000;
@@ -30,6 +31,7 @@ export const startAbstracts = () => (dispatch) => {
     dispatch(startWait()),
     dispatch(listen([programOpened, cameToForeground, reconnected], refresh)),
     dispatch(listen([downloadEnded], planRetry)),
+    dispatch(listen([downloadEnded], ({ payload: problem }) => problem || dispatch(finishUnlock()))),
     watchValues((key, flag) => {
       if (key !== UNLOCK_FLAG) return;
       if (flag) refresh();

@@ -6,7 +6,6 @@ import { checkForUpdate } from '../program/update.js';
 import { showToast } from '../toasts.js';
 import { acceptGrant, lockAbstracts, refreshAbstracts } from './refresh.js';
 import { attemptEnded, closeUnlockSheet, selectUnlockSheet, stageReached } from './sheet.js';
-import { selectAbstracts } from './slice.js';
 import { readInstallId } from './stored.js';
 import { blockedFor, passwordAccepted, passwordRefused, selectWaitSeconds } from './wait.js';
 
@@ -39,7 +38,7 @@ const explainRefusal = (error) => (dispatch) => {
       return 'incorrect';
     case 'blocked':
       dispatch(blockedFor(error.retryAfter));
-      return null;
+      return 'blocked';
     case 'busy':
       return 'busy';
     default:
@@ -47,8 +46,8 @@ const explainRefusal = (error) => (dispatch) => {
   }
 };
 
-/** Resolves to a problem that keeps the password field on screen, or to null. */
-const attempt = (password) => async (dispatch, getState) => {
+/** Resolves to a problem, or to null once the token is stored. */
+const obtainToken = (password) => async (dispatch, getState) => {
   const grant = await dispatch(askServer(password));
   dispatch(passwordAccepted());
   if (grant.congressId !== selectCongressId(getState())) {
@@ -58,13 +57,6 @@ const attempt = (password) => async (dispatch, getState) => {
     }
   }
   await dispatch(acceptGrant(grant));
-  dispatch(stageReached('downloading'));
-  const problem = await dispatch(refreshAbstracts());
-  if (problem === 'revoked') return 'server';
-  if (selectAbstracts(getState()) && !problem) {
-    dispatch(closeUnlockSheet());
-    dispatch(showToast({ text: i18n.t('abstracts.unlocked'), tone: 'success' }));
-  }
   return null;
 };
 
@@ -76,7 +68,22 @@ export const submitPassword = (typed) => async (dispatch, getState) => {
     return;
   }
   dispatch(stageReached('checking'));
-  dispatch(attemptEnded(await dispatch(attempt(password)).catch((error) => dispatch(explainRefusal(error)))));
+  const problem = await dispatch(obtainToken(password)).catch((error) => dispatch(explainRefusal(error)));
+  if (problem) {
+    dispatch(attemptEnded(problem));
+    return;
+  }
+  dispatch(stageReached('downloading'));
+  if ((await dispatch(refreshAbstracts())) === 'revoked') dispatch(attemptEnded('server'));
+};
+
+/** For when the abstracts have arrived, which may be several retries after the password was accepted. */
+export const finishUnlock = () => (dispatch, getState) => {
+  const { open, stage } = selectUnlockSheet(getState());
+  if (!open && stage !== 'downloading') return;
+  dispatch(attemptEnded());
+  dispatch(closeUnlockSheet());
+  dispatch(showToast({ text: i18n.t('abstracts.unlocked'), tone: 'success' }));
 };
 
 export const lockAgain = () => async (dispatch) => {

@@ -1,0 +1,40 @@
+import { useSelector } from 'react-redux';
+import { useLocale } from '../../hooks/useLocale.js';
+import { selectAbstracts, selectIsUnlocked } from '../../store/abstracts/slice.js';
+import { Section } from '../common/Section.js';
+import { Skeleton } from '../common/Skeleton.js';
+import { Text } from '../common/Text.js';
+import { AbstractReader } from './AbstractReader.js';
+import { DownloadStatus } from './DownloadStatus.js';
+import { LockPanel } from './LockPanel.js';
+
+function Content({ talk, query }) {
+  const { t } = useLocale();
+  const unlocked = useSelector(selectIsUnlocked);
+  const abstracts = useSelector(selectAbstracts);
+  // The program decides: older abstracts can still hold that of a talk withdrawn since.
+  if (!talk.hasAbstract) return <Text tone="soft">{t('abstracts.none')}</Text>;
+  if (!unlocked) return <LockPanel />;
+
+  const abstract = abstracts?.byTalk.get(talk.id);
+  if (!abstract?.bodyJa && !abstract?.bodyEn) {
+    return (
+      <DownloadStatus>{abstracts ? <Text tone="soft">{t('abstracts.notHere')}</Text> : <Skeleton />}</DownloadStatus>
+    );
+  }
+  return (
+    <>
+      <AbstractReader key={talk.id} abstract={abstract} query={query} />
+      <DownloadStatus />
+    </>
+  );
+}
+
+export function AbstractPanel({ talk, query }) {
+  const { t } = useLocale();
+  return (
+    <Section title={t('abstracts.title')}>
+      <Content talk={talk} query={query} />
+    </Section>
+  );
+}

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { useLocale } from '../../hooks/useLocale.js';
+import { refreshAbstracts } from '../../store/abstracts/refresh.js';
+import { openUnlockSheet } from '../../store/abstracts/sheet.js';
+import { selectAbstracts, selectDownloadProblem, selectDownloadProgress } from '../../store/abstracts/slice.js';
+import { Button } from '../common/Button.js';
+import { Message } from '../common/Message.js';
+import { Text } from '../common/Text.js';
+
+export function DownloadProgress({ fraction }) {
+  const { t } = useLocale();
+  const percent = Math.floor(fraction * 100);
+  return (
+    <View className="gap-2">
+      <View className="flex-row justify-between gap-2">
+        <Text tone="soft" className="shrink">
+          {t('abstracts.downloading')}
+        </Text>
+        <Text weight="semibold">{`${percent}%`}</Text>
+      </View>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('abstracts.downloading')}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        className="h-2 overflow-hidden rounded-full bg-line"
+      >
+        <View className="h-2 bg-brand" style={{ width: `${percent}%` }} />
+      </View>
+    </View>
+  );
+}
+
+/** The download's progress, or why it is not complete. While there is neither, `children`. */
+export function DownloadStatus({ children = null }) {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const progress = useSelector(selectDownloadProgress);
+  const problem = useSelector(selectDownloadProblem);
+  const hasAbstracts = useSelector((state) => selectAbstracts(state) !== null);
+  if (progress !== null) return <DownloadProgress fraction={progress} />;
+  if (!problem) return children;
+
+  const isRevoked = problem === 'revoked';
+  const key = hasAbstracts && !isRevoked && problem !== 'storage' ? 'stale' : problem;
+  return (
+    <View className="gap-2">
+      <Message tone="warning">{t(`abstracts.download.${key}`)}</Message>
+      <Button
+        kind="secondary"
+        label={t(isRevoked ? 'abstracts.enterPassword' : 'common.retry')}
+        onPress={() => dispatch(isRevoked ? openUnlockSheet() : refreshAbstracts())}
+      />
+    </View>
+  );
+}

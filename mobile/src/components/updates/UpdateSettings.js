@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useDispatch, useStore } from 'react-redux';
+import { useBusy } from '../../hooks/useBusy.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import { useProgram } from '../../hooks/useProgram.js';
+import { refreshAbstracts } from '../../store/abstracts/refresh.js';
+import { selectSnapshot } from '../../store/program/slice.js';
+import { checkForUpdate } from '../../store/program/update.js';
+import { Button } from '../common/Button.js';
+import { Message } from '../common/Message.js';
+import { Section } from '../common/Section.js';
+import { Text } from '../common/Text.js';
+import { usePublished } from './usePublished.js';
+
+const TONES = { updated: 'success', current: 'success', offline: 'warning' };
+
+export function UpdateSettings() {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const store = useStore();
+  const navigation = useNavigation();
+  const { version, publishedAt } = useProgram();
+  const published = usePublished(publishedAt);
+  const [busy, whileBusy] = useBusy();
+  const [result, setResult] = useState(null);
+
+  async function check() {
+    setResult(null);
+    const outcome = await dispatch(checkForUpdate());
+    setResult({ outcome, about: selectSnapshot(store.getState()).publishedAt });
+    if (outcome === 'current') dispatch(refreshAbstracts());
+  }
+
+  return (
+    <Section title={t('updates.title')}>
+      <View>
+        <Text weight="semibold">{t('updates.dataVersion', { version })}</Text>
+        <Text size="sm" tone="soft">
+          {published}
+        </Text>
+      </View>
+      <Button kind="secondary" icon="refresh" label={t('updates.check')} busy={busy} onPress={() => whileBusy(check)} />
+      {/* A quiet update since then has made the message untrue. */}
+      {result?.about === publishedAt && (
+        <Message tone={TONES[result.outcome] ?? 'danger'}>
+          {t(`updates.outcomes.${result.outcome}`, { version })}
+        </Message>
+      )}
+      <Button kind="plain" label={t('updates.whatChanged')} onPress={() => navigation.push('Changes')} />
+    </Section>
+  );
+}
