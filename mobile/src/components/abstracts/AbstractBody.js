@@ -4,19 +4,25 @@ import { splitSections } from '@congress/core/text/sections.js';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { browserFontScale } from '../../platform/system.js';
 import { selectTextSize, TEXT_SCALES } from '../../store/abstracts/textSize.js';
+import { textSizes } from '../../styles/type.js';
 import { RichText } from '../common/RichText.js';
+
+const BODY_SIZE = textSizes.base.size;
+// Long lines of kanji need more room than the app's labels.
+const LINE_HEIGHT = 1.75;
 
 /** An abstract at the chosen text size, with the words of `query` highlighted. */
 export function AbstractBody({ source, language, query = '' }) {
-  const scale = TEXT_SCALES[useSelector(selectTextSize)];
+  const fontSize = BODY_SIZE * TEXT_SCALES[useSelector(selectTextSize)] * browserFontScale();
   const sections = useMemo(() => {
     const words = queryWords(query);
     const marked = (text) => ({ source: text, ranges: matchRanges(plainText(text), words) });
     return splitSections(source).map(({ heading, body }) => ({ heading: marked(heading), body: marked(body) }));
   }, [source, query]);
 
-  const shared = { scale, selectable: true, lang: language };
+  const shared = { style: { fontSize, lineHeight: fontSize * LINE_HEIGHT }, selectable: true, lang: language };
   return (
     <View className="gap-4">
       {sections.map(({ heading, body }, index) => (

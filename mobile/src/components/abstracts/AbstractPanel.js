@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
 import { selectAbstracts, selectIsUnlocked } from '../../store/abstracts/slice.js';
+import { Card } from '../common/Card.js';
 import { Section } from '../common/Section.js';
 import { Skeleton } from '../common/Skeleton.js';
 import { Text } from '../common/Text.js';
@@ -34,7 +35,9 @@ export function AbstractPanel({ talk, query }) {
   const { t } = useLocale();
   return (
     <Section title={t('abstracts.title')}>
-      <Content talk={talk} query={query} />
+      <Card className="gap-4">
+        <Content talk={talk} query={query} />
+      </Card>
     </Section>
   );
 }

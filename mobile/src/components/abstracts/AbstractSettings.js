@@ -6,6 +6,7 @@ import { openUnlockSheet } from '../../store/abstracts/sheet.js';
 import { selectAbstracts, selectIsUnlocked } from '../../store/abstracts/slice.js';
 import { lockAgain } from '../../store/abstracts/unlock.js';
 import { Button } from '../common/Button.js';
+import { Card } from '../common/Card.js';
 import { ConfirmDialog } from '../common/ConfirmDialog.js';
 import { Section } from '../common/Section.js';
 import { Text } from '../common/Text.js';
@@ -49,10 +50,7 @@ function Unlocked() {
         visible={asking}
         title={t('abstracts.confirmLock.title')}
         message={t('abstracts.confirmLock.message')}
-        actions={[
-          { label: t('common.cancel'), kind: 'secondary', onPress: close },
-          { label: t('abstracts.confirmLock.action'), kind: 'danger', onPress: lock },
-        ]}
+        actions={[{ label: t('abstracts.confirmLock.action'), kind: 'danger', onPress: lock }]}
         onClose={close}
       />
     </>
@@ -65,12 +63,16 @@ export function AbstractSettings() {
   return (
     <>
       <Section title={t('abstracts.textSize')}>
-        <TextSizeSlider />
-        <View className="rounded bg-sunken p-3">
-          <AbstractBody source={t('abstracts.preview')} language={language} />
-        </View>
+        <Card className="gap-1">
+          <TextSizeSlider />
+          <View className="rounded bg-sunken p-3">
+            <AbstractBody source={t('abstracts.preview')} language={language} />
+          </View>
+        </Card>
       </Section>
-      <Section title={t('abstracts.settingsTitle')}>{unlocked ? <Unlocked /> : <Locked />}</Section>
+      <Section title={t('abstracts.settingsTitle')}>
+        <Card className="gap-3">{unlocked ? <Unlocked /> : <Locked />}</Card>
+      </Section>
     </>
   );
 }

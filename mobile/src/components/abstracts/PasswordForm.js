@@ -23,8 +23,15 @@ function Notes({ stage, problem, seconds }) {
   const { t } = useLocale();
   const triesLeft = useSelector(selectTriesLeft);
   if (seconds) {
-    // The seconds count on the button, so that a screen reader says this once.
-    return <Message tone="warning">{t('abstracts.tooManyTries')}</Message>;
+    // The seconds stand outside the message, so that a screen reader does not say each one.
+    return (
+      <>
+        <Message tone="warning">{t('abstracts.tooManyTries')}</Message>
+        <Text role="timer" weight="bold" className="text-center">
+          {t('abstracts.tryAgainIn', { count: seconds })}
+        </Text>
+      </>
+    );
   }
   if (stage === 'busy') return <Message tone="info">{t('abstracts.crowded')}</Message>;
   if (problem === 'incorrect') {
@@ -112,8 +119,8 @@ export function PasswordForm() {
       />
       <Notes stage={stage} problem={problem} seconds={seconds} />
       <Button
-        icon={seconds ? 'time-outline' : 'lock-open-outline'}
-        label={seconds ? t('abstracts.tryAgainIn', { count: seconds }) : t('abstracts.unlock')}
+        icon="lock-open-outline"
+        label={t('abstracts.unlock')}
         busy={stage !== 'typing'}
         disabled={seconds > 0}
         onPress={submit}

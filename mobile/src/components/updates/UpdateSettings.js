@@ -9,6 +9,7 @@ import { refreshAbstracts } from '../../store/abstracts/refresh.js';
 import { selectSnapshot } from '../../store/program/slice.js';
 import { checkForUpdate } from '../../store/program/update.js';
 import { Button } from '../common/Button.js';
+import { Card } from '../common/Card.js';
 import { Message } from '../common/Message.js';
 import { Section } from '../common/Section.js';
 import { Text } from '../common/Text.js';
@@ -35,20 +36,28 @@ export function UpdateSettings() {
 
   return (
     <Section title={t('updates.title')}>
-      <View>
-        <Text weight="semibold">{t('updates.dataVersion', { version })}</Text>
-        <Text size="sm" tone="soft">
-          {published}
-        </Text>
-      </View>
-      <Button kind="secondary" icon="refresh" label={t('updates.check')} busy={busy} onPress={() => whileBusy(check)} />
-      {/* A quiet update since then has made the message untrue. */}
-      {result?.about === publishedAt && (
-        <Message tone={TONES[result.outcome] ?? 'danger'}>
-          {t(`updates.outcomes.${result.outcome}`, { version })}
-        </Message>
-      )}
-      <Button kind="plain" label={t('updates.whatChanged')} onPress={() => navigation.push('Changes')} />
+      <Card className="gap-3">
+        <View>
+          <Text weight="semibold">{t('updates.dataVersion', { version })}</Text>
+          <Text size="sm" tone="soft">
+            {published}
+          </Text>
+        </View>
+        <Button
+          kind="secondary"
+          icon="refresh"
+          label={t('updates.check')}
+          busy={busy}
+          onPress={() => whileBusy(check)}
+        />
+        {/* A quiet update since then has made the message untrue. */}
+        {result?.about === publishedAt && (
+          <Message tone={TONES[result.outcome] ?? 'danger'}>
+            {t(`updates.outcomes.${result.outcome}`, { version })}
+          </Message>
+        )}
+        <Button kind="plain" label={t('updates.whatChanged')} onPress={() => navigation.push('Changes')} />
+      </Card>
     </Section>
   );
 }
