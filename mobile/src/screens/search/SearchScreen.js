@@ -1,0 +1,66 @@
+import { Keyboard } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { Screen } from '../../components/common/Screen.js';
+import { Skeleton } from '../../components/common/Skeleton.js';
+import { AbstractsNote } from '../../components/search/AbstractsNote.js';
+import { FieldBar } from '../../components/search/FieldBar.js';
+import { RecentSearches } from '../../components/search/RecentSearches.js';
+import { ResultList } from '../../components/search/ResultList.js';
+import { useLinkedQuery } from '../../hooks/useLinkedQuery.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import { useSearch } from '../../hooks/useSearch.js';
+import { rememberSearch } from '../../store/search/recent.js';
+
+const DESTINATIONS = {
+  session: ({ id }) => ['Session', { id }],
+  talk: ({ id }, q) => ['Talk', { id, q }],
+  person: ({ id }) => ['Person', { id }],
+  affiliation: ({ nameJa, nameEn }) => ['Affiliation', { name: nameJa || nameEn }],
+  room: ({ id }) => ['Room', { id }],
+  category: ({ id }) => ['Category', { id }],
+  guide: ({ kind }) => ['Guide', { kind }],
+  notice: () => ['Notices'],
+};
+
+export function SearchScreen({ route, navigation }) {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const { query, fieldKey, type, fill } = useLinkedQuery(route, navigation);
+  const { groups, context, abstractsGap } = useSearch(query);
+  const isBlank = context.words.length === 0;
+  const count = groups?.reduce((sum, group) => sum + group.count, 0);
+
+  const remember = () => dispatch(rememberSearch(query));
+  const open = (resultType, record) => {
+    Keyboard.dismiss();
+    navigation.push(...DESTINATIONS[resultType](record, query.trim()));
+    remember();
+  };
+
+  return (
+    <Screen
+      title={t('search.title')}
+      subtitle={isBlank ? t('search.scope') : groups ? t('search.found', { count }) : t('search.preparing')}
+      back={false}
+    >
+      <FieldBar
+        key={fieldKey}
+        label={t('search.field')}
+        defaultValue={query}
+        onChangeText={type}
+        onSubmitEditing={remember}
+      />
+      {isBlank && <RecentSearches onChoose={fill} onBrowseNames={() => navigation.push('People')} />}
+      {!isBlank && !groups && <Skeleton />}
+      {!isBlank && groups && (
+        <ResultList
+          query={query}
+          groups={groups}
+          context={context}
+          header={abstractsGap && <AbstractsNote gap={abstractsGap} />}
+          onOpen={open}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { packIndex, unpackIndex } from '@congress/core/search/packing.js';
+import { INDEX_FORMAT } from '@congress/core/search/programIndex.js';
+import { readIndex, writeIndex } from '../../platform/searchCache.js';
+
+// Short enough that typing stays smooth while an index is built.
+const SLICE_MS = 24;
+
+const nextFrame = () => new Promise((resolve) => setTimeout(resolve));
+
+async function readStored(name, key) {
+  try {
+    const packed = await readIndex(name, key);
+    return packed && unpackIndex(packed);
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * The index that is stored under `name` for these `editions`, or else the one that the generator `steps` builds, which
+ * is then stored. Gives null, and stores nothing, once `isWanted()` turns false.
+ */
+export async function loadIndex({ name, editions, steps, isWanted = () => true }) {
+  const key = JSON.stringify([INDEX_FORMAT, ...editions]);
+  const stored = await readStored(name, key);
+  if (stored) return stored;
+
+  for (; isWanted(); await nextFrame()) {
+    const deadline = Date.now() + SLICE_MS;
+    do {
+      const { done, value: index } = steps.next();
+      if (!done) continue;
+      // It is only a cache: on a full disk search still works, and the next launch builds it again.
+      writeIndex(name, key, packIndex(index)).catch(() => {});
+      return index;
+    } while (Date.now() < deadline);
+  }
+  return null;
+}

@@ -1,0 +1,39 @@
+// Indexes hang on the objects they were made from, not in the store: they go when an update or a lock drops those.
+import { editionOf } from '@congress/core/program/edition.js';
+import { perProgram } from '@congress/core/program/lookups.js';
+import { indexAbstracts, indexProgram } from '@congress/core/search/programIndex.js';
+import { removeIndex } from '../../platform/searchCache.js';
+import { loadIndex } from './indexCache.js';
+
+/** A load has a promise that it is `done`, and from then on its `index`. */
+function track(promise) {
+  const load = { done: promise.then((index) => void (load.index = index)) };
+  return load;
+}
+
+export const programIndexOf = perProgram((program) =>
+  track(loadIndex({ name: 'program', editions: [editionOf(program)], steps: indexProgram(program) })),
+);
+
+let abstractLoad = null;
+
+/** `abstracts` is from `selectAbstracts`. Only the latest pair is kept, and a build for an earlier one stops. */
+export function abstractIndexOf(program, abstracts) {
+  if (abstractLoad?.program !== program || abstractLoad.abstracts !== abstracts) {
+    const mine = (abstractLoad = { program, abstracts });
+    const request = {
+      name: 'abstracts',
+      editions: [editionOf(program), abstracts.edition],
+      steps: indexAbstracts(program, (id) => abstracts.byTalk.get(id)),
+      isWanted: () => abstractLoad === mine,
+    };
+    mine.load = track(programIndexOf(program).done.then(() => loadIndex(request)));
+  }
+  return abstractLoad.load;
+}
+
+/** Removes all that search made from the abstracts, in memory and on the device. */
+export function eraseAbstractIndex() {
+  abstractLoad = null;
+  return removeIndex('abstracts');
+}
