@@ -20,11 +20,10 @@ export function NoteEditorScreen({ route: { params = {} }, navigation }) {
     : { targetType: 'none', targetId: null };
   const known = useSelector((state) => selectFolder(state).notes[id] ?? selectFolder(state).drafts[id]);
 
-  const leave = () => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Folder'));
   return (
     <Screen title={t('folder.notes.title')}>
       <WhenFolderReady>
-        <NoteEditor key={id} note={known ?? { id, ...link }} onDeleted={leave} />
+        <NoteEditor key={id} note={known ?? { id, ...link }} onDeleted={() => navigation.goBack()} />
       </WhenFolderReady>
     </Screen>
   );
