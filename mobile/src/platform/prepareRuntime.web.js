@@ -1,1 +1,3 @@
-// A browser has all that the app needs.
+import { finishGoogleConsent } from './calendars/finishConsent.js';
+
+finishGoogleConsent();

@@ -1,0 +1,44 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, useColorScheme } from 'react-native';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { Provider, useSelector } from 'react-redux';
+import { ErrorBoundary } from './components/common/ErrorBoundary.js';
+import { PaletteContext } from './hooks/useColors.js';
+import { LocaleContext, createLocale } from './hooks/useLocale.js';
+import { i18n } from './locales/i18n.js';
+import { Navigator } from './navigation/Navigator.js';
+import { hideSplash } from './platform/system.js';
+import { FirstVisitScreen } from './screens/FirstVisitScreen.js';
+import { selectLaunchStage } from './store/launch.js';
+import { palettes } from './styles/colors.js';
+
+function Stage() {
+  const stage = useSelector(selectLaunchStage);
+  useEffect(() => {
+    if (stage !== 'reading') hideSplash();
+  }, [stage]);
+  if (stage === 'reading') return <View className="flex-1 bg-splash" />;
+  return stage === 'done' ? <Navigator /> : <FirstVisitScreen failed={stage === 'failed'} />;
+}
+
+export function App({ store }) {
+  const { t } = useTranslation(undefined, { i18n, useSuspense: false });
+  const locale = useMemo(() => createLocale(t, i18n.language), [t]);
+  const palette = useColorScheme() === 'dark' ? palettes.dark : palettes.light;
+  return (
+    <Provider store={store}>
+      <LocaleContext value={locale}>
+        <PaletteContext value={palette}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <StatusBar style="auto" />
+            <ErrorBoundary>
+              <Stage />
+            </ErrorBoundary>
+          </SafeAreaProvider>
+        </PaletteContext>
+      </LocaleContext>
+    </Provider>
+  );
+}

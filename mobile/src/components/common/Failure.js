@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
+import { Button } from './Button.js';
+import { EmptyState } from './EmptyState.js';
+
+/** Takes the place of a screen that cannot be shown. `reason` names its texts in locales/shell.js. */
+export function Failure({ reason = 'failed', onRetry }) {
+  const { t } = useLocale();
+  return (
+    <View className="flex-1 justify-center bg-page">
+      <EmptyState icon="alert-circle-outline" title={t(`shell.${reason}.title`)} hint={t(`shell.${reason}.hint`)}>
+        <Button label={t('common.retry')} onPress={onRetry} />
+      </EmptyState>
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import { fold } from '@congress/core/text/fold.js';
+import { queryWords } from '@congress/core/text/match.js';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
+import { Button } from '../common/Button.js';
+import { ChoiceRow } from '../common/ChoiceRow.js';
+import { EmptyState } from '../common/EmptyState.js';
+import { List } from '../common/List.js';
+import { SearchField } from '../common/SearchField.js';
+import { Sheet } from '../common/Sheet.js';
+
+const FEW = 12;
+
+/** All the values of one filter, with a field to find one among a hundred. */
+export function FilterSheet({ filter, options, chosen, count, onToggle, onClose }) {
+  const { t } = useLocale();
+  const [query, setQuery] = useState('');
+  const words = queryWords(query);
+  const row = (option) => (
+    <ChoiceRow
+      key={option.id}
+      label={option.label}
+      color={option.color}
+      checked={chosen.includes(option.id)}
+      onPress={() => onToggle(filter, option.id)}
+    />
+  );
+  const few = options.length <= FEW;
+  return (
+    <Sheet
+      visible
+      scroll={few}
+      title={t(`program.${filter}`)}
+      onClose={onClose}
+      footer={<Button label={t('program.show', { count })} onPress={onClose} />}
+    >
+      {few ? (
+        <View>{options.map(row)}</View>
+      ) : (
+        <View className="flex-1 gap-2 px-4">
+          <SearchField label={t('program.narrow')} onChangeText={setQuery} />
+          <List
+            data={options.filter((option) => words.every((word) => fold(option.label).includes(word)))}
+            keyExtractor={(option) => option.id}
+            renderItem={({ item }) => row(item)}
+            ListEmptyComponent={<EmptyState icon="search-outline" title={t('program.noOption')} />}
+          />
+        </View>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,64 @@
+import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+
+const STICK = { x: { left: 'var(--gutter)', alignSelf: 'flex-start' }, y: { top: 'var(--header)' } };
+
+/** Keeps a label in view while the block around it scrolls by. */
+export function Pinned({ axis, children }) {
+  return (
+    <div className="sticky flex max-w-full flex-col" style={STICK[axis]}>
+      {children}
+    </div>
+  );
+}
+
+/** One scroll area with sticky edges, so that a browser moves it diagonally and the edges never lag. */
+export function GridScroller({
+  ref,
+  label,
+  width,
+  height,
+  gutterWidth,
+  headerHeight,
+  header,
+  gutter,
+  start,
+  onScroll,
+  children,
+}) {
+  const area = useRef(null);
+  const [first] = useState(start);
+  useImperativeHandle(ref, () => ({ scrollTo: ({ x, y }) => area.current.scrollTo(x, y) }), []);
+  useLayoutEffect(() => {
+    if (first.x || first.y) area.current.scrollTo(first.x, first.y);
+  }, [first]);
+
+  const edges = {
+    '--gutter': `${gutterWidth}px`,
+    '--header': `${headerHeight}px`,
+    scrollPadding: `${headerHeight}px 0 0 ${gutterWidth}px`,
+  };
+  return (
+    <div
+      ref={area}
+      role="region"
+      aria-label={label}
+      data-testid="timeline"
+      className="absolute inset-0 overflow-auto overscroll-none"
+      style={edges}
+      onScroll={({ currentTarget }) => onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })}
+    >
+      <div className="sticky top-0 z-20 flex border-b border-line bg-surface" style={{ width: gutterWidth + width }}>
+        <div className="sticky left-0 z-10 bg-surface" style={{ width: gutterWidth }} />
+        <div style={{ width }}>{header}</div>
+      </div>
+      <div className="flex" style={{ width: gutterWidth + width, height }}>
+        <div className="sticky left-0 z-10 bg-surface" style={{ width: gutterWidth }}>
+          {gutter}
+        </div>
+        <div className="relative z-0" style={{ width }}>
+          {children}
+        </div>
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,35 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
+import { Text } from '../common/Text.js';
+import { Pinned } from './GridScroller.js';
+import { SessionBlock } from './SessionBlock.js';
+
+export const columnKey = (column) => column.room?.id ?? '';
+
+export const RoomName = memo(function RoomName({ column: { room, left, width }, viewWidth }) {
+  const { t, text } = useLocale();
+  const name = (
+    <Text size={width < 150 ? 'xs' : 'sm'} weight="bold" tone="brand" numberOfLines={2} className="px-1.5">
+      {room ? text(room, 'name') : t('program.allRooms')}
+    </Text>
+  );
+  return (
+    <View aria-hidden className="absolute bottom-0 top-0 justify-center border-l border-line" style={{ left, width }}>
+      {width > viewWidth / 2 ? (
+        <Pinned axis="x" from={left} room={width - viewWidth / 2}>
+          {name}
+        </Pinned>
+      ) : (
+        name
+      )}
+    </View>
+  );
+});
+
+/** A room's blocks between `from` and `to` px, in time order, which is the order a keyboard visits them in. */
+export const RoomBlocks = memo(function RoomBlocks({ blocks, from, to, ...props }) {
+  return blocks
+    .filter((block) => block.top <= to && block.top + block.height >= from)
+    .map((block) => <SessionBlock key={block.session.id} block={block} {...props} />);
+});

@@ -1,0 +1,42 @@
+import { ROW_MINUTES } from '@congress/core/timeline/layout.js';
+import { MINUTE, clockOf, congressTime } from '@congress/core/time/clock.js';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Text } from '../common/Text.js';
+
+/** The rows of `step` minutes that begin between `from` and `to` px. */
+function rowsOf(layout, step, from, to) {
+  const rows = [];
+  for (let minutes = 0; layout.start + minutes * MINUTE < layout.end; minutes += step) {
+    const top = minutes * layout.minuteHeight;
+    if (top >= from && top <= to)
+      rows.push({ top, instant: layout.start + minutes * MINUTE, onHour: minutes % 60 === 0 });
+  }
+  return rows;
+}
+
+export const TimeLabels = memo(function TimeLabels({ layout, program, from, to }) {
+  return rowsOf(layout, 2 * ROW_MINUTES, from, to).map(({ top, instant, onHour }) => (
+    <Text
+      key={instant}
+      aria-hidden
+      size="xs"
+      weight={onHour ? 'bold' : 'regular'}
+      tone={onHour ? 'ink' : 'muted'}
+      className="absolute left-0 right-0 border-t border-line text-center"
+      style={{ top }}
+    >
+      {clockOf(congressTime(program, instant))}
+    </Text>
+  ));
+});
+
+export const TimeLines = memo(function TimeLines({ layout, from, to }) {
+  return rowsOf(layout, ROW_MINUTES, from, to).map(({ top, instant, onHour }) => (
+    <View
+      key={instant}
+      className={`absolute left-0 right-0 h-px ${onHour ? 'bg-line' : 'bg-sunken'}`}
+      style={{ top }}
+    />
+  ));
+});

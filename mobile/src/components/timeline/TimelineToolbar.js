@@ -1,0 +1,46 @@
+import { MAX_ZOOM } from '@congress/core/timeline/scale.js';
+import { useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
+import { IconButton } from '../common/IconButton.js';
+import { Pill } from '../common/Pill.js';
+
+export const dayLabel = (t, day, index) =>
+  `${t('program.day', { number: index + 1 })} · ${Number(day.slice(5, 7))}/${Number(day.slice(8))}`;
+
+export function TimelineToolbar({ days, day, onDay, zoom, onZoom }) {
+  const { t } = useLocale();
+  const row = useRef(null);
+  // On a later day of a long congress, the day that opens may lie beyond the edge.
+  const reveal = ({ nativeEvent }) => row.current?.scrollTo({ x: nativeEvent.layout.x - 40, animated: false });
+  return (
+    <View className="flex-row items-center border-b border-line bg-surface pr-1">
+      <ScrollView ref={row} horizontal showsHorizontalScrollIndicator={false}>
+        <View role="radiogroup" aria-label={t('program.days')} className="flex-row gap-2 px-3">
+          {days.map((option, index) => (
+            <Pill
+              key={option}
+              role="radio"
+              label={dayLabel(t, option, index)}
+              selected={option === day}
+              onPress={() => onDay(option)}
+              onLayout={option === day && index > 0 ? reveal : undefined}
+            />
+          ))}
+        </View>
+      </ScrollView>
+      <IconButton
+        icon="remove-circle-outline"
+        label={t('program.zoomOut')}
+        disabled={zoom === 0}
+        onPress={() => onZoom(zoom - 1)}
+      />
+      <IconButton
+        icon="add-circle-outline"
+        label={t('program.zoomIn')}
+        disabled={zoom === MAX_ZOOM}
+        onPress={() => onZoom(zoom + 1)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import { columnRange } from '@congress/core/timeline/layout.js';
+import { carryPosition } from '@congress/core/timeline/scale.js';
+import { startTransition, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+
+/** Columns drawn beyond each edge, so that neither a swipe nor the Tab key outruns the drawing. */
+const SPARE_COLUMNS = 2;
+
+const clamp = (value, most) => Math.max(0, Math.min(value, most));
+
+const within = (layout, view, { x, y }) => ({
+  x: clamp(x, layout.width - view.width),
+  y: clamp(y, layout.height - view.height),
+});
+
+/**
+ * Tracks the scroll position, keeps the same time and room in view when the layout changes, and says what to draw:
+ * for the first frame only what shows, and after it the nearby columns from top to bottom.
+ */
+export function useGridPosition({ layout, view, opening, onMove }) {
+  const scroller = useRef(null);
+  const [start] = useState(() => within(layout, view, opening(layout)));
+  const position = useRef(start);
+  const previous = useRef(layout);
+  const [x, setX] = useState(start.x);
+  const [settled, setSettled] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setSettled(true)), 50);
+    return () => clearTimeout(timer);
+  }, []);
+
+  useLayoutEffect(() => {
+    if (previous.current === layout) return;
+    position.current = within(layout, view, carryPosition(position.current, previous.current, layout));
+    previous.current = layout;
+    scroller.current.scrollTo(position.current);
+    setX(position.current.x);
+  }, [layout, view]);
+
+  const onScroll = useCallback(
+    (moved) => {
+      const firstColumn = (left) => columnRange(layout, left, left + view.width, 0).join();
+      const before = position.current;
+      position.current = { ...before, ...moved };
+      onMove(position.current, layout);
+      if (firstColumn(position.current.x) !== firstColumn(before.x)) setX(position.current.x);
+    },
+    [layout, view, onMove],
+  );
+
+  const [first, last] = columnRange(layout, x, x + view.width, settled ? SPARE_COLUMNS : 0);
+  const stretch = settled ? { from: 0, to: Infinity } : { from: start.y - 60, to: start.y + view.height };
+  return { scroller, start, onScroll, stretch, columns: layout.columns.slice(first, last + 1) };
+}

@@ -1,0 +1,32 @@
+import abstracts from './abstracts.js';
+import account from './account.js';
+import calendar from './calendar.js';
+import common from './common.js';
+import details from './details.js';
+import folder from './folder.js';
+import guide from './guide.js';
+import notices from './notices.js';
+import now from './now.js';
+import people from './people.js';
+import program from './program.js';
+import search from './search.js';
+import shell from './shell.js';
+import updates from './updates.js';
+
+/** Each area's texts, as `{ja, en}`. */
+export const areas = {
+  abstracts,
+  account,
+  calendar,
+  common,
+  details,
+  folder,
+  guide,
+  notices,
+  now,
+  people,
+  program,
+  search,
+  shell,
+  updates,
+};

@@ -1,0 +1,98 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+  getFocusedRouteNameFromRoute,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { ErrorBoundary } from '../components/common/ErrorBoundary.js';
+import { useColors } from '../hooks/useColors.js';
+import { loadFonts } from '../platform/appCache.js';
+import { linkSource } from '../platform/system.js';
+import { TimelineScreen } from '../screens/timeline/TimelineScreen.js';
+import { latePart, lateScreen, startLoadingLateParts } from './late.js';
+import { PAGES, TABS, linkConfig } from './routes.js';
+import { TabBar } from './TabBar.js';
+
+const Stack = createStackNavigator();
+const Tab = createBottomTabNavigator();
+const Background = latePart('Background');
+const ToastHost = latePart('ToastHost');
+const UnlockSheet = latePart('UnlockSheet');
+
+const screens = Object.fromEntries(
+  Object.keys({ ...TABS, ...PAGES }).map((name) => [name, name === 'Timeline' ? TimelineScreen : lateScreen(name)]),
+);
+
+// Each screen draws its own header. Without a fixed card the web would scroll the page, and the tab bar with it.
+const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const TAB_OPTIONS = { headerShown: false };
+const NO_DOCUMENT_TITLE = { enabled: false };
+const noTabBar = () => null;
+const guarded = ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>;
+
+function Tabs() {
+  return (
+    <Tab.Navigator backBehavior="fullHistory" tabBar={noTabBar} screenOptions={TAB_OPTIONS} screenLayout={guarded}>
+      {Object.keys(TABS).map((name) => (
+        <Tab.Screen key={name} name={name} component={screens[name]} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+function Frame({ state, navigation, children }) {
+  useEffect(() => {
+    let timer;
+    // A timer set inside a frame runs once that frame is painted.
+    const frame = requestAnimationFrame(() => {
+      timer = setTimeout(() => {
+        startLoadingLateParts();
+        loadFonts();
+      });
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, []);
+
+  return (
+    <View className="flex-1">
+      <View role="main" className="flex-1">
+        {children}
+        <ToastHost />
+      </View>
+      <TabBar
+        current={getFocusedRouteNameFromRoute(state.routes[0]) ?? 'Timeline'}
+        onSelect={(screen) => navigation.dispatch(StackActions.popTo('Tabs', { screen, merge: true }))}
+      />
+      <UnlockSheet />
+      <Background navigation={navigation} />
+    </View>
+  );
+}
+
+const framed = (props) => <Frame {...props} />;
+
+export function Navigator() {
+  const colors = useColors();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }),
+    [colors],
+  );
+  const [linking] = useState(() => ({ ...linkSource(), config: linkConfig }));
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={NO_DOCUMENT_TITLE}>
+      <Stack.Navigator layout={framed} screenLayout={guarded} screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {Object.keys(PAGES).map((name) => (
+          <Stack.Screen key={name} name={name} component={screens[name]} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,71 @@
+// All that the first timeline does not need. On the web this is the second script, loaded after the first paint.
+// Each part's module runs when the part is first shown.
+import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { UnlockSheet } from '../components/abstracts/UnlockSheet.js';
+import { ToastHost } from '../components/common/ToastHost.js';
+import { CategoryLegend } from '../components/timeline/CategoryLegend.js';
+import { NowLine } from '../components/timeline/NowLine.js';
+import { PublishProgramScreen } from '../screens/account/PublishProgramScreen.js';
+import { SignInScreen } from '../screens/account/SignInScreen.js';
+import { PersonScreen } from '../screens/details/PersonScreen.js';
+import { SessionScreen } from '../screens/details/SessionScreen.js';
+import { TalkScreen } from '../screens/details/TalkScreen.js';
+import { FolderScreen } from '../screens/folder/FolderScreen.js';
+import { NoteEditorScreen } from '../screens/folder/NoteEditorScreen.js';
+import { FloorMapScreen } from '../screens/guide/FloorMapScreen.js';
+import { GuideScreen } from '../screens/guide/GuideScreen.js';
+import { MoreScreen } from '../screens/more/MoreScreen.js';
+import { SettingsScreen } from '../screens/more/SettingsScreen.js';
+import { NotFoundScreen } from '../screens/NotFoundScreen.js';
+import { NoticeComposerScreen } from '../screens/notices/NoticeComposerScreen.js';
+import { NoticesScreen } from '../screens/notices/NoticesScreen.js';
+import { OwnNoticesScreen } from '../screens/notices/OwnNoticesScreen.js';
+import { NowScreen } from '../screens/now/NowScreen.js';
+import { NameIndexScreen } from '../screens/people/NameIndexScreen.js';
+import { ProgramScreen } from '../screens/program/ProgramScreen.js';
+import { CategoryScreen, RoomScreen } from '../screens/program/SelectionScreens.js';
+import { AffiliationScreen } from '../screens/search/AffiliationScreen.js';
+import { SearchScreen } from '../screens/search/SearchScreen.js';
+import { ChangesScreen } from '../screens/updates/ChangesScreen.js';
+import { palettes } from '../styles/colors.js';
+import { paperThemes } from '../styles/paperTheme.js';
+import { useColors } from '../hooks/useColors.js';
+import { Background } from './Background.js';
+import { UnreadBadge } from './UnreadBadge.js';
+
+export const parts = {
+  Program: () => ProgramScreen,
+  Folder: () => FolderScreen,
+  Search: () => SearchScreen,
+  More: () => MoreScreen,
+  Session: () => SessionScreen,
+  Talk: () => TalkScreen,
+  People: () => NameIndexScreen,
+  Person: () => PersonScreen,
+  Affiliation: () => AffiliationScreen,
+  Room: () => RoomScreen,
+  Category: () => CategoryScreen,
+  Now: () => NowScreen,
+  NoteEditor: () => NoteEditorScreen,
+  Guide: () => GuideScreen,
+  FloorMap: () => FloorMapScreen,
+  Notices: () => NoticesScreen,
+  OwnNotices: () => OwnNoticesScreen,
+  NoticeComposer: () => NoticeComposerScreen,
+  Settings: () => SettingsScreen,
+  SignIn: () => SignInScreen,
+  PublishProgram: () => PublishProgramScreen,
+  Changes: () => ChangesScreen,
+  NotFound: () => NotFoundScreen,
+  Background: () => Background,
+  CategoryLegend: () => CategoryLegend,
+  NowLine: () => NowLine,
+  ToastHost: () => ToastHost,
+  UnlockSheet: () => UnlockSheet,
+  UnreadBadge: () => UnreadBadge,
+};
+
+export function Themed({ children }) {
+  const theme = useColors() === palettes.dark ? paperThemes.dark : paperThemes.light;
+  return <PaperThemeProvider theme={theme}>{children}</PaperThemeProvider>;
+}

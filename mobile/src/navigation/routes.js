@@ -1,0 +1,40 @@
+// Every screen by its address. All but Timeline are drawn by the part of the same name in lateParts.js.
+
+export const TABS = {
+  Timeline: { path: 'timeline', icon: 'calendar' },
+  Program: { path: 'sessions', icon: 'list' },
+  Folder: { path: 'folder', icon: 'star' },
+  Search: { path: 'search', icon: 'search' },
+  More: { path: 'more', icon: 'ellipsis-horizontal' },
+};
+
+export const PAGES = {
+  Session: 'sessions/:id',
+  Talk: 'talks/:id',
+  People: 'people',
+  Person: 'people/:id',
+  Affiliation: 'affiliations',
+  Room: 'rooms/:id',
+  Category: 'categories/:id',
+  Now: 'now',
+  NoteEditor: 'folder/notes/:id',
+  Guide: 'more/guide',
+  FloorMap: 'more/map',
+  Notices: 'more/notices',
+  OwnNotices: 'more/notices/mine',
+  NoticeComposer: 'more/notices/write',
+  Settings: 'more/settings',
+  SignIn: 'more/sign-in',
+  PublishProgram: 'more/publish',
+  Changes: 'more/changes',
+  NotFound: '*',
+};
+
+export const linkConfig = {
+  // Under a screen opened by a link lie the tabs, so that Back has somewhere to go.
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: { path: '', screens: Object.fromEntries(Object.entries(TABS).map(([name, tab]) => [name, tab.path])) },
+    ...PAGES,
+  },
+};

@@ -1,0 +1,54 @@
+import { appearancesOf } from '@congress/core/program/appearances.js';
+import { useMemo } from 'react';
+import { Card } from '../../components/common/Card.js';
+import { Screen } from '../../components/common/Screen.js';
+import { ScrollPage } from '../../components/common/ScrollPage.js';
+import { Text } from '../../components/common/Text.js';
+import { ShareButton } from '../../components/details/ShareButton.js';
+import { TargetRow } from '../../components/program/TargetRow.js';
+import { useGrowingCount } from '../../hooks/useGrowingCount.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import { useProgram } from '../../hooks/useProgram.js';
+import { NotFoundScreen } from '../NotFoundScreen.js';
+
+export function PersonScreen({ route }) {
+  const { t, text, language } = useLocale();
+  const program = useProgram();
+  const { id } = route.params;
+  const person = program.person(id);
+  const appearances = useMemo(() => appearancesOf(program, id), [program, id]);
+  const count = useGrowingCount(appearances.length, 6);
+  if (!person) return <NotFoundScreen />;
+
+  const name = text(person, 'name');
+  const otherNames = [person.nameJa, person.nameKana, person.nameEn].filter((other) => other && other !== name);
+  const affiliation = (language === 'en' && person.affiliationEn) || person.affiliation;
+  return (
+    <Screen
+      title={t('details.person')}
+      pageTitle={name}
+      actions={<ShareButton title={name} collection="people" id={id} />}
+    >
+      <ScrollPage>
+        <Card className="gap-1">
+          <Text heading selectable size="2xl" weight="bold">
+            {name}
+          </Text>
+          {otherNames.length > 0 && (
+            <Text size="sm" tone="muted">
+              {otherNames.join('  ·  ')}
+            </Text>
+          )}
+          {affiliation ? <Text tone="soft">{affiliation}</Text> : null}
+        </Card>
+        {appearances.slice(0, count).map((target) => (
+          <TargetRow
+            key={`${target.type} ${target.id}`}
+            target={target}
+            eyebrow={target.title || t(`details.${target.role}`)}
+          />
+        ))}
+      </ScrollPage>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { resolveTarget } from '@congress/core/program/lookups.js';
+import { plainText } from '@congress/core/text/markup.js';
+import { View } from 'react-native';
+import { AbstractPanel } from '../../components/abstracts/AbstractPanel.js';
+import { Card } from '../../components/common/Card.js';
+import { IconButton } from '../../components/common/IconButton.js';
+import { MenuRow } from '../../components/common/MenuRow.js';
+import { Message } from '../../components/common/Message.js';
+import { Screen } from '../../components/common/Screen.js';
+import { ScrollPage } from '../../components/common/ScrollPage.js';
+import { Text } from '../../components/common/Text.js';
+import { Authors } from '../../components/details/Authors.js';
+import { ShareButton } from '../../components/details/ShareButton.js';
+import { Title } from '../../components/details/Title.js';
+import { WhenAndWhere } from '../../components/details/WhenAndWhere.js';
+import { TargetActions } from '../../components/folder/TargetActions.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import { useProgram } from '../../hooks/useProgram.js';
+import { NotFoundScreen } from '../NotFoundScreen.js';
+
+export function TalkScreen({ route, navigation }) {
+  const { t, text } = useLocale();
+  const target = resolveTarget(useProgram(), 'talk', route.params.id);
+  if (!target) return <NotFoundScreen />;
+
+  const { talk, session } = target;
+  const title = text(talk, 'title');
+  const place = session.talkIds.indexOf(talk.id);
+  // In place, so that Back leaves the session's talks in one step.
+  const step = (by, icon, label) => {
+    const id = session.talkIds[place + by];
+    return <IconButton icon={icon} label={label} disabled={!id} onPress={() => navigation.setParams({ id })} />;
+  };
+  const actions = (
+    <View className="flex-row">
+      {step(-1, 'chevron-up', t('details.previous'))}
+      {step(1, 'chevron-down', t('details.next'))}
+      <ShareButton title={title} collection="talks" id={talk.id} />
+    </View>
+  );
+
+  return (
+    <Screen
+      title={t('details.talk')}
+      subtitle={`${place + 1} / ${session.talkIds.length}`}
+      pageTitle={plainText(title)}
+      actions={actions}
+    >
+      <ScrollPage key={talk.id}>
+        {talk.withdrawn && <Message tone="warning">{t('details.withdrawnNote')}</Message>}
+        <Card className="gap-2">
+          {talk.number ? (
+            <Text size="sm" weight="bold" tone="brand">
+              {talk.number}
+            </Text>
+          ) : null}
+          <Title record={talk} />
+          <Authors talk={talk} />
+          <WhenAndWhere target={target} />
+          <TargetActions target={target} />
+        </Card>
+        <AbstractPanel talk={talk} query={route.params.q} />
+        <Card flush>
+          <MenuRow
+            icon="albums-outline"
+            title={plainText(text(session, 'title'))}
+            detail={t('details.session')}
+            onPress={() => navigation.push('Session', { id: session.id })}
+          />
+        </Card>
+      </ScrollPage>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { editionOf, isSample } from '@congress/core/program/edition.js';
+import { useSelector } from 'react-redux';
+import { Card } from '../../components/common/Card.js';
+import { MenuRow } from '../../components/common/MenuRow.js';
+import { Message } from '../../components/common/Message.js';
+import { Screen } from '../../components/common/Screen.js';
+import { ScrollPage } from '../../components/common/ScrollPage.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import { useProgram } from '../../hooks/useProgram.js';
+import { serverAddress } from '../../platform/system.js';
+import { selectUnreadCount } from '../../store/notices/selectors.js';
+import { selectOfflineStatus } from '../../store/offlineCopy.js';
+
+const OFFLINE_TONES = { ready: 'success', saving: 'info', incomplete: 'warning' };
+
+export function MoreScreen({ navigation }) {
+  const { t } = useLocale();
+  const program = useProgram();
+  const unread = useSelector(selectUnreadCount);
+  const offline = useSelector(selectOfflineStatus);
+  const row = (route, icon, name, count) => (
+    <MenuRow icon={icon} title={t(`shell.more.${name}`)} count={count} onPress={() => navigation.push(route)} />
+  );
+  return (
+    <Screen back={false} title={t('shell.tabs.More')}>
+      <ScrollPage>
+        <Card flush>
+          {row('Now', 'play-circle-outline', 'now')}
+          {row('People', 'people-outline', 'people')}
+          {row('Notices', 'notifications-outline', 'notices', unread)}
+        </Card>
+        <Card flush>
+          {row('Guide', 'book-outline', 'guide')}
+          {program.floorMaps.length > 0 && row('FloorMap', 'map-outline', 'floors')}
+          {row('Settings', 'settings-outline', 'settings')}
+        </Card>
+        <Message tone={OFFLINE_TONES[offline]}>{t(`shell.offline.${offline}`)}</Message>
+        {isSample(editionOf(program)) && <Message>{t('shell.more.sample')}</Message>}
+        {!serverAddress() && <Message tone="warning">{t('shell.more.noServer')}</Message>}
+      </ScrollPage>
+    </Screen>
+  );
+}

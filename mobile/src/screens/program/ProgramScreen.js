@@ -1,0 +1,93 @@
+import { filterSessions } from '@congress/core/program/filters.js';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../../components/common/Button.js';
+import { EmptyState } from '../../components/common/EmptyState.js';
+import { Pill } from '../../components/common/Pill.js';
+import { Screen } from '../../components/common/Screen.js';
+import { FilterBar } from '../../components/program/FilterBar.js';
+import { FilterSheet } from '../../components/program/FilterSheet.js';
+import { SessionList } from '../../components/program/SessionList.js';
+import { dayLabel } from '../../components/timeline/TimelineToolbar.js';
+import { useFontScale } from '../../hooks/useFontScale.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import { useProgram } from '../../hooks/useProgram.js';
+import { filterToggled, filtersCleared, selectFilters } from '../../store/filters.js';
+
+/** In a window lower than this, the filters scroll away with the list. */
+const HEIGHT_FOR_FIXED_FILTERS = 560;
+
+function filterOptions(program, { t, text }) {
+  const named = (record) => ({ id: record.id, label: text(record, 'name'), color: record.color });
+  const usedRooms = new Set(program.sessions.flatMap((session) => session.roomIds));
+  return {
+    days: program.days.map((day, index) => ({ id: day, label: dayLabel(t, day, index) })),
+    categoryIds: program.categories.map(named),
+    roomIds: program.rooms.filter((room) => usedRooms.has(room.id)).map(named),
+  };
+}
+
+export function ProgramScreen() {
+  const locale = useLocale();
+  const { t } = locale;
+  const dispatch = useDispatch();
+  const program = useProgram();
+  const filters = useSelector(selectFilters);
+  const sessions = useMemo(() => filterSessions(program, filters), [program, filters]);
+  const options = useMemo(() => filterOptions(program, locale), [program, locale]);
+  const [browsing, setBrowsing] = useState(null);
+  const toggle = useCallback((filter, id) => dispatch(filterToggled({ filter, id })), [dispatch]);
+  const clear = () => dispatch(filtersCleared());
+
+  const list = useRef(null);
+  useLayoutEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [filters]);
+
+  const fixed = useWindowDimensions().height / useFontScale() >= HEIGHT_FOR_FIXED_FILTERS;
+  const bar = <FilterBar options={options} filters={filters} onToggle={toggle} onBrowse={setBrowsing} />;
+  const filtering = Object.values(filters).some((chosen) => chosen.length > 0);
+  const clearPill = filtering && sessions.length > 0 && (
+    <Pill label={t('program.clear')} icon="close" onPress={clear} />
+  );
+  return (
+    <Screen
+      back={false}
+      title={t('shell.tabs.Program')}
+      subtitle={t('program.count', { count: sessions.length })}
+      actions={fixed && clearPill}
+    >
+      {fixed && bar}
+      <SessionList
+        ref={list}
+        sessions={sessions}
+        ListHeaderComponent={
+          fixed ? null : (
+            <>
+              {bar}
+              {clearPill}
+            </>
+          )
+        }
+        ListEmptyComponent={
+          sessions.length ? null : (
+            <EmptyState icon="funnel-outline" title={t('program.noMatch')} hint={t('program.noMatchHint')}>
+              <Button label={t('program.clear')} onPress={clear} />
+            </EmptyState>
+          )
+        }
+      />
+      {browsing && (
+        <FilterSheet
+          filter={browsing}
+          options={options[browsing]}
+          chosen={filters[browsing]}
+          count={sessions.length}
+          onToggle={toggle}
+          onClose={() => setBrowsing(null)}
+        />
+      )}
+    </Screen>
+  );
+}

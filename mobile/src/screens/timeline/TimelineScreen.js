@@ -1,0 +1,92 @@
+import { DEFAULT_ZOOM, carryPosition } from '@congress/core/timeline/scale.js';
+import { currentDay } from '@congress/core/timeline/today.js';
+import { useCallback, useState } from 'react';
+import { View, useWindowDimensions } from 'react-native';
+import { UnlockHint } from '../../components/abstracts/UnlockHint.js';
+import { IconButton } from '../../components/common/IconButton.js';
+import { Screen } from '../../components/common/Screen.js';
+import { NowBanner } from '../../components/now/NowBanner.js';
+import { DayGrid } from '../../components/timeline/DayGrid.js';
+import { HomeScreenHint } from '../../components/timeline/HomeScreenHint.js';
+import { TimelineToolbar } from '../../components/timeline/TimelineToolbar.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useProgram } from '../../hooks/useProgram.js';
+import { latePart } from '../../navigation/late.js';
+
+const CategoryLegend = latePart('CategoryLegend');
+const NowLine = latePart('NowLine');
+
+/** How far below the top the now line opens, to show what has just begun. */
+const NOW_MARGIN = 120;
+/** About what the header, the toolbar and the tab bar take. */
+const BARS = 150;
+
+/** The grid's area, guessed from the window so that the first frame need not wait for a measurement. */
+function useGridSize() {
+  const { width, height } = useWindowDimensions();
+  const [measured, setMeasured] = useState({ width, height: height - BARS });
+  // A covered screen measures nothing on the web.
+  const onLayout = ({ nativeEvent: { layout } }) =>
+    layout.width > 0 && setMeasured({ width: layout.width, height: layout.height });
+  return [measured, onLayout];
+}
+
+export function TimelineScreen({ navigation }) {
+  const { t, text } = useLocale();
+  const program = useProgram();
+  const now = useNow();
+  const today = currentDay(program, now);
+  // A choice lasts for the day it was made on: next morning the timeline opens on the new day.
+  const [choice, setChoice] = useState(null);
+  const chosen = choice?.madeOn === today && program.days.includes(choice.day) ? choice.day : null;
+  const day = chosen ?? today ?? program.days[0];
+  const [zoom, setZoom] = useState(DEFAULT_ZOOM);
+  const [showsLegend, setShowsLegend] = useState(false);
+  const [size, onLayout] = useGridSize();
+
+  const [positions] = useState(() => new Map());
+  const remember = useCallback((position, layout) => positions.set(day, { position, layout }), [positions, day]);
+  const opening = (layout) => {
+    const left = positions.get(day);
+    if (left) return carryPosition(left.position, left.layout, layout);
+    return { x: 0, y: day === today ? layout.topOf(now) - NOW_MARGIN : 0 };
+  };
+  const openSession = useCallback((id) => navigation.push('Session', { id }), [navigation]);
+  const openCategory = (id) => {
+    setShowsLegend(false);
+    navigation.push('Category', { id });
+  };
+
+  return (
+    <Screen
+      back={false}
+      title={text(program.congress, 'name')}
+      actions={
+        <IconButton icon="color-palette-outline" label={t('program.legend')} onPress={() => setShowsLegend(true)} />
+      }
+    >
+      <NowBanner />
+      <UnlockHint />
+      <HomeScreenHint />
+      <TimelineToolbar
+        days={program.days}
+        day={day}
+        onDay={(next) => setChoice({ day: next, madeOn: today })}
+        zoom={zoom}
+        onZoom={setZoom}
+      />
+      <View className="flex-1" onLayout={onLayout}>
+        <DayGrid
+          key={day}
+          {...{ program, day, zoom, size, now, NowLine, opening }}
+          onMove={remember}
+          onOpen={openSession}
+        />
+      </View>
+      {showsLegend && (
+        <CategoryLegend program={program} day={day} onOpen={openCategory} onClose={() => setShowsLegend(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join, relative } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { ROOT, step } from '../shell.js';
+import { finishPage } from './page.js';
+
+const APP = join(ROOT, 'mobile');
+const DIST = join(APP, 'dist');
+const STAMP = '.sources';
+
+const filesIn = (folder) =>
+  readdirSync(folder, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name))
+    .sort();
+
+function hashSources(quick) {
+  const hash = createHash('sha256');
+  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  hash.update(JSON.stringify([quick, settings.sort()]));
+  const files = [
+    join(ROOT, 'package-lock.json'),
+    ...readdirSync(APP)
+      .filter((name) => /\.(js|css)$/.test(name))
+      .map((name) => join(APP, name)),
+    ...['core', 'mobile/src', 'mobile/public', 'scripts/web'].flatMap((folder) => filesIn(join(ROOT, folder))),
+  ];
+  for (const file of files.filter((name) => !name.endsWith('.test.js')))
+    hash.update(relative(ROOT, file)).update(readFileSync(file));
+  return hash.digest('hex');
+}
+
+async function writeServiceWorker(folder) {
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    globDirectory: folder,
+    globPatterns: ['**/*.{html,js,css,png,woff2,ttf,webmanifest}'],
+    swDest: join(folder, 'sw.js'),
+    mode: 'production',
+    sourcemap: false,
+    inlineWorkboxRuntime: true,
+    clientsClaim: true,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(program|images|notices|health)(\/|\?|$)/],
+    dontCacheBustURLsMatching: /^(_expo|assets)\//,
+    maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
+  });
+  // Workbox only warns of a file it left out, and the app would then fail offline.
+  if (warnings.length) throw new Error(warnings.join('\n'));
+}
+
+const compress = (folder, quick) =>
+  Promise.all(
+    filesIn(folder)
+      .filter((file) => /\.(html|js|css|ttf|webmanifest)$/.test(file))
+      .map(async (file) => {
+        const bytes = readFileSync(file);
+        const params = { [constants.BROTLI_PARAM_QUALITY]: quick ? 4 : 11 };
+        writeFileSync(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
+        writeFileSync(`${file}.gz`, await promisify(gzip)(bytes));
+      }),
+  );
+
+/** Builds mobile/dist, unless it was built from the same sources. `quick` compresses less. */
+export async function buildWeb({ quick = false } = {}) {
+  const sources = hashSources(quick);
+  if (existsSync(join(DIST, STAMP)) && readFileSync(join(DIST, STAMP), 'utf8') === sources) return;
+
+  const next = join(APP, 'dist-next');
+  const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
+  await step(
+    'Building the web app (about a minute)',
+    process.execPath,
+    [expo, 'export', '--platform', 'web', '--output-dir', next],
+    {
+      cwd: APP,
+      stdio: ['ignore', 'inherit', 'inherit'],
+      env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    },
+  );
+  rmSync(join(next, 'metadata.json'), { force: true });
+  finishPage(next);
+  await writeServiceWorker(next);
+  await compress(next, quick);
+  writeFileSync(join(next, STAMP), sources);
+  rmSync(DIST, { recursive: true, force: true });
+  renameSync(next, DIST);
+}

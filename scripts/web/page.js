@@ -1,0 +1,44 @@
+import { createHash } from 'node:crypto';
+import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { basename, dirname, join } from 'node:path';
+
+const { resolve } = createRequire(import.meta.url);
+
+const TEXT_FONTS = ['@fontsource-variable/montserrat/index.css', '@fontsource-variable/noto-sans-jp/index.css'];
+const ICON_FONT = '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
+
+/** Writes a file under a name that changes with its content, and gives its URL. */
+function addAsset(folder, name, content) {
+  const url = `/assets/fonts/${createHash('sha256').update(content).digest('hex').slice(0, 12)}-${name}`;
+  mkdirSync(join(folder, dirname(url)), { recursive: true });
+  writeFileSync(join(folder, url), content);
+  return url;
+}
+
+function addTextFonts(folder) {
+  const sheets = TEXT_FONTS.map((name) => resolve(name)).map((sheet) =>
+    readFileSync(sheet, 'utf8').replace(
+      /url\((.+?)\)/g,
+      (_, path) => `url(${addAsset(folder, basename(path), readFileSync(join(dirname(sheet), path)))})`,
+    ),
+  );
+  return addAsset(folder, 'fonts.css', sheets.join('\n'));
+}
+
+/** Adds the fonts to an exported page, and moves its small style sheet inline, where it blocks nothing. */
+export function finishPage(folder) {
+  const page = join(folder, 'index.html');
+  const icons = addAsset(folder, 'Ionicons.ttf', readFileSync(resolve(ICON_FONT)));
+  // The app turns the "fonts" link into a style sheet after its first paint.
+  const fonts = `<style>@font-face{font-family:Ionicons;src:url(${icons});font-display:block}</style><link rel="fonts" href="${addTextFonts(folder)}">`;
+  const html = readFileSync(page, 'utf8')
+    .replace(/<link rel="preload"[^>]*as="style"[^>]*>/g, '')
+    .replace(/<link rel="stylesheet" href="([^"]+)"[^>]*>/g, (_, url) => {
+      const css = readFileSync(join(folder, url), 'utf8');
+      rmSync(join(folder, url));
+      return `<style>${css}</style>`;
+    })
+    .replace('</head>', () => `${fonts}</head>`);
+  writeFileSync(page, html);
+}
