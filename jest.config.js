@@ -2,6 +2,8 @@ const project = (name) => ({
   displayName: name,
   roots: [`<rootDir>/${name}`],
   testMatch: ['**/*.test.js'],
+  // Minutes long: .ci/run sets RELEASE_TESTS.
+  testPathIgnorePatterns: process.env.RELEASE_TESTS ? [] : ['/tests/release/'],
   transform: {},
   setupFiles: ['<rootDir>/core/testing/seed.js'],
 });

@@ -1,5 +1,4 @@
 import { plainText } from '@congress/core/text/markup.js';
-import { formatSpan } from '@congress/core/time/clock.js';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -13,9 +12,9 @@ import { CategoryLabel } from './CategoryLabel.js';
 
 /**
  * A session or a talk, as `resolveTarget` gives it, on a card that opens it. `ranges` are highlighted in the title,
- * `params` go to the screen it opens, and `place={false}` leaves out the day and room, under a heading that gives them.
+ * `params` go to the screen it opens, and `extraLabel` tells a screen reader what `children` show.
  */
-export function TargetRow({ target, eyebrow, ranges, params, place = true, children }) {
+export function TargetRow({ target, eyebrow, ranges, params, extraLabel, children }) {
   const { t, text, when, rooms } = useLocale();
   const navigation = useNavigation();
   const program = useProgram();
@@ -23,13 +22,12 @@ export function TargetRow({ target, eyebrow, ranges, params, place = true, child
   const starred = useStarred(type, id);
   const title = text(record, 'title');
   const tags = [eyebrow, talk?.number, talk?.withdrawn && t('details.withdrawn')].filter(Boolean).join('  ·  ');
-  const placed = [when(start, end), rooms(target.rooms)].filter(Boolean).join('  ·  ');
-  const facts = place ? placed : talk?.start && formatSpan(start, end);
+  const facts = [when(start, end), rooms(target.rooms)].filter(Boolean).join('  ·  ');
 
   return (
     <Card
       testID={`${type}-${id}`}
-      label={[tags, plainText(title), facts, starred && t('common.starred')].filter(Boolean).join(', ')}
+      label={[tags, plainText(title), facts, starred && t('common.starred'), extraLabel].filter(Boolean).join(', ')}
       onPress={() => navigation.push(talk ? 'Talk' : 'Session', { id, ...params })}
       className="gap-1"
     >

@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+import { PHONE, launchOptions } from './support/browser.js';
+
+export default defineConfig({
+  testDir: '.',
+  testMatch: '*.spec.js',
+  outputDir: '../test-results',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    viewport: PHONE,
+    locale: 'en-US',
+    // Far from the event's zone, so that every test also shows that the device's does not matter.
+    timezoneId: 'America/Los_Angeles',
+    // Filling the offline cache is slow. Tests of it opt in with test.use({serviceWorkers: 'allow'}).
+    serviceWorkers: 'block',
+    actionTimeout: 15_000,
+    launchOptions: launchOptions(),
+  },
+});

@@ -1,0 +1,51 @@
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { startLiveServer } from '../../backend/tests/support/liveServer.js';
+
+export const test = base.extend({
+  /** A real server with the sample congress, shared by a worker's tests: do not change what it holds. */
+  sample: [
+    async ({}, provide) => {
+      const server = await startLiveServer();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** Starts a server of the test's own, with startLiveServer's options. */
+  startServer: async ({}, provide) => {
+    const servers = [];
+    await provide(async (options) => {
+      servers.push(await startLiveServer(options));
+      return servers.at(-1);
+    });
+    await Promise.all(servers.map((server) => server.stop()));
+  },
+
+  // Every test fails on an exception or a console error. A refused request is the browser's line, not the app's.
+  page: async ({ page }, provide) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.stack));
+    page.on('console', (message) => {
+      if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
+        errors.push(message.text());
+    });
+    await provide(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };
+
+export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
+
+/** Needs `serviceWorkers: 'allow'`, and a first visit. */
+export const waitUntilReadyOffline = (page) =>
+  expect(page.getByText(/^(Ready offline|オフラインで使えます)$/).first()).toBeVisible({ timeout: 60_000 });
+
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(serious.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`))).toEqual([]);
+}

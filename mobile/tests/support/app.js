@@ -1,0 +1,82 @@
+import { createStandIn } from '@congress/core/testing/standIn/index.js';
+import { act, render, screen } from '@testing-library/react-native';
+import { http } from '../../src/api/client.js';
+import { App } from '../../src/App.js';
+import { launch } from '../../src/store/launch.js';
+import { storeSnapshot } from '../../src/store/program/stored.js';
+import { createStore } from '../../src/store/store.js';
+import { device } from './device.js';
+
+/** Sends the app's requests to a stand-in server. */
+export function connectTo(server) {
+  http.defaults.adapter = async (config) => {
+    const query = new URLSearchParams(
+      Object.entries(config.params ?? {}).filter(([, value]) => value != null),
+    ).toString();
+    const aborted = new Promise((_, reject) =>
+      config.signal.addEventListener('abort', () => reject(new Error('aborted'))),
+    );
+    const {
+      status,
+      headers = {},
+      body,
+    } = await Promise.race([
+      server.handle({
+        method: config.method.toUpperCase(),
+        url: config.url + (query && `?${query}`),
+        headers: Object.fromEntries(
+          Object.entries(config.headers.toJSON()).map(([name, value]) => [name.toLowerCase(), value]),
+        ),
+        body: config.data,
+      }),
+      aborted,
+    ]);
+    return { status, headers, data: typeof body === 'string' ? body : JSON.stringify(body), config };
+  };
+}
+
+/** Sets the clock, which then runs on. Timers stay real. */
+export function setClock(time) {
+  const timers = ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'setImmediate', 'clearImmediate'];
+  const others = [
+    'nextTick',
+    'queueMicrotask',
+    'performance',
+    'hrtime',
+    'requestAnimationFrame',
+    'cancelAnimationFrame',
+  ];
+  jest.useFakeTimers({ now: new Date(time), advanceTimers: true, doNotFake: [...timers, ...others] });
+}
+
+/** Lets timers and promises that are due run. */
+export const settle = (ms = 100) => act(() => new Promise((resolve) => setTimeout(resolve, ms)));
+
+export const setNetwork = (isConnected) =>
+  act(async () => device().networkListeners.forEach((listener) => listener({ isConnected })));
+
+let running = null;
+
+/**
+ * Starts the whole app on the device in use; calling it again is a restart. `snapshot` is put on the device first,
+ * else it has the bundled sample. With no `server` the device is offline. Resolves to the store.
+ */
+export async function launchApp({ snapshot, server, path, language } = {}) {
+  running?.unmount();
+  if (snapshot) await storeSnapshot(snapshot);
+  Object.assign(device(), { url: path ? `congress:/${path}` : null }, language && { language });
+  connectTo(server ?? { handle: () => Promise.reject(new Error('offline')) });
+
+  const store = createStore();
+  await store.dispatch(launch());
+  running = render(<App store={store} />);
+  await screen.findAllByRole('tab');
+  await settle();
+  return store;
+}
+
+afterEach(() => {
+  running = null;
+});
+
+export { createStandIn };
