@@ -1,0 +1,3 @@
+const NONE = [];
+export const selectUnreadCount = () => 0;
+export const selectVisibleNotices = () => NONE;
