@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Screen } from '../../components/common/Screen.js';
@@ -30,12 +31,14 @@ export function SearchScreen({ route, navigation }) {
   const isBlank = context.words.length === 0;
   const count = groups?.reduce((sum, group) => sum + group.count, 0);
 
-  const remember = () => dispatch(rememberSearch(query));
-  const open = (resultType, record) => {
-    Keyboard.dismiss();
-    navigation.push(...DESTINATIONS[resultType](record, query.trim()));
-    remember();
-  };
+  const open = useCallback(
+    (resultType, record) => {
+      Keyboard.dismiss();
+      navigation.push(...DESTINATIONS[resultType](record, query.trim()));
+      dispatch(rememberSearch(query));
+    },
+    [query, navigation, dispatch],
+  );
 
   return (
     <Screen
@@ -48,7 +51,7 @@ export function SearchScreen({ route, navigation }) {
         label={t('search.field')}
         defaultValue={query}
         onChangeText={type}
-        onSubmitEditing={remember}
+        onSubmitEditing={() => dispatch(rememberSearch(query))}
       />
       {isBlank && <RecentSearches onChoose={fill} onBrowseNames={() => navigation.push('People')} />}
       {!isBlank && !groups && <Skeleton />}
