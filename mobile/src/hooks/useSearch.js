@@ -4,7 +4,7 @@ import { finish } from '@congress/core/search/segment.js';
 import { useEffect, useMemo, useReducer } from 'react';
 import { useSelector } from 'react-redux';
 import { selectAbstracts, selectAbstractsRead, selectIsUnlocked } from '../store/abstracts/slice.js';
-import { selectNotices } from '../store/notices/selectors.js';
+import { selectVisibleNotices } from '../store/notices/selectors.js';
 import { abstractIndexOf, programIndexOf } from '../store/search/indexes.js';
 import { useLocale } from './useLocale.js';
 import { useProgram } from './useProgram.js';
@@ -34,7 +34,7 @@ export function useSearch(query) {
   const { language } = useLocale();
   const program = useProgram();
   const abstracts = useSelector(selectAbstracts);
-  const notices = useSelector(selectNotices);
+  const notices = useSelector(selectVisibleNotices);
   const gap = useSelector(selectAbstractsGap);
 
   const programIndex = useProgramIndex();
