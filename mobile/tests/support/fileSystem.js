@@ -42,6 +42,10 @@ export class File extends Entry {
     return this.textSync();
   }
 
+  async bytes() {
+    return this.textSync();
+  }
+
   moveSync(target, { overwrite } = {}) {
     if (target.exists && !overwrite) throw new Error(`${target.uri} already exists`);
     device().beforeWrite('move', this.uri);
@@ -81,4 +85,4 @@ export class Directory extends Entry {
   }
 }
 
-export const Paths = { document: new Directory('file:///documents') };
+export const Paths = { document: new Directory('file:///documents'), cache: new Directory('file:///cache') };
