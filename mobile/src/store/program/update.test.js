@@ -1,0 +1,154 @@
+import { bundle, disk } from '../abstracts/testing/disk.js';
+import {
+  callsTo,
+  edition,
+  FAULTS,
+  openApp,
+  openUnlocked,
+  pass,
+  PASSWORD,
+  restart,
+  setUpWorld,
+  world,
+} from '../abstracts/testing/world.js';
+import { selectDownloadProblem } from '../abstracts/slice.js';
+import { cameToForeground } from '../connection.js';
+import { selectToast } from '../toasts.js';
+import { loadUpdates, selectUpdates } from './changes.js';
+import { selectSnapshot } from './slice.js';
+import { checkForUpdate } from './update.js';
+
+setUpWorld();
+
+const shown = (app) => [app.version(), app.abstract()];
+
+async function listedUpdates(app) {
+  await app.run(loadUpdates());
+  return app.select(selectUpdates).map(({ to, sessions }) => [to.version, sessions.added.map(({ id }) => id)]);
+}
+
+test('a quiet check brings the program, its abstracts and what changed, all kept across a restart', async () => {
+  const app = await openUnlocked();
+  for (const version of [2, 3]) {
+    world.server.publish(...edition(version));
+    await app.run(cameToForeground());
+  }
+  expect(app.select(selectToast)).toMatchObject({ text: 'The program was updated', action: { label: 'What changed' } });
+  const next = await restart();
+  expect(shown(next)).toEqual([3, 'secret 3']);
+  expect(await listedUpdates(next)).toEqual([
+    [3, ['new-in-3']],
+    [2, ['new-in-2']],
+  ]);
+});
+
+test('checks at the same time share one download', async () => {
+  const app = await openApp();
+  world.server.publish(...edition(2));
+  const checks = Promise.all([1, 2, 3].map(() => app.dispatch(checkForUpdate())));
+  await pass();
+  expect(await checks).toEqual(['updated', 'updated', 'updated']);
+  expect([callsTo('/program/snapshot'), await app.run(checkForUpdate())]).toEqual([1, 'current']);
+});
+
+describe.each(FAULTS)('%s', (_, problem, fault) => {
+  test.each(['/program/version', '/program/snapshot'])('at %s keeps the old program, and is reported', async (path) => {
+    const app = await openUnlocked();
+    world.server.publish(...edition(2));
+    world.faults[path] = fault;
+    expect(await app.run(checkForUpdate(), 15_000)).toBe(problem);
+    expect(shown(app)).toEqual([1, 'secret 1']);
+    expect(shown(await restart())).toEqual([1, 'secret 1']);
+  });
+
+  test('at the abstracts keeps the earlier ones, and only they are tried again', async () => {
+    const app = await openUnlocked();
+    world.server.publish(...edition(2));
+    world.faults['/program/abstracts'] = fault;
+    expect(await app.run(checkForUpdate(), fault.length === 2 ? 15_000 : 0)).toBe('updated');
+    expect([...shown(app), app.select(selectDownloadProblem)]).toEqual([2, 'secret 1', problem]);
+    world.faults = {};
+    await pass(3000);
+    expect([...shown(app), callsTo('/program/snapshot')]).toEqual([2, 'secret 2', 1]);
+  });
+});
+
+test.each([
+  ['with a dangling id', { ...edition(2)[0], categories: [] }],
+  ['older than the version just named', edition(1)[0]],
+])('a snapshot %s is refused', async (_, snapshot) => {
+  const app = await openApp();
+  world.server.publish(...edition(2));
+  world.faults['/program/snapshot'] = (reply) => ({ ...reply, data: JSON.stringify(snapshot) });
+  expect([await app.run(checkForUpdate()), app.version()]).toEqual(['invalid', 1]);
+});
+
+test('full storage keeps the old program', async () => {
+  const app = await openApp();
+  world.server.publish(...edition(2));
+  disk.full = /./;
+  expect([await app.run(checkForUpdate()), app.version()]).toEqual(['storage', 1]);
+});
+
+test("a browser's first visit shows a program that it has no room for, and stores it later", async () => {
+  bundle.snapshot = null;
+  disk.full = /./;
+  const app = await openApp();
+  expect([app.version(), app.select(selectToast)]).toEqual([1, null]);
+  disk.full = null;
+  await app.run(cameToForeground());
+  expect((await restart()).version()).toBe(1);
+});
+
+test('a kill between any two writes leaves a whole program, and the next launch completes the update', async () => {
+  await openUnlocked();
+  const before = [...disk.entries];
+  world.server.publish(...edition(2));
+  const seen = new Set();
+  for (let writes = 0, killed = true; killed; writes += 1) {
+    disk.entries = new Map(before);
+    const app = await restart();
+    world.server.setOffline(false);
+    disk.writesLeft = writes;
+    await app.run(checkForUpdate());
+    ({ killed } = disk);
+    const next = await restart();
+    expect(next.select(selectSnapshot)).toEqual(edition(next.version())[0]);
+    seen.add(shown(next).join());
+    expect(shown(await restart({ offline: false }))).toEqual([2, 'secret 2']);
+  }
+  expect([...seen]).toEqual(['1,secret 1', '2,secret 1', '2,secret 2']);
+});
+
+test('after a revoke the program updates, the abstracts stay, and the password refreshes them', async () => {
+  const app = await openUnlocked();
+  world.server.revokeTokens();
+  world.server.publish(...edition(2));
+  await app.run(checkForUpdate(), 600_000);
+  expect([...shown(app), app.select(selectDownloadProblem)]).toEqual([2, 'secret 1', 'revoked']);
+  expect(callsTo('/program/abstracts')).toBe(2);
+  await app.type(PASSWORD);
+  expect([...shown(app), app.select(selectDownloadProblem)]).toEqual([2, 'secret 2', null]);
+});
+
+test('a new app build with version 3 shows it offline, over a stored version 2', async () => {
+  world.server.publish(...edition(2));
+  await openUnlocked();
+  [bundle.snapshot] = edition(3);
+  expect(shown(await restart())).toEqual([3, 'secret 2']);
+
+  // The server is behind the build, and has no better abstracts to send.
+  const app = await restart({ offline: false });
+  expect([...shown(app), app.select(selectDownloadProblem), callsTo('/program/abstracts')]).toEqual([
+    3,
+    'secret 2',
+    null,
+    1,
+  ]);
+});
+
+test('a stored version 2 outlasts an older bundle', async () => {
+  world.server.publish(...edition(2));
+  await openApp();
+  expect((await restart()).version()).toBe(2);
+});
