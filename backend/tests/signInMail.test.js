@@ -30,7 +30,10 @@ describe('mail over SMTP', () => {
     [{}, {}, '学会アプリのサインインコード'],
   ])("it is in the user's language: %j %j", async (body, headers, subject) => {
     await request({ email: 'language@example.org', ...body }, headers);
-    expect(smtp.mails.at(-1)).toMatchObject({ subject, from: { value: [{ name: '事務局', address: 'office@example.org' }] } });
+    expect(smtp.mails.at(-1)).toMatchObject({
+      subject,
+      from: { value: [{ name: '事務局', address: 'office@example.org' }] },
+    });
   });
 
   test.each(["o'brien+{x}&=?@example.org", 'old..style.@example.org'])('%s is one recipient', async (email) => {
@@ -55,7 +58,8 @@ describe('mail over SMTP', () => {
   test('a failure is told to the user, uses up no request, and logs nothing of the message', async () => {
     const body = { email: 'unlucky@example.org', language: 'en' };
     smtp.refusing = true;
-    for (const _ of range(CODE_REQUESTS_PER_HOUR)) expect(await request(body)).toMatchObject(refusal(502, 'mail_failed'));
+    for (let i = 0; i < CODE_REQUESTS_PER_HOUR; i++)
+      expect(await request(body)).toMatchObject(refusal(502, 'mail_failed'));
     expect(server.logs()).toContain('mail failed');
     expect(server.logs()).not.toContain('Enter this code');
     smtp.refusing = false;
@@ -66,7 +70,7 @@ describe('mail over SMTP', () => {
     const from = (address) => request({ email: 'venue@example.org' }, { 'x-forwarded-for': address });
     await db.transaction().execute(async (trx) => {
       const { limit, windowMs } = CODE_REQUESTS_PER_ADDRESS;
-      for (const _ of range(limit - 1)) await countEvent(trx, 'code-requests-from:192.0.2.1', { windowMs });
+      for (let i = 0; i < limit - 1; i++) await countEvent(trx, 'code-requests-from:192.0.2.1', { windowMs });
     });
     expect([await from('192.0.2.1'), await from('192.0.2.1'), await from('192.0.2.2')]).toMatchObject([
       { status: 200 },

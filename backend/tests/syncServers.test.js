@@ -68,13 +68,17 @@ describe.each(DATABASE_KINDS)('sync on %s', (kind) => {
     await write(tablet, 'after the restore');
     await phone.sync();
     await tablet.sync();
-    for (const device of [phone, tablet]) expect(device.texts()).toEqual(['after the backup', 'after the restore', 'before']);
+    for (const device of [phone, tablet])
+      expect(device.texts()).toEqual(['after the backup', 'after the restore', 'before']);
     expect((await api.call('GET', `/notices?since=${cursor}`)).body.reset).toBe(true);
   });
 
   test('a full account takes edits and deletes, and refuses new records by name', async () => {
     await post({ changes: { notes: [plainNote('old', 'one')] } });
-    await api.db.updateTable('accounts').set({ folderCount: MAX_RECORDS_PER_ACCOUNT - 1 }).execute();
+    await api.db
+      .updateTable('accounts')
+      .set({ folderCount: MAX_RECORDS_PER_ACCOUNT - 1 })
+      .execute();
     const notes = [plainNote('last', 'fits'), plainNote('extra', 'does not'), plainNote('old', 'two', 1)];
     expect(await send({ changes: { notes } })).toMatchObject({
       rejected: [{ id: 'extra', code: 'folder_full' }],

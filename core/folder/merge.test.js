@@ -16,10 +16,13 @@ const settle = async () => {
 const first = (device, kind) => Object.values(device.folder[kind])[0];
 const rewrite = (device, text) => device.put('notes', editRecord(first(device, 'notes'), { text }, device.clock()));
 const remove = (device, kind) => device.put(kind, deleteRecord(first(device, kind), device.clock()));
-const star = (device, fields) => device.put('favorites', saveFavorite(undefined, { ...TARGET, ...fields }, device.clock()));
+const star = (device, fields) =>
+  device.put('favorites', saveFavorite(undefined, { ...TARGET, ...fields }, device.clock()));
 const tag = (device, name) => device.put('tags', createTag({ name, color: '#215878' }, device.clock()));
 const loseReply = (device) =>
-  expect(device.sync((request) => world.send(request).then(() => Promise.reject(new Error('lost'))))).rejects.toThrow('lost');
+  expect(device.sync((request) => world.send(request).then(() => Promise.reject(new Error('lost'))))).rejects.toThrow(
+    'lost',
+  );
 
 async function start(skewOfB) {
   world = createSyncWorld();
@@ -32,7 +35,11 @@ beforeEach(() => start(0));
 
 test.each([-DAY, DAY])('an edit beats the version it changed, on a clock %i ms off', async (skew) => {
   await start(skew);
-  for (const [device, text] of [[b, 'by B'], [a, 'by A'], [b, 'by B again']]) {
+  for (const [device, text] of [
+    [b, 'by B'],
+    [a, 'by A'],
+    [b, 'by B again'],
+  ]) {
     rewrite(device, text);
     await settle();
     expect([a.texts(), b.texts()]).toEqual([[text], [text]]);
@@ -45,7 +52,10 @@ test('of two edits the later wins, and the earlier is kept as one copy', async (
   await a.sync();
   await loseReply(b);
   await settle();
-  expect(a.live('notes')).toMatchObject([{ id, text: 'later' }, { copyOf: id, text: 'earlier' }]);
+  expect(a.live('notes')).toMatchObject([
+    { id, text: 'later' },
+    { copyOf: id, text: 'earlier' },
+  ]);
 });
 
 test('the same text typed on both devices makes no copy', async () => {

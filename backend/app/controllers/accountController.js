@@ -15,7 +15,9 @@ export function createCodeSender({ db, settings, log }) {
   const send = createMailer(settings, log);
   return async (request) => {
     const { email, language = browserLanguage(request) } = parseInput(codeRequestSchema, request.body);
-    await requestCode(db, { email, address: networkAddress(request) }, (code) => send(signInMail(email, code, language)));
+    await requestCode(db, { email, address: networkAddress(request) }, (code) =>
+      send(signInMail(email, code, language)),
+    );
     return { expiresInSeconds: CODE_MINUTES * 60 };
   };
 }

@@ -38,7 +38,8 @@ describeContract('program bump', (api) => {
     await draft(1, [{ code: 'removes_sessions' }]);
     const { basis, concerns } = await preview();
     expect(concerns).toMatchObject([{ code: 'removes_sessions' }]);
-    for (const body of [undefined, { basis }]) expect(await bump(body)).toMatchObject(refusal(409, 'needs_confirmation'));
+    for (const body of [undefined, { basis }])
+      expect(await bump(body)).toMatchObject(refusal(409, 'needs_confirmation'));
     expect((await served()).version).toBe(1);
   });
 });

@@ -21,7 +21,10 @@ describeContract('notices', (api) => {
   test('the server sets the sender, keeps text as text, and lists the newest first', async () => {
     const text = { title: `<script>'"&amp;`, body: 'one\r\ntwo\0</script>' };
     const first = await publish({ ...text, senderType: 'organizer', senderName: 'Chair', status: 'withdrawn' });
-    expect(first).toMatchObject({ status: 201, body: { ...text, senderType: 'exhibitor', senderName: BOOTH, status: 'published' } });
+    expect(first).toMatchObject({
+      status: 201,
+      body: { ...text, senderType: 'exhibitor', senderName: BOOTH, status: 'published' },
+    });
     const second = await publish(TEXT, await tokenFor(api, 'staff@example.org', STAFF));
     expect(second.body.senderType).toBe('organizer');
     expect((await list()).notices).toEqual([second.body, first.body]);
@@ -57,7 +60,11 @@ describeContract('notices', (api) => {
     const { id } = (await publish()).body;
     const { cursor } = await list();
     const replies = [await withdraw(id), await withdraw(id), await list(), await list(cursor)];
-    expect(replies).toMatchObject([{ status: 200 }, { status: 200 }, ...range(2).map(() => ({ notices: [], withdrawnIds: [id] }))]);
+    expect(replies).toMatchObject([
+      { status: 200 },
+      { status: 200 },
+      ...range(2).map(() => ({ notices: [], withdrawnIds: [id] })),
+    ]);
     expect(JSON.stringify(replies)).not.toMatch(/Demo|noon/);
     expect(await edit(id, TEXT)).toMatchObject(refusal(409, 'withdrawn'));
     expect(await publish({ id, ...TEXT })).toMatchObject(refusal(409, 'withdrawn'));

@@ -25,7 +25,10 @@ describeContract('sign-in', (api) => {
     await tokenFor(api, EMAIL, booth('Acme'));
     const code = await mailedCode(api, ' Ｈａｎａ＠Example.org　', EMAIL);
     const typed = [...code].map((digit) => '０１２３４５６７８９'[digit]).join(' ');
-    expect((await verify(api, 'HANA@example.org', typed)).body).toMatchObject({ role: 'exhibitor', account: { booth: 'Acme' } });
+    expect((await verify(api, 'HANA@example.org', typed)).body).toMatchObject({
+      role: 'exhibitor',
+      account: { booth: 'Acme' },
+    });
   });
 
   test('replies do not tell who has an account', async () => {
@@ -94,7 +97,8 @@ describeContract('sign-in', (api) => {
     await api.publish(...buildProgram());
     const [phone, tablet] = [await tokenFor(api, EMAIL, booth('Acme')), await tokenFor(api, EMAIL)];
     await api.call('POST', '/sync', { token: phone, body: { changes: { notes: [plainNote('n', 'private')] } } });
-    const notice = (await api.call('POST', '/notices', { token: phone, body: { title: 'Demo', body: 'At noon' } })).body;
+    const notice = (await api.call('POST', '/notices', { token: phone, body: { title: 'Demo', body: 'At noon' } }))
+      .body;
 
     expect((await api.call('DELETE', '/account', { token: phone })).status).toBe(200);
     expect((await api.call('GET', '/account', { token: tablet })).status).toBe(401);

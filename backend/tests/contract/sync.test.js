@@ -62,7 +62,8 @@ describeContract('sync', (api) => {
     ['is overwritten unseen', [5, 9]],
   ])('note text that %s is kept as one copy, however often it is sent', async (_, minutes) => {
     const { cursor } = await push({ notes: [plainNote('n', 'original')] });
-    for (const minute of [...minutes, ...minutes]) await push({ notes: [plainNote('n', `at ${minute}`, minute)] }, cursor);
+    for (const minute of [...minutes, ...minutes])
+      await push({ notes: [plainNote('n', `at ${minute}`, minute)] }, cursor);
     expect(await texts()).toEqual(['at 5', 'at 9']);
     expect((await pull()).notes.find(({ id }) => id === 'n').text).toBe('at 9');
   });
@@ -85,7 +86,12 @@ describeContract('sync', (api) => {
 
   test('bad records are named, and the rest go through', async () => {
     const full = '𠮷'.repeat(5000);
-    const notes = [plainNote('long', `${full}!`), null, plainNote('ok', full), { ...plainNote('when', 'x'), updatedAt: 'today' }];
+    const notes = [
+      plainNote('long', `${full}!`),
+      null,
+      plainNote('ok', full),
+      { ...plainNote('when', 'x'), updatedAt: 'today' },
+    ];
     const { rejected } = await push({ notes });
     expect(rejected).toMatchObject(['long', null, 'when'].map((id) => ({ kind: 'notes', id, code: 'invalid_record' })));
     expect(rejected[0].message).toBe('text: Over 5000 characters.');

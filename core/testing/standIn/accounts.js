@@ -45,7 +45,11 @@ function createBump(state) {
       if (body?.basis && body.basis !== basis()) return refuse(409, 'changed_meanwhile');
       const { version, publishedAt } = state.snapshot;
       const time = new Date(Math.max(Date.now(), Date.parse(publishedAt) + 1));
-      state.snapshot = { ...(draft?.snapshot ?? state.snapshot), version: version + 1, publishedAt: time.toISOString() };
+      state.snapshot = {
+        ...(draft?.snapshot ?? state.snapshot),
+        version: version + 1,
+        publishedAt: time.toISOString(),
+      };
       draft = undefined;
       return ok(editionOf(state.snapshot));
     }),

@@ -22,7 +22,8 @@ export function createNotices({ signedIn, epoch }) {
 
   function post(account, notice, status = 200) {
     posts.set(account.id, (posts.get(account.id) ?? 0) + 1);
-    if (posts.get(account.id) > POSTS_PER_HOUR[account.role]) return refuse(429, 'too_many_requests', { 'retry-after': '3600' });
+    if (posts.get(account.id) > POSTS_PER_HOUR[account.role])
+      return refuse(429, 'too_many_requests', { 'retry-after': '3600' });
     log.push(notice);
     return { ...ok(notice), status };
   }
@@ -57,7 +58,9 @@ export function createNotices({ signedIn, epoch }) {
         return ok({ ...listChanges(changed), cursor: writeCursor(epoch, log.length), reset });
       },
       'POST /notices': senders(taking(newNoticeSchema, publish)),
-      'PUT /notices/:id': senders(taking(noticeEditSchema, ({ account, params, input }) => edit(account, find(params.id), input))),
+      'PUT /notices/:id': senders(
+        taking(noticeEditSchema, ({ account, params, input }) => edit(account, find(params.id), input)),
+      ),
       'POST /notices/:id/withdraw': senders(({ account, params }) => {
         const notice = find(params.id);
         if (!notice) return refuse(404, 'not_found');

@@ -47,7 +47,10 @@ async function refuseIfCapped(trx, email) {
 async function countRequest(trx, key, { limit, windowMs }) {
   const { count, retryAfter } = await countEvent(trx, key, { windowMs });
   if (count <= limit) return;
-  throw new AppError('too_many_requests', 'Too many codes were asked for. Try again later.', { status: 429, retryAfter });
+  throw new AppError('too_many_requests', 'Too many codes were asked for. Try again later.', {
+    status: 429,
+    retryAfter,
+  });
 }
 
 /** Makes a code and hands it to `deliver`. It never looks at the accounts, so it cannot reveal who has one. */

@@ -12,7 +12,13 @@ async function writeRows(trx, folder, rows, folderCount) {
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
     const values = rows
       .slice(start, start + ROWS_PER_INSERT)
-      .map(({ kind, record, position }) => ({ ...folder, kind, id: record.id, position, record: JSON.stringify(record) }));
+      .map(({ kind, record, position }) => ({
+        ...folder,
+        kind,
+        id: record.id,
+        position,
+        record: JSON.stringify(record),
+      }));
     await trx
       .insertInto('folderRecords')
       .values(values)
@@ -48,7 +54,8 @@ async function openFolder(trx, accountId, congressId) {
     epoch: await readEpoch(trx),
     position: folderPosition,
     count: folderCount,
-    find: (kind, ids) => read(records.where('kind', '=', kind).$if(Boolean(ids), (query) => query.where('id', 'in', ids))),
+    find: (kind, ids) =>
+      read(records.where('kind', '=', kind).$if(Boolean(ids), (query) => query.where('id', 'in', ids))),
     after: (position, limit) => read(records.where('position', '>', position).orderBy('position').limit(limit)),
     write: (rows, count) => writeRows(trx, { accountId, congressId }, rows, count),
   };
@@ -57,7 +64,9 @@ async function openFolder(trx, accountId, congressId) {
 export function syncFolder(db, accountId, request) {
   const count = countRecords(request.changes);
   if (count > MAX_RECORDS_PER_REQUEST) {
-    throw new AppError('too_many_records', `Send at most ${MAX_RECORDS_PER_REQUEST} records at a time.`, { status: 413 });
+    throw new AppError('too_many_records', `Send at most ${MAX_RECORDS_PER_REQUEST} records at a time.`, {
+      status: 413,
+    });
   }
   // Writers take turns, so positions are committed in order and a cursor never passes a change still to come.
   return (count > 0 ? writeTransaction : readTransaction)(db, async (trx) => {

@@ -9,7 +9,10 @@ const TIMEOUTS = { dnsTimeout: 5000, connectionTimeout: 5000, greetingTimeout: 7
 
 function readSmtpUrl(smtpUrl) {
   if (/^smtps?:\/\//i.test(smtpUrl) && URL.canParse(smtpUrl)) return new URL(smtpUrl);
-  throw new AppError('invalid_setting', 'SMTP_URL must look like smtp://user:password@host:587, or start with smtps://.');
+  throw new AppError(
+    'invalid_setting',
+    'SMTP_URL must look like smtp://user:password@host:587, or start with smtps://.',
+  );
 }
 
 function smtpRoute(smtpUrl) {
@@ -53,10 +56,14 @@ export function createMailer({ smtpUrl, mailFrom, dataDir }, log) {
     } catch (cause) {
       // The mail server's own words are left out: they can quote the message.
       log.error({ code: cause.code, command: cause.command, responseCode: cause.responseCode }, 'mail failed');
-      throw new AppError('mail_failed', 'The mail could not be sent. Check the address, or ask the organizer for a code.', {
-        status: 502,
-        cause,
-      });
+      throw new AppError(
+        'mail_failed',
+        'The mail could not be sent. Check the address, or ask the organizer for a code.',
+        {
+          status: 502,
+          cause,
+        },
+      );
     }
   };
 }

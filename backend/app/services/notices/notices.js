@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { readCursor, writeCursor } from '@congress/core/accounts/cursor.js';
-import { editedNotice, listChanges, newNotice, POSTS_PER_HOUR, withdrawnNotice } from '@congress/core/accounts/notices.js';
+import {
+  editedNotice,
+  listChanges,
+  newNotice,
+  POSTS_PER_HOUR,
+  withdrawnNotice,
+} from '@congress/core/accounts/notices.js';
 import { readTransaction, writeTransaction } from '../../../database/transactions.js';
 import { AppError } from '../../errors.js';
 import { authorizeEdit, authorizeWithdrawal } from '../../policies/noticePolicy.js';
@@ -77,7 +83,8 @@ export const publishNotice = (db, account, { id = randomUUID(), ...text }) =>
 export const editNotice = (db, account, id, text) =>
   writeTransaction(db, async (trx) => revise(trx, account, await find(trx, id), text));
 
-const withdraw = (trx, notice) => (notice.status === 'withdrawn' ? notice : save(trx, withdrawnNotice(notice, Date.now())));
+const withdraw = (trx, notice) =>
+  notice.status === 'withdrawn' ? notice : save(trx, withdrawnNotice(notice, Date.now()));
 
 export const withdrawNotice = (db, account, id) =>
   writeTransaction(db, async (trx) => {
