@@ -1,6 +1,6 @@
 export default {
   ja: {
-    title: '会場案内',
+    title: '開催概要・アクセス',
     overview: '開催概要',
     access: 'アクセス',
     floorMaps: 'フロアマップ',
@@ -15,7 +15,7 @@ export default {
     chooseRoom: '会場を選ぶと、場所とセッションを確認できます',
     roomSessions: '{{room}}のセッション',
     imageMissing: '画像はまだ保存されていません。インターネットに接続すると取得します。',
-    empty: '会場案内はまだありません',
+    empty: 'ご案内はまだありません',
     noMaps: 'フロアマップはまだありません',
     emptyHint: '主催者が公開すると、プログラムの更新後に表示されます。',
   },

@@ -1,10 +1,8 @@
 import { useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useImageSource } from '../../hooks/useImageSource.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { Button } from '../common/Button.js';
-import { Message } from '../common/Message.js';
 import { Pill } from '../common/Pill.js';
 import { Text } from '../common/Text.js';
 import { ZoomableMap } from './ZoomableMap.js';
@@ -13,15 +11,13 @@ import { ZoomableMap } from './ZoomableMap.js';
 export function FloorPlan({ floor, selected, onSelect, onOpenSessions }) {
   const { t, text } = useLocale();
   const program = useProgram();
-  const source = useImageSource(floor.imageUrl);
   const rooms = useMemo(() => program.rooms.filter((room) => room.floorMapId === floor.id), [program, floor]);
   const names = { floor: floor.floorLabel, room: selected && text(selected, 'name') };
 
   return (
     <>
-      {source === null && <Message tone="info">{t('guide.imageMissing')}</Message>}
       <ZoomableMap
-        source={source}
+        url={floor.imageUrl}
         imageSize={program.imageSizes[floor.imageUrl]}
         label={t(selected?.hotspot ? 'guide.mapWithRoom' : 'guide.map', names)}
         rooms={rooms}
@@ -32,9 +28,14 @@ export function FloorPlan({ floor, selected, onSelect, onOpenSessions }) {
         <View className="border-t border-line bg-surface" style={{ maxHeight: '45%' }}>
           <View className="w-full max-w-reading shrink gap-2 self-center px-4 py-3">
             <ScrollView>
-              <View role="group" aria-label={t('guide.rooms')} className="flex-row flex-wrap justify-center gap-x-2">
+              <View
+                role="radiogroup"
+                aria-label={t('guide.rooms')}
+                className="flex-row flex-wrap justify-center gap-x-2"
+              >
                 {rooms.map((room) => (
                   <Pill
+                    role="radio"
                     key={room.id}
                     label={text(room, 'name')}
                     selected={room === selected}

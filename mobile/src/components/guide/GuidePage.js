@@ -1,12 +1,13 @@
-import { Image, View } from 'react-native';
-import { useImageSource } from '../../hooks/useImageSource.js';
+import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { Card } from '../common/Card.js';
-import { Message } from '../common/Message.js';
 import { Text } from '../common/Text.js';
+import { ProgramImage } from './ProgramImage.js';
 
 // Guide text is plain. Japanese notices mark a heading with these brackets, on a line of its own.
 const HEADING = /^【([^】\n]+)】\n([\s\S]+)$/;
+
+const shapeOf = ({ width, height }) => ({ aspectRatio: width / height, maxWidth: width });
 
 function Paragraph({ source }) {
   const [, heading, body = source] = source.match(HEADING) ?? [];
@@ -22,28 +23,6 @@ function Paragraph({ source }) {
   );
 }
 
-function Picture({ url, size, label }) {
-  const { t } = useLocale();
-  const source = useImageSource(url);
-  if (source === null) return <Message tone="info">{t('guide.imageMissing')}</Message>;
-  return (
-    <View
-      className="w-full overflow-hidden rounded bg-sunken"
-      style={{ aspectRatio: size ? size.width / size.height : 1, maxWidth: size?.width }}
-    >
-      {source && (
-        <Image
-          source={source}
-          accessible
-          accessibilityLabel={label}
-          resizeMode="contain"
-          style={{ width: '100%', height: '100%' }}
-        />
-      )}
-    </View>
-  );
-}
-
 export function GuidePage({ page, imageSizes }) {
   const { t, text } = useLocale();
   const title = text(page, 'title');
@@ -51,12 +30,18 @@ export function GuidePage({ page, imageSizes }) {
     .split(/\n\s*\n/)
     .filter(Boolean);
   return (
-    <Card className="gap-4 p-4">
+    <Card className="gap-4">
       <Text heading size="xl" weight="bold">
         {title}
       </Text>
       {page.imageUrls.map((url, index) => (
-        <Picture key={index} url={url} size={imageSizes[url]} label={t('guide.picture', { title })} />
+        <View
+          key={index}
+          className="w-full self-center overflow-hidden rounded bg-sunken"
+          style={shapeOf(imageSizes[url])}
+        >
+          <ProgramImage url={url} label={t('guide.picture', { title })} />
+        </View>
       ))}
       {paragraphs.map((source, index) => (
         <Paragraph key={index} source={source} />

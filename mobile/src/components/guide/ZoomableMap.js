@@ -1,18 +1,19 @@
 import { useMemo, useRef, useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useLocale } from '../../hooks/useLocale.js';
 import { IconButton } from '../common/IconButton.js';
 import { Hotspots } from './Hotspots.js';
 import { ZOOM_STEP, stageFor } from './mapView.js';
+import { ProgramImage } from './ProgramImage.js';
 import { useMapView } from './useMapView.js';
 import { useWheelAndKeys } from './useWheelAndKeys';
 
 // The buttons have a strip of their own, so that they never cover a room.
 const CONTROLS_HEIGHT = 52;
 
-function Stage({ frame, imageSize, source, label, rooms, selected, onSelect }) {
+function Stage({ frame, imageSize, url, label, rooms, selected, onSelect }) {
   const { t } = useLocale();
   const frameRef = useRef(null);
   const stage = useMemo(() => stageFor(frame, imageSize), [frame, imageSize]);
@@ -25,8 +26,7 @@ function Stage({ frame, imageSize, source, label, rooms, selected, onSelect }) {
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={styles.window}>
             <Animated.View testID="map" style={[stage.map, style]}>
-              {/* "scale" keeps Android from decoding the picture at its unzoomed size. */}
-              {source && <Image source={source} resizeMethod="scale" style={stage.map} />}
+              <ProgramImage url={url} />
               <Hotspots rooms={rooms} selected={selected} size={stage.map} />
             </Animated.View>
           </View>

@@ -21,10 +21,11 @@ export function FloorMapScreen({ route, navigation }) {
     <Screen title={t('guide.floorMaps')}>
       {floor ? (
         <>
-          <View role="group" aria-label={t('guide.floors')} className="items-center">
+          <View role="radiogroup" aria-label={t('guide.floors')} className="items-center">
             <ScrollView horizontal className="max-w-full" contentContainerClassName="gap-2 px-4 py-1">
               {floorMaps.map(({ id, floorLabel }) => (
                 <Pill
+                  role="radio"
                   key={id}
                   label={floorLabel}
                   selected={id === floor.id}

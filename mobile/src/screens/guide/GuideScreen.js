@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { Screen } from '../../components/common/Screen.js';
@@ -10,12 +9,11 @@ import { useProgram } from '../../hooks/useProgram.js';
 
 const KINDS = ['overview', 'access'];
 
-export function GuideScreen({ navigation }) {
+export function GuideScreen({ route, navigation }) {
   const { t } = useLocale();
   const { guidePages, floorMaps, imageSizes } = useProgram();
-  const [chosen, setChosen] = useState();
   const kinds = KINDS.filter((kind) => guidePages.some((page) => page.kind === kind));
-  const shown = kinds.includes(chosen) ? chosen : kinds[0];
+  const shown = kinds.find((kind) => kind === route.params?.kind) ?? kinds[0];
 
   return (
     <Screen title={t('guide.title')}>
@@ -33,7 +31,7 @@ export function GuideScreen({ navigation }) {
             label={t('guide.title')}
             options={kinds.map((value) => ({ value, label: t(`guide.${value}`) }))}
             value={shown}
-            onChange={setChosen}
+            onChange={(kind) => navigation.setParams({ kind })}
           />
         )}
         {guidePages
