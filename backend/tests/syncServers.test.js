@@ -63,7 +63,7 @@ describe.each(DATABASE_KINDS)('sync on %s', (kind) => {
     await congress('backup', file);
     await write(phone, 'after the backup');
     const { cursor } = (await api.call('GET', '/notices')).body;
-    await congress('restore', file, '--yes');
+    await congress('restore', file);
 
     await write(tablet, 'after the restore');
     await phone.sync();
