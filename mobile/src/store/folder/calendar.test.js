@@ -1,6 +1,5 @@
 import { favoriteId } from '@congress/core/folder/edits.js';
 import { at } from '@congress/core/testing/snapshots.js';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { i18n } from '../../locales/i18n.js';
 import { loadCalendar, loadGoogle } from '../../platform/calendars/calendars.js';
 import { createMemoryCalendar } from '../../platform/calendars/memoryCalendar.js';
@@ -18,7 +17,6 @@ const toast = () => selectToast(store.getState());
 const startsIn = (destination) => [...calendars[destination].events.values()].map((event) => event.start);
 
 beforeEach(async () => {
-  await AsyncStorage.clear();
   await i18n.changeLanguage('en');
   calendars = { device: createMemoryCalendar(), google: createMemoryCalendar() };
   loadCalendar.mockImplementation(async (destination) => calendars[destination]);

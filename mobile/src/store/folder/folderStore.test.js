@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { device } from '../../../tests/support/device.js';
 import { programOpened } from '../program/slice.js';
 import { createStore } from '../store.js';
 import { selectToast } from '../toasts.js';
@@ -15,22 +16,24 @@ const identity = { id: 'n1', targetType: 'none', targetId: null };
 const draft = (text, baseText = '', id = 'n1') => ({ ...identity, id, text, baseText });
 const textsOf = (store) => Object.values(selectFolder(store.getState()).notes).map((note) => note.text);
 const starOf = (store) => selectFavorite(store.getState(), 'session', 's1');
-const failNextWrite = () => AsyncStorage.setItem.mockRejectedValueOnce(new Error('full'));
+const failNextWrite = () => {
+  device().beforeWrite = jest.fn().mockImplementationOnce(() => {
+    throw new Error('full');
+  });
+};
 const addTag = async (store, name) => (await store.dispatch(saveTag({ name, color: '#215878' }))).tag;
-
-beforeEach(() => AsyncStorage.clear());
 
 test('launch reads the stars and no note', async () => {
   const earlier = await openStore();
   await earlier.dispatch(star('session', 's1'));
   await earlier.dispatch(saveNote(draft('text')));
-  AsyncStorage.multiGet.mockClear();
+  const reads = jest.spyOn(AsyncStorage, 'multiGet');
 
   const store = createStore();
   store.dispatch(programOpened(snapshotWith()));
   await store.dispatch(restoreStars());
   expect(starOf(store)).toBeDefined();
-  expect(AsyncStorage.multiGet.mock.calls.flat(2)).toEqual([expect.stringContaining('/favorites/')]);
+  expect(reads.mock.calls.flat(2)).toEqual([expect.stringContaining('/favorites/')]);
 });
 
 test('each congress has its own folder, and erasing removes them all', async () => {

@@ -1,0 +1,129 @@
+import { at, buildRoom, buildSession, buildSnapshot, buildTalk } from '@congress/core/testing/snapshots.js';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { phone } from '../src/platform/calendars/testing/nativeCalendar.js';
+import { createStandIn, launchApp, settle } from './support/app.js';
+
+jest.mock(
+  '../../node_modules/expo-calendar/src/legacy/ExpoCalendar',
+  () => require('../src/platform/calendars/testing/nativeCalendar.js').nativeModule,
+);
+
+const edition = (version, times) =>
+  buildSnapshot({
+    version,
+    publishedAt: `2027-06-0${version}T00:00:00.000Z`,
+    rooms: [buildRoom('hall', { nameEn: 'Main Hall' })],
+    sessions: [buildSession('s1', { titleEn: 'Exercise testing', ...times }), buildSession('s2')],
+    talks: [buildTalk('t1', 's1', { titleEn: 'Frailty' }), buildTalk('t2', 's1')],
+  });
+const moved = edition(2, { start: at('09:30'), end: at('10:30') });
+
+async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await settle();
+}
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const open = (path, options) => launchApp({ snapshot: edition(1), path, ...options });
+const headings = () => screen.getAllByRole('heading').map((heading) => heading.props.children);
+
+async function checkForUpdate(snapshot) {
+  const server = createStandIn({ snapshot: edition(1), abstracts: [], password: 'password' });
+  await launchApp({ server, path: '/more/settings' });
+  await settle();
+  server.publish(snapshot, []);
+  await press('Check for program update');
+  await press('My Folder', 'tab');
+}
+
+beforeEach(phone.reset);
+
+test('acceptance checks 4 and 5: a favorite stands under its tag, and under Untagged once the tag is deleted', async () => {
+  await open('/sessions/s1');
+  await press('Favorite');
+  await type('Tag name', 'Must see');
+  await press('Add tag');
+  expect(screen.getByRole('checkbox', { name: 'Must see' })).toBeChecked();
+  await press('Done');
+
+  await launchApp({ path: '/folder' });
+  await screen.findByText('Exercise testing');
+  expect(headings()).toEqual(['My Folder', 'Must see']);
+
+  await press('Tags', 'radio');
+  await press('Delete tag Must see');
+  await press('Delete');
+  await press('Favorites', 'radio');
+  await screen.findByText('Exercise testing');
+  expect(headings()).toEqual(['My Folder', 'Untagged']);
+});
+
+test('acceptance check 6: the event appears at the event-zone time, and un-favoriting removes it', async () => {
+  await open('/sessions/s1');
+  expect(phone.prompts).toBe(0);
+  await press('Add to calendar');
+  await screen.findByText('Added to your calendar');
+  await press('Add to calendar');
+  expect(phone.prompts).toBe(1);
+  expect(phone.events).toMatchObject([
+    {
+      title: 'Exercise testing',
+      location: 'Main Hall',
+      startDate: '2027-07-17T00:00:00.000Z',
+      endDate: '2027-07-17T01:00:00.000Z',
+      timeZone: 'Asia/Tokyo',
+    },
+  ]);
+
+  await launchApp({ path: '/sessions/s1' });
+  await press('In favorites');
+  await press('Remove from favorites');
+  expect(phone.events).toEqual([]);
+});
+
+test('acceptance check 7: with permission denied, the message links to the system settings', async () => {
+  phone.permission = 'denied';
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await open('/sessions/s1');
+  await press('Add to calendar');
+  await screen.findByText('Allow calendar access in system settings');
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalledTimes(1);
+  expect(phone.events).toEqual([]);
+});
+
+test('acceptance check 11: a moved favorite shows its new time as Updated until seen, and its note is kept', async () => {
+  await open('/sessions/s1');
+  await press('Favorite');
+  await press('Done');
+  await press('Add note');
+  await type('Note text', 'Ask about the ramp protocol');
+  await press('Back');
+
+  await checkForUpdate(moved);
+  expect(await screen.findByText('Updated')).toBeOnTheScreen();
+  await press(/Exercise testing.*09:30–10:30/);
+  expect(await screen.findByText('Ask about the ramp protocol')).toBeOnTheScreen();
+
+  await launchApp({ path: '/folder' });
+  await screen.findByText('Exercise testing');
+  expect(screen.queryByText('Updated')).toBeNull();
+});
+
+test('two talks of one session, exported twice, moved and synced, are two events at the new time', async () => {
+  for (const id of ['t1', 't2']) {
+    await open(`/talks/${id}`);
+    await press('Favorite');
+  }
+  await launchApp({ path: '/folder' });
+  await press('Export all to calendar');
+  await press('Export all to calendar');
+
+  await checkForUpdate(moved);
+  await press('Sync to calendar');
+  const start = '2027-07-17T00:30:00.000Z';
+  expect(phone.events.map((event) => [event.title, event.notes.split('\n')[0], event.startDate])).toEqual([
+    ['Exercise testing', 't1 Frailty', start],
+    ['Exercise testing', 't2 t2', start],
+  ]);
+});
