@@ -1,7 +1,9 @@
 import { saveFavorite, createNote, createTag } from '@congress/core/folder/edits.js';
 import { describeTarget, KINDS, recordKey } from '@congress/core/folder/records.js';
 import { openProgram, resolveTarget } from '@congress/core/program/lookups.js';
-import { STORAGE_FORMAT } from '../../mobile/src/constants/storage.js';
+
+// Written out, so that a release which stops reading these keys fails the tests.
+const STORAGE_FORMAT = 'congress-1';
 
 /** A folder's records as the app stores them. Favorites and notes are on the program's first sessions and talks. */
 export function buildFolder(snapshot, { tags: tagCount = 0, favorites = 0, notes = 0, noteText = 'メモ' }) {
