@@ -10,11 +10,13 @@ export const endpoints = {
   requestCode: call('POST', '/auth/otp/request'),
   verifyCode: call('POST', '/auth/otp/verify'),
   signOut: call('POST', '/auth/sign-out'),
+  account: call('GET', '/account'),
   deleteAccount: call('DELETE', '/account'),
   sync: call('POST', '/sync'),
   notices: call('GET', '/notices'),
   publishNotice: call('POST', '/notices'),
   editNotice: (id) => call('PUT', notice(id)),
   withdrawNotice: (id) => call('POST', `${notice(id)}/withdraw`),
+  previewBump: call('GET', '/admin/program/preview'),
   bumpProgram: call('POST', '/admin/program/bump'),
 };

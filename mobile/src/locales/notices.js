@@ -1,1 +1,52 @@
-export default { ja: {}, en: {} };
+export default {
+  ja: {
+    organizer: '主催者',
+    exhibitor: '出展者',
+    unread: '未読',
+    refresh: '更新',
+    emptyTitle: 'お知らせはありません',
+    emptyHint: '新しいお知らせは、通信できるときにここに届きます。',
+    write: 'お知らせを作成',
+    own: '自分のお知らせ',
+    edit: '編集',
+    editTitle: 'お知らせを編集',
+    fields: {
+      title: 'タイトル',
+      body: '本文',
+    },
+    length: '1〜{{max}}文字で入力してください。',
+    publish: '公開',
+    withdraw: {
+      label: '取り下げ',
+      question: 'このお知らせを取り下げますか？',
+      detail: '参加者の画面から消え、元に戻せません。',
+    },
+    discardQuestion: '入力した内容を破棄しますか？',
+    discard: '破棄',
+  },
+  en: {
+    organizer: 'Organizer',
+    exhibitor: 'Exhibitor',
+    unread: 'Unread',
+    refresh: 'Refresh',
+    emptyTitle: 'No notices',
+    emptyHint: 'New notices arrive here when you are online.',
+    write: 'Write a notice',
+    own: 'My notices',
+    edit: 'Edit',
+    editTitle: 'Edit notice',
+    fields: {
+      title: 'Title',
+      body: 'Body',
+    },
+    length: 'Write 1 to {{max}} characters.',
+    publish: 'Publish',
+    withdraw: {
+      label: 'Withdraw',
+      question: 'Withdraw this notice?',
+      detail: 'It disappears for everyone. This cannot be undone.',
+    },
+    discardQuestion: 'Discard what you have written?',
+    discard: 'Discard',
+  },
+};

@@ -1,1 +1,9 @@
-export const startNotices = () => () => () => {};
+import { cameToForeground, reconnected } from '../connection.js';
+import { listen } from '../listen.js';
+import { refreshNotices } from './thunks.js';
+
+export const startNotices = () => (dispatch) => {
+  const refresh = () => dispatch(refreshNotices());
+  refresh();
+  return dispatch(listen([cameToForeground, reconnected], refresh));
+};

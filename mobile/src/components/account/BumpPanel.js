@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useAttempt } from '../../hooks/useAttempt.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import { bumpProgram, previewBump } from '../../store/account/bump.js';
+import { Button } from '../common/Button.js';
+import { Card } from '../common/Card.js';
+import { Message } from '../common/Message.js';
+import { Text } from '../common/Text.js';
+
+function Preview({ preview: { congressName, hasDraft, changes, concerns } }) {
+  const { t } = useLocale();
+  return (
+    <Card className="gap-2">
+      <Text weight="bold">{congressName}</Text>
+      {!hasDraft && <Text tone="soft">{t('account.bump.noDraft')}</Text>}
+      {hasDraft &&
+        ['sessions', 'talks'].map((kind) => (
+          <Text key={kind}>{t('account.bump.counts', { kind: t(`account.bump.${kind}`), ...changes[kind] })}</Text>
+        ))}
+      {hasDraft && (
+        <Text size="sm" tone="soft">
+          {t('account.bump.alsoText')}
+        </Text>
+      )}
+      {concerns.length > 0 && <Message tone="danger">{t('account.problems.needs_confirmation')}</Message>}
+    </Card>
+  );
+}
+
+export function BumpPanel() {
+  const { t } = useLocale();
+  const { attempt, busy, problem } = useAttempt();
+  const [preview, setPreview] = useState(null);
+  const [published, setPublished] = useState(null);
+
+  if (published) {
+    return (
+      <>
+        <Message tone="success">{t('account.bump.done', { version: published.version })}</Message>
+        {published.password && <Text selectable>{t('account.bump.password', { password: published.password })}</Text>}
+      </>
+    );
+  }
+  return (
+    <>
+      <Button
+        kind="secondary"
+        label={t('account.bump.check')}
+        disabled={busy}
+        onPress={() => attempt(previewBump(), setPreview)}
+      />
+      {preview && <Preview preview={preview} />}
+      {problem && <Message tone="danger">{problem}</Message>}
+      {preview?.concerns.length === 0 && (
+        <Button
+          label={t('account.bump.publish', { version: preview.nextVersion })}
+          busy={busy}
+          onPress={() => attempt(bumpProgram(preview.basis), setPublished)}
+        />
+      )}
+    </>
+  );
+}

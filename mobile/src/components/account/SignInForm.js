@@ -1,0 +1,77 @@
+import { readCode, readEmail } from '@congress/core/accounts/signIn.js';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { useAttempt } from '../../hooks/useAttempt.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import { sendCode, signIn } from '../../store/account/session.js';
+import { selectSession } from '../../store/account/slice.js';
+import { startSyncing } from '../../store/account/sync.js';
+import { Button } from '../common/Button.js';
+import { Message } from '../common/Message.js';
+import { Text } from '../common/Text.js';
+import { TextField } from '../common/TextField.js';
+
+/** Staff may share an account, so for them signing in does not start to sync a personal folder. */
+export function SignInForm({ forStaff, onDone }) {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const { attempt, busy, problem } = useAttempt();
+  const [typedEmail, setTypedEmail] = useState(useSelector(selectSession).expired ?? '');
+  const [typedCode, setTypedCode] = useState('');
+  const [step, setStep] = useState('email');
+  const [isFlawed, setFlawed] = useState(false);
+  const email = readEmail(typedEmail);
+  const code = readCode(typedCode);
+
+  const ifValid = (value, run) => () => {
+    setFlawed(!value);
+    if (value && !busy) run();
+  };
+  const send = ifValid(email, () => attempt(sendCode(email), () => setStep('mailed')));
+  const submit = ifValid(code, () =>
+    attempt(signIn(email, code), async (isOwn) => {
+      if (isOwn && !forStaff) await dispatch(startSyncing());
+      onDone();
+    }),
+  );
+  const failure = problem && <Message tone="danger">{problem}</Message>;
+
+  return step === 'email' ? (
+    <>
+      <Text tone="soft">{t(forStaff ? 'account.staffWhy' : 'account.why')}</Text>
+      <TextField
+        key="email"
+        verbatim
+        label={t('account.email')}
+        inputMode="email"
+        autoComplete="email"
+        defaultValue={typedEmail}
+        error={isFlawed && t('account.badEmail')}
+        onChangeText={setTypedEmail}
+        onSubmitEditing={send}
+      />
+      {failure}
+      <Button label={t('account.sendCode')} busy={busy} onPress={send} />
+      <Button kind="plain" label={t('account.haveCode')} onPress={ifValid(email, () => setStep('given'))} />
+    </>
+  ) : (
+    <>
+      <Text tone="soft">{t(`account.${step}`, { email })}</Text>
+      <TextField
+        key="code"
+        verbatim
+        autoFocus
+        label={t('account.code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        defaultValue={typedCode}
+        error={isFlawed && t('account.badCode')}
+        onChangeText={setTypedCode}
+        onSubmitEditing={submit}
+      />
+      {failure}
+      <Button label={t('account.signIn')} busy={busy} onPress={submit} />
+      <Button kind="plain" label={t('account.startOver')} onPress={ifValid(true, () => setStep('email'))} />
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { mayEdit, mayWithdraw } from '@congress/core/accounts/notices.js';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { useEventTime } from '../../hooks/useEventTime.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import { selectAccount } from '../../store/account/slice.js';
+import { selectIsUnread } from '../../store/notices/selectors.js';
+import { markRead } from '../../store/notices/thunks.js';
+import { Button } from '../common/Button.js';
+import { Card } from '../common/Card.js';
+import { Text } from '../common/Text.js';
+import { Touchable } from '../common/Touchable.js';
+import { Badge } from '../folder/Badge.js';
+import { WithdrawButton } from './WithdrawButton.js';
+
+/** Tapping a notice shows all of it and marks it read. */
+export function NoticeCard({ notice }) {
+  const { t } = useLocale();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const eventTime = useEventTime();
+  const account = useSelector(selectAccount);
+  const isUnread = useSelector((state) => selectIsUnread(state, notice));
+  // By id, since the list reuses a card for other notices.
+  const [openId, setOpenId] = useState(null);
+  const isOpen = openId === notice.id;
+  const isExhibitor = notice.senderType === 'exhibitor';
+
+  function toggle() {
+    setOpenId(isOpen ? null : notice.id);
+    if (isUnread) dispatch(markRead(notice));
+  }
+
+  return (
+    <Card className="gap-2">
+      <Touchable aria-expanded={isOpen} className="gap-1" onPress={toggle}>
+        <View className="flex-row flex-wrap items-center gap-2">
+          {isUnread && (
+            <View accessible role="img" aria-label={t('notices.unread')} className="h-2 w-2 rounded-full bg-danger" />
+          )}
+          <Badge tone={isExhibitor ? 'warning' : 'soft'} label={t(`notices.${notice.senderType}`)} />
+          {isExhibitor && (
+            <Text size="sm" weight="semibold" tone="soft" className="shrink">
+              {notice.senderName}
+            </Text>
+          )}
+          <Text size="sm" tone="muted">
+            {eventTime(Date.parse(notice.publishedAt))}
+          </Text>
+        </View>
+        <Text weight="bold">{notice.title}</Text>
+        <Text tone="soft" numberOfLines={isOpen ? undefined : 3}>
+          {notice.body}
+        </Text>
+      </Touchable>
+      {mayWithdraw(account, notice) && (
+        <View className="flex-row flex-wrap gap-2">
+          {mayEdit(account, notice) && (
+            <Button
+              kind="secondary"
+              label={t('notices.edit')}
+              onPress={() => navigation.navigate('NoticeComposer', { id: notice.id })}
+            />
+          )}
+          <WithdrawButton key={notice.id} id={notice.id} />
+        </View>
+      )}
+    </Card>
+  );
+}

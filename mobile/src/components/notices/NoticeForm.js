@@ -1,0 +1,67 @@
+import { checkNoticeField, NOTICE_LIMITS } from '@congress/core/accounts/notices.js';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { v4 as randomId } from 'uuid';
+import { useAttempt } from '../../hooks/useAttempt.js';
+import { useLocale } from '../../hooks/useLocale.js';
+import { publishNotice } from '../../store/notices/thunks.js';
+import { Button } from '../common/Button.js';
+import { ConfirmDialog } from '../common/ConfirmDialog.js';
+import { Message } from '../common/Message.js';
+import { TextField } from '../common/TextField.js';
+import { WithdrawButton } from './WithdrawButton.js';
+
+/** Writes a new notice, or edits `notice`. */
+export function NoticeForm({ notice }) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { attempt, busy, problem } = useAttempt();
+  const [start] = useState(() => ({
+    id: notice?.id ?? randomId(),
+    title: notice?.title ?? '',
+    body: notice?.body ?? '',
+  }));
+  const [draft, setDraft] = useState(start);
+  const [isChecked, setChecked] = useState(false);
+  const [isDone, setDone] = useState(false);
+  const [leaving, setLeaving] = useState(null);
+  const flawOf = (field) => checkNoticeField(field, draft[field]);
+
+  const isChanged = draft.title !== start.title || draft.body !== start.body;
+  usePreventRemove(isChanged && !isDone, ({ data }) => setLeaving(data.action));
+  useEffect(() => {
+    if (isDone) navigation.popTo('OwnNotices');
+  }, [isDone, navigation]);
+
+  function publish() {
+    setChecked(true);
+    if (!flawOf('title') && !flawOf('body')) attempt(publishNotice(draft, !notice), () => setDone(true));
+  }
+
+  return (
+    <>
+      {['title', 'body'].map((field) => (
+        <TextField
+          key={field}
+          label={t(`notices.fields.${field}`)}
+          multiline={field === 'body'}
+          limit={NOTICE_LIMITS[field]}
+          defaultValue={start[field]}
+          error={isChecked && flawOf(field) && t('notices.length', { max: NOTICE_LIMITS[field] })}
+          onChangeText={(text) => setDraft((last) => ({ ...last, [field]: text }))}
+        />
+      ))}
+      {problem && <Message tone="danger">{problem}</Message>}
+      <Button label={t('notices.publish')} busy={busy} onPress={publish} />
+      {notice && <WithdrawButton id={notice.id} onDone={() => setDone(true)} />}
+      {leaving && (
+        <ConfirmDialog
+          visible
+          title={t('notices.discardQuestion')}
+          actions={[{ label: t('notices.discard'), kind: 'danger', onPress: () => navigation.dispatch(leaving) }]}
+          onClose={() => setLeaving(null)}
+        />
+      )}
+    </>
+  );
+}

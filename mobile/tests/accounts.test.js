@@ -1,0 +1,121 @@
+import { buildSnapshot } from '@congress/core/testing/snapshots.js';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createStandIn, launchApp, settle } from './support/app.js';
+import { createDevice, switchToDevice } from './support/device.js';
+
+const snapshot = buildSnapshot();
+const NOTE = 'folder/notes/7b1f6c1e-52a4-4c57-9d0e-3a8f2b6c9d10';
+let server;
+
+beforeEach(() => void (server = createStandIn({ snapshot })));
+
+const open = (path) => launchApp({ snapshot, server, path });
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+async function press(name) {
+  fireEvent.press((await screen.findAllByText(name)).at(-1));
+  await settle();
+}
+async function signIn(email, entry = 'Sign in to sync') {
+  await open('more/settings');
+  await press(entry);
+  await type('Email address', email);
+  await press('Send code');
+  await type('6-digit code', server.mailedCode(email));
+  await press('Sign in');
+}
+async function writeNote(text) {
+  await open(NOTE);
+  await type('Note text', text);
+  await screen.findByText('Saved');
+}
+async function syncAndOpenNotes() {
+  await open('more/settings');
+  await press('Sync now');
+  await open('folder');
+  await press('Notes');
+}
+const call = async (email, method, url, body) =>
+  (await server.handle({ method, url, body, headers: { authorization: `Bearer ${server.issueToken(email)}` } })).body;
+
+test('acceptance check 10: a note and its deletion reach the other device', async () => {
+  const a = switchToDevice(createDevice());
+  await signIn('hana@example.org');
+  await writeNote('Ask about the dose');
+  await syncAndOpenNotes();
+
+  switchToDevice(createDevice());
+  await signIn('hana@example.org');
+  await syncAndOpenNotes();
+  await press('Ask about the dose');
+  fireEvent.press(await screen.findByLabelText('Delete note'));
+  await press('Delete');
+  await syncAndOpenNotes();
+
+  switchToDevice(a);
+  await syncAndOpenNotes();
+  expect(screen.getByText('No notes yet')).toBeTruthy();
+});
+
+test("a 401 returns to sign-in and keeps the folder, which goes to another account only on the user's word", async () => {
+  await writeNote('private');
+  await signIn('hana@example.org');
+  server.endSessions();
+  await press('Sync now');
+  expect(await screen.findByLabelText('Email address')).toBeTruthy();
+
+  await signIn('ken@example.org');
+  await open('more/settings');
+  const kensNotes = async () => (await call('ken@example.org', 'POST', '/sync', {})).changes.notes;
+  expect(await kensNotes()).toEqual([]);
+  await press('Sync this folder with this account');
+  expect(await kensNotes()).toMatchObject([{ text: 'private' }]);
+
+  await press('Sign out');
+  await press('Remove it and sign out');
+  await open('folder');
+  await press('Notes');
+  expect(screen.getByText('No notes yet')).toBeTruthy();
+  expect(await kensNotes()).toMatchObject([{ text: 'private', deleted: false }]);
+});
+
+test("acceptance check 12: an exhibitor's notice is unread, and once withdrawn leaves list and search", async () => {
+  server.grantRole('booth@example.org', { role: 'exhibitor', booth: 'Acme' });
+  server.grantRole('staff@example.org', { role: 'staff' });
+  await call('staff@example.org', 'POST', '/notices', { title: 'Welcome', body: 'Doors open at eight.' });
+  await signIn('booth@example.org', 'Staff and exhibitor sign-in');
+  await press('Write a notice');
+  await type('Title', 'Treadmill demo');
+  await type('Body', 'At noon');
+  await press('Publish');
+  await open('more/notices');
+  await screen.findByText('Welcome');
+  expect(screen.getAllByText('Edit')).toHaveLength(1);
+
+  switchToDevice(createDevice());
+  await open('more/notices');
+  await screen.findByText('Exhibitor');
+  expect(screen.getAllByLabelText('Unread')).toHaveLength(2);
+  await press('Treadmill demo');
+  await launchApp({ snapshot, path: 'more/notices' });
+  await screen.findByText('Treadmill demo');
+  expect(screen.getAllByLabelText('Unread')).toHaveLength(1);
+  await open('search?q=treadmill');
+  await screen.findByText('Acme');
+
+  const [{ id }] = (await call('booth@example.org', 'GET', '/notices')).notices;
+  await call('booth@example.org', 'POST', `/notices/${id}/withdraw`);
+  await open('search?q=treadmill');
+  expect(screen.queryByText('Acme')).toBeNull();
+  await open('more/notices');
+  await screen.findByText('Welcome');
+  expect(screen.queryByText('Treadmill demo')).toBeNull();
+});
+
+test('staff see what a bump would change, and then publish', async () => {
+  server.grantRole('staff@example.org', { role: 'staff' });
+  await signIn('staff@example.org', 'Staff and exhibitor sign-in');
+  await press('Publish the program');
+  await press('Show what would change');
+  await press('Publish version 2');
+  expect(screen.getByText('Version 2 is published')).toBeTruthy();
+});
