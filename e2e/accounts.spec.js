@@ -38,7 +38,7 @@ test('acceptance check 10: a note and its deletion reach the other device', asyn
   startServer,
 }) => {
   const server = await startServer({ env: { SMTP_URL: smtp.url } });
-  const b = await browser.newPage();
+  const b = await (await browser.newContext()).newPage();
   for (const page of [a, b]) await signIn(page, server, 'Sign in to sync', 'hana@example.org');
   await expectAccessible(a);
   const pushed = (page, text) => page.waitForResponse((reply) => reply.request().postData()?.includes(text));
@@ -52,7 +52,7 @@ test('acceptance check 10: a note and its deletion reach the other device', asyn
   await Promise.all([pushed(b, '"deleted":true'), button(b, 'Delete').click()]);
   await syncAndOpenNotes(a, server);
   await expect(shown(a, 'No notes yet')).toBeVisible();
-  await b.close();
+  await b.context().close();
 });
 
 test("acceptance check 12: an exhibitor's notice shows with its badge and dot, until it is withdrawn", async ({
@@ -80,7 +80,7 @@ test("acceptance check 12: an exhibitor's notice shows with its badge and dot, u
   await expect(shown(page, 'Welcome')).toBeVisible();
   await expect(button(page, 'Edit')).toHaveCount(1);
 
-  const attendee = await browser.newPage();
+  const attendee = await (await browser.newContext()).newPage();
   await attendee.goto(`${server.url}/more/notices`);
   const card = attendee.getByRole('button').filter({ hasText: title });
   await expect(card).toContainText(`Exhibitor${booth}`);
@@ -94,5 +94,5 @@ test("acceptance check 12: an exhibitor's notice shows with its badge and dot, u
   await expect(shown(page, title)).toHaveCount(0);
   await button(attendee, 'Refresh').click();
   await expect(card).toHaveCount(0);
-  await attendee.close();
+  await attendee.context().close();
 });
