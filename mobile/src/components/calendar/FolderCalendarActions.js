@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useBusy } from '../../hooks/useBusy.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { exportToCalendar, syncCalendars } from '../../store/folder/calendar.js';
 import { Button } from '../common/Button.js';
+import { ButtonRow } from '../folder/ButtonRow.js';
 import { CalendarButton } from './CalendarButton.js';
 
 export function FolderCalendarActions() {
@@ -11,7 +11,7 @@ export function FolderCalendarActions() {
   const dispatch = useDispatch();
   const [busy, whileBusy] = useBusy();
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <ButtonRow>
       <Button
         kind="secondary"
         icon="sync-outline"
@@ -24,6 +24,6 @@ export function FolderCalendarActions() {
         label={t('calendar.exportAll')}
         run={(destination) => dispatch(exportToCalendar(destination))}
       />
-    </View>
+    </ButtonRow>
   );
 }

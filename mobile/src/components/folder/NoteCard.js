@@ -13,7 +13,11 @@ export function NoteCard({ note, showTarget }) {
   const openNote = useOpenNote();
   const preview = note.text.trim().slice(0, PREVIEW_LENGTH);
   return (
-    <Card testID="note" className="gap-2" onPress={() => openNote({ id: note.id })}>
+    <Card
+      testID="note"
+      className={showTarget ? 'gap-2' : 'gap-2 border border-line'}
+      onPress={() => openNote({ id: note.id })}
+    >
       {showTarget && note.targetType !== 'none' && <TargetSummary record={note} />}
       <Text numberOfLines={3} tone={preview ? 'ink' : 'muted'}>
         {preview || t('folder.notes.blank')}

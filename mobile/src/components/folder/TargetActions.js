@@ -15,6 +15,7 @@ import { CalendarButton } from '../calendar/CalendarButton.js';
 import { Button } from '../common/Button.js';
 import { Text } from '../common/Text.js';
 import { Badge } from './Badge.js';
+import { ButtonRow } from './ButtonRow.js';
 import { NoteCard } from './NoteCard.js';
 import { TagPicker } from './TagPicker.js';
 
@@ -63,7 +64,7 @@ export function TargetActions({ target: { type, id, record } }) {
   return (
     <View className="gap-2">
       {favorite && <UpdatedNotice key={favorite.id} favorite={favorite} />}
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonRow>
         <Button
           kind={favorite ? 'primary' : 'secondary'}
           icon={favorite ? 'star' : 'star-outline'}
@@ -77,7 +78,7 @@ export function TargetActions({ target: { type, id, record } }) {
           label={t('folder.addNote')}
           onPress={() => openNote({ targetType: type, targetId: id })}
         />
-      </View>
+      </ButtonRow>
       {notes.map((note) => (
         <NoteCard key={note.id} note={note} />
       ))}
