@@ -1,6 +1,6 @@
 import { buildSnapshot } from '@congress/core/testing/snapshots.js';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createStandIn, launchApp, settle } from './support/app.js';
+import { createStandIn, launchApp, setNetwork, settle } from './support/app.js';
 import { createDevice, switchToDevice } from './support/device.js';
 
 const snapshot = buildSnapshot();
@@ -118,4 +118,17 @@ test('staff see what a bump would change, and then publish', async () => {
   await press('Show what would change');
   await press('Publish version 2');
   expect(screen.getByText('Version 2 is published')).toBeTruthy();
+});
+
+test('a note written offline is sent on reconnecting', async () => {
+  await signIn('hana@example.org');
+  server.setOffline();
+  await writeNote('In the basement');
+  await setNetwork(false);
+  server.setOffline(false);
+  await setNetwork(true);
+  await settle();
+  expect((await call('hana@example.org', 'POST', '/sync', {})).changes.notes).toMatchObject([
+    { text: 'In the basement' },
+  ]);
 });
