@@ -81,6 +81,8 @@ export default [
       'import/no-named-as-default-member': 'off',
     },
   },
+  // Playwright reads a fixture's needs from its first parameter, which must be a pattern even when empty.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: TESTS, languageOptions: { globals: globals.jest } },
   { files: ['core/**'], ignores: TESTS, rules: { 'no-restricted-syntax': ['error', slowOnHermes] } },
   {

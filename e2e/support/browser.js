@@ -11,4 +11,7 @@ export const findChromium = () =>
 export const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1280, height: 800 };
 
-export const launchOptions = () => ({ executablePath: findChromium(), args: ['--disable-quic', '--disable-gpu'] });
+export const launchOptions = (args = []) => ({
+  executablePath: findChromium(),
+  args: ['--disable-quic', '--disable-gpu', ...args],
+});

@@ -1,0 +1,58 @@
+import fc from 'fast-check';
+import { readFileSync, readdirSync } from 'node:fs';
+import { areas } from '../src/locales/areas.js';
+import { categoryColors, contrast } from '../src/styles/categoryColors.js';
+import { palettes } from '../src/styles/colors.js';
+
+const flatten = (texts, prefix) =>
+  Object.entries(texts).flatMap(([key, text]) =>
+    typeof text === 'string' ? [[`${prefix}.${key}`, text]] : flatten(text, `${prefix}.${key}`),
+  );
+const entriesIn = (language) => Object.entries(areas).flatMap(([name, area]) => flatten(area[language], name));
+const keysIn = (language) => [...new Set(entriesIn(language).map(([key]) => key.replace(/_(one|other)$/, '')))].sort();
+
+test('every text exists in both languages', () => {
+  expect(keysIn('ja')).toEqual(keysIn('en'));
+  expect([...entriesIn('ja'), ...entriesIn('en')].filter(([, text]) => !text)).toEqual([]);
+});
+
+test('every text that the code names exists', () => {
+  const source = `${__dirname}/../src`;
+  const named = readdirSync(source, { recursive: true })
+    .filter((file) => file.endsWith('.js'))
+    .flatMap((file) =>
+      [...readFileSync(`${source}/${file}`, 'utf8').matchAll(/\bt\('([^']+)'/g)].map((match) => match[1]),
+    );
+  const known = new Set(keysIn('en'));
+  expect(named.length).toBeGreaterThan(100);
+  expect(named.filter((key) => !known.has(key))).toEqual([]);
+});
+
+describe.each(Object.entries(palettes))('in %s', (_, palette) => {
+  test('text meets WCAG AA on its grounds', () => {
+    const onPlain = ['ink', 'soft', 'muted', 'brand', 'danger'].flatMap((text) =>
+      ['page', 'surface', 'sunken', 'brand-tint'].map((ground) => [text, ground]),
+    );
+    const onTints = ['danger', 'success', 'warning'].map((text) => [text, `${text}-tint`]);
+    const others = [
+      ['on-brand', 'brand'],
+      ['on-brand', 'danger'],
+      ['bar-active', 'bar'],
+      ['bar-idle', 'bar'],
+      ['on-gold', 'gold'],
+      ['ink', 'highlight'],
+    ];
+    expect(
+      [...onPlain, ...onTints, ...others].filter(([text, ground]) => contrast(palette[text], palette[ground]) < 4.5),
+    ).toEqual([]);
+  });
+
+  test('a block is legible on any category color', () => {
+    fc.assert(
+      fc.property(fc.nat(0xffffff), (number) => {
+        const { tint, ink } = categoryColors(`#${number.toString(16).padStart(6, '0')}`, palette);
+        expect(Math.min(contrast(ink, tint), contrast(palette.ink, tint))).toBeGreaterThanOrEqual(4.5);
+      }),
+    );
+  });
+});
