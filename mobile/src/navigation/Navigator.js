@@ -8,13 +8,13 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { ErrorBoundary } from '../components/common/ErrorBoundary.js';
 import { useColors } from '../hooks/useColors.js';
 import { loadFonts } from '../platform/appCache.js';
 import { linkSource } from '../platform/system.js';
 import { TimelineScreen } from '../screens/timeline/TimelineScreen.js';
 import { latePart, lateScreen, startLoadingLateParts } from './late.js';
 import { PAGES, TABS, linkConfig } from './routes.js';
+import { ScreenBox } from './ScreenBox.js';
 import { TabBar } from './TabBar.js';
 
 const Stack = createStackNavigator();
@@ -32,7 +32,7 @@ const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const TAB_OPTIONS = { headerShown: false };
 const NO_DOCUMENT_TITLE = { enabled: false };
 const noTabBar = () => null;
-const guarded = ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>;
+const guarded = ({ children }) => <ScreenBox>{children}</ScreenBox>;
 
 function Tabs() {
   return (

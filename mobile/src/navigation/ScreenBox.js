@@ -1,0 +1,1 @@
+export { ErrorBoundary as ScreenBox } from '../components/common/ErrorBoundary.js';
