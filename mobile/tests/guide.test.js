@@ -37,7 +37,7 @@ test("a session's room opens its floor with the room highlighted, and leads on t
   expect(screen.queryByTestId('selected-hotspot')).toBeNull();
   await press('radio', 'Room 2');
   await press('button', 'Sessions in Room 2');
-  expect(await screen.findByText(/Raising Outpatient Participation/)).toBeOnTheScreen();
+  expect(await screen.findByTestId('session-PD1')).toBeOnTheScreen();
 });
 
 describe('a program that came in an update', () => {

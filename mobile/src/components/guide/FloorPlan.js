@@ -1,11 +1,13 @@
-import { useMemo } from 'react';
+import { Suspense, useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { Button } from '../common/Button.js';
 import { Pill } from '../common/Pill.js';
 import { Text } from '../common/Text.js';
-import { ZoomableMap } from './ZoomableMap.js';
+import { Hotspots } from './Hotspots.js';
+import { LateMap } from './LateMap';
+import { ProgramImage } from './ProgramImage.js';
 
 /** One floor: its map, its rooms as buttons, and the way to the selected room's sessions. */
 export function FloorPlan({ floor, selected, onSelect, onOpenSessions }) {
@@ -16,14 +18,22 @@ export function FloorPlan({ floor, selected, onSelect, onOpenSessions }) {
 
   return (
     <>
-      <ZoomableMap
-        url={floor.imageUrl}
-        imageSize={program.imageSizes[floor.imageUrl]}
-        label={t(selected?.hotspot ? 'guide.mapWithRoom' : 'guide.map', names)}
-        rooms={rooms}
-        selected={selected}
-        onSelect={onSelect}
-      />
+      <Suspense fallback={<View className="flex-1 bg-sunken" />}>
+        <LateMap
+          imageSize={program.imageSizes[floor.imageUrl]}
+          label={t(selected?.hotspot ? 'guide.mapWithRoom' : 'guide.map', names)}
+          rooms={rooms}
+          selected={selected}
+          onSelect={onSelect}
+        >
+          {(size) => (
+            <>
+              <ProgramImage url={floor.imageUrl} />
+              <Hotspots rooms={rooms} selected={selected} size={size} />
+            </>
+          )}
+        </LateMap>
+      </Suspense>
       {rooms.length > 0 && (
         <View className="border-t border-line bg-surface" style={{ maxHeight: '45%' }}>
           <View className="w-full max-w-reading shrink gap-2 self-center px-4 py-3">

@@ -4,16 +4,14 @@ import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-ha
 import Animated from 'react-native-reanimated';
 import { useLocale } from '../../hooks/useLocale.js';
 import { IconButton } from '../common/IconButton.js';
-import { Hotspots } from './Hotspots.js';
 import { ZOOM_STEP, stageFor } from './mapView.js';
-import { ProgramImage } from './ProgramImage.js';
 import { useMapView } from './useMapView.js';
 import { useWheelAndKeys } from './useWheelAndKeys';
 
 // The buttons have a strip of their own, so that they never cover a room.
 const CONTROLS_HEIGHT = 52;
 
-function Stage({ frame, imageSize, url, label, rooms, selected, onSelect }) {
+function Stage({ frame, imageSize, label, rooms, selected, onSelect, children }) {
   const { t } = useLocale();
   const frameRef = useRef(null);
   const stage = useMemo(() => stageFor(frame, imageSize), [frame, imageSize]);
@@ -26,8 +24,7 @@ function Stage({ frame, imageSize, url, label, rooms, selected, onSelect }) {
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={styles.window}>
             <Animated.View testID="map" style={[stage.map, style]}>
-              <ProgramImage url={url} />
-              <Hotspots rooms={rooms} selected={selected} size={stage.map} />
+              {children(stage.map)}
             </Animated.View>
           </View>
         </GestureDetector>
@@ -42,7 +39,7 @@ function Stage({ frame, imageSize, url, label, rooms, selected, onSelect }) {
 }
 
 /**
- * A picture with room hotspots that fills the space it is given, and zooms by pinch, buttons, wheel and keyboard.
+ * A map, drawn by `children(size)`, that fills the space it is given, and zooms by pinch, buttons, wheel and keyboard.
  * The hotspots answer taps only: the screen offers the same rooms as buttons.
  */
 export function ZoomableMap(props) {

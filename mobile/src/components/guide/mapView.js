@@ -35,11 +35,11 @@ export function zoomBy(view, stage, factor, point) {
   return panBy({ scale, x: view.x, y: view.y }, stage, (view.x - x) * growth, (view.y - y) * growth);
 }
 
-/** Brings a hotspot into view. A large one keeps its surroundings; only a small one is zoomed in on. */
-export function viewOf(hotspot, stage) {
+/** Brings a hotspot into view, at the present zoom unless that leaves it tiny or cuts it off. */
+export function viewOf(hotspot, stage, presentScale) {
   const { frame, map } = stage;
   const share = Math.max((hotspot.w * map.width) / frame.width, (hotspot.h * map.height) / frame.height);
-  const scale = clamp(0.15 / share, 1, MAX_SCALE);
+  const scale = clamp(clamp(presentScale, 0.15 / share, 0.9 / share), 1, MAX_SCALE);
   const dx = (0.5 - hotspot.x - hotspot.w / 2) * map.width * scale;
   const dy = (0.5 - hotspot.y - hotspot.h / 2) * map.height * scale;
   return panBy({ scale, x: 0, y: 0 }, stage, dx, dy);

@@ -20,6 +20,10 @@ test('a tap finds the innermost room, and none in a corridor', () => {
   expect([at(60, 60), at(150, 150), at(300, 300)]).toEqual([booth, hall, undefined]);
 });
 
+test('choosing a room keeps the zoom that the user chose', () => {
+  expect(viewOf({ x: 0.4, y: 0.4, w: 0.2, h: 0.2 }, stage, 3).scale).toBe(3);
+});
+
 test('any hotspot is brought wholly into view', () => {
   const side = fc.integer({ min: 200, max: 3000 });
   const size = fc.record({ width: side, height: side });
@@ -27,13 +31,20 @@ test('any hotspot is brought wholly into view', () => {
     .tuple(fc.integer({ min: 0, max: 99 }), fc.integer({ min: 1, max: 100 }))
     .map(([from, length]) => [from / 100, Math.min(length, 100 - from) / 100]);
   fc.assert(
-    fc.property(size, size, span, span, (frame, image, [x, w], [y, h]) => {
-      const { map } = stageFor(frame, image);
-      const view = viewOf({ x, y, w, h }, { frame, map });
-      const across = [x, x + w].map((edge) => ((edge - 0.5) * map.width * view.scale + view.x) / frame.width);
-      const down = [y, y + h].map((edge) => ((edge - 0.5) * map.height * view.scale + view.y) / frame.height);
-      expect(Math.max(...[...across, ...down].map(Math.abs))).toBeLessThan(0.5001);
-    }),
+    fc.property(
+      size,
+      size,
+      span,
+      span,
+      fc.integer({ min: 1, max: MAX_SCALE }),
+      (frame, image, [x, w], [y, h], scale) => {
+        const { map } = stageFor(frame, image);
+        const view = viewOf({ x, y, w, h }, { frame, map }, scale);
+        const across = [x, x + w].map((edge) => ((edge - 0.5) * map.width * view.scale + view.x) / frame.width);
+        const down = [y, y + h].map((edge) => ((edge - 0.5) * map.height * view.scale + view.y) / frame.height);
+        expect(Math.max(...[...across, ...down].map(Math.abs))).toBeLessThan(0.5001);
+      },
+    ),
     { seed: 1 },
   );
 });

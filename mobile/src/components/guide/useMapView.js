@@ -9,7 +9,7 @@ export function useMapView({ stage, rooms, selected, onSelect }) {
   const hotspot = selected?.hotspot;
 
   useEffect(() => {
-    view.set(hotspot ? viewOf(hotspot, stage) : WHOLE_MAP);
+    view.set(hotspot ? viewOf(hotspot, stage, view.get().scale) : WHOLE_MAP);
   }, [hotspot, stage, view]);
 
   const style = useAnimatedStyle(() => {
