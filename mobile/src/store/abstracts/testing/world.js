@@ -65,14 +65,13 @@ export function setUpWorld() {
       return world.faults[url]?.(reply, config) ?? reply;
     };
   });
-  afterEach(() => {
-    closeApps();
-    jest.useRealTimers();
-  });
+  afterEach(stopApps);
 }
 
+const stopApps = () => world.stops.splice(0).forEach((stop) => stop());
+
 function closeApps() {
-  world.stops.splice(0).forEach((stop) => stop());
+  stopApps();
   const now = Date.now();
   jest.clearAllTimers(); // It also winds the clock back.
   jest.setSystemTime(now);
