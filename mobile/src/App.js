@@ -14,6 +14,9 @@ import { FirstVisitScreen } from './screens/FirstVisitScreen.js';
 import { selectLaunchStage } from './store/launch.js';
 import { palettes } from './styles/colors.js';
 
+// A browser gives no metrics in advance, and without some the provider draws nothing until it has measured.
+const NO_INSETS = { insets: { top: 0, right: 0, bottom: 0, left: 0 }, frame: { x: 0, y: 0, width: 0, height: 0 } };
+
 function Stage() {
   const stage = useSelector(selectLaunchStage);
   useEffect(() => {
@@ -31,7 +34,7 @@ export function App({ store }) {
     <Provider store={store}>
       <LocaleContext value={locale}>
         <PaletteContext value={palette}>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
             <StatusBar style="auto" />
             <ErrorBoundary>
               <Stage />

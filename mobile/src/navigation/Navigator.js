@@ -1,20 +1,19 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
   NavigationContainer,
   StackActions,
   getFocusedRouteNameFromRoute,
 } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { ErrorBoundary } from '../components/common/ErrorBoundary.js';
 import { useColors } from '../hooks/useColors.js';
 import { loadFonts } from '../platform/appCache.js';
 import { linkSource } from '../platform/system.js';
 import { TimelineScreen } from '../screens/timeline/TimelineScreen.js';
 import { latePart, lateScreen, startLoadingLateParts } from './late.js';
+import { createBottomTabNavigator, createStackNavigator } from './navigators.js';
 import { PAGES, TABS, linkConfig } from './routes.js';
-import { ScreenBox } from './ScreenBox.js';
 import { TabBar } from './TabBar.js';
 
 const Stack = createStackNavigator();
@@ -27,16 +26,15 @@ const screens = Object.fromEntries(
   Object.keys({ ...TABS, ...PAGES }).map((name) => [name, name === 'Timeline' ? TimelineScreen : lateScreen(name)]),
 );
 
-// Each screen draws its own header. Without a fixed card the web would scroll the page, and the tab bar with it.
-const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
-const TAB_OPTIONS = { headerShown: false };
+// Each screen draws its own header.
+const OPTIONS = { headerShown: false };
 const NO_DOCUMENT_TITLE = { enabled: false };
 const noTabBar = () => null;
-const guarded = ({ children }) => <ScreenBox>{children}</ScreenBox>;
+const guarded = ({ children }) => <ErrorBoundary>{children}</ErrorBoundary>;
 
 function Tabs() {
   return (
-    <Tab.Navigator backBehavior="fullHistory" tabBar={noTabBar} screenOptions={TAB_OPTIONS} screenLayout={guarded}>
+    <Tab.Navigator backBehavior="fullHistory" tabBar={noTabBar} screenOptions={OPTIONS} screenLayout={guarded}>
       {Object.keys(TABS).map((name) => (
         <Tab.Screen key={name} name={name} component={screens[name]} />
       ))}
@@ -87,7 +85,7 @@ export function Navigator() {
   const [linking] = useState(() => ({ ...linkSource(), config: linkConfig }));
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={NO_DOCUMENT_TITLE}>
-      <Stack.Navigator layout={framed} screenLayout={guarded} screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator layout={framed} screenLayout={guarded} screenOptions={OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.keys(PAGES).map((name) => (
           <Stack.Screen key={name} name={name} component={screens[name]} />

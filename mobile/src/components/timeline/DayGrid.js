@@ -52,7 +52,7 @@ export function DayGrid({ program, day, zoom, size, now, NowLine, opening, onMov
               weight="bold"
               tone="on-brand"
               className="absolute left-0 right-0 rounded-sm bg-danger text-center"
-              style={{ top: Math.max(0, layout.topOf(now) - 7.5 * fontScale) }}
+              style={{ top: Math.max(0, layout.topOf(now)) }}
             >
               {clockOf(nowTime)}
             </Text>

@@ -1,1 +1,0 @@
-export { ErrorBoundary as ScreenBox } from '../components/common/ErrorBoundary.js';

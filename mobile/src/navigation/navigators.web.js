@@ -1,0 +1,33 @@
+import { StackRouter, TabRouter, createNavigatorFactory, useNavigationBuilder } from '@react-navigation/native';
+import { useState } from 'react';
+
+// The phones' routers with a plain view. In a browser the libraries' own views animate nothing, yet they load
+// Animated and force a layout at launch and at each new screen.
+
+/** A screen is drawn when first shown. Covered, it keeps its layout but leaves painting and the tab order. */
+function Layer({ shown, descriptor }) {
+  const [wasShown, setWasShown] = useState(shown);
+  if (shown && !wasShown) setWasShown(true);
+  return (
+    <div aria-hidden={!shown} className="absolute inset-0 flex flex-col" style={shown ? { zIndex: 1 } : { zIndex: 0, contentVisibility: 'hidden' }}>
+      {wasShown && descriptor.render()}
+    </div>
+  );
+}
+
+const navigatorFor = (router) =>
+  createNavigatorFactory(function LayerNavigator(props) {
+    const { state, descriptors, NavigationContent } = useNavigationBuilder(router, props);
+    return (
+      <NavigationContent>
+        <div className="relative z-0 flex-1">
+          {state.routes.map(({ key }, index) => (
+            <Layer key={key} shown={index === state.index} descriptor={descriptors[key]} />
+          ))}
+        </div>
+      </NavigationContent>
+    );
+  });
+
+export const createStackNavigator = navigatorFor(StackRouter);
+export const createBottomTabNavigator = navigatorFor(TabRouter);
