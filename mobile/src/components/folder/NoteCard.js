@@ -5,13 +5,18 @@ import { Text } from '../common/Text.js';
 import { Badge } from './Badge.js';
 import { TargetSummary } from './TargetSummary.js';
 
-// More than three lines' worth at any width. Laying out a whole note to show three lines of it is slow.
-const PREVIEW_LENGTH = 300;
+// Laying out a whole note to show three lines of it is slow.
+const PREVIEW_LENGTH = 100;
+
+function previewOf(text) {
+  const characters = Array.from(text.trim().slice(0, 2 * PREVIEW_LENGTH + 1));
+  return characters.slice(0, PREVIEW_LENGTH).join('') + (characters.length > PREVIEW_LENGTH ? '…' : '');
+}
 
 export function NoteCard({ note, showTarget }) {
   const { t } = useLocale();
   const openNote = useOpenNote();
-  const preview = note.text.trim().slice(0, PREVIEW_LENGTH);
+  const preview = previewOf(note.text);
   return (
     <Card
       testID="note"

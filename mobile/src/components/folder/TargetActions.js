@@ -57,6 +57,11 @@ export function TargetActions({ target: { type, id, record } }) {
   );
   const [isPicking, setPicking] = useState(false);
 
+  async function starAndPick() {
+    // The star is painted first, and the sheet a frame later.
+    if (await dispatch(star(type, id))) requestAnimationFrame(() => setTimeout(() => setPicking(true)));
+  }
+
   async function addToCalendar(destination) {
     if (await dispatch(star(type, id))) await dispatch(exportToCalendar(destination, favoriteId(type, id)));
   }
@@ -69,7 +74,7 @@ export function TargetActions({ target: { type, id, record } }) {
           kind={favorite ? 'primary' : 'secondary'}
           icon={favorite ? 'star' : 'star-outline'}
           label={t(favorite ? 'folder.starred' : 'folder.favorite')}
-          onPress={async () => setPicking(await dispatch(star(type, id)))}
+          onPress={starAndPick}
         />
         {!record.withdrawn && <CalendarButton icon="calendar-outline" label={t('calendar.add')} run={addToCalendar} />}
         <Button
