@@ -6,14 +6,16 @@ import { listen } from '../listen.js';
 import { programOpened, selectCongressId, selectProgram } from '../program/slice.js';
 import { selectFolder } from './folderSlice.js';
 import { rereadRecords, updateFolder } from './folderThunks.js';
+import { selectFavoriteEntries } from './selectors.js';
 
 const OTHER_TAB_DELAY_MS = 20;
 
 // Also loads the folder. What fails here is tried again at the next launch, and My Folder tells of a failed read.
 const followProgram = () => (dispatch, getState) =>
-  dispatch(
-    updateFolder(selectCongressId(getState()), (folder) => refreshTargets(selectProgram(getState()), folder)),
-  ).catch(() => {});
+  dispatch(updateFolder(selectCongressId(getState()), (folder) => refreshTargets(selectProgram(getState()), folder)))
+    // Sorted now, the favorites are ready when My Folder opens.
+    .then(() => selectFavoriteEntries(getState()))
+    .catch(() => {});
 
 // A sync in another tab writes hundreds of records, so they are taken over in batches.
 const followOtherTabs = () => (dispatch, getState) => {
