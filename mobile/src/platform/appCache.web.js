@@ -12,8 +12,11 @@ export function loadFonts() {
 export async function cacheApp(onNewBuild) {
   const workers = navigator.serviceWorker;
   if (!workers || __DEV__) return false;
-  const hadBuild = Boolean(workers.controller);
-  workers.oncontrollerchange = () => hadBuild && onNewBuild();
+  let hadBuild = Boolean(workers.controller);
+  workers.oncontrollerchange = () => {
+    if (hadBuild) onNewBuild();
+    hadBuild = true;
+  };
 
   const registration = await workers.register('/sw.js');
   const adopt = (worker) => {

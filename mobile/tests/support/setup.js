@@ -27,6 +27,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
+// React Navigation's stack reads a property that React Native warns about.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ __esModule: true, default() {} }));
+
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(() => {

@@ -1,5 +1,5 @@
 import { filterSessions } from '@congress/core/program/filters.js';
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button.js';
@@ -40,11 +40,6 @@ export function ProgramScreen() {
   const toggle = useCallback((filter, id) => dispatch(filterToggled({ filter, id })), [dispatch]);
   const clear = () => dispatch(filtersCleared());
 
-  const list = useRef(null);
-  useLayoutEffect(() => {
-    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [filters]);
-
   const fixed = useWindowDimensions().height / useFontScale() >= HEIGHT_FOR_FIXED_FILTERS;
   const bar = <FilterBar options={options} filters={filters} onToggle={toggle} onBrowse={setBrowsing} />;
   const filtering = Object.values(filters).some((chosen) => chosen.length > 0);
@@ -60,7 +55,8 @@ export function ProgramScreen() {
     >
       {fixed && bar}
       <SessionList
-        ref={list}
+        // A new list starts at the top and draws one screenful. Filters inside it must not be drawn anew, or lose focus.
+        key={fixed ? JSON.stringify(filters) : 'with filters'}
         sessions={sessions}
         ListHeaderComponent={
           fixed ? null : (
