@@ -117,7 +117,7 @@ test.describe('hard cases', () => {
 
     await block(page, 'early').focus();
     const stops = [];
-    for (const _ of HARD_CASES.sessions.slice(1)) {
+    while (stops.length < HARD_CASES.sessions.length - 1) {
       stops.push(await page.evaluate(() => document.activeElement.dataset.testid));
       await page.keyboard.press('Tab');
     }

@@ -113,6 +113,9 @@ test.describe('with the offline cache', () => {
     // The first tab's scripts are now gone from both the server and the cache.
     await server.kill();
     await openTab(page, 'More');
+    await button(page, 'Floor maps').click();
+    await expect(button(page, 'Zoom in')).toBeVisible();
+    await page.goBack();
     await page.getByText('Settings').click();
     await expect(page.getByText('Data version 1')).toBeVisible();
     await expect(page.locator('html')).not.toHaveAttribute('data-build');

@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
-import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { basename, dirname, join } from 'node:path';
 
 const { resolve } = createRequire(import.meta.url);
 
+const SCRIPTS = '/_expo/static/js/web';
 const TEXT_FONTS = ['@fontsource-variable/montserrat/index.css', '@fontsource-variable/noto-sans-jp/index.css'];
 const ICON_FONT = '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
 
@@ -26,6 +27,13 @@ function addTextFonts(folder) {
   return addAsset(folder, 'fonts.css', sheets.join('\n'));
 }
 
+/** Names the scripts that the page does not load itself, for platform/appCache.web.js. */
+const lateScripts = (folder, html) =>
+  readdirSync(join(folder, SCRIPTS))
+    .filter((name) => name.endsWith('.js') && !html.includes(name))
+    .map((name) => `<link rel="late-script" href="${SCRIPTS}/${name}">`)
+    .join('');
+
 /** Adds the fonts to an exported page, and moves its small style sheet inline, where it blocks nothing. */
 export function finishPage(folder) {
   const page = join(folder, 'index.html');
@@ -39,6 +47,6 @@ export function finishPage(folder) {
       rmSync(join(folder, url));
       return `<style>${css}</style>`;
     })
-    .replace('</head>', () => `${fonts}</head>`);
+    .replace('</head>', (end, _, whole) => fonts + lateScripts(folder, whole) + end);
   writeFileSync(page, html);
 }

@@ -4,10 +4,23 @@ export function loadFonts() {
   if (link) link.rel = 'stylesheet';
 }
 
+let allScripts;
+
+/** Loads the scripts that otherwise wait for their first use. Loading one defines its modules and runs none. */
+function loadAllScripts() {
+  const load = (link) =>
+    new Promise((settle) => {
+      document.head.append(
+        Object.assign(document.createElement('script'), { src: link.href, onload: settle, onerror: settle }),
+      );
+    });
+  return (allScripts ??= Promise.all([...document.querySelectorAll('link[rel="late-script"]')].map(load)));
+}
+
 /**
  * Has the service worker store every script, font and icon. Resolves to whether the app now opens offline, which it
- * cannot without HTTPS. Call it only when all of this build's code is loaded: a newer build then takes over the cache
- * without breaking this tab, and `onNewBuild` is called.
+ * cannot without HTTPS. When a newer build arrives, each open tab first loads the rest of its own, so that it goes on
+ * working; the new one then takes over the cache, and `onNewBuild` is called.
  */
 export async function cacheApp(onNewBuild) {
   const workers = navigator.serviceWorker;
@@ -19,7 +32,8 @@ export async function cacheApp(onNewBuild) {
   };
 
   const registration = await workers.register('/sw.js');
-  const adopt = (worker) => {
+  const adopt = async (worker) => {
+    if (workers.controller) await loadAllScripts();
     const takeOver = () => worker.state === 'installed' && worker.postMessage({ type: 'SKIP_WAITING' });
     worker.addEventListener('statechange', takeOver);
     takeOver();

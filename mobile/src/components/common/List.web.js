@@ -8,9 +8,9 @@ const COLUMN = { width: '100%', maxWidth: readingWidth, alignSelf: 'center', pad
  * In a browser FlashList lays the page out six or seven times before it shows a row, and FlatList once. But FlatList
  * cannot jump to a row it has not measured, so a list that takes a `ref` stays a FlashList.
  */
-export function List(props) {
-  if (props.ref) return <RecyclingList {...props} />;
-  const { getItemType: _, stickyHeaderIndices, ...rest } = props;
+export const List = (props) => ('ref' in props ? <RecyclingList {...props} /> : <PlainList {...props} />);
+
+function PlainList({ getItemType: _, stickyHeaderIndices, ...props }) {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
@@ -22,7 +22,7 @@ export function List(props) {
       stickyHeaderIndices={
         props.ListHeaderComponent ? stickyHeaderIndices?.map((index) => index + 1) : stickyHeaderIndices
       }
-      {...rest}
+      {...props}
     />
   );
 }
