@@ -13,7 +13,8 @@ import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 import { Pinned } from './GridScroller.js';
 
-const TALL = 220;
+/** A block taller than this keeps its title in view. */
+const TALL = 150;
 
 export const SessionBlock = memo(function SessionBlock({ block, program, fontScale, onOpen }) {
   const { t, text, rooms } = useLocale();

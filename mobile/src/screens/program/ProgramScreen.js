@@ -1,6 +1,5 @@
 import { filterSessions } from '@congress/core/program/filters.js';
 import { useCallback, useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
@@ -10,13 +9,10 @@ import { FilterBar } from '../../components/program/FilterBar.js';
 import { FilterSheet } from '../../components/program/FilterSheet.js';
 import { SessionList } from '../../components/program/SessionList.js';
 import { dayLabel } from '../../components/timeline/TimelineToolbar.js';
-import { useFontScale } from '../../hooks/useFontScale.js';
+import { useIsCramped } from '../../hooks/useIsCramped.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { filterToggled, filtersCleared, selectFilters } from '../../store/filters.js';
-
-/** In a window lower than this, the filters scroll away with the list. */
-const HEIGHT_FOR_FIXED_FILTERS = 560;
 
 function filterOptions(program, { t, text }) {
   const named = (record) => ({ id: record.id, label: text(record, 'name'), color: record.color });
@@ -40,7 +36,8 @@ export function ProgramScreen() {
   const toggle = useCallback((filter, id) => dispatch(filterToggled({ filter, id })), [dispatch]);
   const clear = () => dispatch(filtersCleared());
 
-  const fixed = useWindowDimensions().height / useFontScale() >= HEIGHT_FOR_FIXED_FILTERS;
+  // Otherwise the filters scroll away with the list.
+  const fixed = !useIsCramped();
   const bar = <FilterBar options={options} filters={filters} onToggle={toggle} onBrowse={setBrowsing} />;
   const filtering = Object.values(filters).some((chosen) => chosen.length > 0);
   const clearPill = filtering && sessions.length > 0 && (

@@ -9,6 +9,7 @@ import { NowBanner } from '../../components/now/NowBanner.js';
 import { DayGrid } from '../../components/timeline/DayGrid.js';
 import { HomeScreenHint } from '../../components/timeline/HomeScreenHint.js';
 import { TimelineToolbar } from '../../components/timeline/TimelineToolbar.js';
+import { useIsCramped } from '../../hooks/useIsCramped.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useProgram } from '../../hooks/useProgram.js';
@@ -36,6 +37,7 @@ export function TimelineScreen({ navigation }) {
   const { t, text } = useLocale();
   const program = useProgram();
   const now = useNow();
+  const cramped = useIsCramped();
   const today = currentDay(program, now);
   // A choice lasts for the day it was made on: next morning the timeline opens on the new day.
   const [choice, setChoice] = useState(null);
@@ -67,8 +69,8 @@ export function TimelineScreen({ navigation }) {
       }
     >
       <NowBanner />
-      <UnlockHint />
-      <HomeScreenHint />
+      {!cramped && <UnlockHint />}
+      {!cramped && <HomeScreenHint />}
       <TimelineToolbar
         days={program.days}
         day={day}
