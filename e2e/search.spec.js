@@ -33,9 +33,12 @@ test('the query and the place in an expanded group survive Back, and the query a
   await expectAccessible(page);
 
   await page.getByRole('button', { name: /^Show all \d+ talks$/ }).click();
+  await page.mouse.move(195, 500);
+  await expect(page.getByTestId('result-session')).toHaveCount(0);
+  const [first] = await inShownOrder(page.getByTestId('result-talk'));
   await page.mouse.wheel(0, 3000);
   const talks = page.getByTestId('result-talk');
-  await expect(page.getByTestId('result-session')).toHaveCount(0);
+  await expect.poll(async () => (await inShownOrder(talks))[0].text).not.toBe(first.text);
   expect(await talks.count()).toBeLessThan(40);
   const onScreen = async () => (await inShownOrder(talks)).filter(({ top }) => top > 250 && top < 600);
   const before = await onScreen();
@@ -45,8 +48,8 @@ test('the query and the place in an expanded group survive Back, and the query a
   await page.goBack();
   await expect(field(page)).toHaveValue('HEART');
   await expect.poll(onScreen).toEqual(before);
-  await page.getByRole('button', { name: 'Show fewer' }).last().click();
-  await expect(page.getByRole('button', { name: /^Show all \d+ talks$/ })).toBeInViewport();
+  await page.getByRole('button', { name: 'Back to all results' }).click();
+  await expect(page.getByRole('button', { name: /^Show all \d+ talks$/ })).toBeVisible();
 
   await expect(page).toHaveURL(/\/search\?q=HEART$/);
   await page.reload();

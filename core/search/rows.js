@@ -1,19 +1,22 @@
 const PREVIEW_SIZE = 3;
+const LONE_PREVIEW_SIZE = 20;
+
+function groupRows({ type, count, ids }, shown, isExpanded = false) {
+  return [
+    { kind: 'heading', type, count, isExpanded },
+    ...ids(shown).map((id) => ({ kind: 'result', type, id })),
+    ...(shown < count ? [{ kind: 'more', type, count }] : []),
+  ];
+}
 
 /**
- * The groups of `search` as list rows: a 'heading', each 'result' shown, and 'more' under a group that is cut short.
- * A group shows whole if its type is among `expanded`, or if it is the only one.
+ * The groups of `search` as list rows: a 'heading', the first 'result's, and 'more' under a group that is cut short.
+ * Given the type of an `expanded` group, that group alone and in full.
  */
 export function resultRows(groups, expanded) {
-  const rows = [];
-  for (const { type, count, ids } of groups) {
-    // "Show all" would take as much room as the one result that it hides.
-    const isLong = groups.length > 1 && count > PREVIEW_SIZE + 1;
-    const isExpanded = isLong && expanded.includes(type);
-    const isCut = isLong && !isExpanded;
-    rows.push({ kind: 'heading', type, count, isExpanded });
-    for (const id of ids(isCut ? PREVIEW_SIZE : count)) rows.push({ kind: 'result', type, id });
-    if (isCut) rows.push({ kind: 'more', type, count });
-  }
-  return rows;
+  const open = groups.find((group) => group.type === expanded);
+  if (open) return groupRows(open, open.count, true);
+  const preview = groups.length === 1 ? LONE_PREVIEW_SIZE : PREVIEW_SIZE;
+  // "Show all" would take as much room as a single result that it hid.
+  return groups.flatMap((group) => groupRows(group, group.count > preview + 1 ? preview : group.count));
 }

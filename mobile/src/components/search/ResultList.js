@@ -1,15 +1,14 @@
 import { resultRows } from '@congress/core/search/rows.js';
-import { memo, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { List } from '../common/List.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
+import { PreviewList } from './PreviewList.js';
 import { ResultCard } from './ResultCard.js';
 
-const NONE = [];
-const kindOf = (row) => row.kind;
 // In a browser any scroll would count as a drag, our own too, and take the focus out of the field.
 const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 
@@ -46,57 +45,41 @@ const More = memo(function More({ type, count, onToggle }) {
   );
 });
 
-/** A new `query` starts at the top with every group closed. Anything else, such as a new notice, keeps the place. */
+/**
+ * A new `query` starts at the top with one preview of each group. One group at a time can be opened in full.
+ * Anything else, such as a new notice, keeps the place.
+ */
 export function ResultList({ query, groups, context, header, onOpen }) {
   const { t } = useLocale();
-  const list = useRef(null);
-  const [opened, setOpened] = useState({ query, types: NONE });
-  const expanded = opened.query === query ? opened.types : NONE;
+  const [opened, setOpened] = useState(null);
+  const expanded = opened?.query === query ? opened.type : null;
   const rows = useMemo(() => resultRows(groups, expanded), [groups, expanded]);
+  const expand = useCallback((type) => setOpened({ query, type }), [query]);
+  const collapse = useCallback(() => setOpened(null), []);
 
-  const toggle = useCallback(
-    (type) =>
-      setOpened((last) => {
-        const types = last.query === query ? last.types : NONE;
-        return types.includes(type)
-          ? { query, types: types.filter((other) => other !== type), closed: type }
-          : { query, types: [...types, type] };
-      }),
-    [query],
-  );
-
-  useLayoutEffect(() => {
-    if (list.current.getAbsoluteLastScrollOffset() > 0) list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
-
-  // Closing a group from far down would leave the list somewhere else.
-  const shown = useRef(opened);
-  useLayoutEffect(() => {
-    if (shown.current === opened) return;
-    shown.current = opened;
-    const index = rows.findIndex((row) => row.type === opened.closed);
-    if (index !== -1) list.current.scrollToIndex({ index, animated: false });
-  }, [opened, rows]);
-
-  const renderItem = ({ item }) => {
-    if (item.kind === 'result') return <ResultCard type={item.type} id={item.id} context={context} onOpen={onOpen} />;
-    const Row = item.kind === 'heading' ? Heading : More;
-    return <Row type={item.type} count={item.count} isExpanded={item.isExpanded} onToggle={toggle} />;
+  const renderRow = (row) => {
+    if (row.kind === 'result') return <ResultCard type={row.type} id={row.id} context={context} onOpen={onOpen} />;
+    if (row.kind === 'more') return <More type={row.type} count={row.count} onToggle={expand} />;
+    return <Heading type={row.type} count={row.count} isExpanded={row.isExpanded} onToggle={collapse} />;
   };
 
+  if (rows[0]?.isExpanded) {
+    return (
+      <View className="flex-1">
+        <View className="w-full max-w-reading self-center">{renderRow(rows[0])}</View>
+        <List
+          data={rows.slice(1)}
+          renderItem={({ item }) => renderRow(item)}
+          keyboardDismissMode={DISMISS_KEYBOARD}
+          ListFooterComponent={header}
+        />
+      </View>
+    );
+  }
   return (
-    <List
-      ref={list}
-      testID="results"
-      data={rows}
-      renderItem={renderItem}
-      getItemType={kindOf}
-      stickyHeaderIndices={
-        expanded.length > 0 ? rows.flatMap((row, index) => (row.kind === 'heading' ? index : [])) : undefined
-      }
-      keyboardDismissMode={DISMISS_KEYBOARD}
-      ListHeaderComponent={header}
-      ListEmptyComponent={<EmptyState icon="search" title={t('search.noResults')} hint={t('search.noResultsHint')} />}
-    />
+    <PreviewList query={query} rows={rows} renderRow={renderRow} keyboardDismissMode={DISMISS_KEYBOARD}>
+      {header}
+      {rows.length === 0 && <EmptyState icon="search" title={t('search.noResults')} hint={t('search.noResultsHint')} />}
+    </PreviewList>
   );
 }
