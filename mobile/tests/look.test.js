@@ -16,6 +16,11 @@ test('every text exists in both languages', () => {
   expect([...entriesIn('ja'), ...entriesIn('en')].filter(([, text]) => !text)).toEqual([]);
 });
 
+// Hermes has no Intl.PluralRules, and i18next then asks for "_one" in any language. A bare key serves every count.
+test('no Japanese text has a plural form', () => {
+  expect(entriesIn('ja').filter(([key]) => /_(one|other)$/.test(key))).toEqual([]);
+});
+
 test('every text that the code names exists', () => {
   const source = `${__dirname}/../src`;
   const named = readdirSync(source, { recursive: true })

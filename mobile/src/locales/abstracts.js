@@ -18,9 +18,9 @@ export default {
     paste: '貼り付け',
     unlock: 'ロックを解除',
     mindCase: '大文字と小文字は区別されます。',
-    triesLeft_other: 'あと{{count}}回間違えると、60秒間入力できなくなります。',
+    triesLeft: 'あと{{count}}回間違えると、60秒間入力できなくなります。',
     tooManyTries: '入力の誤りが続きました。少し待ってからお試しください。',
-    tryAgainIn_other: 'あと{{count}}秒で再試行できます',
+    tryAgainIn: 'あと{{count}}秒で再試行できます',
     crowded: 'サーバーが混み合っています。このままお待ちください。',
     willRetry: 'この画面を開いたままにすると、接続でき次第もう一度試します。',
     problems: {
@@ -47,7 +47,7 @@ export default {
     },
     settingsTitle: '抄録の閲覧',
     lockedNote: '抄録はロックされています。',
-    stored_other: 'ロック解除済みです。{{count}}件の抄録をオフラインで読めます。',
+    stored: 'ロック解除済みです。{{count}}件の抄録をオフラインで読めます。',
     lockAgain: '再びロックする',
     confirmLock: {
       title: '抄録をロックしますか？',

@@ -2,7 +2,7 @@ export default {
   ja: {
     title: '開催中のセッション',
     asOf: '{{day}} {{time}} 現在（会場時間）',
-    running_other: '開催中（{{count}}件）',
+    running: '開催中（{{count}}件）',
     next: '次に始まるセッション',
     none: '現在開催中のセッションはありません',
     phase: {
@@ -20,7 +20,7 @@ export default {
       hours: '{{hours}}時間',
       both: '{{hours}}時間{{minutes}}分',
     },
-    bannerRunning_other: '開催中のセッション {{count}}件',
+    bannerRunning: '開催中のセッション {{count}}件',
     bannerBreak: '休憩中・次は {{time}} から',
     bannerToday: '本日は {{time}} から',
   },

@@ -9,7 +9,7 @@ export default {
     forget: '検索履歴を消去',
     noResults: '該当する結果がありません',
     noResultsHint: '語を短くするか、別の表記でお試しください。',
-    found_other: '検索結果 {{count}}件',
+    found: '検索結果 {{count}}件',
     preparing: '検索の準備をしています…',
     abstracts: {
       locked: '抄録はロック中のため検索していません',
@@ -30,8 +30,8 @@ export default {
     },
     showFewer: 'すべての結果に戻る',
     inAbstract: '抄録',
-    people_other: '{{count}}名',
-    sessions_other: '{{count}}セッション',
+    people: '{{count}}名',
+    sessions: '{{count}}セッション',
     type: {
       session: 'セッション',
       talk: '演題',

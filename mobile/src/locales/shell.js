@@ -7,9 +7,9 @@ export default {
       Folder: 'マイフォルダ',
       Search: '検索',
       More: 'その他',
-      unread_other: '未読{{count}}件',
+      unread: '未読{{count}}件',
     },
-    age: { minutes_other: '{{count}}分前', hours_other: '{{count}}時間前', days_other: '{{count}}日前' },
+    age: { minutes: '{{count}}分前', hours: '{{count}}時間前', days: '{{count}}日前' },
     offline: {
       banner: 'オフライン ・ {{age}}に公開されたプログラムを表示中',
       ready: 'オフラインで使えます',
