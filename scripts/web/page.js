@@ -27,7 +27,7 @@ function addTextFonts(folder) {
   return addAsset(folder, 'fonts.css', sheets.join('\n'));
 }
 
-/** Names the scripts that the page does not load itself, for platform/appCache.web.js. */
+/** Names the scripts that the page does not load itself, for platform/scripts.web.js. */
 const lateScripts = (folder, html) =>
   readdirSync(join(folder, SCRIPTS))
     .filter((name) => name.endsWith('.js') && !html.includes(name))
@@ -47,6 +47,7 @@ export function finishPage(folder) {
       rmSync(join(folder, url));
       return `<style>${css}</style>`;
     })
+    .replace(/<script src="[^"]*\/__common-[^>]*><\/script>/, '')
     .replace('</head>', (end, _, whole) => fonts + lateScripts(folder, whole) + end);
   writeFileSync(page, html);
 }

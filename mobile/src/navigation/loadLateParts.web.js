@@ -1,1 +1,3 @@
-export const loadLateParts = () => import('./lateParts.js');
+import { loadSharedScript } from '../platform/scripts.js';
+
+export const loadLateParts = () => loadSharedScript().then(() => import('./lateParts.js'));

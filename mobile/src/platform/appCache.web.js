@@ -1,20 +1,9 @@
+import { loadAllScripts } from './scripts.web.js';
+
 /** Adds the text fonts after the first paint, which shows in the system's font and waits for nothing. */
 export function loadFonts() {
   const link = document.querySelector('link[rel="fonts"]');
   if (link) link.rel = 'stylesheet';
-}
-
-let allScripts;
-
-/** Loads the scripts that otherwise wait for their first use. Loading one defines its modules and runs none. */
-function loadAllScripts() {
-  const load = (link) =>
-    new Promise((settle) => {
-      document.head.append(
-        Object.assign(document.createElement('script'), { src: link.href, onload: settle, onerror: settle }),
-      );
-    });
-  return (allScripts ??= Promise.all([...document.querySelectorAll('link[rel="late-script"]')].map(load)));
 }
 
 /**

@@ -1,9 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { loadSharedScript } from '../platform/scripts.js';
 import { restoreUnlock } from './abstracts/restore.js';
 import { restoreStars } from './folder/stars.js';
 import { programOpened, selectSnapshot } from './program/slice.js';
 import { readDeviceSnapshot } from './program/stored.js';
-import { checkForUpdate } from './program/update.js';
 import { rootReducer } from './rootReducer.js';
 import { loadSettings } from './settings.js';
 
@@ -17,6 +17,13 @@ const slice = createSlice({
 const { stageChanged } = slice.actions;
 export const selectLaunchStage = slice.selectSlice;
 
+/** Only a browser's first visit needs the network's code before its first screen. */
+async function downloadFirstProgram(dispatch) {
+  await loadSharedScript();
+  const { checkForUpdate } = await import('./program/update.js');
+  await dispatch(checkForUpdate());
+}
+
 /** Only what the first timeline needs. Everything else starts after it is drawn: see background.js. */
 export const launch = () => async (dispatch, getState) => {
   const [snapshot] = await Promise.all([readDeviceSnapshot(), dispatch(loadSettings())]);
@@ -24,7 +31,7 @@ export const launch = () => async (dispatch, getState) => {
     dispatch(programOpened(snapshot));
   } else {
     dispatch(stageChanged('downloading'));
-    await dispatch(checkForUpdate());
+    await downloadFirstProgram(dispatch).catch(() => {});
     if (!selectSnapshot(getState())) return dispatch(stageChanged('failed'));
   }
   await Promise.allSettled([dispatch(restoreStars()), dispatch(restoreUnlock())]);

@@ -1,0 +1,2 @@
+/** A phone has one bundle. */
+export async function loadSharedScript() {}
