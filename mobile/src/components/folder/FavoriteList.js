@@ -7,10 +7,10 @@ import { selectFavoriteEntries, selectTagRecords } from '../../store/folder/sele
 import { changeSetting, selectSetting } from '../../store/settings.js';
 import { FolderCalendarActions } from '../calendar/FolderCalendarActions.js';
 import { EmptyState } from '../common/EmptyState.js';
+import { List } from '../common/List.js';
 import { Pill } from '../common/Pill.js';
 import { Text } from '../common/Text.js';
 import { FavoriteRow } from './FavoriteRow.js';
-import { FolderList } from './FolderList.js';
 import { TagName } from './TagName.js';
 
 const GROUPINGS = { byTag: groupByTag, byTime: groupByDay };
@@ -73,10 +73,11 @@ export function FavoriteList() {
   );
 
   return (
-    <FolderList
+    <List
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
+      getItemType={(row) => (row.group ? 'heading' : 'favorite')}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <EmptyState icon="star-outline" title={t('folder.empty.title')} hint={t('folder.empty.hint')} />

@@ -5,7 +5,7 @@ import { useOpenNote } from '../../hooks/useOpenNote.js';
 import { selectNotes } from '../../store/folder/selectors.js';
 import { Button } from '../common/Button.js';
 import { EmptyState } from '../common/EmptyState.js';
-import { FolderList } from './FolderList.js';
+import { List } from '../common/List.js';
 import { NoteCard } from './NoteCard.js';
 
 const renderNote = ({ item }) => (
@@ -18,7 +18,7 @@ export function NoteList() {
   const { t } = useLocale();
   const openNote = useOpenNote();
   return (
-    <FolderList
+    <List
       data={useSelector(selectNotes)}
       renderItem={renderNote}
       keyExtractor={(note) => note.id}
