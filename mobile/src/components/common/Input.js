@@ -20,7 +20,7 @@ export function Input({ label, defaultValue, verbatim, style, ...props }) {
       defaultValue={firstValue}
       placeholderTextColor={colors.muted}
       textAlignVertical={props.multiline ? 'top' : 'center'}
-      className="min-h-11 min-w-0 flex-1 py-2 text-lg text-ink web:placeholder:text-muted"
+      className="min-h-11 min-w-0 flex-1 py-2 text-lg text-ink web:placeholder-shown:text-muted"
       style={[anyTextFont, NO_OUTLINE, style]}
       {...(verbatim && VERBATIM)}
       {...props}
