@@ -1,5 +1,5 @@
 import { at, buildSession, buildSnapshot, buildTalk } from '@congress/core/testing/snapshots.js';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { selectAbstracts } from '../src/store/abstracts/slice.js';
 import { star } from '../src/store/folder/favorites.js';
 import { selectFavorite } from '../src/store/folder/stars.js';
@@ -11,7 +11,10 @@ const talks = [buildTalk('t1', 's1', { titleJa: '歩行の評価', hasAbstract: 
 const snapshot = buildSnapshot({ talks });
 const abstracts = [{ talkId: 't1', bodyJa: '【目的】ふらつきを調べた。', bodyEn: '' }];
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await settle();
+}
 
 async function submit(text) {
   fireEvent.changeText(await screen.findByLabelText('Password'), text);
@@ -82,8 +85,7 @@ test('1,200 abstracts of 800 characters are all there after a restart offline, b
     talks: many.map(({ talkId }, index) => buildTalk(talkId, `s${index % 100}`, { hasAbstract: true })),
   });
   const { store } = await launchUnlocked({ snapshot: large, abstracts: many });
-  store.dispatch(star('talk', 't7'));
-  await settle();
+  await act(async () => store.dispatch(star('talk', 't7')));
 
   const restarted = await launchApp({ path: '/talks/t1199' });
   await screen.findByText(many[1199].bodyJa);

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
 import { selectAbstracts, selectIsUnlocked } from '../../store/abstracts/slice.js';
@@ -19,8 +20,11 @@ function Content({ talk, query }) {
 
   const abstract = abstracts?.byTalk.get(talk.id);
   if (!abstract?.bodyJa && !abstract?.bodyEn) {
+    // About as tall as the lock panel, so that the page behind the sheet keeps its place.
     return (
-      <DownloadStatus>{abstracts ? <Text tone="soft">{t('abstracts.notHere')}</Text> : <Skeleton />}</DownloadStatus>
+      <View className="min-h-64 justify-center">
+        <DownloadStatus>{abstracts ? <Text tone="soft">{t('abstracts.notHere')}</Text> : <Skeleton />}</DownloadStatus>
+      </View>
     );
   }
   return (

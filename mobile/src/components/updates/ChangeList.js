@@ -22,7 +22,7 @@ const ROWS = { summary: UpdateSummary, heading: GroupHeading, entry: ChangeCard 
 function renderRow({ item: { type, key, ...props } }) {
   const Row = ROWS[type];
   return (
-    <View className="pb-2">
+    <View className={`px-3 pb-2 roomy:px-4 ${type === 'summary' ? 'pt-4' : ''}`}>
       <Row {...props} />
     </View>
   );
