@@ -15,7 +15,7 @@ function PlainList({ getItemType: _, stickyHeaderIndices, ...props }) {
     <FlatList
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={COLUMN}
-      initialNumToRender={7}
+      initialNumToRender={6}
       maxToRenderPerBatch={5}
       windowSize={5}
       // FlatList counts its header as a row.
