@@ -1,7 +1,8 @@
 import Slider from '@react-native-community/slider';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useColors } from '../../hooks/useColors.js';
+import { useFontScale } from '../../hooks/useFontScale.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { changeTextSize, selectTextSize, TEXT_SCALES } from '../../store/abstracts/textSize.js';
 import { Text } from '../common/Text.js';
@@ -11,12 +12,15 @@ const SIZES = Object.keys(TEXT_SCALES);
 const KEY_STEPS = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1, Home: -SIZES.length, End: SIZES.length };
 // Each label stands under its stop.
 const ALIGNMENTS = ['flex-1 items-start', 'flex-[2] items-center', 'flex-[2] items-center', 'flex-1 items-end'];
+// The window width that four labels need at the normal font size.
+const WIDTH_FOR_LABELS = 320;
 
 export function TextSizeSlider() {
   const { t } = useLocale();
   const colors = useColors();
   const dispatch = useDispatch();
   const size = useSelector(selectTextSize);
+  const labelsFit = useWindowDimensions().width / useFontScale() >= WIDTH_FOR_LABELS;
   // From 1, since the slider takes a value of 0 for none.
   const position = SIZES.indexOf(size) + 1;
 
@@ -56,7 +60,7 @@ export function TextSizeSlider() {
         style={{ height: 44 }}
         {...keyboard}
       />
-      <View className="flex-row">
+      {labelsFit ? (<View className="flex-row">
         {SIZES.map((name, index) => (
           <Touchable key={name} onPress={() => moveTo(index + 1)} className={`min-h-11 min-w-11 ${ALIGNMENTS[index]}`}>
             <Text size="sm" weight={name === size ? 'bold' : 'regular'} tone={name === size ? 'brand' : 'soft'}>
@@ -64,7 +68,7 @@ export function TextSizeSlider() {
             </Text>
           </Touchable>
         ))}
-      </View>
+      </View>) : (<Text size="sm" weight="bold" tone="brand" className="pb-2 text-center">{t(`abstracts.sizes.${size}`)}</Text>)
     </View>
   );
 }
