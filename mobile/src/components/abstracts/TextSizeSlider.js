@@ -60,15 +60,25 @@ export function TextSizeSlider() {
         style={{ height: 44 }}
         {...keyboard}
       />
-      {labelsFit ? (<View className="flex-row">
-        {SIZES.map((name, index) => (
-          <Touchable key={name} onPress={() => moveTo(index + 1)} className={`min-h-11 min-w-11 ${ALIGNMENTS[index]}`}>
-            <Text size="sm" weight={name === size ? 'bold' : 'regular'} tone={name === size ? 'brand' : 'soft'}>
-              {t(`abstracts.sizes.${name}`)}
-            </Text>
-          </Touchable>
-        ))}
-      </View>) : (<Text size="sm" weight="bold" tone="brand" className="pb-2 text-center">{t(`abstracts.sizes.${size}`)}</Text>)
+      {labelsFit ? (
+        <View className="flex-row">
+          {SIZES.map((name, index) => (
+            <Touchable
+              key={name}
+              onPress={() => moveTo(index + 1)}
+              className={`min-h-11 min-w-11 ${ALIGNMENTS[index]}`}
+            >
+              <Text size="sm" weight={name === size ? 'bold' : 'regular'} tone={name === size ? 'brand' : 'soft'}>
+                {t(`abstracts.sizes.${name}`)}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      ) : (
+        <Text size="sm" weight="bold" tone="brand" className="pb-2 text-center">
+          {t(`abstracts.sizes.${size}`)}
+        </Text>
+      )}
     </View>
   );
 }
