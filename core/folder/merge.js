@@ -36,10 +36,9 @@ export function mergeRecord(stored, incoming, { sawStored } = {}) {
     return { record: succeed(stored, incoming) };
   }
   if (later) return { record: succeed(stored, incoming), copy: copyOfLostText(stored, incoming) };
-  return {
-    record: { ...stored, history: joinHistories(incoming.history, stored.history) },
-    copy: copyOfLostText(incoming, stored),
-  };
+  // The loser goes next to last: cut from a full history, it would never leave its device's queue.
+  const history = joinHistories(joinHistories(incoming.history, stored.history), [incoming, stored].map(lastChange));
+  return { record: { ...stored, history }, copy: copyOfLostText(incoming, stored) };
 }
 
 /** Tombstones for the tags that share a name with an older one. Each points at the tag that takes its place. */

@@ -132,3 +132,32 @@ test('a record that the server refuses stays queued, and holds up no other', asy
   await b.sync();
   expect([countQueued(a.folder), b.live('favorites').length]).toEqual([1, 1]);
 });
+
+test('a restore loses no text of a copy that the device was typing into when its newer version arrived', async () => {
+  await start(DAY);
+  rewrite(b, 'winner');
+  await b.sync();
+  const backup = world.backup();
+  const losing = (text) => a.put('notes', editRecord(first(a, 'notes'), { text }, world.now - 60_000));
+  const typingMeanwhile = (type) => a.sync((request) => world.send(request).finally(type));
+  losing('first draft');
+  await typingMeanwhile(() => losing('second draft'));
+  const copy = a.live('notes').find((note) => note.copyOf);
+  await typingMeanwhile(() => a.put('notes', editRecord(copy, { text: 'typed into the copy' }, a.clock())));
+  world.restore(backup);
+  await settle();
+  expect(b.texts()).toEqual(['second draft', 'typed into the copy', 'winner']);
+  expect(JSON.stringify(a.folder)).not.toContain('rivals');
+});
+
+test('an edit that loses to a note with a full history leaves the queue', async () => {
+  await start(0);
+  rewrite(a, 'offline');
+  for (let i = 0; i < MAX_HISTORY; i++) {
+    rewrite(b, 'busy');
+    await b.sync();
+  }
+  await settle();
+  expect(countQueued(a.folder)).toBe(0);
+  expect(a.texts()).toEqual(['busy', 'offline']);
+});

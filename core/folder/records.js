@@ -1,7 +1,8 @@
 // A folder is `{tags, favorites, notes}`, each an object of records by id.
 //
 // Every record has `id`, `updatedAt` (ISO 8601, UTC), `deleted` and `history` (see history.js). A device adds `queued`
-// and `changeId` while the server has yet to confirm it.
+// and `changeId` while the server has yet to confirm it, and to such a note `rivals`: the server's versions that it
+// was not made on.
 //
 //   tag       name, color, createdAt, mergedInto (on a deleted tag: the same-named tag that took its place)
 //   favorite  targetType 'session' | 'talk', targetId, tagIds, target

@@ -135,8 +135,8 @@ test('a device that is alone in editing ends with exactly its own folder, whatev
 test('devices end up equal and lose no text when the server is restored from a backup', () =>
   fc.assert(
     fc.asyncProperty(
-      // No reply outlives a restore. Nor does a copy that no device took, because it was typing into that same copy.
-      scenario([...EDITS, 'sync', 'sync', 'sync', 'offline', 'lostReply', 'repeatRequest', 'backup', 'restore']),
+      // No reply outlives a restore.
+      scenario([...EDITS, ...NETWORK.filter((action) => action !== 'repeatReply'), 'backup', 'restore']),
       async (steps) => expectEqualAndComplete(await play(steps)),
     ),
     { numRuns },

@@ -25,24 +25,36 @@ function nextBatch(folder, sent) {
   for (const kind of KINDS) {
     for (const record of recordsOf(folder, kind)) {
       if (!record.queued || sent.has(`${kind}/${record.id}`)) continue;
-      if (records === BATCH_RECORDS || characters > BATCH_CHARACTERS) return { changes, more: true };
-      const wire = toWire(kind, record);
-      changes[kind].push(wire);
+      if (records >= BATCH_RECORDS || characters > BATCH_CHARACTERS) return { changes, more: true };
+      const versions = [...(record.rivals ?? []), record].map((version) => toWire(kind, version));
+      changes[kind].push(...versions);
       sent.add(`${kind}/${record.id}`);
-      records += 1;
-      characters += JSON.stringify(wire).length;
+      records += versions.length;
+      characters += JSON.stringify(versions).length;
     }
   }
   return { changes, more: false };
+}
+
+/**
+ * A queued note stands against the server's version, whose text the server may be alone in holding: the change it came
+ * from can leave the queue with this very reply. So that a restore cannot lose it, it is kept and sent with the note.
+ */
+function keepRival(own, received) {
+  const rivals = own.rivals ?? [];
+  if (!received.text || [own, ...rivals].some((version) => accountsFor(version, received))) return undefined;
+  return { ...own, rivals: [...rivals.filter((rival) => !accountsFor(received, rival)), received] };
 }
 
 /** What the device should store for a record from the server, or undefined if its own version stands. */
 function adopt(kind, own, received) {
   if (!own) return received;
   // A change leaves the queue only when the server's version accounts for its very last edit.
-  if (own.queued ? !accountsFor(received, own) : received.updatedAt <= own.updatedAt) return undefined;
+  const isSettled = (version) => accountsFor(received, version);
+  if (own.queued && ![own, ...(own.rivals ?? [])].every(isSettled)) return keepRival(own, received);
+  if (!own.queued && received.updatedAt <= own.updatedAt) return undefined;
 
-  const { queued, changeId, ...deviceFields } = own;
+  const { queued, changeId, rivals, ...deviceFields } = own;
   for (const field of SYNCED_FIELDS[kind]) delete deviceFields[field];
   // Each device refreshes `target` from its own program, and takes another's only when it has none.
   return { ...deviceFields, ...received, ...(own.target && !own.deleted && { target: own.target }) };
