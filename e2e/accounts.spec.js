@@ -1,4 +1,6 @@
 import { startMailServer } from '../backend/tests/support/mailServer.js';
+import { buildSheets } from '../backend/tests/support/programs.js';
+import { writeCsvWorkbook } from '../backend/tests/support/workbooks.js';
 import { expect, expectAccessible, openTab, test } from './support/test.js';
 
 let smtp;
@@ -95,4 +97,62 @@ test("acceptance check 12: an exhibitor's notice shows with its badge and dot, u
   await button(attendee, 'Refresh').click();
   await expect(card).toHaveCount(0);
   await attendee.context().close();
+});
+
+test('a mail failure is shown and can be retried, and a deleted account is gone', async ({ page, startServer }) => {
+  const server = await startServer({ env: { SMTP_URL: smtp.url } });
+  await page.goto(`${server.url}/more/settings`);
+  await button(page, 'Sign in to sync').click();
+  await field(page, 'Email address').fill('ken@example.org');
+  smtp.refusing = true;
+  await button(page, 'Send code').click();
+  await expect(page.getByText('The mail could not be sent.')).toBeVisible();
+  smtp.refusing = false;
+  await button(page, 'Send code').click();
+  await field(page, '6-digit code').waitFor();
+  await field(page, '6-digit code').fill(smtp.codeFor('ken@example.org'));
+  const verified = page.waitForResponse('**/auth/otp/verify');
+  await button(page, 'Sign in').click();
+  const { token } = await (await verified).json();
+
+  await button(page, 'Delete my account').click();
+  await button(page.getByRole('dialog'), 'Delete my account').click();
+  await expect(button(page, 'Sign in to sync')).toBeVisible();
+  expect((await server.call('GET', '/account', { token })).status).toBe(401);
+});
+
+test('staff edit a notice, are asked before text is discarded, and publish a draft', async ({ page, startServer }) => {
+  const [workbook, draft] = ['first', 'draft'].map((name) => test.info().outputPath(name));
+  await writeCsvWorkbook(workbook, buildSheets());
+  await writeCsvWorkbook(draft, buildSheets({ sessions: 3 }));
+  const server = await startServer({ workbook, env: { SMTP_URL: smtp.url } });
+  await server.congress(['account', 'add', 'staff@example.org', '--role', 'staff']);
+  await server.congress(['import', draft]);
+  await signIn(page, server, 'Staff and exhibitor sign-in', 'staff@example.org');
+
+  await shown(page, 'Write a notice').click();
+  await field(page, 'Title').fill('Lunch');
+  await field(page, 'Body').fill('In Hall A');
+  await button(page, 'Back').click();
+  await button(page.getByRole('dialog'), 'Cancel').click();
+  await button(page, 'Publish').click();
+  await button(page, 'Edit').click();
+  await expect(field(page, 'Body')).toHaveValue('In Hall A');
+  await field(page, 'Body').fill('In Hall B');
+  await button(page, 'Publish').click();
+  await expect(page).toHaveURL(/notices\/mine/);
+  await button(page, 'Edit').click();
+  await field(page, 'Body').fill('Never mind');
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await expect(shown(page, 'In Hall B')).toBeVisible();
+  expect((await server.call('GET', '/notices')).body.notices).toMatchObject([{ title: 'Lunch', body: 'In Hall B' }]);
+
+  await button(page, 'Back').click();
+  await shown(page, 'Publish the program').click();
+  await button(page, 'Show what would change').click();
+  await expect(page.getByText('Sessions: 1 added, 0 removed')).toBeVisible();
+  await button(page, 'Publish version 2').click();
+  await expect(shown(page, 'Version 2 is published')).toBeVisible();
+  expect((await server.call('GET', '/program/snapshot')).body.sessions).toHaveLength(3);
 });
