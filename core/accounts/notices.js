@@ -23,6 +23,9 @@ export function mayEdit(account, notice) {
 
 export const mayWithdraw = (account, notice) => account?.role === 'staff' || mayEdit(account, notice);
 
+/** Each congress has its own sequence of notices, so a cursor from another congress resets the device's cache. */
+export const noticeEpoch = (epoch, congressId) => `${epoch}:${congressId}`;
+
 const senderOf = (account) =>
   account.role === 'staff'
     ? { senderType: 'organizer', senderName: 'Organizer' }
@@ -38,10 +41,10 @@ export function mergeNotices(cached, { notices, withdrawnIds }, whole = false) {
 // A notice's `updatedAt` is what a device remembers as read, so every change must raise it.
 const nextStamp = (notice, now) => new Date(Math.max(now, Date.parse(notice.updatedAt) + 1)).toISOString();
 
-export function newNotice(account, { id, title, body }, now) {
+export function newNotice(account, { id, congressId, title, body }, now) {
   const time = new Date(now).toISOString();
   const sender = { ...senderOf(account), authorUserId: account.id };
-  return { id, ...sender, title, body, status: 'published', publishedAt: time, updatedAt: time };
+  return { id, congressId, ...sender, title, body, status: 'published', publishedAt: time, updatedAt: time };
 }
 
 /** The notice itself if the text is the same, so that a retry makes nothing unread again. */

@@ -28,6 +28,7 @@ export const newNoticeSchema = noticeEditSchema.extend({ id: z.guid().toLowerCas
 
 export const noticeSchema = z.object({
   id: z.string(),
+  congressId: z.string(),
   senderType: z.enum(['organizer', 'exhibitor']),
   senderName: z.string(),
   authorUserId: z.string(),

@@ -1,5 +1,5 @@
 import { buildSnapshot } from '@congress/core/testing/snapshots.js';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createStandIn, launchApp, setNetwork, settle } from './support/app.js';
 import { createDevice, switchToDevice } from './support/device.js';
 
@@ -13,7 +13,8 @@ const open = (path) => launchApp({ snapshot, server, path });
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 async function press(name) {
   fireEvent.press((await screen.findAllByText(name)).at(-1));
-  await settle();
+  // The stand-in and the storage answer in promises, so one turn of the event loop finishes what a press starts.
+  await settle(0);
 }
 async function signIn(email, entry = 'Sign in to sync') {
   await open('more/settings');
@@ -28,10 +29,12 @@ async function writeNote(text) {
   await type('Note text', text);
   await screen.findByText('Saved');
 }
+// A launch syncs. Launches are also what these tests spend their time on, so make no more than are needed.
 async function syncAndOpenNotes() {
-  await open('more/settings');
-  await press('Sync now');
+  const countSyncs = () => server.requests.filter(({ path }) => path === '/sync').length;
+  const before = countSyncs();
   await open('folder');
+  await waitFor(() => expect(countSyncs()).toBeGreaterThan(before));
   await press('Notes');
 }
 const call = async (email, method, url, body) =>
@@ -39,9 +42,8 @@ const call = async (email, method, url, body) =>
 
 test('acceptance check 10: a note and its deletion reach the other device', async () => {
   const a = switchToDevice(createDevice());
-  await signIn('hana@example.org');
   await writeNote('Ask about the dose');
-  await syncAndOpenNotes();
+  await signIn('hana@example.org');
 
   switchToDevice(createDevice());
   await signIn('hana@example.org');
@@ -111,6 +113,16 @@ test("acceptance check 12: an exhibitor's notice is unread, and once withdrawn l
   expect(screen.queryByText('Treadmill demo')).toBeNull();
 });
 
+test("one congress's notices do not show under the next, even offline", async () => {
+  server.grantRole('staff@example.org', { role: 'staff' });
+  await call('staff@example.org', 'POST', '/notices', { title: 'Welcome', body: 'Doors open at eight.' });
+  await open('more/notices');
+  await screen.findByText('Welcome');
+  const next = { ...snapshot, congress: { ...snapshot.congress, id: 'next' }, version: 2 };
+  await launchApp({ snapshot: next, path: 'more/notices' });
+  await screen.findByText('No notices');
+});
+
 test('staff see what a bump would change, and then publish', async () => {
   server.grantRole('staff@example.org', { role: 'staff' });
   await signIn('staff@example.org', 'Staff and exhibitor sign-in');
@@ -127,7 +139,7 @@ test('a note written offline is sent on reconnecting', async () => {
   await setNetwork(false);
   server.setOffline(false);
   await setNetwork(true);
-  await settle();
+  await settle(0);
   expect((await call('hana@example.org', 'POST', '/sync', {})).changes.notes).toMatchObject([
     { text: 'In the basement' },
   ]);

@@ -53,6 +53,7 @@ export async function up(db) {
   await db.schema
     .createTable('notices')
     .addColumn('id', 'text', key)
+    .addColumn('congressId', 'text', required)
     .addColumn('position', 'bigint', (column) => column.notNull().unique())
     .addColumn('authorUserId', 'text', required)
     .addColumn('notice', 'text', required)

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { POSTS_PER_HOUR } from '@congress/core/accounts/notices.js';
 import { booth, refusal, STAFF, tokenFor } from '../support/accounts.js';
 import { describeContract } from '../support/contract.js';
-import { range, tally } from '../support/programs.js';
+import { buildProgram, range, tally } from '../support/programs.js';
 
 const BOOTH = '<b>"Acme"</b>\n& 株式会社';
 const TEXT = { title: 'Demo', body: 'At noon' };
@@ -28,6 +28,27 @@ describeContract('notices', (api) => {
     const second = await publish(TEXT, await tokenFor(api, 'staff@example.org', STAFF));
     expect(second.body.senderType).toBe('organizer');
     expect((await list()).notices).toEqual([second.body, first.body]);
+  });
+
+  test('a notice belongs to the congress that it was posted under', async () => {
+    const open = (congressId, mark) => api.publish(...buildProgram({ congressId, mark }));
+    await open('first');
+    const { body: old } = await publish();
+    const { cursor } = await list();
+    await open('first', 'B');
+    expect(await list(cursor)).toMatchObject({ notices: [], reset: false });
+    expect((await list()).notices).toMatchObject([{ id: old.id, congressId: 'first' }]);
+
+    await open('second');
+    expect(await list(cursor)).toMatchObject({ notices: [], reset: true });
+    expect(await edit(old.id, { ...TEXT, title: 'Again' })).toMatchObject(refusal(404, 'not_found'));
+    expect(await publish({ id: old.id, ...TEXT })).toMatchObject(refusal(404, 'not_found'));
+    const { body: fresh } = await publish();
+    const second = await list();
+    expect(second.notices).toEqual([{ ...fresh, congressId: 'second' }]);
+
+    await open('first');
+    expect(await list(second.cursor)).toMatchObject({ notices: [old], reset: true });
   });
 
   test('a retried publish makes one notice', async () => {

@@ -59,7 +59,7 @@ function createBump(state) {
 export function createAccounts(state) {
   const epoch = randomId();
   const { signedIn, routes, controls } = createSignIn({ onErase: (account) => notices.withdrawBoothNotices(account) });
-  const notices = createNotices({ signedIn, epoch });
+  const notices = createNotices({ signedIn, epoch, congressId: () => state.snapshot?.congress.id ?? '' });
   const { preview, bump, setDraft } = createBump(state);
   return {
     routes: {

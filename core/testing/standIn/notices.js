@@ -6,6 +6,7 @@ import {
   mayEdit,
   mayWithdraw,
   newNotice,
+  noticeEpoch,
   POSTS_PER_HOUR,
   withdrawnNotice,
 } from '../../accounts/notices.js';
@@ -13,7 +14,7 @@ import { newNoticeSchema, noticeEditSchema } from '../../accounts/schema.js';
 import { ok, refuse } from './replies.js';
 import { taking } from './signIn.js';
 
-export function createNotices({ signedIn, epoch }) {
+export function createNotices({ signedIn, epoch, congressId }) {
   // Every version of every notice, in order.
   const log = [];
   const posts = new Map();
@@ -29,7 +30,7 @@ export function createNotices({ signedIn, epoch }) {
   }
 
   function edit(account, notice, text) {
-    if (!notice) return refuse(404, 'not_found');
+    if (notice?.congressId !== congressId()) return refuse(404, 'not_found');
     if (!mayEdit(account, notice)) return refuse(403, 'forbidden');
     if (notice.status === 'withdrawn') return refuse(409, 'withdrawn');
     const edited = editedNotice(notice, account, text, Date.now());
@@ -37,7 +38,9 @@ export function createNotices({ signedIn, epoch }) {
   }
 
   const publish = ({ account, input: { id = randomId(), ...text } }) =>
-    find(id) ? edit(account, find(id), text) : post(account, newNotice(account, { id, ...text }, Date.now()), 201);
+    find(id)
+      ? edit(account, find(id), text)
+      : post(account, newNotice(account, { id, congressId: congressId(), ...text }, Date.now()), 201);
 
   function withdraw(notice) {
     if (notice.status !== 'withdrawn') log.push(withdrawnNotice(notice, Date.now()));
@@ -53,9 +56,12 @@ export function createNotices({ signedIn, epoch }) {
         .forEach(withdraw),
     routes: {
       'GET /notices': ({ query }) => {
-        const { position, reset } = readCursor(query.since, epoch, log.length);
-        const changed = [...latest(log.slice(position)).values()].reverse();
-        return ok({ ...listChanges(changed), cursor: writeCursor(epoch, log.length), reset });
+        const sequence = noticeEpoch(epoch, congressId());
+        const { position, reset } = readCursor(query.since, sequence, log.length);
+        const changed = [...latest(log.slice(position)).values()]
+          .filter((notice) => notice.congressId === congressId())
+          .reverse();
+        return ok({ ...listChanges(changed), cursor: writeCursor(sequence, log.length), reset });
       },
       'POST /notices': senders(taking(newNoticeSchema, publish)),
       'PUT /notices/:id': senders(

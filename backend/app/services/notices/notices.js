@@ -4,6 +4,7 @@ import {
   editedNotice,
   listChanges,
   newNotice,
+  noticeEpoch,
   POSTS_PER_HOUR,
   withdrawnNotice,
 } from '@congress/core/accounts/notices.js';
@@ -12,16 +13,21 @@ import { AppError } from '../../errors.js';
 import { authorizeEdit, authorizeWithdrawal } from '../../policies/noticePolicy.js';
 import { countEvent } from '../counters.js';
 import { readEpoch } from '../epoch.js';
+import { readEdition } from '../program/editions.js';
 
-const selectNotices = async (db, ...condition) =>
-  (
-    await db
-      .selectFrom('notices')
-      .select('notice')
-      .where(...condition)
-      .orderBy('position', 'desc')
-      .execute()
-  ).map((row) => JSON.parse(row.notice));
+async function selectNotices(db, ...conditions) {
+  const rows = await db
+    .selectFrom('notices')
+    .select('notice')
+    .where((where) => where.and(conditions.map((condition) => where(...condition))))
+    .orderBy('position', 'desc')
+    .execute();
+  return rows.map((row) => JSON.parse(row.notice));
+}
+
+const publishedCongressId = async (db) => (await readEdition(db))?.congressId ?? '';
+
+const noSuchNotice = () => new AppError('not_found', 'There is no such notice.', { status: 404 });
 
 async function lastPosition(db) {
   const { last } = await db
@@ -32,8 +38,8 @@ async function lastPosition(db) {
 }
 
 async function find(trx, id) {
-  const [notice] = /^[0-9a-f-]{36}$/.test(id) ? await selectNotices(trx, 'id', '=', id) : [];
-  if (!notice) throw new AppError('not_found', 'There is no such notice.', { status: 404 });
+  const [notice] = /^[0-9a-f-]{36}$/.test(id) ? await selectNotices(trx, ['id', '=', id]) : [];
+  if (!notice) throw noSuchNotice();
   return notice;
 }
 
@@ -42,7 +48,7 @@ async function save(trx, notice) {
   const fields = { position: (await lastPosition(trx)) + 1, notice: JSON.stringify(notice) };
   await trx
     .insertInto('notices')
-    .values({ id: notice.id, authorUserId: notice.authorUserId, ...fields })
+    .values({ id: notice.id, congressId: notice.congressId, authorUserId: notice.authorUserId, ...fields })
     .onConflict((conflict) => conflict.column('id').doUpdateSet(fields))
     .execute();
   return notice;
@@ -56,7 +62,8 @@ async function post(trx, account, notice) {
   throw new AppError('too_many_requests', message, { status: 429, retryAfter });
 }
 
-function revise(trx, account, notice, text) {
+async function revise(trx, account, notice, text) {
+  if (notice.congressId !== (await publishedCongressId(trx))) throw noSuchNotice();
   authorizeEdit(account, notice);
   if (notice.status === 'withdrawn') throw new AppError('withdrawn', 'This notice was withdrawn.', { status: 409 });
   const edited = editedNotice(notice, account, text, Date.now());
@@ -65,19 +72,22 @@ function revise(trx, account, notice, text) {
 
 export const listNotices = (db, since) =>
   readTransaction(db, async (trx) => {
-    const epoch = await readEpoch(trx);
+    const congressId = await publishedCongressId(trx);
+    const epoch = noticeEpoch(await readEpoch(trx), congressId);
     const last = await lastPosition(trx);
     const { position, reset } = readCursor(since, epoch, last);
-    const changed = position < last ? await selectNotices(trx, 'position', '>', position) : [];
+    const changed =
+      position < last ? await selectNotices(trx, ['congressId', '=', congressId], ['position', '>', position]) : [];
     return { ...listChanges(changed), cursor: writeCursor(epoch, last), reset };
   });
 
 /** Gives `{notice, created}`. An id that is taken makes this an edit, which is what a retry needs. */
 export const publishNotice = (db, account, { id = randomUUID(), ...text }) =>
   writeTransaction(db, async (trx) => {
-    const [earlier] = await selectNotices(trx, 'id', '=', id);
+    const [earlier] = await selectNotices(trx, ['id', '=', id]);
     if (earlier) return { notice: await revise(trx, account, earlier, text), created: false };
-    return { notice: await post(trx, account, newNotice(account, { id, ...text }, Date.now())), created: true };
+    const notice = newNotice(account, { id, congressId: await publishedCongressId(trx), ...text }, Date.now());
+    return { notice: await post(trx, account, notice), created: true };
   });
 
 export const editNotice = (db, account, id, text) =>
@@ -94,7 +104,7 @@ export const withdrawNotice = (db, account, id) =>
   });
 
 export async function withdrawBoothNotices(trx, accountId) {
-  for (const notice of await selectNotices(trx, 'authorUserId', '=', accountId)) {
+  for (const notice of await selectNotices(trx, ['authorUserId', '=', accountId])) {
     if (notice.senderType === 'exhibitor') await withdraw(trx, notice);
   }
 }
