@@ -19,7 +19,10 @@ function useLoad(load) {
   return index;
 }
 
-export const useProgramIndex = () => useLoad(programIndexOf(useProgram()));
+export function useProgramIndex(wanted = true) {
+  const program = useProgram();
+  return useLoad(wanted ? programIndexOf(program) : null);
+}
 
 function selectAbstractsGap(state) {
   if (!selectIsUnlocked(state)) return 'locked';

@@ -1,10 +1,13 @@
 import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useGrowingCount } from '../../hooks/useGrowingCount.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { Pill } from '../common/Pill.js';
 
 /** A row shows this many pills and the chosen ones. The sheet behind its first pill holds them all. */
 const PILLS_IN_ROW = 12;
+/** As many as fill a phone's width, for the first paint. */
+const FIRST_PILLS = 4;
 
 const OptionPill = memo(function OptionPill({ filter, option, selected, onToggle }) {
   return (
@@ -19,6 +22,7 @@ const FilterRow = memo(function FilterRow({ filter, options, chosen, onToggle, o
     ...options.slice(PILLS_IN_ROW).filter((option) => chosen.includes(option.id)),
     ...options.slice(0, PILLS_IN_ROW),
   ];
+  const count = useGrowingCount(shown.length, FIRST_PILLS);
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false}>
       <View role="group" aria-label={name} className="flex-row gap-2 px-3">
@@ -28,7 +32,7 @@ const FilterRow = memo(function FilterRow({ filter, options, chosen, onToggle, o
           icon="chevron-down"
           onPress={() => onBrowse(filter)}
         />
-        {shown.map((option) => (
+        {shown.slice(0, count).map((option) => (
           <OptionPill
             key={option.id}
             filter={filter}

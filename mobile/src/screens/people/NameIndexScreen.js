@@ -12,8 +12,9 @@ import { useProgramIndex } from '../../hooks/useSearch.js';
 export function NameIndexScreen() {
   const { t } = useLocale();
   const { people } = useProgram();
-  const index = useProgramIndex();
   const [filter, setFilter] = useState('');
+  // The plain list needs no index, and preparing one would hold up its first paint.
+  const index = useProgramIndex(filter !== '');
   const words = useMemo(() => queryWords(filter), [filter]);
   const only = useMemo(() => (index && words.length > 0 ? new Set(searchPeople(index, words)) : null), [index, words]);
 
