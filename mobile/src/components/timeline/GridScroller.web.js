@@ -5,7 +5,7 @@ const STICK = { x: { left: 'var(--gutter)', alignSelf: 'flex-start' }, y: { top:
 /** Keeps a label in view while the block around it scrolls by. */
 export function Pinned({ axis, children }) {
   return (
-    <div className="sticky flex max-w-full flex-col" style={STICK[axis]}>
+    <div className="sticky flex max-w-full flex-col will-change-transform" style={STICK[axis]}>
       {children}
     </div>
   );
@@ -43,8 +43,8 @@ export function GridScroller({
       role="region"
       aria-label={label}
       data-testid="timeline"
-      className="absolute inset-0 overflow-auto overscroll-none"
-      style={edges}
+      className="absolute inset-0 overflow-auto overscroll-none bg-page"
+      style={{ ...edges, willChange: 'scroll-position' }}
       onScroll={({ currentTarget }) => onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })}
     >
       <div className="sticky top-0 z-20 flex border-b border-line bg-surface" style={{ width: gutterWidth + width }}>

@@ -16,7 +16,7 @@ export const RoomName = memo(function RoomName({ column: { room, left, width }, 
   );
   return (
     <View aria-hidden className="absolute bottom-0 top-0 justify-center border-l border-line" style={{ left, width }}>
-      {width > viewWidth / 2 ? (
+      {width > viewWidth ? (
         <Pinned axis="x" from={left} room={width - viewWidth / 2}>
           {name}
         </Pinned>

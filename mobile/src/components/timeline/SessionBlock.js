@@ -13,8 +13,9 @@ import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 import { Pinned } from './GridScroller.js';
 
-/** A block taller than this keeps its title in view. */
-const TALL = 150;
+/** A block that can fill the screen keeps its title in view. Each pinned title adds work to every scrolled frame. */
+const TALL = 600;
+const TITLE_HEIGHT = 100;
 
 export const SessionBlock = memo(function SessionBlock({ block, program, fontScale, onOpen }) {
   const { t, text, rooms } = useLocale();
@@ -42,7 +43,7 @@ export const SessionBlock = memo(function SessionBlock({ block, program, fontSca
   const isBand = !block.lanes;
   const pin = isBand
     ? { axis: 'x', from: 0, room: width }
-    : height > TALL * fontScale && { axis: 'y', from: top, room: height - TALL / 2 };
+    : height > TALL * fontScale && { axis: 'y', from: top, room: height - TITLE_HEIGHT * fontScale };
 
   return (
     <Touchable

@@ -5,6 +5,9 @@ import { startTransition, useCallback, useEffect, useLayoutEffect, useRef, useSt
 /** Columns drawn beyond each edge, so that neither a swipe nor the Tab key outruns the drawing. */
 const SPARE_COLUMNS = 2;
 
+/** In px between two scroll events. */
+const JUMP = 60;
+
 const clamp = (value, most) => Math.max(0, Math.min(value, most));
 
 const within = (layout, view, { x, y }) => ({
@@ -39,11 +42,15 @@ export function useGridPosition({ layout, view, opening, onMove }) {
 
   const onScroll = useCallback(
     (moved) => {
-      const firstColumn = (left) => columnRange(layout, left, left + view.width, 0).join();
+      const columnsAt = (edge) => columnRange(layout, edge, edge + view.width, 0).join();
       const before = position.current;
       position.current = { ...before, ...moved };
       onMove(position.current, layout);
-      if (firstColumn(position.current.x) !== firstColumn(before.x)) setX(position.current.x);
+      const left = position.current.x;
+      if (columnsAt(left) === columnsAt(before.x)) return;
+      // A swipe only needs more spare columns, which can be drawn between frames. A jump shows ones not yet drawn.
+      if (Math.abs(left - before.x) > JUMP) setX(left);
+      else startTransition(() => setX(left));
     },
     [layout, view, onMove],
   );
