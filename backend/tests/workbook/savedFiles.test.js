@@ -127,6 +127,33 @@ test("Windows' additions to Shift_JIS are read from their own bytes", async () =
   expect(contentOf(result).sessions[0].titleJa).toBe('髙﨑髙﨑①Ⅰ～');
 });
 
+// As Latin-1, \x92 is written as the byte that Windows-1252 has for ’, \x85 for … and \x96 for –.
+test.each([
+  'P\xe9rez',
+  'M\xfcller',
+  'Schr\xf6der',
+  'Caf\xe9',
+  '\xe9l\xe9ments',
+  'Reabilita\xe7\xe3o',
+  'Don\x92t stop',
+  'I\x92m',
+  'Wait\x85 what',
+  'Wait\x85what',
+  'Heart\x96lung',
+  '5 \xb5g \xb1 2 at 37\xb0C',
+  '\xab\xc9cole\xbb',
+])('%j in Windows-1252 is refused for its encoding, and never read as Japanese', async (title) => {
+  const result = await importSessionsFile(Buffer.from(`${HEADER}${ROW}${title}\n`, 'latin1'));
+  expectRefusal(result, { sheet: 'sessions.csv' }, 'Windows-1252');
+});
+
+test.each(['学会', '第1会場', 'Q＆A', 'CPXのABC', 'ﾘﾊﾋﾞﾘ', 'COPD患者'])(
+  'a Shift_JIS file with no more Japanese than %s is read',
+  async (title) => {
+    expect(contentOf(await importSessionsFile(shiftJis(HEADER + ROW + title))).sessions[0].titleJa).toBe(title);
+  },
+);
+
 test.each([Buffer.from, utf16])('characters beyond the basic plane survive (%#)', async (encode) => {
   expect(contentOf(await importSessionsFile(encode(`${HEADER}${ROW}𠮷田`))).sessions[0].titleJa).toBe('𠮷田');
 });
@@ -141,9 +168,10 @@ test.each([
   [
     'damaged UTF-8',
     Buffer.concat([Buffer.from(`${HEADER}${ROW}心不全の治療`), Buffer.from([0xff])]),
-    { row: 2, column: 'titleJa' },
-    'garbled',
+    { sheet: 'sessions.csv' },
+    'or damaged',
   ],
+  ['text garbled before it was saved', `${HEADER}${ROW}心不全\ufffd`, { row: 2, column: 'titleJa' }, 'garbled'],
   ['an unquoted comma', `${HEADER}${ROW}one, two`, { row: 2 }, 'has 8 cells but the header has 7'],
   ['an unclosed quotation mark', `${HEADER}${ROW}a\n${ROW}"b\n${ROW}c`, { sheet: 'sessions.csv' }, 'In row 3'],
   ['no header', `${ROW}title`, { sheet: 'sessions.csv' }, 'No header row'],

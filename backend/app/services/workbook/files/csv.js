@@ -1,7 +1,7 @@
-import Encoding from 'encoding-japanese';
 import Papa from 'papaparse';
 import { grouped, LIMITS } from '../limits.js';
 import { Refusal } from '../report.js';
+import { decodeText } from './decode.js';
 import { checkExtent, findHeader, isBlank } from './grid.js';
 
 const DELIMITERS = [',', '\t', ';'];
@@ -23,8 +23,7 @@ function chooseDelimiter(kind, text) {
 }
 
 export function readCsv(kind, bytes) {
-  const decoded = Encoding.convert(bytes, { from: 'UTF16,UTF8,SJIS', to: 'UNICODE', type: 'string' });
-  const text = decoded.replace(/\r\n?/g, '\n');
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
   if (OVERLONG_LINE.test(text)) {
     throw new Refusal(
       `A line of the file has more than ${grouped(LIMITS.lineLength)} characters. Save the sheet again as CSV.`,
