@@ -14,11 +14,7 @@ async function importSample(name, options) {
   return readWorkbook(join(root, name));
 }
 
-// Poster sessions share their hall on purpose, and the importer mentions that.
-const unexpected = ({ errors, warnings }) => [
-  ...errors,
-  ...warnings.filter(({ message }) => !message.includes('ポスター会場')),
-];
+const problems = ({ errors, warnings }) => [...errors, ...warnings];
 const titlesOf = ({ content }) => content.talks.map((talk) => talk.titleJa || talk.titleEn);
 
 beforeAll(async () => {
@@ -28,9 +24,9 @@ beforeAll(async () => {
 
 afterAll(() => rm(root, { recursive: true }));
 
-test('imports as a two-day congress that says it is fictional, with nobody booked twice', () => {
+test('imports as a two-day congress that says it is fictional, without a warning', () => {
   const { congress, days, rooms, sessions, talks } = sample.content;
-  expect(unexpected(sample)).toEqual([]);
+  expect(problems(sample)).toEqual([]);
   expect(congress).toEqual({
     id: SAMPLE_CONGRESS_ID,
     nameJa: expect.stringContaining('架空'),
@@ -75,7 +71,7 @@ test('the seed alone decides the content', async () => {
 
 test('scale multiplies the congress and keeps it valid', async () => {
   const large = await importSample('large', { seed: 7, scale: 3, congressId: 'large' });
-  expect(unexpected(large)).toEqual([]);
+  expect(problems(large)).toEqual([]);
   expect(large.content.congress.id).toBe('large');
   expect(new Set(titlesOf(large)).size).toBe(3 * sample.content.talks.length);
   expect(large.content.people.length).toBeGreaterThan(2.8 * sample.content.people.length);

@@ -210,3 +210,16 @@ test('a room or a speaker booked twice is a warning', async () => {
     { sheet: 'talks.csv', row: 3, message: expect.stringMatching(/"林 健" is booked twice.*10:15–10:25/) },
   ]);
 });
+
+test('poster sessions share a hall without a warning, but not with a lecture, and not a chair', async () => {
+  const sessions = [
+    session({ category: 'ポスター', chairs: '林 健' }),
+    session({ id: 'S2', category: '一般演題', titleJa: 'ﾎﾟｽﾀｰ2' }),
+    session({ id: 'S3', category: 'Poster', chairs: '林 健' }),
+    session({ id: 'S4', titleJa: 'Posterior wall motion', start: '10:00' }),
+  ];
+  expect((await importTalks([], { sessions })).warnings.filter(({ row }) => row)).toMatchObject([
+    { row: 5, message: expect.stringContaining('"第1会場" is booked twice') },
+    { row: 4, message: expect.stringContaining('"林 健" is booked twice') },
+  ]);
+});

@@ -1,21 +1,23 @@
 import { dayOf, formatSpan } from '@congress/core/time/clock.js';
 import { quote } from '../report.js';
 
-/** Calls `onClash(booking, other)` once for each booking that starts during one of the same holder in another session. */
+const POSTER = /ポスター|示説|\be?posters?\b/i;
+
+/** Calls `onClash(booking, other)` once for each booking that starts during one of the same holder for another `use`. */
 function findClashes(bookings, onClash) {
   const timed = bookings
     .map((booking) => ({ booking, from: Date.parse(booking.start), to: Date.parse(booking.end) }))
     .filter(({ from, to }) => from < to)
     .sort((a, b) => a.from - b.from);
-  // For each holder, the booking that ends last, and the one that ends last in any other session.
+  // For each holder, the booking that ends last, and the one that ends last for any other use.
   const latest = new Map();
   for (const current of timed) {
-    const { holder, session } = current.booking;
+    const { holder, use } = current.booking;
     const held = latest.get(holder) ?? [];
-    const other = held.find(({ booking, to }) => booking.session !== session && to > current.from);
+    const other = held.find(({ booking, to }) => booking.use !== use && to > current.from);
     if (other) onClash(current.booking, other.booking);
     const [last, ...rest] = [...held, current].sort((a, b) => b.to - a.to);
-    latest.set(holder, [last, ...rest.filter(({ booking }) => booking.session !== last.booking.session).slice(0, 1)]);
+    latest.set(holder, [last, ...rest.filter(({ booking }) => booking.use !== last.booking.use).slice(0, 1)]);
   }
 }
 
@@ -30,20 +32,25 @@ function warnOfClashes(bookings, holders, advice) {
   });
 }
 
-/** Warns of a room, a chair or a speaker that is in two sessions at once. */
-export function checkBookings({ sessions, talks, rooms, people }) {
-  const ofSessions = (list, field) =>
-    sessions.flatMap(({ row, session }) =>
-      session[list].map((holder) => ({ holder, row, field, session, start: session.start, end: session.end })),
-    );
+/** Warns of a room, a chair or a speaker that is in two sessions at once. Poster sessions may share their hall. */
+export function checkBookings({ sessions, talks, rooms, categories, people }) {
+  const categoryNames = new Map(categories.map(({ id, nameJa, nameEn }) => [id, `${nameJa} ${nameEn}`]));
+  const isPoster = ({ categoryId, titleJa, titleEn }) =>
+    POSTER.test(`${categoryNames.get(categoryId)} ${titleJa} ${titleEn}`.normalize('NFKC'));
+  const ofSessions = (list, field, useOf = (session) => session) =>
+    sessions.flatMap(({ row, session }) => {
+      const booking = { row, field, use: useOf(session), start: session.start, end: session.end };
+      return session[list].map((holder) => ({ holder, ...booking }));
+    });
+  const inRooms = ofSessions('roomIds', 'room', (session) => (isPoster(session) ? 'posters' : session));
   const speakers = talks
     .filter(({ talk, session }) => session && !talk.withdrawn)
     .flatMap(({ row, talk, session }) => {
       const times = { start: talk.start ?? session.start, end: talk.end ?? session.end };
       const field = row.has('authors') ? 'authors' : 'authorsEn';
-      return talk.speakerIds.map((holder) => ({ holder, row, field, session, ...times }));
+      return talk.speakerIds.map((holder) => ({ holder, row, field, use: session, ...times }));
     });
-  warnOfClashes(ofSessions('roomIds', 'room'), rooms, 'Check the times, unless they share the room.');
+  warnOfClashes(inRooms, rooms, 'Check the times, unless they share the room.');
   warnOfClashes(
     [...ofSessions('chairIds', 'chairs'), ...speakers],
     people,
