@@ -71,14 +71,23 @@ export function resolveTarget(program, type, id) {
   };
 }
 
+const nextStartsIn = perProgram(() => new Map());
+
+/** For each start among a session's talks, the next one. Kept, since every talk of a long session asks. */
+function nextStarts(program, session) {
+  const known = nextStartsIn(program);
+  if (!known.has(session)) {
+    const starts = [...new Set(session.talkIds.map((id) => program.talk(id).start))].filter(Boolean);
+    starts.sort((a, b) => Date.parse(a) - Date.parse(b));
+    known.set(session, new Map(starts.map((start, index) => [start, starts[index + 1]])));
+  }
+  return known.get(session);
+}
+
 /** A talk with only a start runs until the next one starts. */
 function talkEnd(program, talk, session) {
   if (!talk?.start) return session.end;
-  const start = Date.parse(talk.start);
-  let end = Date.parse(session.end) >= start ? session.end : talk.start;
-  for (const id of session.talkIds) {
-    const next = program.talk(id).start;
-    if (next && Date.parse(next) > start && Date.parse(next) < Date.parse(end)) end = next;
-  }
-  return end;
+  const latest = Date.parse(session.end) >= Date.parse(talk.start) ? session.end : talk.start;
+  const next = nextStarts(program, session).get(talk.start);
+  return next && Date.parse(next) < Date.parse(latest) ? next : latest;
 }

@@ -5,7 +5,7 @@ import { parseMarkup, plainText } from './markup.js';
 const WORD =
   '(?:背景|目的|はじめに|緒言|対象|方法|症例|経過|結果|成績|考察|結論|結語|まとめ|' +
   'Background|Introduction|Purposes?|Objectives?|Aims?|Subjects|Methods?|Case|Results?|Discussion|Conclusions?)';
-const WORDS = `${WORD}(?:(?:と|および|及び|・|/| and )${WORD})*`;
+const WORDS = `${WORD}(?:(?:と|および|及び|・|/| and )${WORD}){0,4}`;
 const FORMS = [
   '【([^【】<\\n\\d][^【】<\\n]{0,29})】',
   `[\\[［〔＜《](${WORDS})[\\]］〕＞》]`,

@@ -11,6 +11,7 @@ import {
   importXlsx,
   pngBytes,
   scratch,
+  session,
   talk,
   workbook,
 } from '../support/workbookImports.js';
@@ -178,4 +179,11 @@ describe('limits', () => {
     );
     expectRefusal(await importXlsx(workbook({ talks })), { sheet: 'talks' }, '40,000,000 characters');
   });
+});
+
+test('a session may list 200 rooms, and no more', async () => {
+  const inRooms = (length) =>
+    importCsv(workbook({ sessions: [session({ room: Array.from({ length }, (_, i) => `R${i}`).join(';') })] }));
+  expect(contentOf(await inRooms(200)).rooms).toHaveLength(200);
+  expectRefusal(await inRooms(201), { row: 2, column: 'room' }, 'more than 200 rooms');
 });

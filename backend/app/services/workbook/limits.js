@@ -11,6 +11,8 @@ export const LIMITS = {
   // An .xlsx file stores repeated text once, so its size does not bound the text of its cells.
   sheetLength: 40_000_000,
   idLength: 100,
+  // Every talk of the session lists them again, in previews, folders and calendars.
+  roomsOfSession: 200,
   imageBytes: 10 * MB,
   imageSide: 8192,
   allImageBytes: 100 * MB,

@@ -3,16 +3,23 @@ import { toDay } from '../cells/dates.js';
 import { toChairs } from '../cells/names.js';
 import { isNothing, oneLine, toLine, toMarkup, toPlain } from '../cells/text.js';
 import { DAY_MINUTES, toClock } from '../cells/times.js';
+import { LIMITS } from '../limits.js';
+import { Refusal } from '../report.js';
 import { checkDistinct } from './people.js';
 import { createIdReader, placeInTime } from './schedule.js';
 
 const LONGEST_GAP_DAYS = 14;
 
-const toRoomNames = (cell) =>
-  toPlain(cell)
+function toRoomNames(cell) {
+  const names = toPlain(cell)
     .split(/[;；]/)
     .map(oneLine)
     .filter((name) => !isNothing(name));
+  if (names.length <= LIMITS.roomsOfSession) return names;
+  throw new Refusal(
+    `The cell lists more than ${LIMITS.roomsOfSession} rooms. For a session in every room, leave it empty.`,
+  );
+}
 
 function readChairs(row, people) {
   const chairs = row.read('chairs', toChairs) ?? [];
