@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { formatDay, offsetOf, writeTime } from './clock.js';
-import { timesAtWallClock } from './zone.js';
+import { timeInZone, timesAtWallClock } from './zone.js';
 
 test('a written time keeps its instant and its offset', () => {
   fc.assert(
@@ -24,4 +24,12 @@ test.each([
   ['2027-10-31', 150, 'Europe/Berlin', ['2027-10-31T02:30:00+02:00', '2027-10-31T02:30:00+01:00']],
 ])('%s plus %i minutes in %s', (day, minutes, zone, times) => {
   expect(timesAtWallClock(day, minutes, zone)).toEqual(times);
+});
+
+test('an instant takes the offset that its zone has then', () => {
+  const inBerlin = (time) => timeInZone(Date.parse(time), 'Europe/Berlin');
+  expect(['2027-03-28T00:59:00Z', '2027-03-28T01:00:00Z'].map(inBerlin)).toEqual([
+    '2027-03-28T01:59:00+01:00',
+    '2027-03-28T03:00:00+02:00',
+  ]);
 });

@@ -10,6 +10,9 @@ export const isTimeZone = (zone) => zone !== '' && !Number.isNaN(getTimezoneOffs
 // Near a change of offset, the library's other results depend on the device's own zone. This pattern's does not.
 const offsetAt = (instant, zone) => offsetOf(formatInTimeZone(instant, zone, 'xxx'));
 
+/** An instant in milliseconds as a program time, whatever the device's zone. */
+export const timeInZone = (instant, zone) => writeTime(instant, offsetAt(instant, zone));
+
 /**
  * The program times at which the zone's clocks show `minutes` after the midnight that begins `day` (1530 is 25:30).
  * There is usually one: none in the hour that daylight saving skips, and two, earlier first, in the hour it repeats.
