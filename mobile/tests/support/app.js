@@ -1,39 +1,11 @@
 import { createStandIn } from '@congress/core/testing/standIn/index.js';
 import { act, render, screen } from '@testing-library/react-native';
-import { http } from '../../src/api/client.js';
 import { App } from '../../src/App.js';
 import { launch } from '../../src/store/launch.js';
 import { storeSnapshot } from '../../src/store/program/stored.js';
 import { createStore } from '../../src/store/store.js';
 import { device } from './device.js';
-
-/** Sends the app's requests to a stand-in server. */
-export function connectTo(server) {
-  http.defaults.adapter = async (config) => {
-    const query = new URLSearchParams(
-      Object.entries(config.params ?? {}).filter(([, value]) => value != null),
-    ).toString();
-    const aborted = new Promise((_, reject) =>
-      config.signal.addEventListener('abort', () => reject(new Error('aborted'))),
-    );
-    const {
-      status,
-      headers = {},
-      body,
-    } = await Promise.race([
-      server.handle({
-        method: config.method.toUpperCase(),
-        url: config.url + (query && `?${query}`),
-        headers: Object.fromEntries(
-          Object.entries(config.headers.toJSON()).map(([name, value]) => [name.toLowerCase(), value]),
-        ),
-        body: config.data,
-      }),
-      aborted,
-    ]);
-    return { status, headers, data: typeof body === 'string' ? body : JSON.stringify(body), config };
-  };
-}
+import { connectTo } from './network.js';
 
 /** Sets the clock, which then runs on. Timers stay real. */
 export function setClock(time) {

@@ -1,3 +1,4 @@
+import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
 import { createDevice, switchToDevice } from './device.js';
 
@@ -32,10 +33,20 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ __esModule: true
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// The whole app runs here on real timers, and draws when its own background work ends, as on a phone. So React must
+// not expect every update to come from a test's act(). Inside one, Testing Library sets this back.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+const errors = [];
+console.error = (...parts) => errors.push(format(...parts));
+
 beforeEach(() => {
   switchToDevice(createDevice());
 });
 
 afterEach(() => {
   jest.useRealTimers();
+  if (errors.length > 0) throw new Error(`Unexpected console.error:\n${errors.splice(0).join('\n\n')}`);
 });
