@@ -17,6 +17,17 @@ const fonts = [
 
 const calendarPermission = 'The app adds the sessions you choose to your calendar, and keeps them up to date.';
 
+const unusedPermissions = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.VIBRATE',
+  // Gradle merges these in from libraries that expo-secure-store and expo-application depend on.
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
+
 module.exports = {
   name: 'Congress',
   slug: 'congress-companion',
@@ -35,9 +46,7 @@ module.exports = {
   android: {
     package: applicationId,
     adaptiveIcon: { foregroundImage: './assets/icons/adaptive-icon.png', backgroundColor: palettes.light.bar },
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'VIBRATE'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: unusedPermissions,
   },
   web: { output: 'single' },
   plugins: [

@@ -17,7 +17,8 @@ export async function readSecret(name) {
 }
 
 export async function writeSecret(name, text) {
-  await SecureStore.setItemAsync(keyOf(name), text);
+  // By default iOS hides a secret while the phone is locked, and a sync on the way into a pocket would find none.
+  await SecureStore.setItemAsync(keyOf(name), text, { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK });
   await writeValue(markOf(name), true);
 }
 

@@ -37,10 +37,13 @@ const eventsDuring = ({ days }, calendars) =>
     new Date(Date.parse(days[days.length - 1]) + 3 * DAY),
   );
 
-const detailsOf = (event) => ({
+/** What the user has added to the notes, below our mark. */
+const additionsTo = ({ notes }, event) => notes.slice(notes.indexOf(markOf(event)) + markOf(event).length);
+
+const detailsOf = (event, additions = '') => ({
   title: event.title,
   location: event.location,
-  notes: `${event.notes}\n\n${markOf(event)}`,
+  notes: `${event.notes}\n\n${markOf(event)}${additions}`,
   startDate: new Date(event.start),
   endDate: new Date(event.end),
   timeZone: event.timeZone,
@@ -76,7 +79,8 @@ export const deviceCalendar = {
         const found = await find(step);
         if (!found) return Calendar.createEventAsync(calendar.id, detailsOf(step.event));
         if (step.unchanged) return found.id;
-        return Calendar.updateEventAsync(found.id, { ...detailsOf(step.event), ...userSettingsOf(found) });
+        const details = detailsOf(step.event, additionsTo(found, step.event));
+        return Calendar.updateEventAsync(found.id, { ...details, ...userSettingsOf(found) });
       },
       async remove(step) {
         const found = await find(step);

@@ -49,6 +49,13 @@ test("a rewrite keeps the event's other fields and the reminder that the user se
   ]);
 });
 
+test('a rewrite keeps what the user added to the notes', async () => {
+  const eventId = await save({ event });
+  phone.events[0].notes += '\nMeet Dr. Sato at the door';
+  await save({ event: { ...moved, notes: 'O-2 心不全' }, eventId });
+  expect(phone.events[0].notes).toBe('O-2 心不全\n\nref:abc123\nMeet Dr. Sato at the door');
+});
+
 test('an unchanged event keeps what the user wrote in it', async () => {
   const eventId = await save({ event });
   phone.events[0].title = 'Sit at the front';
