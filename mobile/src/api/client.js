@@ -64,8 +64,9 @@ function parseJson(text) {
 
 function read({ status, headers, data }, { schema, bytes }) {
   if (bytes) {
-    if (status !== 200 || !/^image\//.test(headers['content-type'])) throw new ApiError('invalid');
-    return new Uint8Array(data);
+    const type = headers['content-type'];
+    if (status === 200 && /^image\//.test(type)) return new Uint8Array(data);
+    throw new ApiError(/^application\/json/.test(type) ? 'invalid' : 'offline');
   }
   if (status === 204 && !schema) return null;
   const body = parseJson(data);

@@ -31,12 +31,15 @@ export const selectImagesStored = (state) => slice.selectSlice(state).imagesStor
 
 async function storeImages(dispatch, snapshot) {
   const urls = Object.keys(snapshot.imageSizes);
+  let hasNew = false;
   for (const url of urls) {
     if (await hasImage(url)) continue;
     await storeImage(url, await fetchImage(url));
+    hasNew = true;
     dispatch(slice.actions.imageStored());
   }
-  await keepOnlyImages(urls);
+  // Not otherwise: a browser tab that is a version behind would delete the maps that another tab has just stored.
+  if (hasNew) await keepOnlyImages(urls);
   return true;
 }
 

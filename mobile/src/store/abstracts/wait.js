@@ -5,7 +5,7 @@ import { rootReducer } from '../rootReducer.js';
 
 // The wait never reads the clock, which a user can change. It counts the time that the app runs, and stores what is left.
 
-export const MAX_FAILURES = 5;
+const MAX_FAILURES = 5;
 const WAIT_SECONDS = 60;
 const KEY = 'unlock-wait';
 

@@ -1,8 +1,9 @@
+import { KINDS } from '@congress/core/folder/records.js';
 import { runSync } from '@congress/core/folder/syncDevice.js';
 import { sendSync } from '../../api/account.js';
 import { selectFolder } from '../folder/folderSlice.js';
-import { eraseFolder, loadWholeFolder, updateFolder } from '../folder/folderThunks.js';
-import { createTurns } from '../folder/inTurn.js';
+import { eraseFolder, loadWholeFolder, rereadRecords, updateFolder } from '../folder/folderThunks.js';
+import { createTurns } from '../inTurn.js';
 import { perStore } from '../perStore.js';
 import { problemOf } from './problems.js';
 import { changeSession, loadSession, withToken } from './session.js';
@@ -12,12 +13,17 @@ const turnsOf = perStore(createTurns);
 
 class Superseded extends Error {}
 
+const queuedIn = (folder) =>
+  KINDS.flatMap((kind) => Object.values(folder[kind]).flatMap(({ id, queued }) => (queued ? { kind, id } : [])));
+
 async function exchange(dispatch, getState) {
   await dispatch(loadSession());
   if (!selectSession(getState()).syncing) return [];
   const token = selectToken(getState());
   await dispatch(loadWholeFolder());
   const { congressId } = selectFolder(getState());
+  // A browser tab that slept may still hold the folder of an account that has since left. Only what is on disk is sent.
+  await dispatch(rereadRecords(congressId, queuedIn(selectFolder(getState()))));
 
   // After a sign-out or a change of congress, nothing more may be sent or stored.
   function read() {
@@ -33,7 +39,12 @@ async function exchange(dispatch, getState) {
     read,
     update: (change) => dispatch(updateFolder(congressId, () => change(read()))),
     saveCursor: (cursor) => dispatch(changeSession(advance(cursor))),
-    send: (body) => dispatch(withToken(() => sendSync(token, { ...body, congressId }))),
+    async send(body) {
+      const reply = await dispatch(withToken(() => sendSync(token, { ...body, congressId })));
+      // Another tab may have signed out and erased the folder while the reply was on its way.
+      await dispatch(loadSession());
+      return reply;
+    },
   });
 }
 

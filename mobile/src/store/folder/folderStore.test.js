@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { device } from '../../../tests/support/device.js';
+import { cameToForeground } from '../connection.js';
 import { programOpened } from '../program/slice.js';
 import { createStore } from '../store.js';
 import { selectToast } from '../toasts.js';
@@ -9,6 +10,7 @@ import { eraseFolder, loadWholeFolder } from './folderThunks.js';
 import { deleteNote, saveNote } from './notes.js';
 import { openNote } from './openNote.js';
 import { restoreStars, selectFavorite } from './stars.js';
+import { startFolder } from './start.js';
 import { saveTag } from './tags.js';
 import { openStore, snapshotWith } from './testing/folderStore.js';
 
@@ -21,6 +23,7 @@ const failNextWrite = () => {
     throw new Error('full');
   });
 };
+const nextYear = snapshotWith({}, { congress: { id: 'next-year', nameJa: '次回', nameEn: '' } });
 const addTag = async (store, name) => (await store.dispatch(saveTag({ name, color: '#215878' }))).tag;
 
 test('launch reads the stars and no note', async () => {
@@ -39,7 +42,7 @@ test('launch reads the stars and no note', async () => {
 test('each congress has its own folder, and erasing removes them all', async () => {
   const store = await openStore();
   await store.dispatch(star('session', 's1'));
-  store.dispatch(programOpened(snapshotWith({}, { congress: { id: 'next-year', nameJa: '次回', nameEn: '' } })));
+  store.dispatch(programOpened(nextYear));
   expect(starOf(store)).toBeUndefined();
   await store.dispatch(saveNote(draft('next year')));
 
@@ -95,6 +98,39 @@ test('a note that cannot be written outlives its editor, and is stored once ther
 
   await store.dispatch(deleteNote('n0'));
   expect(textsOf(await openStore()).sort()).toEqual(['', 'precious']);
+});
+
+test('a note that cannot be written is stored when the user comes back from freeing storage', async () => {
+  const store = await openStore();
+  const stop = store.dispatch(startFolder());
+  failNextWrite();
+  expect(await store.dispatch(saveNote(draft('precious')))).toBe(false);
+  store.dispatch(cameToForeground());
+  expect(textsOf(await openStore())).toEqual(['precious']);
+  stop();
+});
+
+test('text typed as another congress arrives is stored with the congress that it was about', async () => {
+  const store = await openStore();
+  const editor = openNote(store, { ...identity, targetType: 'session', targetId: 's1' }, () => {});
+  editor.type('about this year');
+  store.dispatch(programOpened(nextYear));
+  await editor.flush();
+  expect([textsOf(await openStore()), textsOf(await openStore(nextYear))]).toEqual([['about this year'], []]);
+});
+
+test('a page that Back restores no longer shows a folder that another tab has erased', async () => {
+  const listeners = {};
+  globalThis.addEventListener = (event, listener) => (listeners[event] = listener);
+  const restored = await openStore();
+  const stop = restored.dispatch(startFolder());
+  delete globalThis.addEventListener;
+  await restored.dispatch(saveNote(draft('private')));
+  await (await openStore()).dispatch(eraseFolder());
+
+  await listeners.pageshow({ persisted: true });
+  expect(textsOf(restored)).toEqual([]);
+  stop();
 });
 
 test('typing during a save is saved too, as the same note', async () => {

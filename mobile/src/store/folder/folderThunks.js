@@ -4,18 +4,26 @@ import { KINDS, recordKey } from '@congress/core/folder/records.js';
 import { listKeys, readValue, removeValue, writeValue } from '../../platform/keyValue.js';
 import { selectCongressId } from '../program/slice.js';
 import { folderErased, folderRead, folderUnreadable, recordsStored, selectFolder } from './folderSlice.js';
-import { createTurns } from './inTurn.js';
+import { createTurns } from '../inTurn.js';
 import { readRecords } from './stored.js';
 
 const inTurn = createTurns();
+
+async function readFolder(congressId) {
+  const [tags, favorites, notes] = await Promise.all(KINDS.map((kind) => readRecords(congressId, kind)));
+  return { tags, favorites, notes };
+}
+
+const entriesOf = (changed) =>
+  KINDS.flatMap((kind) => (changed[kind] ?? []).map((record) => ({ kind, id: record.id, record })));
 
 async function load(dispatch, getState) {
   while (!selectFolder(getState()).ready) {
     const congressId = selectCongressId(getState());
     try {
-      const [tags, favorites, notes] = await Promise.all(KINDS.map((kind) => readRecords(congressId, kind)));
+      const records = await readFolder(congressId);
       if (congressId !== selectCongressId(getState())) continue;
-      dispatch(folderRead({ congressId, ready: true, tags, favorites, notes }));
+      dispatch(folderRead({ congressId, ready: true, ...records }));
     } catch (error) {
       dispatch(folderUnreadable());
       throw error;
@@ -54,6 +62,14 @@ export const loadWholeFolder = () => (dispatch, getState) => inTurn(() => load(d
 export const rereadRecords = (congressId, places) => (dispatch, getState) =>
   inTurn(() => catchUp(dispatch, getState, congressId, places));
 
+/** For a browser tab that may have missed what other tabs did. */
+export const rereadFolder = () => (dispatch, getState) =>
+  inTurn(async () => {
+    const congressId = selectCongressId(getState());
+    const records = await readFolder(congressId);
+    if (congressId === selectCongressId(getState())) dispatch(folderRead({ congressId, ready: true, ...records }));
+  });
+
 /**
  * Stores the records that `change(folder)` gives as `{tags, favorites, notes}` arrays, any of which may be missing.
  * `change` runs again if another tab has got to one of them first. Resolves to false, with nothing done, if the open
@@ -65,14 +81,17 @@ export const updateFolder = (congressId, change) => (dispatch, getState) =>
       await load(dispatch, getState);
       const folder = selectFolder(getState());
       if (folder.congressId !== congressId) return false;
-      const changed = change(folder);
-      const entries = KINDS.flatMap((kind) => (changed[kind] ?? []).map((record) => ({ kind, id: record.id, record })));
+      const entries = entriesOf(change(folder));
       if (!(await catchUp(dispatch, getState, congressId, entries))) {
         await write(dispatch, congressId, entries);
         return true;
       }
     }
   });
+
+/** The same for the folder of a congress that has just given way to another. */
+export const updateClosedFolder = (congressId, change) => (dispatch) =>
+  inTurn(async () => write(dispatch, congressId, entriesOf(change(await readFolder(congressId)))));
 
 /** Removes the records of every congress from this device, and leaves no tombstones. */
 export const eraseFolder = () => (dispatch) =>

@@ -11,7 +11,8 @@ const SAVE_EVERY_MS = 400;
  */
 export function openNote({ dispatch, getState }, identity, onChange) {
   const storedNote = () => selectFolder(getState()).notes[identity.id];
-  const kept = selectFolder(getState()).drafts[identity.id];
+  const { congressId, drafts } = selectFolder(getState());
+  const kept = drafts[identity.id];
   const stored = storedNote();
 
   let baseText = kept?.baseText ?? (stored ? wholeText(stored) : '');
@@ -34,7 +35,7 @@ export function openNote({ dispatch, getState }, identity, onChange) {
     if (isSaving || isRemoved || !isUnsaved()) return;
     const sent = view.text;
     isSaving = true;
-    const saved = await dispatch(saveNote({ ...identity, text: sent, baseText }));
+    const saved = await dispatch(saveNote({ ...identity, text: sent, baseText }, congressId));
     isSaving = false;
     if (saved) baseText = sent;
     if (view.text !== sent) await flush();

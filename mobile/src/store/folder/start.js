@@ -1,11 +1,13 @@
 import { folderKeyPrefix, KINDS } from '@congress/core/folder/records.js';
 import { refreshTargets } from '@congress/core/folder/targets.js';
 import { watchValues } from '../../platform/keyValue.js';
-import { watchPageClose } from '../../platform/pageClose.js';
+import { watchPageClose, watchPageRestore } from '../../platform/pageClose.js';
+import { cameToForeground } from '../connection.js';
 import { listen } from '../listen.js';
 import { programOpened, selectCongressId, selectProgram } from '../program/slice.js';
 import { selectFolder } from './folderSlice.js';
-import { rereadRecords, updateFolder } from './folderThunks.js';
+import { rereadFolder, rereadRecords, updateFolder } from './folderThunks.js';
+import { retryDrafts } from './notes.js';
 import { selectFavoriteEntries } from './selectors.js';
 
 const OTHER_TAB_DELAY_MS = 20;
@@ -44,8 +46,14 @@ const guardDrafts = () => (_, getState) =>
   });
 
 export const startFolder = () => (dispatch) => {
-  const parts = [followOtherTabs(), guardDrafts(), listen([programOpened], () => dispatch(followProgram()))];
-  const stops = parts.map((part) => dispatch(part));
+  const stops = [
+    dispatch(followOtherTabs()),
+    dispatch(guardDrafts()),
+    dispatch(listen([programOpened], () => dispatch(followProgram()))),
+    // The user may have been away to free some storage.
+    dispatch(listen([cameToForeground], () => dispatch(retryDrafts()))),
+    watchPageRestore(() => dispatch(rereadFolder()).catch(() => {})),
+  ];
   dispatch(followProgram());
   return () => stops.forEach((stop) => stop());
 };

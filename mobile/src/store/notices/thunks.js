@@ -2,9 +2,9 @@ import { mergeNotices } from '@congress/core/accounts/notices.js';
 import { fetchNotices, sendNotice, sendWithdrawal } from '../../api/notices.js';
 import { readValue, writeValue } from '../../platform/keyValue.js';
 import { withToken } from '../account/session.js';
-import { createTurns } from '../folder/inTurn.js';
+import { createTurns } from '../inTurn.js';
 import { perStore } from '../perStore.js';
-import { noticesChanged, selectNoticeState, selectVisibleNotices } from './selectors.js';
+import { noticesChanged, selectNoticeState } from './selectors.js';
 
 const CACHE_KEY = 'notices/cache';
 const READ_KEY = 'notices/read';
@@ -14,6 +14,7 @@ const READ_KEY = 'notices/read';
 const MAX_CACHE_CHARACTERS = 400_000;
 
 const turnsOf = perStore(createTurns);
+const inMarkingTurn = createTurns();
 
 function cacheOf({ notices, cursor }) {
   let size = 0;
@@ -43,11 +44,11 @@ export const refreshNotices = () => (dispatch, getState) =>
     return Boolean(reply);
   });
 
-export const markRead = (notice) => async (dispatch, getState) => {
-  const known = { ...selectNoticeState(getState()).read, [notice.id]: notice.updatedAt };
-  const read = Object.fromEntries(selectVisibleNotices(getState()).map(({ id }) => [id, known[id]]));
-  dispatch(noticesChanged({ read }));
-  await writeValue(READ_KEY, read).catch(() => {});
+/** Adds to the marks on disk: another browser tab may have made some, and the cache may lack older notices. */
+export const markRead = (notice) => (dispatch, getState) => {
+  const mark = { [notice.id]: notice.updatedAt };
+  dispatch(noticesChanged({ read: { ...selectNoticeState(getState()).read, ...mark } }));
+  return inMarkingTurn(async () => writeValue(READ_KEY, { ...(await readValue(READ_KEY)), ...mark })).catch(() => {});
 };
 
 /** `draft` is `{id, title, body}`. A retry has the same id, and so makes no second notice. */

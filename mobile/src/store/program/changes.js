@@ -34,7 +34,7 @@ export const loadUpdates = () => async (dispatch, getState) => {
   if (!selectUpdates(getState())) dispatch(updatesLoaded(updates));
 };
 
-export const isEmptyUpdate = ({ sessions, talks }) =>
+const isEmptyUpdate = ({ sessions, talks }) =>
   [sessions, talks].every((changes) => Object.values(countChanges(changes)).every((count) => count === 0));
 
 /** Resolves to whether there is anything to list. Another congress is a fresh start, not a list of changes. */
