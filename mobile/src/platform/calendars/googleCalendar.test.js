@@ -1,7 +1,7 @@
+import { startGoogleServer } from '@congress/core/testing/googleServer.js';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { createGoogleAccount } from './googleAccount.js';
 import { createGoogleCalendar } from './googleCalendar.js';
-import { startGoogleServer } from './testing/googleServer.js';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-crypto', () => {

@@ -69,7 +69,10 @@ export async function startGoogleServer() {
 
   function answer({ method, url, headers }, body) {
     if (url === '/token') return grant(new URLSearchParams(body));
-    if (url === '/revoke') return [refreshTokens.delete(new URLSearchParams(body).get('token')) ? 200 : 400, {}];
+    if (url === '/revoke') {
+      const token = new URLSearchParams(body).get('token');
+      return [refreshTokens.delete(token) || accessTokens.delete(token) ? 200 : 400, {}];
+    }
     if (planned.length > 0) return planned.shift();
     if (!accessTokens.has(headers.authorization?.replace('Bearer ', ''))) return refusal(401, 'authError');
     if (!url.startsWith(EVENTS)) return refusal(404, 'notFound');
