@@ -1,13 +1,12 @@
 import { startMailServer } from '../backend/tests/support/mailServer.js';
 import { buildSheets } from '../backend/tests/support/programs.js';
 import { writeCsvWorkbook } from '../backend/tests/support/workbooks.js';
-import { expect, expectAccessible, openTab, test } from './support/test.js';
+import { button, expect, expectAccessible, openTab, test } from './support/test.js';
 
 let smtp;
 test.beforeAll(async () => void (smtp = await startMailServer()));
 test.afterAll(() => smtp.stop());
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import ICAL from 'ical.js';
 import { writeCsvWorkbook } from '../backend/tests/support/workbooks.js';
-import { buildFolder, button, noteInput, openSegment, storeFolder } from './support/folder.js';
-import { expect, expectAccessible, openTab, test } from './support/test.js';
+import { buildFolder, noteInput, openSegment, storeFolder } from './support/folder.js';
+import { button, expect, expectAccessible, openTab, test } from './support/test.js';
 
 const headings = (page) => page.getByRole('heading', { level: 2 });
 const tagName = (page) => page.getByRole('textbox', { name: 'Tag name' });

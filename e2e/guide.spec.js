@@ -2,9 +2,8 @@ import { copyFile, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { writeSampleWorkbook } from '../backend/database/seeders/sample/index.js';
-import { expect, expectAccessible, test, waitUntilReadyOffline } from './support/test.js';
+import { button, expect, expectAccessible, test, waitUntilReadyOffline } from './support/test.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const frameOf = (page) => page.getByRole('img', { name: /^Map of/ });
 const mapBox = (page) => page.getByTestId('map').boundingBox();
 const pictureHeight = (locator) => locator.locator('img').evaluate((image) => image.naturalHeight);

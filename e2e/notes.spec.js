@@ -1,5 +1,5 @@
-import { button, noteInput, openSegment } from './support/folder.js';
-import { expect, expectAccessible, test } from './support/test.js';
+import { noteInput, openSegment } from './support/folder.js';
+import { button, expect, expectAccessible, test } from './support/test.js';
 
 const expectSaved = (page) => expect(page.getByText('Saved', { exact: true })).toBeVisible();
 

@@ -1,6 +1,6 @@
 import { SAMPLE_PASSWORD } from '../backend/database/seeders/sample/index.js';
-import { button, lockAgain, MARKS, PASSWORD, passwordField, submit, test, unlock } from './support/abstracts.js';
-import { expect, expectAccessible, openTab, waitUntilReadyOffline } from './support/test.js';
+import { lockAgain, MARKS, PASSWORD, passwordField, submit, test, unlock } from './support/abstracts.js';
+import { button, expect, expectAccessible, openTab, waitUntilReadyOffline } from './support/test.js';
 
 const PROMPT = 'Enter the password printed in the pocket program';
 

@@ -2,8 +2,8 @@ import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { sharedData } from '@congress/core/testing/sharedData.js';
-import { button, MARKS, PASSWORD, submit, test, unlock } from './support/abstracts.js';
-import { expect, expectAccessible, openTab, waitUntilReadyOffline } from './support/test.js';
+import { MARKS, PASSWORD, submit, test, unlock } from './support/abstracts.js';
+import { button, expect, expectAccessible, openTab, waitUntilReadyOffline } from './support/test.js';
 
 const check = (page) => button(page, 'Check for program update').click();
 

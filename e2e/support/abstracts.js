@@ -1,5 +1,5 @@
 import { writeCsvWorkbook } from '../../backend/tests/support/workbooks.js';
-import { expect, test as base } from './test.js';
+import { button, expect, test as base } from './test.js';
 
 export const PASSWORD = 'Marked-Password-7391';
 export const MARKS = ['MARKEDABSTRACT4412', '秘密のしるし'];
@@ -45,7 +45,6 @@ export const test = base.extend({
   },
 });
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const passwordField = (page) => page.getByLabel('Password', { exact: true });
 
 export async function submit(page, password) {

@@ -35,7 +35,7 @@ export function storeFolder(page, folder) {
   return page.evaluate((entries) => entries.forEach(([key, text]) => localStorage.setItem(key, text)), pairs);
 }
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export { button } from './test.js';
 
 export const openSegment = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 

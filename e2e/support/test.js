@@ -38,14 +38,20 @@ export const test = base.extend({
 
 export { expect };
 
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+
 export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
 /** Needs `serviceWorkers: 'allow'`, and a first visit. */
 export const waitUntilReadyOffline = (page) =>
   expect(page.getByText(/^(Ready offline|オフラインで使えます)$/).first()).toBeVisible({ timeout: 60_000 });
 
+// The legacy mode differs only for frames, which the app has none of, and spares opening a second page.
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(serious.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`))).toEqual([]);
 }

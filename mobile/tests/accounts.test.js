@@ -1,6 +1,6 @@
-import { buildSnapshot } from '@congress/core/testing/snapshots.js';
+import { buildSession, buildSnapshot } from '@congress/core/testing/snapshots.js';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createStandIn, launchApp, setNetwork, settle } from './support/app.js';
+import { createStandIn, launchApp, setClock, setNetwork, settle } from './support/app.js';
 import { createDevice, switchToDevice } from './support/device.js';
 
 const snapshot = buildSnapshot();
@@ -111,6 +111,27 @@ test("acceptance check 12: an exhibitor's notice is unread, and once withdrawn l
   await open('more/notices');
   await screen.findByText('Welcome');
   expect(screen.queryByText('Treadmill demo')).toBeNull();
+});
+
+test("a notice's time follows the event zone's daylight saving, and a search result opens that notice", async () => {
+  // The sessions are in July, when Berlin is two hours ahead of UTC. In January it is one.
+  const berlin = buildSnapshot({
+    eventTimeZone: 'Europe/Berlin',
+    sessions: [buildSession('s1', { start: '2027-07-17T09:00:00+02:00', end: '2027-07-17T10:00:00+02:00' })],
+    talks: [],
+  });
+  setClock('2027-01-15T12:00:00Z');
+  server = createStandIn({ snapshot: berlin });
+  server.grantRole('staff@example.org', { role: 'staff' });
+  for (const title of ['Registration', 'Hotels'])
+    await call('staff@example.org', 'POST', '/notices', { title, body: 'Open' });
+  await launchApp({ snapshot: berlin, server, path: 'search?q=registration' });
+  await press('Registration');
+  expect(await screen.findByText('Fri, Jan 15 13:00')).toBeTruthy();
+  expect(screen.queryByText('Hotels')).toBeNull();
+  await press('Show all notices');
+  await screen.findByText('Hotels');
+  expect(screen.getAllByLabelText('Unread')).toHaveLength(1);
 });
 
 test("one congress's notices do not show under the next, even offline", async () => {

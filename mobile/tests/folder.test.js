@@ -58,6 +58,32 @@ test('acceptance checks 4 and 5: a favorite stands under its tag, and under Unta
   expect(headings()).toEqual(['My Folder', 'Untagged']);
 });
 
+test('closing the tag picker or the tag editor asks before a typed name is lost', async () => {
+  await open('/sessions/s1');
+  await press('Favorite');
+  await type('Tag name', 'Must see');
+  await press('Close');
+  await press('Cancel');
+  await press('Add tag');
+  await press('Close');
+  expect(screen.queryByLabelText('Tag name')).toBeNull();
+
+  await press('My Folder', 'tab');
+  await press('Tags', 'radio');
+  await press('Edit tag Must see');
+  await type('Tag name', 'Maybe');
+  await press('Close');
+  await press('Discard');
+  expect(screen.queryByLabelText('Tag name')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Edit tag Must see' })).toBeTruthy();
+});
+
+test('a note leads to its talk', async () => {
+  await open('/folder/notes/new?targetType=talk&targetId=t1');
+  await press(/Frailty/);
+  expect(await screen.findByRole('button', { name: 'Next talk' })).toBeTruthy();
+});
+
 test('acceptance check 6: the event appears at the event-zone time, and un-favoriting removes it', async () => {
   await open('/sessions/s1');
   expect(phone.prompts).toBe(0);

@@ -21,13 +21,25 @@ test('no Japanese text has a plural form', () => {
   expect(entriesIn('ja').filter(([key]) => /_(one|other)$/.test(key))).toEqual([]);
 });
 
+const source = `${__dirname}/../src`;
+const code = readdirSync(source, { recursive: true })
+  .filter((file) => file.endsWith('.js') && !file.endsWith('.test.js'))
+  .map((file) => readFileSync(`${source}/${file}`, 'utf8'))
+  .join('\n');
+const captures = (pattern) => [...code.matchAll(pattern)].map((match) => match[1]);
+
+test('every text is used: by its key, by a key built in a template, or in a group that the code names', () => {
+  const quoted = new Set(captures(/['"](\w+\.[\w.]+)['"]/g));
+  const built = captures(/`(\w+\.[\w.]*\$\{[^`]+)`/g).map(
+    (template) => new RegExp(`^${template.replace(/\$\{[^}]+\}/g, '\\w+')}$`),
+  );
+  const isUsed = (key) =>
+    quoted.has(key) || quoted.has(key.replace(/\.\w+$/, '')) || built.some((pattern) => pattern.test(key));
+  expect(keysIn('en').filter((key) => !isUsed(key))).toEqual([]);
+});
+
 test('every text that the code names exists', () => {
-  const source = `${__dirname}/../src`;
-  const named = readdirSync(source, { recursive: true })
-    .filter((file) => file.endsWith('.js'))
-    .flatMap((file) =>
-      [...readFileSync(`${source}/${file}`, 'utf8').matchAll(/\bt\('([^']+)'/g)].map((match) => match[1]),
-    );
+  const named = captures(/\bt\('([^']+)'/g);
   const known = new Set(keysIn('en'));
   expect(named.length).toBeGreaterThan(100);
   expect(named.filter((key) => !known.has(key))).toEqual([]);

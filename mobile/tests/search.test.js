@@ -131,7 +131,7 @@ describe('Now in session', () => {
 
     setClock(at('12:15'));
     await act(async () => store.dispatch(cameToForeground()));
-    expect(await screen.findByText('This is a break. Sessions resume at 13:00.')).toBeTruthy();
+    expect(await screen.findByText('Sessions resume after the break, at 13:00.')).toBeTruthy();
     expect(screen.queryByTestId('running')).toBeNull();
   });
 

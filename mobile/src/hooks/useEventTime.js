@@ -1,13 +1,14 @@
-import { clockOf, congressTime } from '@congress/core/time/clock.js';
+import { clockOf } from '@congress/core/time/clock.js';
+import { timeInZone } from '@congress/core/time/zone.js';
 import { useLocale } from './useLocale.js';
 import { useProgram } from './useProgram.js';
 
-/** Gives a function that writes an instant in milliseconds as a day and time in the event's zone. */
+/** Gives a function that writes an instant, in milliseconds or ISO 8601, as a day and time in the event's zone. */
 export function useEventTime() {
   const { day } = useLocale();
-  const program = useProgram();
+  const { eventTimeZone } = useProgram();
   return (instant) => {
-    const time = congressTime(program, instant);
+    const time = timeInZone(new Date(instant).getTime(), eventTimeZone);
     return `${day(time)} ${clockOf(time)}`;
   };
 }

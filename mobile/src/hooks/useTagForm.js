@@ -31,5 +31,5 @@ export function useTagForm(tag) {
       setProblem(null);
     },
   };
-  return { field, isBlank: name.trim() === '', submit: (color) => (saving.current ??= save(color)) };
+  return { field, isChanged: name.trim() !== (tag?.name ?? ''), submit: (color) => (saving.current ??= save(color)) };
 }

@@ -1,14 +1,14 @@
 export default {
   ja: {
     title: '同期アカウント',
-    why: 'サインインすると、お気に入り・タグ・メモをほかの端末と同期できます。サインインは任意です。',
+    why: 'サインインすると、お気に入り・タグ・メモをほかの端末と同期できます。同期しない場合、サインインは不要です。',
     signInToSync: 'サインインして同期',
     signIn: 'サインイン',
     email: 'メールアドレス',
     badEmail: 'メールアドレスを確認してください。',
     sendCode: 'コードを送信',
-    haveCode: 'コードを持っている',
-    mailed: '{{email}} にコードを送りました。10分間有効です。届かない場合は迷惑メールもご確認ください。',
+    haveCode: 'コードをお持ちの方',
+    mailed: '{{email}} にコードを送信しました（10分間有効）。届かない場合は、迷惑メールフォルダもご確認ください。',
     given: '{{email}} のコードを入力してください。',
     code: '6桁のコード',
     badCode: '6桁の数字を入力してください。',
@@ -18,7 +18,7 @@ export default {
     neverSynced: 'まだ同期していません',
     waiting: '送信待ちの変更: {{number}}件',
     notSyncing: 'マイフォルダは同期していません。同期すると、このアカウントを使う全員に見えます。',
-    othersFolder: 'この端末のフォルダは {{email}} と同期していたものです。どうするかを選ぶまで同期しません。',
+    othersFolder: 'この端末のフォルダは {{email}} と同期していたものです。下のどちらかを選ぶと同期を始めます。',
     startSync: 'このフォルダをこのアカウントと同期',
     startEmpty: {
       label: '端末のフォルダを消去して同期',
@@ -44,8 +44,6 @@ export default {
       title: 'プログラムを公開',
       check: '変更内容を確認',
       noDraft: '下書きはありません。同じ内容を新しいバージョンとして公開します。',
-      sessions: 'セッション',
-      talks: '演題',
       counts:
         '{{kind}}: 追加 {{added}}、削除 {{removed}}、取り下げ {{withdrawn}}、時間変更 {{newTime}}、会場変更 {{newRoom}}',
       alsoText: '題名・人名・抄録の修正は件数に含まれませんが、あわせて公開されます。',
@@ -54,18 +52,18 @@ export default {
       password: 'ポケットプログラムのパスワード: {{password}}（再表示できません。必ず控えてください）',
     },
     problems: {
-      wrong_code: 'コードが違うか、期限が切れています。5回間違えたら新しいコードが必要です。',
-      too_many_failures: '本日は間違いが多すぎます。事務局でコードを受け取るか、明日お試しください。',
-      too_many_requests: '回数の上限に達しました。1時間以内に再び使えるようになります。',
-      mail_failed: 'メールを送れませんでした。アドレスを確認するか、事務局でコードを受け取ってください。',
+      wrong_code: 'コードが正しくないか、有効期限が切れています。5回間違えた場合は、新しいコードが必要です。',
+      too_many_failures: '入力の誤りが本日の上限に達しました。事務局でコードを受け取るか、明日お試しください。',
+      too_many_requests: '操作の回数が上限に達しました。1時間ほどおいてからお試しください。',
+      mail_failed: 'メールを送信できませんでした。アドレスを確認するか、事務局でコードを受け取ってください。',
       not_signed_in: '設定からもう一度サインインしてください。フォルダはこの端末に残っています。',
       forbidden: 'このアカウントにはこの操作の権限がありません。',
       withdrawn: 'このお知らせは取り下げられています。',
       needs_confirmation:
         '別の学術集会への置き換えか、大幅な削除を含みます。サーバーで congress publish を実行してください。',
-      changed_meanwhile: '確認の後にプログラムが変わりました。もう一度確認してください。',
+      changed_meanwhile: '確認後にプログラムが変更されました。もう一度確認してください。',
       rejected: 'アカウントの上限などにより、一部を同期できませんでした。この端末には残っています。',
-      server: 'サーバーで問題が起きました。しばらくしてからお試しください。',
+      server: 'サーバーで問題が発生しました。しばらくしてからお試しください。',
     },
   },
   en: {
@@ -115,8 +113,6 @@ export default {
       title: 'Publish the program',
       check: 'Show what would change',
       noDraft: 'There is no draft. The same content will be published as a new version.',
-      sessions: 'Sessions',
-      talks: 'Talks',
       counts:
         '{{kind}}: {{added}} added, {{removed}} removed, {{withdrawn}} withdrawn, {{newTime}} at a new time, {{newRoom}} in a new room',
       alsoText: 'Corrections to titles, names and abstracts are not counted here, and are published too.',
@@ -127,7 +123,7 @@ export default {
     problems: {
       wrong_code: 'The code is wrong or has expired. After 5 tries you need a new one.',
       too_many_failures: 'Too many wrong codes today. Ask the organizer for a code, or try tomorrow.',
-      too_many_requests: 'That is too many for now. You can try again within an hour.',
+      too_many_requests: 'Too many requests. Try again in an hour.',
       mail_failed: 'The mail could not be sent. Check the address, or ask the organizer for a code.',
       not_signed_in: 'Sign in again under Settings. Your folder is still on this device.',
       forbidden: 'This account is not allowed to do that.',
@@ -136,7 +132,7 @@ export default {
         'This replaces the congress or removes much of it. Run “congress publish” on the server to confirm.',
       changed_meanwhile: 'The program changed after you looked. Check what would change again.',
       rejected: 'Some items could not be synced; the account may be full. They are safe on this device.',
-      server: 'The server had a problem. Try again in a while.',
+      server: 'The server had a problem. Try again in a moment.',
     },
   },
 };

@@ -1,7 +1,7 @@
 export default {
   ja: {
     title: '開催中のセッション',
-    asOf: '{{day}} {{time}} 現在（会場時間）',
+    asOf: '{{day}} {{time}} 現在（現地時間）',
     running: '開催中（{{count}}件）',
     next: '次に始まるセッション',
     none: '現在開催中のセッションはありません',
@@ -27,13 +27,12 @@ export default {
   en: {
     title: 'Now in session',
     asOf: '{{day}}, {{time}} at the venue',
-    running_one: 'Running now ({{count}})',
-    running_other: 'Running now ({{count}})',
+    running: 'Running now ({{count}})',
     next: 'Up next',
     none: 'No sessions are running now',
     phase: {
       before: 'The first session starts on {{day}} at {{time}}.',
-      break: 'This is a break. Sessions resume at {{time}}.',
+      break: 'Sessions resume after the break, at {{time}}.',
       night: 'Sessions resume on {{day}} at {{time}}.',
       over: 'The congress has ended. Thank you for coming.',
     },

@@ -1,6 +1,5 @@
 export default {
   ja: {
-    title: '検索',
     scope: 'オフラインでも検索できます',
     field: '演題名・番号・人名・所属',
     introTitle: 'プログラム全体から探せます',
@@ -8,13 +7,13 @@ export default {
     recent: '最近の検索',
     forget: '検索履歴を消去',
     noResults: '該当する結果がありません',
-    noResultsHint: '語を短くするか、別の表記でお試しください。',
+    noResultsHint: 'キーワードを短くするか、別の表記でお試しください。',
     found: '検索結果 {{count}}件',
     preparing: '検索の準備をしています…',
     abstracts: {
-      locked: '抄録はロック中のため検索していません',
+      locked: '抄録はロック中のため、検索していません',
       preparing: '抄録の検索を準備しています…',
-      missing: '抄録は未ダウンロードのため検索していません',
+      missing: '抄録はダウンロード前のため、検索していません',
     },
     unlock: 'ロック解除',
     heading: '{{type}}（{{count}}件）',
@@ -44,7 +43,6 @@ export default {
     },
   },
   en: {
-    title: 'Search',
     scope: 'Works offline',
     field: 'Title, number or name',
     introTitle: 'Search the whole program',

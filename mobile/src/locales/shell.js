@@ -11,7 +11,7 @@ export default {
     },
     age: { minutes: '{{count}}分前', hours: '{{count}}時間前', days: '{{count}}日前' },
     offline: {
-      banner: 'オフライン ・ {{age}}に公開されたプログラムを表示中',
+      banner: 'オフライン（{{age}}に公開のプログラム）',
       ready: 'オフラインで使えます',
       saving: 'オフライン用に保存しています…',
       incomplete: 'オフライン用の保存が終わっていません。通信できる場所でもう一度開いてください。',
@@ -28,16 +28,11 @@ export default {
       action: '日程表を開く',
     },
     more: {
-      now: '開催中のセッション',
-      people: '人名索引',
-      notices: 'お知らせ',
-      guide: '開催概要・アクセス',
-      floors: 'フロアマップ',
       settings: '設定',
-      sample: 'これは動作確認用のサンプルです。学術集会・人物・演題はすべて架空のものです。',
+      sample: 'これはサンプルです。学術集会・人物・演題はすべて架空のものです。',
       noServer: 'このビルドにはサーバーのアドレスが設定されていません。抄録のロック解除、更新、同期は使えません。',
     },
-    language: { title: '言語 / Language', system: 'システム' },
+    language: { title: '言語 / Language', system: '端末の設定' },
   },
   en: {
     tabs: {
@@ -76,11 +71,6 @@ export default {
       action: 'Open the timeline',
     },
     more: {
-      now: 'Now in session',
-      people: 'Name index',
-      notices: 'Notices',
-      guide: 'Guide',
-      floors: 'Floor maps',
       settings: 'Settings',
       sample: 'This is a sample. The congress, its people and its talks are all fictional.',
       noServer: 'This build has no server address, so it cannot unlock abstracts, update or sync.',

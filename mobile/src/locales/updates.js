@@ -13,7 +13,7 @@ export default {
       storage: '新しいプログラムを保存できませんでした。空き容量を増やしてからお試しください。',
     },
     announced: 'プログラムが更新されました',
-    whatChanged: '変更点',
+    whatChanged: '変更内容',
     fromTo: 'バージョン {{from}} → {{to}}',
     sessions: 'セッション',
     talks: '演題',

@@ -30,11 +30,7 @@ function Unlocked() {
   const dispatch = useDispatch();
   const abstracts = useSelector(selectAbstracts);
   const [asking, setAsking] = useState(false);
-  const close = () => setAsking(false);
-  const lock = () => {
-    close();
-    dispatch(lockAgain());
-  };
+  const lock = () => dispatch(lockAgain());
   return (
     <>
       <DownloadStatus>
@@ -46,13 +42,14 @@ function Unlocked() {
         label={t('abstracts.lockAgain')}
         onPress={() => setAsking(true)}
       />
-      <ConfirmDialog
-        visible={asking}
-        title={t('abstracts.confirmLock.title')}
-        message={t('abstracts.confirmLock.message')}
-        actions={[{ label: t('abstracts.confirmLock.action'), kind: 'danger', onPress: lock }]}
-        onClose={close}
-      />
+      {asking && (
+        <ConfirmDialog
+          title={t('abstracts.confirmLock.title')}
+          message={t('abstracts.confirmLock.message')}
+          actions={[{ label: t('abstracts.confirmLock.action'), kind: 'danger', onPress: lock }]}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </>
   );
 }

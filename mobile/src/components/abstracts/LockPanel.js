@@ -14,10 +14,10 @@ export function LockPanel() {
       <View className="h-14 w-14 items-center justify-center rounded-full bg-brand-tint">
         <Icon name="lock-closed" size={26} tone="brand" />
       </View>
-      <Text weight="bold" className="text-center">
+      <Text weight="bold" className="text-center web:[word-break:auto-phrase]">
         {t('abstracts.prompt')}
       </Text>
-      <Text size="sm" tone="soft" className="text-center">
+      <Text size="sm" tone="soft" className="text-center web:[word-break:auto-phrase]">
         {t('abstracts.once')}
       </Text>
       <Touchable

@@ -1,8 +1,8 @@
 import Slider from '@react-native-community/slider';
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useColors } from '../../hooks/useColors.js';
-import { useFontScale } from '../../hooks/useFontScale.js';
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { changeTextSize, selectTextSize, TEXT_SCALES } from '../../store/abstracts/textSize.js';
 import { Text } from '../common/Text.js';
@@ -12,15 +12,13 @@ const SIZES = Object.keys(TEXT_SCALES);
 const KEY_STEPS = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1, Home: -SIZES.length, End: SIZES.length };
 // Each label stands under its stop.
 const ALIGNMENTS = ['flex-1 items-start', 'flex-[2] items-center', 'flex-[2] items-center', 'flex-1 items-end'];
-// The window width that four labels need at the normal font size.
-const WIDTH_FOR_LABELS = 320;
 
 export function TextSizeSlider() {
   const { t } = useLocale();
   const colors = useColors();
   const dispatch = useDispatch();
   const size = useSelector(selectTextSize);
-  const labelsFit = useWindowDimensions().width / useFontScale() >= WIDTH_FOR_LABELS;
+  const labelsFit = !useIsNarrow();
   // From 1, since the slider takes a value of 0 for none.
   const position = SIZES.indexOf(size) + 1;
 

@@ -14,7 +14,7 @@ export function UnlockSheet() {
   const { open, stage } = useSelector(selectUnlockSheet);
   if (!open) return null;
   return (
-    <Sheet visible title={t('abstracts.unlockTitle')} onClose={() => dispatch(closeUnlockSheet())}>
+    <Sheet title={t('abstracts.unlockTitle')} onClose={() => dispatch(closeUnlockSheet())}>
       {stage === 'downloading' ? (
         <>
           <Message tone="success">{t('abstracts.accepted')}</Message>

@@ -15,7 +15,7 @@ function Preview({ preview: { congressName, hasDraft, changes, concerns } }) {
       {!hasDraft && <Text tone="soft">{t('account.bump.noDraft')}</Text>}
       {hasDraft &&
         ['sessions', 'talks'].map((kind) => (
-          <Text key={kind}>{t('account.bump.counts', { kind: t(`account.bump.${kind}`), ...changes[kind] })}</Text>
+          <Text key={kind}>{t('account.bump.counts', { kind: t(`updates.${kind}`), ...changes[kind] })}</Text>
         ))}
       {hasDraft && (
         <Text size="sm" tone="soft">

@@ -5,24 +5,25 @@ import { useAttempt } from '../../hooks/useAttempt.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { deleteAccount, signOut } from '../../store/account/session.js';
 import { selectFolder } from '../../store/folder/folderSlice.js';
+import { AskFirst } from '../common/AskFirst.js';
 import { Button } from '../common/Button.js';
 import { ConfirmDialog } from '../common/ConfirmDialog.js';
 import { Message } from '../common/Message.js';
-import { AskFirst } from './AskFirst.js';
 
 export function LeaveAccount({ syncing }) {
   const { t } = useLocale();
   const { attempt, busy, problem } = useAttempt();
   const [isAsking, setAsking] = useState(false);
-  // Text past a note's limit is never sent either.
+  // Text past a note's limit, and a note that could not be stored, are never sent either.
   const isUnsent = useSelector((state) => {
     const folder = selectFolder(state);
-    return countQueued(folder) > 0 || Object.values(folder.notes).some((note) => note.overflow);
+    return (
+      countQueued(folder) > 0 ||
+      Object.keys(folder.drafts).length > 0 ||
+      Object.values(folder.notes).some((note) => note.overflow)
+    );
   });
-  const leave = (erase) => () => {
-    setAsking(false);
-    attempt(signOut({ erase }));
-  };
+  const leave = (erase) => () => attempt(signOut({ erase }));
   const actions = [
     { label: t('account.keepFolder'), onPress: leave(false) },
     { label: t('account.removeFolder'), kind: 'danger', onPress: leave(true) },
@@ -34,7 +35,6 @@ export function LeaveAccount({ syncing }) {
       {problem && <Message tone="danger">{problem}</Message>}
       {isAsking && (
         <ConfirmDialog
-          visible
           title={t('account.keepQuestion')}
           message={t(isUnsent ? 'account.unsent' : 'account.allSent')}
           actions={actions}

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
 import { selectAccount } from '../../store/account/slice.js';
-import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
 import { MenuRow } from '../common/MenuRow.js';
 import { Section } from '../common/Section.js';
@@ -20,9 +19,15 @@ export function StaffSettings() {
   return (
     <Section title={t('account.staffTitle')}>
       {!account && (
-        <Button kind="secondary" label={t('account.staffSignIn')} onPress={open('SignIn', { as: 'staff' })} />
+        <Card flush>
+          <MenuRow icon="log-in-outline" title={t('account.staffSignIn')} onPress={open('SignIn', { as: 'staff' })} />
+        </Card>
       )}
-      {account && !mayPost(account) && <Text tone="soft">{t('account.noRole')}</Text>}
+      {account && !mayPost(account) && (
+        <Card>
+          <Text tone="soft">{t('account.noRole')}</Text>
+        </Card>
+      )}
       {mayPost(account) && (
         <Card flush>
           <MenuRow

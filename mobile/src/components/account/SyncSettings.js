@@ -8,12 +8,12 @@ import { isOwnFolder } from '../../store/account/session.js';
 import { selectSession, selectSyncProblem } from '../../store/account/slice.js';
 import { startSyncing, syncNow } from '../../store/account/sync.js';
 import { selectFolder } from '../../store/folder/folderSlice.js';
+import { AskFirst } from '../common/AskFirst.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
 import { Message } from '../common/Message.js';
 import { Section } from '../common/Section.js';
 import { Text } from '../common/Text.js';
-import { AskFirst } from './AskFirst.js';
 import { LeaveAccount } from './LeaveAccount.js';
 
 function Syncing({ lastSyncAt }) {
@@ -70,10 +70,10 @@ export function SyncSettings() {
           <LeaveAccount syncing={session.syncing} />
         </Card>
       ) : (
-        <>
+        <Card className="gap-3">
           <Text tone="soft">{t(session.expired ? 'account.problems.not_signed_in' : 'account.why')}</Text>
           <Button kind="secondary" label={t('account.signInToSync')} onPress={() => navigation.navigate('SignIn')} />
-        </>
+        </Card>
       )}
     </Section>
   );

@@ -15,12 +15,7 @@ export function CalendarButton({ icon, label, run }) {
   const hasGoogle = useSelector(selectGoogleConnected);
   const [isAsking, setAsking] = useState(false);
   const [busy, whileBusy] = useBusy();
-  const close = () => setAsking(false);
-
-  function start(destination) {
-    close();
-    return whileBusy(() => run(destination));
-  }
+  const start = (destination) => whileBusy(() => run(destination));
 
   const actions = ['google', 'device'].map((name) => ({ label: t(`calendar.${name}`), onPress: () => start(name) }));
   return (
@@ -32,7 +27,7 @@ export function CalendarButton({ icon, label, run }) {
         busy={busy}
         onPress={() => (hasGoogle ? setAsking(true) : start('device'))}
       />
-      {isAsking && <ConfirmDialog visible title={t('calendar.choose')} actions={actions} onClose={close} />}
+      {isAsking && <ConfirmDialog title={t('calendar.choose')} actions={actions} onClose={() => setAsking(false)} />}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useBusy } from '../../hooks/useBusy.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { exportToCalendar, syncCalendars } from '../../store/folder/calendar.js';
 import { Button } from '../common/Button.js';
-import { ButtonRow } from '../folder/ButtonRow.js';
+import { ButtonRow } from '../common/ButtonRow.js';
 import { CalendarButton } from './CalendarButton.js';
 
 export function FolderCalendarActions() {

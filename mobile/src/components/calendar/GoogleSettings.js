@@ -6,6 +6,7 @@ import { useLocale } from '../../hooks/useLocale.js';
 import { googleClientId, loadGoogle } from '../../platform/calendars/calendars.js';
 import { connectGoogle, disconnectGoogle, selectGoogleConnected } from '../../store/folder/calendar.js';
 import { Button } from '../common/Button.js';
+import { Card } from '../common/Card.js';
 import { Section } from '../common/Section.js';
 import { Text } from '../common/Text.js';
 
@@ -38,7 +39,7 @@ export function GoogleSettings() {
   const otherWay = Platform.OS === 'web' ? 'calendar.unavailableWeb' : 'calendar.unavailable';
   return (
     <Section title={t('calendar.google')}>
-      {googleClientId() ? <Connection /> : <Text tone="soft">{t(otherWay)}</Text>}
+      <Card className="gap-3">{googleClientId() ? <Connection /> : <Text tone="soft">{t(otherWay)}</Text>}</Card>
     </Section>
   );
 }

@@ -38,7 +38,7 @@ export function Button({ label, icon, kind = 'primary', busy = false, disabled =
       <View className="min-h-11 flex-row items-center justify-center gap-2 px-4 py-2">
         {busy && <PaperActivityIndicator size={18} color={colors[tone]} aria-hidden />}
         {!busy && icon && <Icon name={icon} size={18} tone={tone} />}
-        <Text weight="semibold" tone={tone} className="shrink text-center">
+        <Text weight="semibold" tone={tone} className="shrink text-center web:[word-break:auto-phrase]">
           {label}
         </Text>
       </View>

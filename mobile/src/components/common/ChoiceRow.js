@@ -18,7 +18,7 @@ export function ChoiceRow({ label, checked, single = false, color, ...props }) {
     >
       <Icon name={ICONS[role][checked ? 1 : 0]} tone={checked ? 'brand' : 'outline'} />
       {color && <View className="h-3 w-3 rounded-full" style={{ backgroundColor: color }} />}
-      <Text className="flex-1">{label}</Text>
+      <Text className="min-w-0 flex-1">{label}</Text>
     </Touchable>
   );
 }

@@ -8,11 +8,11 @@ export function EmptyState({ icon, title, hint, children }) {
       <View className="mb-2 rounded-full bg-sunken p-6">
         <Icon name={icon} size={44} tone="muted" />
       </View>
-      <Text size="lg" weight="bold" className="max-w-full text-center">
+      <Text size="lg" weight="bold" className="max-w-full text-center web:[word-break:auto-phrase]">
         {title}
       </Text>
       {hint ? (
-        <Text tone="muted" className="max-w-full text-center">
+        <Text tone="muted" className="max-w-full text-center web:[word-break:auto-phrase]">
           {hint}
         </Text>
       ) : null}

@@ -45,7 +45,7 @@ export function Input({ ref, label, defaultValue, verbatim, style, onChangeText,
       }}
       placeholderTextColor={colors.muted}
       textAlignVertical={props.multiline ? 'top' : 'center'}
-      className="min-h-11 min-w-0 flex-1 py-2 text-lg text-ink web:placeholder-shown:text-muted"
+      className="min-h-11 min-w-0 flex-1 py-2 text-lg text-ink web:text-ellipsis web:placeholder-shown:text-muted"
       style={[anyTextFont, NO_OUTLINE, style]}
       {...(verbatim && VERBATIM)}
       {...props}

@@ -10,7 +10,9 @@ export function MenuRow({ icon, title, detail, count, ...props }) {
     <Touchable className="min-h-14 flex-row items-center gap-3 px-4 py-2" {...props}>
       {icon && <Icon name={icon} />}
       <View className="flex-1">
-        <Text weight="semibold">{title}</Text>
+        <Text weight="semibold" className="web:[word-break:auto-phrase]">
+          {title}
+        </Text>
         {detail ? (
           <Text size="sm" tone="muted">
             {detail}

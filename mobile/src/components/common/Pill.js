@@ -23,10 +23,10 @@ export function Pill({
       label={label}
       role={role}
       aria-checked={selected}
-      className="min-h-11 min-w-11 max-w-full justify-center"
+      className="min-h-11 min-w-11 max-w-full justify-center py-1"
       {...props}
     >
-      <View className={`min-h-8 flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1 ${ground}`}>
+      <View className={`min-h-8 flex-row items-center justify-center gap-1.5 rounded-lg border px-3 py-1 ${ground}`}>
         {color && (
           <View className="h-2.5 w-2.5 rounded-full border border-surface" style={{ backgroundColor: color }} />
         )}

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { setPageTitle } from '../../platform/system.js';
 import { selectIsOffline } from '../../store/connection.js';
@@ -20,6 +21,7 @@ export function Screen({ title, pageTitle = title, subtitle, actions, back = tru
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const offline = useSelector(selectIsOffline);
+  const titleSize = useIsNarrow() ? 'base' : 'lg';
   useFocusEffect(useCallback(() => setPageTitle(pageTitle), [pageTitle]));
 
   return (
@@ -29,7 +31,7 @@ export function Screen({ title, pageTitle = title, subtitle, actions, back = tru
           <View className={`min-h-12 flex-row items-center gap-1 pr-1 ${back ? 'pl-1' : 'pl-4'}`}>
             {back && <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />}
             <View className="flex-1 py-1">
-              <Text heading={1} size="lg" weight="bold" tone="brand" numberOfLines={2}>
+              <Text heading={1} size={titleSize} weight="bold" tone="brand" numberOfLines={2}>
                 {title}
               </Text>
               {subtitle ? (

@@ -1,9 +1,8 @@
+import { lengthOf } from '@congress/core/folder/records.js';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Input } from './Input.js';
 import { Text } from './Text.js';
-
-const lengthOf = (text) => [...text].length;
 
 /** A labelled Input with its error or hint. `limit` shows a counter, and never cuts what is typed. */
 export function TextField({ label, error, hint, limit, trailing, onChangeText, onFocus, onBlur, ...props }) {
@@ -38,8 +37,13 @@ export function TextField({ label, error, hint, limit, trailing, onChangeText, o
         {trailing}
       </View>
       {error || hint || limit ? (
-        <View className="flex-row gap-2">
-          <Text size="sm" tone={error ? 'danger' : 'muted'} role={error ? 'alert' : undefined} className="flex-1">
+        <View className="flex-row flex-wrap justify-end gap-x-2">
+          <Text
+            size="sm"
+            tone={error ? 'danger' : 'muted'}
+            role={error ? 'alert' : undefined}
+            className="shrink grow basis-48"
+          >
             {error || hint}
           </Text>
           {limit ? <Text size="sm" tone={length > limit ? 'danger' : 'muted'}>{`${length} / ${limit}`}</Text> : null}

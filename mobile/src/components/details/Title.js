@@ -1,9 +1,11 @@
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { RichText } from '../common/RichText.js';
 
 /** A session's or a talk's title, with the other language's below it where there is one. */
 export function Title({ record }) {
   const { text } = useLocale();
+  const narrow = useIsNarrow();
   const title = text(record, 'title');
   const other = title === record.titleJa ? record.titleEn : record.titleJa;
   return (
@@ -12,7 +14,7 @@ export function Title({ record }) {
         heading
         selectable
         source={title}
-        size="xl"
+        size={narrow ? 'lg' : 'xl'}
         weight="bold"
         className={record.withdrawn ? 'line-through' : ''}
       />

@@ -2,6 +2,7 @@ import { groupByDay, groupByTag } from '@congress/core/folder/views.js';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { useIsCramped } from '../../hooks/useIsCramped.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { selectFavoriteEntries, selectTagRecords } from '../../store/folder/selectors.js';
 import { changeSetting, selectSetting } from '../../store/settings.js';
@@ -54,14 +55,26 @@ export function FavoriteList() {
   const grouping = useSelector((state) => selectSetting(state, 'folderGrouping')) ?? 'byTag';
   const rows = useMemo(() => rowsOf(GROUPINGS[grouping](entries, tags)), [grouping, entries, tags]);
 
-  const header = (
-    <View className="gap-2 px-3 pt-3 roomy:px-4">
+  // Where the buttons would fill the first screen, or there is nothing to export, they come last.
+  const actionsFirst = !useIsCramped() && rows.length > 0;
+  const actions = (
+    <View className="px-3 pt-3 roomy:px-4">
       <FolderCalendarActions />
+    </View>
+  );
+  const header = (
+    <>
+      {actionsFirst && actions}
       {rows.length > 0 && (
-        <View className="flex-row flex-wrap gap-2">
+        <View
+          role="radiogroup"
+          aria-label={t('folder.grouping')}
+          className="flex-row flex-wrap gap-x-2 px-3 pt-2 roomy:px-4"
+        >
           {Object.keys(GROUPINGS).map((name) => (
             <Pill
               key={name}
+              role="radio"
               label={t(`folder.${name}`)}
               selected={name === grouping}
               onPress={() => dispatch(changeSetting('folderGrouping', name))}
@@ -69,7 +82,7 @@ export function FavoriteList() {
           ))}
         </View>
       )}
-    </View>
+    </>
   );
 
   return (
@@ -79,6 +92,7 @@ export function FavoriteList() {
       keyExtractor={(row) => row.key}
       getItemType={(row) => (row.group ? 'heading' : 'favorite')}
       ListHeaderComponent={header}
+      ListFooterComponent={actionsFirst ? null : actions}
       ListEmptyComponent={
         <EmptyState icon="star-outline" title={t('folder.empty.title')} hint={t('folder.empty.hint')} />
       }

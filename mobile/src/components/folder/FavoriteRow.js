@@ -5,10 +5,10 @@ import { useDispatch } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { unstar } from '../../store/folder/favorites.js';
+import { Badge } from '../common/Badge.js';
 import { Card } from '../common/Card.js';
 import { IconButton } from '../common/IconButton.js';
 import { TargetRow } from '../program/TargetRow.js';
-import { Badge } from './Badge.js';
 import { TagName } from './TagName.js';
 import { TargetSummary } from './TargetSummary.js';
 

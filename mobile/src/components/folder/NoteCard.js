@@ -1,8 +1,8 @@
 import { useLocale } from '../../hooks/useLocale.js';
 import { useOpenNote } from '../../hooks/useOpenNote.js';
+import { Badge } from '../common/Badge.js';
 import { Card } from '../common/Card.js';
 import { Text } from '../common/Text.js';
-import { Badge } from './Badge.js';
 import { TargetSummary } from './TargetSummary.js';
 
 // Laying out a whole note to show three lines of it is slow.

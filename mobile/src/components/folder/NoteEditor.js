@@ -4,12 +4,12 @@ import { ScrollView, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useNoteDraft } from '../../hooks/useNoteDraft.js';
 import { Button } from '../common/Button.js';
+import { ConfirmDialog } from '../common/ConfirmDialog.js';
 import { IconButton } from '../common/IconButton.js';
 import { Input } from '../common/Input.js';
 import { Message } from '../common/Message.js';
 import { Text } from '../common/Text.js';
-import { DeleteDialog } from './DeleteDialog.js';
-import { TargetSummary } from './TargetSummary.js';
+import { TargetLink } from './TargetLink.js';
 
 /** `note` needs only `id`, `targetType` and `targetId`: a new note is stored once it has text. */
 export function NoteEditor({ note, onDeleted }) {
@@ -18,13 +18,14 @@ export function NoteEditor({ note, onDeleted }) {
   const [isAsking, setAsking] = useState(false);
   const over = draft.length - MAX_NOTE_LENGTH;
   const failed = draft.status === 'failed';
+  const remove = async () => (await draft.remove()) && onDeleted();
 
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="w-full max-w-reading grow gap-2 self-center p-3 roomy:p-4"
     >
-      {note.targetType !== 'none' && <TargetSummary record={note} />}
+      {note.targetType !== 'none' && <TargetLink record={note} />}
       <View className="flex-row items-center gap-2">
         <Text size="sm" tone={failed ? 'danger' : 'muted'} className="flex-1">
           {t(`folder.notes.status.${draft.status}`)}
@@ -50,10 +51,10 @@ export function NoteEditor({ note, onDeleted }) {
         />
       </View>
       {isAsking && (
-        <DeleteDialog
+        <ConfirmDialog
           title={t('folder.notes.deleteTitle')}
           message={t('folder.notes.deleteBody')}
-          onDelete={async () => (await draft.remove()) && onDeleted()}
+          actions={[{ label: t('common.delete'), kind: 'danger', onPress: remove }]}
           onClose={() => setAsking(false)}
         />
       )}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useTagForm } from '../../hooks/useTagForm.js';
 import { selectTags } from '../../store/folder/selectors.js';
@@ -15,7 +16,9 @@ export function TagEditor({ tag, onClose }) {
   const { t } = useLocale();
   const tags = useSelector(selectTags);
   const form = useTagForm(tag);
-  const [color, setColor] = useState(tag?.color ?? nextTagColor(tags));
+  const [firstColor] = useState(tag?.color ?? nextTagColor(tags));
+  const [color, setColor] = useState(firstColor);
+  const narrow = useIsNarrow();
 
   async function save() {
     if (await form.submit(color)) onClose();
@@ -23,7 +26,7 @@ export function TagEditor({ tag, onClose }) {
 
   return (
     <Sheet
-      visible
+      unsaved={form.isChanged || color !== firstColor}
       title={t(tag ? 'folder.tags.edit' : 'folder.tags.new')}
       onClose={onClose}
       footer={<Button label={t('common.save')} onPress={save} />}
@@ -31,7 +34,7 @@ export function TagEditor({ tag, onClose }) {
       <TextField {...form.field} onSubmitEditing={save} />
       <View role="radiogroup" aria-label={t('folder.tags.color')} className="flex-row flex-wrap">
         {Object.entries(TAG_COLORS).map(([name, value]) => (
-          <View key={name} className="min-w-32 grow basis-1/2">
+          <View key={name} className={narrow ? 'w-full' : 'w-1/2'}>
             <ChoiceRow
               single
               label={t(`folder.tags.colors.${name}`)}

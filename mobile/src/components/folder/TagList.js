@@ -7,11 +7,11 @@ import { selectTags } from '../../store/folder/selectors.js';
 import { deleteTag } from '../../store/folder/tags.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
+import { ConfirmDialog } from '../common/ConfirmDialog.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { IconButton } from '../common/IconButton.js';
 import { ScrollPage } from '../common/ScrollPage.js';
 import { Text } from '../common/Text.js';
-import { DeleteDialog } from './DeleteDialog.js';
 import { TagEditor } from './TagEditor.js';
 import { TagName } from './TagName.js';
 
@@ -53,10 +53,10 @@ export function TagList() {
       )}
       {editing && <TagEditor tag={editing.tag} onClose={() => setEditing(null)} />}
       {deleting && (
-        <DeleteDialog
+        <ConfirmDialog
           title={t('folder.tags.deleteTitle', { name: deleting.name })}
           message={t('folder.tags.deleteBody')}
-          onDelete={() => dispatch(deleteTag(deleting.id))}
+          actions={[{ label: t('common.delete'), kind: 'danger', onPress: () => dispatch(deleteTag(deleting.id)) }]}
           onClose={() => setDeleting(null)}
         />
       )}

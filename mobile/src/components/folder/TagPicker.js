@@ -14,7 +14,7 @@ import { Sheet } from '../common/Sheet.js';
 import { Text } from '../common/Text.js';
 import { TextField } from '../common/TextField.js';
 
-/** Each choice is stored at once, so it does not matter how the sheet is closed. */
+/** Each choice is stored at once. Only a name that is still being typed can be lost by closing. */
 export function TagPicker({ favorite, onClose }) {
   const { t } = useLocale();
   const dispatch = useDispatch();
@@ -33,7 +33,7 @@ export function TagPicker({ favorite, onClose }) {
   }
 
   async function finish() {
-    if (form.isBlank || (await addTag())) onClose();
+    if (!form.isChanged || (await addTag())) onClose();
   }
 
   function remove() {
@@ -49,7 +49,7 @@ export function TagPicker({ favorite, onClose }) {
   );
 
   return (
-    <Sheet visible title={t('folder.tags.pickerTitle')} onClose={onClose} footer={footer}>
+    <Sheet unsaved={form.isChanged} title={t('folder.tags.pickerTitle')} onClose={onClose} footer={footer}>
       <Text tone="soft">{t('folder.tags.pickerHint')}</Text>
       <TextField
         key={added}

@@ -12,10 +12,10 @@ import { markSeen, star } from '../../store/folder/favorites.js';
 import { selectNotes } from '../../store/folder/selectors.js';
 import { selectFavorite } from '../../store/folder/stars.js';
 import { CalendarButton } from '../calendar/CalendarButton.js';
+import { Badge } from '../common/Badge.js';
 import { Button } from '../common/Button.js';
+import { ButtonRow } from '../common/ButtonRow.js';
 import { Text } from '../common/Text.js';
-import { Badge } from './Badge.js';
-import { ButtonRow } from './ButtonRow.js';
 import { NoteCard } from './NoteCard.js';
 import { TagPicker } from './TagPicker.js';
 

@@ -2,9 +2,9 @@ import { presentTarget } from '@congress/core/folder/targets.js';
 import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
+import { Badge } from '../common/Badge.js';
 import { RichText } from '../common/RichText.js';
 import { Text } from '../common/Text.js';
-import { Badge } from './Badge.js';
 
 /** The title and time of the session or talk that a favorite or a note points at, greyed if the program has lost it. */
 export function TargetSummary({ record }) {
@@ -24,7 +24,7 @@ export function TargetSummary({ record }) {
           {when(start, end)}
         </Text>
       )}
-      {status !== 'live' && <Badge label={t(`folder.${status}`)} />}
+      {status !== 'live' && <Badge label={t(status === 'withdrawn' ? 'details.withdrawn' : 'folder.removed')} />}
     </View>
   );
 }

@@ -30,9 +30,9 @@ function Stage({ frame, imageSize, label, rooms, selected, onSelect, children })
         </GestureDetector>
       </View>
       <View className="flex-1 flex-row items-center justify-center gap-4">
-        <IconButton icon="remove" label={t('guide.zoomOut')} onPress={() => controls.zoom(1 / ZOOM_STEP)} />
+        <IconButton icon="remove" label={t('program.zoomOut')} onPress={() => controls.zoom(1 / ZOOM_STEP)} />
         <IconButton icon="scan-outline" label={t('guide.showAll')} onPress={controls.reset} />
-        <IconButton icon="add" label={t('guide.zoomIn')} onPress={() => controls.zoom(ZOOM_STEP)} />
+        <IconButton icon="add" label={t('program.zoomIn')} onPress={() => controls.zoom(ZOOM_STEP)} />
       </View>
     </View>
   );
@@ -61,6 +61,6 @@ export function ZoomableMap(props) {
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, minHeight: 200 },
+  root: { flex: 1, minHeight: 120 },
   window: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
 });

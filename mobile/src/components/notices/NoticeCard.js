@@ -8,15 +8,16 @@ import { useLocale } from '../../hooks/useLocale.js';
 import { selectAccount } from '../../store/account/slice.js';
 import { selectIsUnread } from '../../store/notices/selectors.js';
 import { markRead } from '../../store/notices/thunks.js';
+import { Badge } from '../common/Badge.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
+import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
-import { Badge } from '../folder/Badge.js';
 import { WithdrawButton } from './WithdrawButton.js';
 
 /** Tapping a notice shows all of it and marks it read. */
-export function NoticeCard({ notice }) {
+export function NoticeCard({ notice, startsOpen = false }) {
   const { t } = useLocale();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -24,7 +25,7 @@ export function NoticeCard({ notice }) {
   const account = useSelector(selectAccount);
   const isUnread = useSelector((state) => selectIsUnread(state, notice));
   // By id, since the list reuses a card for other notices.
-  const [openId, setOpenId] = useState(null);
+  const [openId, setOpenId] = useState(startsOpen ? notice.id : null);
   const isOpen = openId === notice.id;
   const isExhibitor = notice.senderType === 'exhibitor';
 
@@ -47,11 +48,16 @@ export function NoticeCard({ notice }) {
             </Text>
           )}
           <Text size="sm" tone="muted">
-            {eventTime(Date.parse(notice.publishedAt))}
+            {eventTime(notice.publishedAt)}
           </Text>
         </View>
-        <Text weight="bold">{notice.title}</Text>
-        <Text tone="soft" numberOfLines={isOpen ? undefined : 3}>
+        <View className="flex-row items-center gap-2">
+          <Text weight="bold" className="min-w-0 flex-1">
+            {notice.title}
+          </Text>
+          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />
+        </View>
+        <Text tone="soft" selectable={isOpen} numberOfLines={isOpen ? undefined : 3}>
           {notice.body}
         </Text>
       </Touchable>

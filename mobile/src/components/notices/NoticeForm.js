@@ -56,9 +56,8 @@ export function NoticeForm({ notice }) {
       {notice && <WithdrawButton id={notice.id} onDone={() => setDone(true)} />}
       {leaving && (
         <ConfirmDialog
-          visible
-          title={t('notices.discardQuestion')}
-          actions={[{ label: t('notices.discard'), kind: 'danger', onPress: () => navigation.dispatch(leaving) }]}
+          title={t('common.discardQuestion')}
+          actions={[{ label: t('common.discard'), kind: 'danger', onPress: () => navigation.dispatch(leaving) }]}
           onClose={() => setLeaving(null)}
         />
       )}

@@ -1,6 +1,6 @@
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { withdrawNotice } from '../../store/notices/thunks.js';
-import { AskFirst } from '../account/AskFirst.js';
+import { AskFirst } from '../common/AskFirst.js';
 import { Text } from '../common/Text.js';
 
 export function WithdrawButton({ id, onDone }) {

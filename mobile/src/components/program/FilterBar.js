@@ -27,7 +27,7 @@ const FilterRow = memo(function FilterRow({ filter, options, chosen, onToggle, o
     <ScrollView horizontal showsHorizontalScrollIndicator={false}>
       <View role="group" aria-label={name} className="flex-row gap-2 px-3">
         <Pill
-          label={chosen.length ? `${name} ${chosen.length}` : name}
+          label={chosen.length ? `${name} (${chosen.length})` : name}
           aria-label={t('program.choose', { filter: name })}
           icon="chevron-down"
           onPress={() => onBrowse(filter)}

@@ -29,7 +29,6 @@ export function FilterSheet({ filter, options, chosen, count, onToggle, onClose 
   const few = options.length <= FEW;
   return (
     <Sheet
-      visible
       scroll={few}
       title={t(`program.${filter}`)}
       onClose={onClose}

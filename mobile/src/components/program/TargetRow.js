@@ -11,10 +11,10 @@ import { Text } from '../common/Text.js';
 import { CategoryLabel } from './CategoryLabel.js';
 
 /**
- * A session or a talk, as `resolveTarget` gives it, on a card that opens it. `ranges` are highlighted in the title,
- * `params` go to the screen it opens, and `extraLabel` tells a screen reader what `children` show.
+ * A session or a talk, as `resolveTarget` gives it, on a card that opens it.
+ * `extraLabel` tells a screen reader what `children` show.
  */
-export function TargetRow({ target, eyebrow, ranges, params, extraLabel, children }) {
+export function TargetRow({ target, eyebrow, extraLabel, children }) {
   const { t, text, when, rooms } = useLocale();
   const navigation = useNavigation();
   const program = useProgram();
@@ -28,17 +28,17 @@ export function TargetRow({ target, eyebrow, ranges, params, extraLabel, childre
     <Card
       testID={`${type}-${id}`}
       label={[tags, plainText(title), facts, starred && t('common.starred'), extraLabel].filter(Boolean).join(', ')}
-      onPress={() => navigation.push(talk ? 'Talk' : 'Session', { id, ...params })}
+      onPress={() => navigation.push(talk ? 'Talk' : 'Session', { id })}
       className="gap-1"
     >
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-2">
         {!talk && <CategoryLabel category={program.category(session.categoryId)} />}
-        <Text size="sm" weight="bold" tone={talk?.withdrawn ? 'danger' : 'brand'} className="flex-1">
+        <Text size="sm" weight="bold" tone={talk?.withdrawn ? 'danger' : 'brand'} className="max-w-full grow">
           {tags}
         </Text>
         {starred && <Icon name="star" size={16} tone="star" />}
       </View>
-      <RichText source={title} ranges={ranges} weight="semibold" className={talk?.withdrawn ? 'line-through' : ''} />
+      <RichText source={title} weight="semibold" className={talk?.withdrawn ? 'line-through' : ''} />
       {facts ? (
         <Text size="sm" tone="soft">
           {facts}

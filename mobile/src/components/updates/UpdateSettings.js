@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useStore } from 'react-redux';
 import { useBusy } from '../../hooks/useBusy.js';
+import { useEventTime } from '../../hooks/useEventTime.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { refreshAbstracts } from '../../store/abstracts/refresh.js';
@@ -13,7 +14,6 @@ import { Card } from '../common/Card.js';
 import { Message } from '../common/Message.js';
 import { Section } from '../common/Section.js';
 import { Text } from '../common/Text.js';
-import { usePublished } from './usePublished.js';
 
 const TONES = { updated: 'success', current: 'success', offline: 'warning' };
 
@@ -23,7 +23,7 @@ export function UpdateSettings() {
   const store = useStore();
   const navigation = useNavigation();
   const { version, publishedAt } = useProgram();
-  const published = usePublished(publishedAt);
+  const eventTime = useEventTime();
   const [busy, whileBusy] = useBusy();
   const [result, setResult] = useState(null);
 
@@ -40,7 +40,7 @@ export function UpdateSettings() {
         <View>
           <Text weight="semibold">{t('updates.dataVersion', { version })}</Text>
           <Text size="sm" tone="soft">
-            {published}
+            {t('updates.published', { when: eventTime(publishedAt) })}
           </Text>
         </View>
         <Button

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
+import { useEventTime } from '../../hooks/useEventTime.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { Text } from '../common/Text.js';
-import { usePublished } from './usePublished.js';
 
 export function UpdateSummary({ update: { from, to }, counts }) {
   const { t } = useLocale();
-  const published = usePublished(to.publishedAt);
+  const eventTime = useEventTime();
   return (
     <View className="gap-2 rounded bg-brand-tint p-4">
       <View>
@@ -13,7 +13,7 @@ export function UpdateSummary({ update: { from, to }, counts }) {
           {t('updates.fromTo', { from: from.version, to: to.version })}
         </Text>
         <Text size="sm" tone="soft">
-          {published}
+          {t('updates.published', { when: eventTime(to.publishedAt) })}
         </Text>
       </View>
       {counts.map((line) => (

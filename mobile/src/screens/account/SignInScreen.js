@@ -7,7 +7,7 @@ export function SignInScreen({ route, navigation }) {
   const { t } = useLocale();
   const forStaff = route.params?.as === 'staff';
   return (
-    <Screen title={t(forStaff ? 'account.staffSignIn' : 'account.signIn')}>
+    <Screen title={t('account.signIn')} subtitle={forStaff && t('account.staffTitle')}>
       <ScrollPage>
         <SignInForm forStaff={forStaff} onDone={() => navigation.popTo('Settings')} />
       </ScrollPage>

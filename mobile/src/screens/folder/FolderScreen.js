@@ -16,7 +16,7 @@ export function FolderScreen() {
   const options = Object.keys(SEGMENTS).map((value) => ({ value, label: t(`folder.segments.${value}`) }));
   const Segment = SEGMENTS[segment];
   return (
-    <Screen title={t('folder.title')} back={false}>
+    <Screen title={t('shell.tabs.Folder')} back={false}>
       <View className="w-full max-w-reading self-center px-3 pt-3 roomy:px-4">
         <Segments label={t('folder.show')} options={options} value={segment} onChange={setSegment} />
       </View>

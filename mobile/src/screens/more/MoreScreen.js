@@ -18,21 +18,21 @@ export function MoreScreen({ navigation }) {
   const program = useProgram();
   const unread = useSelector(selectUnreadCount);
   const offline = useSelector(selectOfflineStatus);
-  const row = (route, icon, name, count) => (
-    <MenuRow icon={icon} title={t(`shell.more.${name}`)} count={count} onPress={() => navigation.push(route)} />
+  const row = (route, icon, title, count) => (
+    <MenuRow icon={icon} title={title} count={count} onPress={() => navigation.push(route)} />
   );
   return (
     <Screen back={false} title={t('shell.tabs.More')}>
       <ScrollPage>
         <Card flush>
-          {row('Now', 'play-circle-outline', 'now')}
-          {row('People', 'people-outline', 'people')}
-          {row('Notices', 'notifications-outline', 'notices', unread)}
+          {row('Now', 'play-circle-outline', t('now.title'))}
+          {row('People', 'people-outline', t('people.title'))}
+          {row('Notices', 'notifications-outline', t('notices.title'), unread)}
         </Card>
         <Card flush>
-          {row('Guide', 'book-outline', 'guide')}
-          {program.floorMaps.length > 0 && row('FloorMap', 'map-outline', 'floors')}
-          {row('Settings', 'settings-outline', 'settings')}
+          {row('Guide', 'book-outline', t('guide.title'))}
+          {program.floorMaps.length > 0 && row('FloorMap', 'map-outline', t('guide.floorMaps'))}
+          {row('Settings', 'settings-outline', t('shell.more.settings'))}
         </Card>
         <Message tone={OFFLINE_TONES[offline]}>{t(`shell.offline.${offline}`)}</Message>
         {isSample(editionOf(program)) && <Message>{t('shell.more.sample')}</Message>}

@@ -15,7 +15,7 @@ import { changeSetting, selectSetting } from '../../store/settings.js';
 const SECTIONS = [AbstractSettings, UpdateSettings, SyncSettings, GoogleSettings, StaffSettings];
 
 export function SettingsScreen() {
-  const count = useGrowingCount(SECTIONS.length, 2);
+  const count = useGrowingCount(SECTIONS.length, 1);
   const { t } = useLocale();
   const dispatch = useDispatch();
   const language = useSelector((state) => selectSetting(state, 'language'));

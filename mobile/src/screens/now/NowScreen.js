@@ -1,6 +1,7 @@
 import { whatsOn } from '@congress/core/now/whatsOn.js';
 import { resolveTarget } from '@congress/core/program/lookups.js';
 import { clockOf, congressTime } from '@congress/core/time/clock.js';
+import { timeInZone } from '@congress/core/time/zone.js';
 import { View } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { List } from '../../components/common/List.js';
@@ -25,7 +26,8 @@ export function NowScreen() {
   const program = useProgram();
   const now = useNow();
   const { phase, running, next } = whatsOn(program, now);
-  const clock = congressTime(program, now);
+  // A running session gives the offset at no cost. At other times the zone may be on another one.
+  const clock = phase === 'running' ? congressTime(program, now) : timeInZone(now, program.eventTimeZone);
   const resumes = next[0] && { day: day(next[0].start), time: clockOf(next[0].start) };
 
   function renderRow({ kind, of, session }) {

@@ -20,7 +20,7 @@ const DESTINATIONS = {
   room: ({ id }) => ['Room', { id }],
   category: ({ id }) => ['Category', { id }],
   guide: ({ kind }) => ['Guide', { kind }],
-  notice: () => ['Notices'],
+  notice: ({ id }) => ['Notices', { id }],
 };
 
 export function SearchScreen({ route, navigation }) {
@@ -42,7 +42,7 @@ export function SearchScreen({ route, navigation }) {
 
   return (
     <Screen
-      title={t('search.title')}
+      title={t('shell.tabs.Search')}
       subtitle={isBlank ? t('search.scope') : groups ? t('search.found', { count }) : t('search.preparing')}
       back={false}
     >
