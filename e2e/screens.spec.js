@@ -1,0 +1,64 @@
+import { button, expect, expectAccessible, test } from './support/test.js';
+import { tour } from './support/tour.js';
+
+/** Text that runs out of its box or off the side, and controls that lie below the window with no way to scroll to them. */
+const findClipped = (page) =>
+  page.evaluate(() => {
+    const scrolls = (node, axis) =>
+      Boolean(node) && (/auto|scroll/.test(getComputedStyle(node)[axis]) || scrolls(node.parentElement, axis));
+    const layer = [...document.querySelectorAll('[role=dialog]')].at(-1);
+    const root = layer ?? document.querySelector('main');
+    const bottom = layer ? innerHeight : root.getBoundingClientRect().bottom;
+    const clipped = [...root.querySelectorAll('*')].filter((node) => {
+      const isText = [...node.childNodes].some((child) => child.nodeType === Node.TEXT_NODE);
+      if (!(isText || node.matches('button, input')) || !node.checkVisibility({ visibilityProperty: true }))
+        return false;
+      const box = node.getBoundingClientRect();
+      const spills =
+        isText && getComputedStyle(node).overflowX === 'visible' && node.scrollWidth > node.clientWidth + 1;
+      return (
+        spills ||
+        ((box.left < -1 || box.right > innerWidth + 1) && !scrolls(node, 'overflowX')) ||
+        (box.bottom > bottom + 1 && !scrolls(node, 'overflowY'))
+      );
+    });
+    const sideways = document.documentElement.scrollWidth > innerWidth ? ['the page'] : [];
+    return [...sideways, ...clipped.map((node) => node.ariaLabel ?? node.textContent)];
+  });
+
+test('at 320 px and 200% text, every screen is accessible and nothing is clipped', async ({
+  page,
+  context,
+  startServer,
+}) => {
+  test.slow();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  const look = (name) =>
+    test.step(name, async () => {
+      await expect.poll(() => findClipped(page)).toEqual([]);
+      await expectAccessible(page);
+    });
+  await tour({ page, server: await startServer(), language: 'en', look });
+});
+
+for (const [locale, last] of [
+  ['ja-JP', 'わ行へ移動'],
+  ['en-US', 'Jump to Y'],
+]) {
+  test.describe(locale, () => {
+    test.use({ locale });
+
+    test('the whole jump bar is in view at 390 px, with keys that fit a thumb', async ({ page, sample }) => {
+      await page.goto(`${sample.url}/people`);
+      await button(page, last).waitFor();
+      const keys = page
+        .getByRole('navigation')
+        .filter({ has: button(page, last) })
+        .getByRole('button');
+      const boxes = await keys.evaluateAll((nodes) => nodes.map((node) => node.getBoundingClientRect().toJSON()));
+      expect(boxes.length).toBeGreaterThanOrEqual(10);
+      expect(boxes.filter(({ right, width, height }) => right > 390 || width < 44 || height < 44)).toEqual([]);
+    });
+  });
+}

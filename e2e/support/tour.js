@@ -1,0 +1,185 @@
+import { createRequire } from 'node:module';
+import { createInstance } from 'i18next';
+import { expect } from './test.js';
+
+// Node takes the app's files for CommonJS. Playwright compiles them when they are required.
+const { areas } = createRequire(import.meta.url)('../../mobile/src/locales/areas.js');
+
+function controls(page, language) {
+  const texts = Object.fromEntries(Object.entries(areas).map(([name, area]) => [name, area[language]]));
+  const i18n = createInstance();
+  i18n.init({ lng: language, resources: { [language]: { translation: texts } }, showSupportNotice: false });
+  const named = (role) => (key, values) => page.getByRole(role, { name: i18n.t(key, values), exact: true }).last();
+  const text = (key, values) => page.getByText(i18n.t(key, values)).filter({ visible: true }).last();
+  return {
+    page,
+    text,
+    press: (key, values) => named('button')(key, values).click(),
+    choose: (key) => named('radio')(key).click(),
+    tab: (name) => named('tab')(`shell.tabs.${name}`).click(),
+    type: (key, value) => page.getByLabel(i18n.t(key), { exact: true }).last().fill(value),
+    async more(title) {
+      await named('tab')('shell.tabs.More').click();
+      await text(title).click();
+    },
+  };
+}
+
+async function browse({ page, press, tab, text, see }) {
+  await see('timeline', page.getByTestId('block-SY1'));
+  await press('program.legend');
+  await see('legend');
+  await page.getByRole('dialog').getByRole('button').nth(1).click();
+  await see('category', page.getByTestId(/^session-/));
+  await tab('Program');
+  await see('program', page.getByTestId(/^session-/));
+  await page.getByRole('group').last().getByRole('button').click();
+  await page.getByRole('dialog').getByRole('checkbox').last().click();
+  await see('filter sheet');
+  await press('common.close');
+  await page.getByRole('group').nth(1).getByRole('checkbox').first().click();
+  await see('no match', text('program.noMatch'));
+  await tab('Folder');
+  await see('empty folder', text('folder.empty.hint'));
+}
+
+async function planAndRead({ page, press, tab, choose, type, text, see }) {
+  await tab('Timeline');
+  await page.getByTestId('block-SY1').click();
+  await see('session', page.getByTestId('talk-SY1-4'));
+  await press('folder.favorite');
+  await type('folder.tags.name', '必見 Must see');
+  await press('folder.tags.add');
+  await see('tag picker', page.getByRole('checkbox'));
+  await type('folder.tags.name', 'Later');
+  await press('common.close');
+  await see('discard typing', text('common.discardQuestion'));
+  await press('common.discard');
+  await page.getByTestId('talk-SY1-1').click();
+  await see('locked talk', text('abstracts.prompt'));
+  await press('abstracts.enterPassword');
+  await type('abstracts.password', 'wrong');
+  await press('abstracts.unlock');
+  await see('unlock sheet', text('abstracts.problems.incorrect'));
+  await type('abstracts.password', 'Heart2027');
+  await press('abstracts.unlock');
+  await see('talk', text('abstracts.unlocked'));
+  await press('folder.addNote');
+  await type('folder.notes.text', '運動処方について質問する。 Ask about the ramp protocol.');
+  await see('note editor', text('folder.notes.status.saved'));
+  await press('folder.notes.delete');
+  await see('delete a note');
+  await press('common.cancel');
+  await tab('Folder');
+  await see('favorites', page.getByTestId('session-SY1'));
+  await choose('folder.segments.notes');
+  await see('notes', page.getByTestId('note'));
+  await choose('folder.segments.tags');
+  await see('tags');
+  await press('folder.tags.editNamed', { name: '必見 Must see' });
+  await see('tag editor');
+  await press('common.close');
+}
+
+async function lookUp({ page, press, tab, more, choose, type, text, see }) {
+  await tab('Search');
+  await see('search', text('search.introTitle'));
+  await type('search.field', '循環器');
+  await see('results', page.getByTestId('result-affiliation'));
+  await page.getByTestId('result-affiliation').first().click();
+  await see('affiliation', page.getByTestId('name-row'));
+  await tab('More');
+  await see('more', text('shell.more.sample'));
+  await more('now.title');
+  await see('now', page.getByTestId('running'));
+  await more('people.title');
+  await see('name index', page.getByTestId('name-row'));
+  // With little height, the jump bar's keys are in a sheet.
+  const jumpBar = page.getByRole('navigation').first().getByRole('button');
+  if ((await jumpBar.count()) === 1) {
+    await jumpBar.click();
+    await see('jump keys', page.getByRole('dialog'));
+    await page.getByRole('dialog').getByRole('button').nth(1).click();
+  }
+  await page.getByTestId('name-row').first().click();
+  await see('person', page.getByTestId(/^talk-/));
+  await more('guide.title');
+  await see('overview');
+  await choose('guide.access');
+  await see('access');
+  await press('guide.floorMaps');
+  await page.getByRole('radiogroup').last().getByRole('radio').first().click();
+  await see('floor map', page.getByTestId('selected-hotspot'));
+  await page.getByRole('button').last().click();
+  await see('room', page.getByTestId(/^session-/));
+}
+
+async function work({ server, press, more, type, text, see }) {
+  const email = 'congress.secretariat@cardiac-rehabilitation.example.org';
+  await server.congress(['account', 'add', email, '--role', 'staff']);
+  const { stdout: code } = await server.congress(['account', 'code', email]);
+  await more('shell.more.settings');
+  await see('settings', text('account.staffSignIn'));
+  await press('account.staffSignIn');
+  await type('account.email', email);
+  await see('sign in');
+  await press('account.haveCode');
+  await type('account.code', code.trim());
+  await see('code');
+  await press('account.signIn');
+  await press('account.startSync');
+  await see('account', text('account.syncNow'));
+  await press('account.signOut');
+  await see('sign out');
+  await press('common.cancel');
+  await text('notices.write').click();
+  await type('notices.fields.title', '第2会場は満席です Room 2 is full');
+  await press('notices.publish');
+  await see('composer', text('notices.length', { max: 2000 }));
+  await type('notices.fields.body', '第5会場で中継します。\nhttps://cardiac-rehabilitation.example.org/relay/room2');
+  await press('notices.publish');
+  await see('own notices', text('notices.edit'));
+  await more('notices.title');
+  await see('notices', text('notices.edit'));
+  await more('shell.more.settings');
+  await text('account.bump.title').click();
+  await press('account.bump.check');
+  await see('publish', text('account.bump.noDraft'));
+}
+
+async function receiveUpdate({ page, server, press, more, tab, choose, text, see }) {
+  const { body: snapshot } = await server.call('GET', '/program/snapshot');
+  const edition = { version: 2, publishedAt: new Date(Date.parse(snapshot.publishedAt) + 1000).toISOString() };
+  snapshot.sessions.find(({ id }) => id === 'SY1').end = '2027-07-17T11:45:00+09:00';
+  await page.route('**/program/{version,snapshot}', (route) =>
+    route.fulfill({ json: { ...snapshot, ...edition, congressId: snapshot.congress.id } }),
+  );
+  await more('shell.more.settings');
+  await press('updates.check');
+  await see('update toast', text('updates.announced'));
+  await press('common.dismiss');
+  await press('updates.whatChanged');
+  await see('changes', text('updates.groups.sessions.moved'));
+  await page.context().setOffline(true);
+  await tab('Folder');
+  await choose('folder.segments.favorites');
+  await see('updated favorite, offline', text('folder.updated'));
+  await page.context().setOffline(false);
+  await page.goto(`${server.url}/nowhere`);
+  await see('not found', text('shell.notFound.hint'));
+}
+
+/**
+ * Walks through every screen, sheet and kind of dialog as a new user on the morning of Day 1, and calls `look(name)`
+ * at each. `server` must be a sample server of the test's own.
+ */
+export async function tour({ page, server, language, look }) {
+  async function see(name, landmark) {
+    if (landmark) await expect(landmark.filter({ visible: true }).first()).toBeVisible();
+    await look(name);
+  }
+  await page.clock.setSystemTime(new Date('2027-07-17T10:30:00+09:00'));
+  await page.goto(server.url);
+  const user = { ...controls(page, language), server, see };
+  for (const part of [browse, planAndRead, lookUp, work, receiveUpdate]) await part(user);
+}
