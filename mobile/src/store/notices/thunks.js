@@ -4,7 +4,7 @@ import { readValue, writeValue } from '../../platform/keyValue.js';
 import { withToken } from '../account/session.js';
 import { createTurns } from '../inTurn.js';
 import { perStore } from '../perStore.js';
-import { noticesChanged, selectNoticeState } from './selectors.js';
+import { noticesChanged, selectNoticeState } from './slice.js';
 
 const CACHE_KEY = 'notices/cache';
 const READ_KEY = 'notices/read';
