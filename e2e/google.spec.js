@@ -1,6 +1,5 @@
 import { CLIENT_ID, test } from './googleService.js';
-import { button } from './support/folder.js';
-import { expect } from './support/test.js';
+import { button, expect } from './support/test.js';
 
 // Routes answer for Google. Should a request or an early connection slip past them, its host has no address.
 test.use({

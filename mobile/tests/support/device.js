@@ -10,6 +10,7 @@ export const createDevice = () => ({
   /** Called as `(operation, name)` before each write. Throw from it for a full disk or a kill. */
   beforeWrite: () => {},
   networkListeners: new Set(),
+  linkListeners: new Set(),
 });
 
 let inUse = createDevice();
@@ -48,5 +49,15 @@ export const netInfo = {
     const { networkListeners } = inUse;
     networkListeners.add(listener);
     return () => networkListeners.delete(listener);
+  },
+};
+
+export const linking = {
+  createURL: (path) => `congress://${path}`,
+  getInitialURL: async () => inUse.url,
+  addEventListener(_event, listener) {
+    const { linkListeners } = inUse;
+    linkListeners.add(listener);
+    return { remove: () => linkListeners.delete(listener) };
   },
 };

@@ -13,11 +13,7 @@ jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} 
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: require('./device.js').device().language }],
 }));
-jest.mock('expo-linking', () => ({
-  createURL: (path) => `congress:/${path}`,
-  getInitialURL: async () => require('./device.js').device().url,
-  addEventListener: () => ({ remove() {} }),
-}));
+jest.mock('expo-linking', () => require('./device.js').linking);
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 // Nothing has a size here, so a list is told that it is 900 px high and each row 100.
