@@ -4,7 +4,7 @@ import { apiRoutes } from '../routes/api.js';
 import { webRoutes } from '../routes/web.js';
 import { refusal, replyWithError } from './middleware/errorReplies.js';
 import { loggingOptions } from './middleware/requestLog.js';
-import { withVersionShortcut } from './middleware/versionShortcut.js';
+import { withProgramShortcut } from './middleware/programShortcut.js';
 import { sweepCounters } from './services/counters.js';
 import { watchProgram } from './services/program/servedProgram.js';
 import { createUnlocking } from './services/unlock/unlocking.js';
@@ -23,7 +23,7 @@ function sweepWhileOpen(app) {
 export async function createApp({ db, settings }) {
   const currentProgram = watchProgram(db);
   const app = Fastify({
-    serverFactory: (route) => createServer(HTTP_OPTIONS, withVersionShortcut(currentProgram, route)),
+    serverFactory: (route) => createServer(HTTP_OPTIONS, withProgramShortcut(currentProgram, route)),
     ...loggingOptions(settings),
     trustProxy: settings.trustProxy,
     // A route that takes more sets its own limit.
