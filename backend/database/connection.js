@@ -1,5 +1,5 @@
-import { Kysely, sql } from 'kysely';
 import { AppError } from '../app/errors.js';
+import { Kysely, sql } from './kysely.js';
 import { migrate } from './migrate.js';
 
 /** Where the data is, without the password that DATABASE_URL may hold. */

@@ -1,4 +1,4 @@
-import { PostgresAdapter, sql } from 'kysely';
+import { PostgresAdapter, sql } from './kysely.js';
 
 export const MIGRATIONS_TABLE = 'migrations';
 

@@ -1,5 +1,5 @@
-import { PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { PostgresDialect } from './kysely.js';
 
 // Our bigints are counts and times in milliseconds, which SQLite also gives as numbers.
 const types = {

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql } from 'kysely';
 import { isPostgres, MIGRATIONS_TABLE } from './dialects.js';
+import { sql } from './kysely.js';
 
 const WRITER_LOCK = 20270717;
 const lastWrite = new WeakMap();

@@ -89,52 +89,23 @@ const contentShape = {
 
 /** The screens follow ids without checking them, so a program with a dangling one is not valid. */
 function checkReferences(content, context) {
-  const check = (kind, records, wanted) => {
-    const known = new Set(records.map((record) => record.id));
+  const { categories, days, floorMaps, people, rooms, sessions, talks } = content;
+  const ids = (records) => records.map((record) => record.id);
+  const references = [
+    ['category', ids(categories), sessions.map((s) => s.categoryId)],
+    ['room', ids(rooms), sessions.flatMap((s) => s.roomIds)],
+    ['talk', ids(talks), sessions.flatMap((s) => s.talkIds)],
+    ['session', ids(sessions), talks.map((t) => t.sessionId)],
+    ['person', ids(people), sessions.flatMap((s) => s.chairIds)],
+    ['person', ids(people), talks.flatMap((t) => [...t.authorIds, ...t.speakerIds])],
+    ['floor map', ids(floorMaps), rooms.flatMap((r) => r.floorMapId ?? [])],
+    ['day', days, sessions.map((s) => s.start.slice(0, 10))],
+  ];
+  for (const [kind, present, wanted] of references) {
+    const known = new Set(present);
     const missing = wanted.find((wantedId) => !known.has(wantedId));
     if (missing !== undefined) context.addIssue({ code: 'custom', message: `Unknown ${kind} "${missing}"` });
-  };
-  const { sessions, talks } = content;
-  check(
-    'category',
-    content.categories,
-    sessions.map((s) => s.categoryId),
-  );
-  check(
-    'room',
-    content.rooms,
-    sessions.flatMap((s) => s.roomIds),
-  );
-  check(
-    'talk',
-    talks,
-    sessions.flatMap((s) => s.talkIds),
-  );
-  check(
-    'session',
-    sessions,
-    talks.map((t) => t.sessionId),
-  );
-  check(
-    'person',
-    content.people,
-    sessions.flatMap((s) => s.chairIds),
-  );
-  check(
-    'person',
-    content.people,
-    talks.flatMap((t) => [...t.authorIds, ...t.speakerIds]),
-  );
-  check(
-    'floor map',
-    content.floorMaps,
-    content.rooms.flatMap((r) => r.floorMapId ?? []),
-  );
-  check(
-    'day',
-    content.days.map((day) => ({ id: day })),
-    sessions.map((s) => s.start.slice(0, 10)),
-  );
+  }
 }
 
 /** What a workbook yields: a snapshot that has no version yet. */

@@ -41,11 +41,11 @@ async function confirm(preview) {
 }
 
 async function publishDraft(db, { yes }) {
-  const { previewPublish, publish } = await loadPublishing();
-  const preview = await previewPublish(db);
-  if (preview.concerns.length > 0 && !yes) await confirm(preview);
-  const { edition, password } = await publish(db, { confirmed: preview.basis });
-  console.log(`Published version ${edition.version} of ${preview.congressName} (${edition.congressId}).`);
+  const { planPublish, previewPublish, publish } = await loadPublishing();
+  const plan = await planPublish(db);
+  if (plan.concerns.length > 0 && !yes) await confirm(await previewPublish(db));
+  const { edition, password } = await publish(db, { confirmed: plan.basis });
+  console.log(`Published version ${edition.version} of ${plan.congressName} (${edition.congressId}).`);
   if (password) printNewPassword(password);
 }
 

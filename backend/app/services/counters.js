@@ -1,6 +1,6 @@
 // Rate limits that every process shares. Each call is one atomic statement, inside a transaction or not.
 import { createHash } from 'node:crypto';
-import { sql } from 'kysely';
+import { sql } from '../../database/kysely.js';
 
 // Keys name emails and addresses, which need not be kept readable.
 const stored = (key) => createHash('sha256').update(key).digest('base64url');

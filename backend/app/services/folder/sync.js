@@ -3,22 +3,20 @@ import { readTransaction, writeTransaction } from '../../../database/transaction
 import { AppError } from '../../errors.js';
 import { notSignedIn } from '../accounts/tokens.js';
 import { readEpoch } from '../epoch.js';
-import { readEdition } from '../program/editions.js';
+import { noProgram, readEdition } from '../program/editions.js';
 
 // Both databases limit the values of one statement.
 const ROWS_PER_INSERT = 500;
 
 async function writeRows(trx, folder, rows, folderCount) {
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    const values = rows
-      .slice(start, start + ROWS_PER_INSERT)
-      .map(({ kind, record, position }) => ({
-        ...folder,
-        kind,
-        id: record.id,
-        position,
-        record: JSON.stringify(record),
-      }));
+    const values = rows.slice(start, start + ROWS_PER_INSERT).map(({ kind, record, position }) => ({
+      ...folder,
+      kind,
+      id: record.id,
+      position,
+      record: JSON.stringify(record),
+    }));
     await trx
       .insertInto('folderRecords')
       .values(values)
@@ -71,7 +69,7 @@ export function syncFolder(db, accountId, request) {
   // Writers take turns, so positions are committed in order and a cursor never passes a change still to come.
   return (count > 0 ? writeTransaction : readTransaction)(db, async (trx) => {
     const congressId = request.congressId ?? (await readEdition(trx))?.congressId;
-    if (!congressId) throw new AppError('no_program', 'No program is published yet.', { status: 404 });
+    if (!congressId) throw noProgram();
     return answerSync(await openFolder(trx, accountId, congressId), request, Date.now());
   });
 }

@@ -38,6 +38,9 @@ async function readPlan(db, { withAbstracts = false } = {}) {
   return { summary, before, after };
 }
 
+/** `{hasDraft, congressId, congressName, nextVersion, concerns, basis}`: a preview without the list of changes. */
+export const planPublish = async (db) => (await readPlan(db)).summary;
+
 /** What `publish` would do. Ids mean nothing across congresses, so all of another congress counts as added. */
 export async function previewPublish(db) {
   const { summary, before, after } = await readPlan(db, { withAbstracts: true });
@@ -70,8 +73,7 @@ async function promoteDraft(trx, { version, publishedAt }) {
  * Gives `{edition, password}`, the password only if this publish made one.
  */
 export async function publish(db, { orRepublish = false, confirmed } = {}) {
-  const { summary } = await readPlan(db);
-  const { hasDraft, congressId, concerns, basis } = summary;
+  const { hasDraft, congressId, nextVersion, concerns, basis } = await planPublish(db);
   if (!hasDraft && !orRepublish) throw conflict('no_draft', 'There is no draft. Run "congress import <path>" first.');
   if (confirmed && confirmed !== basis) throw changedMeanwhile();
   if (concerns.length > 0 && !confirmed) {
@@ -85,7 +87,7 @@ export async function publish(db, { orRepublish = false, confirmed } = {}) {
     if (basisOf(draft, previous) !== basis) throw changedMeanwhile();
     // Devices choose by this time, so it rises even if the clock was set back.
     const time = Math.max(Date.now(), previous ? Date.parse(previous.publishedAt) + 1 : 0);
-    const stamp = { version: summary.nextVersion, publishedAt: new Date(time).toISOString() };
+    const stamp = { version: nextVersion, publishedAt: new Date(time).toISOString() };
     await (hasDraft ? promoteDraft(trx, stamp) : trx.updateTable('edition').set(stamp).execute());
     const added = first && (await addPasswordIfMissing(trx, congressId, first.hash));
     return { edition: { ...stamp, congressId }, password: added ? first.password : undefined };
