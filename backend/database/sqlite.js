@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
@@ -37,9 +37,20 @@ function reuseStatements(database) {
   };
 }
 
-export async function createDialect({ dataDir }) {
+// SQLite would let every user of the machine read the file, and a folder that exists already may not stop them.
+function privateFile(dataDir) {
+  const path = join(dataDir, 'congress.sqlite');
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const database = new Database(join(dataDir, 'congress.sqlite'), { timeout: WAIT_FOR_WRITER_MS });
+  try {
+    writeFileSync(path, '', { flag: 'wx', mode: 0o600 });
+  } catch (error) {
+    if (error.code !== 'EEXIST') throw error;
+  }
+  return path;
+}
+
+export async function createDialect({ dataDir }) {
+  const database = new Database(privateFile(dataDir), { timeout: WAIT_FOR_WRITER_MS });
   await switchToWal(database);
   database.pragma('synchronous = full');
   database.pragma('foreign_keys = on');

@@ -111,6 +111,18 @@ describe('a backup file', () => {
     await expect(backUp(api.db, join(api.dataDir, 'no/such/folder'))).rejects.toThrow('Cannot write');
   });
 
+  test('is not replaced from a database without its congress, as when the data folder is not set', async () => {
+    const other = await createTestApp();
+    const file = join(api.dataDir, 'congress.backup');
+    await api.publish(...buildProgram());
+    await backUp(api.db, file);
+    const bytes = await readFile(file);
+    await expect(backUp(other.db, file).finally(other.close)).rejects.toThrow('is a backup of test-congress');
+    expect(await readFile(file)).toEqual(bytes);
+    await api.publish(...buildProgram());
+    expect((await backUp(api.db, file)).edition.version).toBe(2);
+  });
+
   test('from before a migration restores to the current schema', async () => {
     const file = join(api.dataDir, 'old.backup');
     const header = { format: 'congress-backup', formatVersion: 1, migrations: ['001-foundation'] };

@@ -63,6 +63,10 @@ test('staff go from the sample to their own congress while the server runs, and 
   expect(server.logs()).not.toContain(SAMPLE_PASSWORD);
 });
 
+test('a revoke on an empty database fails, since it ends no token', async () => {
+  expect(await congress(['password', 'revoke'])).toMatchObject(failure('nothing was revoked'));
+});
+
 test('a bad workbook leaves the draft as it was, and a large removal needs --yes', async () => {
   await congress(['import', await workbook({ sessions: 5 })]);
   const path = await workbook();

@@ -1,3 +1,5 @@
+import { readdirSync, statSync } from 'node:fs';
+import { join } from 'node:path';
 import { readSettings } from '../config/settings.js';
 import { openDatabase } from '../database/connection.js';
 import { MIGRATIONS } from '../database/migrations/index.js';
@@ -16,7 +18,7 @@ describe.each(DATABASE_KINDS)('the database (%s)', (kind) => {
   });
 
   test('is migrated once when several processes start together', async () => {
-    const results = await Promise.all(range(4).map(() => runCommand(['password', 'revoke'], storage)));
+    const results = await Promise.all(range(4).map(() => runCommand(['account', 'list'], storage)));
     db = await open();
     expect(results.map((result) => result.stderr)).toEqual(['', '', '', '']);
     expect(await db.selectFrom('migrations').selectAll().execute()).toHaveLength(Object.keys(MIGRATIONS).length);
@@ -46,4 +48,12 @@ describe.each(DATABASE_KINDS)('the database (%s)', (kind) => {
     await db.schema.dropTable('migrations').execute();
     await expect(open()).rejects.toThrow('other tables');
   });
+});
+
+test("SQLite's files are private, whoever may list their folder", async () => {
+  const { env, dataDir, remove } = await createStorage();
+  const db = await openDatabase(readSettings(env));
+  const modes = readdirSync(dataDir).map((name) => statSync(join(dataDir, name)).mode & 0o777);
+  await db.destroy().then(remove);
+  expect(modes).toEqual([0o600, 0o600, 0o600]);
 });

@@ -1,5 +1,6 @@
 import { mkdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { SAMPLE_CONGRESS_ID } from '@congress/core/program/edition.js';
 import { dropAllTables, listTables, MIGRATIONS_TABLE, readRows } from '../../../database/dialects.js';
 import { appliedMigrations, migrate } from '../../../database/migrate.js';
 import { readTransaction, writeTransaction } from '../../../database/transactions.js';
@@ -17,16 +18,24 @@ async function* allRows(trx) {
   for (const table of await dataTables(trx)) for await (const row of readRows(trx, table)) yield [table, row];
 }
 
-async function refuseToOverwriteOthers(path) {
-  const size = (await stat(path).catch(() => null))?.size;
-  if (size && !(await readBackupHeader(path).catch(() => null))) {
-    throw new AppError('file_exists', `${path} exists and is not a backup. Give the name of a new file.`);
+/** A command run without the server's settings sees another database, whose backup must not replace the real one. */
+async function refuseToOverwriteOthers(path, edition) {
+  if (!(await stat(path).catch(() => null))?.size) return;
+  const existing = await readBackupHeader(path).catch(() => null);
+  if (!existing) throw new AppError('file_exists', `${path} exists and is not a backup. Give the name of a new file.`);
+  const congressId = existing.edition?.congressId;
+  if (congressId && congressId !== SAMPLE_CONGRESS_ID && congressId !== edition?.congressId) {
+    throw new AppError(
+      'file_exists',
+      `${path} is a backup of ${congressId}, which is not what this database has published. ` +
+        'Check CONGRESS_DATA_DIR and DATABASE_URL, or give the name of a new file.',
+    );
   }
 }
 
 /** Writes every table as of one moment. Gives the file's header, `{createdAt, edition, migrations}`. */
 export async function backUp(db, path) {
-  await refuseToOverwriteOthers(path);
+  await refuseToOverwriteOthers(path, await readEdition(db));
   return readTransaction(db, async (trx) => {
     const [edition, migrations] = [await readEdition(trx), await appliedMigrations(trx)];
     const header = { createdAt: new Date().toISOString(), edition, migrations };

@@ -69,7 +69,12 @@ export async function setPassword(db, congressId, typed) {
 /** Ends every unlock token, of every congress. */
 export const revokeTokens = (db) =>
   writeTransaction(db, async (trx) => {
-    for (const { congressId } of await trx.selectFrom('passwords').select('congressId').execute()) {
+    const passwords = await trx.selectFrom('passwords').select('congressId').execute();
+    // On the wrong database, success would leave staff believing that a leak is closed.
+    if (passwords.length === 0) {
+      throw refuse('This database has no password, so nothing was revoked. Check CONGRESS_DATA_DIR and DATABASE_URL.');
+    }
+    for (const { congressId } of passwords) {
       await trx
         .updateTable('passwords')
         .set({ tokenKey: newTokenKey() })
