@@ -3,8 +3,7 @@ import { resolveTarget } from '../program/lookups.js';
 import { describeTarget } from './records.js';
 
 /** When and where, as one comparable text. A favorite's `seen` is the one that the user last looked at. */
-export const placeOf = ({ start, end, roomIds }) =>
-  JSON.stringify([Date.parse(start), Date.parse(end), [...roomIds].sort()]);
+const placeOf = ({ start, end, roomIds }) => JSON.stringify([Date.parse(start), Date.parse(end), [...roomIds].sort()]);
 
 const resolve = (program, { targetType, targetId }) =>
   targetType === 'none' ? undefined : resolveTarget(program, targetType, targetId);

@@ -5,7 +5,7 @@ import { presentTarget } from './targets.js';
 
 const compare = (a, b) => (a < b ? -1 : Number(a > b));
 
-export const liveRecords = (records) => Object.values(records).filter((record) => !record.deleted);
+const liveRecords = (records) => Object.values(records).filter((record) => !record.deleted);
 
 /** In order of creation, which is the same on every device. */
 export const listTags = (tags) =>

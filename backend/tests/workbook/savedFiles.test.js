@@ -169,7 +169,7 @@ test.each([
     'damaged UTF-8',
     Buffer.concat([Buffer.from(`${HEADER}${ROW}心不全の治療`), Buffer.from([0xff])]),
     { sheet: 'sessions.csv' },
-    'or damaged',
+    'or be damaged',
   ],
   ['text garbled before it was saved', `${HEADER}${ROW}心不全\ufffd`, { row: 2, column: 'titleJa' }, 'garbled'],
   ['an unquoted comma', `${HEADER}${ROW}one, two`, { row: 2 }, 'has 8 cells but the header has 7'],

@@ -1,7 +1,8 @@
+import { unformatted } from './cells/text.js';
 import { SHEETS } from './layout.js';
 import { EXAMPLE, EXAMPLES } from './templateRows.js';
 
-const textOf = (row, field) => String(row.raw(field).text ?? row.raw(field)).trim();
+const textOf = (row, field) => String(unformatted(row.raw(field))).trim();
 
 /** Whether a cell holds a text that only the template would, unlike its ids and times. */
 function isMarked(kind, row, field) {

@@ -1,4 +1,4 @@
-import { cleanCell, toPlain } from './cells/text.js';
+import { cleanCell, toPlain, unformatted } from './cells/text.js';
 import { columnLabel, columnLetter } from './layout.js';
 import { grouped, LIMITS } from './limits.js';
 import { Refusal } from './report.js';
@@ -31,7 +31,7 @@ export class Row {
     if (this.#shifted && field !== 'id') return undefined;
     try {
       const cell = this.raw(field);
-      if ((cell.text ?? cell).length > LIMITS.cellLength) {
+      if (unformatted(cell).length > LIMITS.cellLength) {
         throw new Refusal(`The cell has more than ${grouped(LIMITS.cellLength)} characters. Shorten it.`);
       }
       return parse(cleanCell(cell));

@@ -1,3 +1,4 @@
+import { unformatted } from './cells/text.js';
 import { toWithdrawn } from './cells/values.js';
 import { findHeader, isBlank } from './files/grid.js';
 import { columnField, columnLabel, columnLetter, SHEETS } from './layout.js';
@@ -11,8 +12,7 @@ function mapColumns({ kind, name, report }, header, body) {
   const unknown = [];
   const width = body.reduce((widest, line) => Math.max(widest, line.cells.length), header.cells.length);
   for (let index = 0; index < Math.min(width, header.written ?? width); index += 1) {
-    const cell = header.cells[index];
-    const heading = String(cell?.text ?? cell ?? '').trim();
+    const heading = String(unformatted(header.cells[index]) ?? '').trim();
     const field = columnField(kind, heading);
     if (columns.has(field)) {
       const first = columns.get(field);
@@ -34,7 +34,7 @@ function mapColumns({ kind, name, report }, header, body) {
 /** A remark, such as the template's line of help, or the header repeated for printing. */
 function isFurniture({ kind, columns }, { cells }) {
   for (const [field, { index }] of columns) {
-    const cell = cells[index]?.text ?? cells[index];
+    const cell = unformatted(cells[index]);
     if (isBlank(cell)) continue;
     if (typeof cell !== 'string' || !(cell.trimStart().startsWith(REMARK) || columnField(kind, cell) === field))
       return false;
@@ -57,7 +57,7 @@ function checkStruck({ kind, columns }, row, struck) {
 function textLength({ columns }, lines) {
   let length = 0;
   for (const { cells } of lines) {
-    for (const { index } of columns.values()) length += (cells[index]?.text ?? cells[index])?.length ?? 0;
+    for (const { index } of columns.values()) length += unformatted(cells[index])?.length ?? 0;
   }
   return length;
 }

@@ -14,6 +14,9 @@ const REFERENCE = /&(#\d{1,7}|#x[\da-f]{1,6}|[a-z][a-z\d]{1,31});/gi;
 /** Stands for a formula whose result the file does not hold. */
 export const UNCALCULATED = '#UNCALCULATED!';
 
+/** The cell without Excel's formatting, if it has any. */
+export const unformatted = (cell) => cell?.text ?? cell;
+
 const tidy = (text) => text.replace(LINE_BREAK, '\n').replace(CONTROL, '').trim();
 
 /** Trims a cell and evens out its line breaks, and refuses what Excel or a wrong encoding has already destroyed. */
@@ -42,7 +45,7 @@ export function toText(cell) {
   if (typeof cell === 'boolean') return cell ? 'TRUE' : 'FALSE';
   // Excel shows 15 digits, which hides the rounding errors of formulas.
   if (typeof cell === 'number') return String(Number(cell.toPrecision(15)));
-  return cell.text ?? cell;
+  return unformatted(cell);
 }
 
 /** The cell's characters, with Excel's own formatting written as tags. */

@@ -14,7 +14,7 @@ const refusal = (cause) =>
 export function decodeText(bytes) {
   if (bytes.length === 0) return '';
   const from = Encoding.detect(bytes, ENCODINGS);
-  if (!from) throw refusal('is not UTF-8, Shift_JIS or UTF-16: it may be Windows-1252, or damaged');
+  if (!from) throw refusal('cannot be told: it may be Windows-1252, hold control characters or be damaged');
   const text = Encoding.convert(bytes, { from, to: 'UNICODE', type: 'string' });
   if (LIKE_WESTERN.includes(from) && !JAPANESE_WORD.test(text)) {
     throw refusal('is ambiguous: with no Japanese word in it, it could be Shift_JIS or Windows-1252');

@@ -4,7 +4,7 @@ import { Refusal } from '../report.js';
 
 // A sheet, from either kind of file, is a list of its non-empty lines `{number, cells}`, numbered as Excel shows them.
 
-export const HEADER_SEARCH_LINES = 50;
+const HEADER_SEARCH_LINES = 50;
 
 export const isBlank = (cell) =>
   cell === null || cell === undefined || (typeof cell === 'string' && cell.trim() === '');
