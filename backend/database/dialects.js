@@ -7,6 +7,10 @@ export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAd
 /** The column type for bytes. */
 export const binaryType = (db) => (isPostgres(db) ? 'bytea' : 'blob');
 
+/** A text column as its UTF-8 bytes, for one that is sent on as it is: megabytes of it are slow to turn into a string. */
+export const asBytes = (db, column) =>
+  (isPostgres(db) ? sql`convert_to(${sql.ref(column)}, 'UTF8')` : sql`cast(${sql.ref(column)} as blob)`).as(column);
+
 /** Every table, oldest first, so that each comes after those that it refers to. */
 export async function listTables(db) {
   const query = isPostgres(db)

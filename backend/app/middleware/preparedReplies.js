@@ -22,8 +22,9 @@ export function privateReply(request, body, headers = {}) {
 
 /** The same for a body that anyone may keep and ask about again. */
 export function publicReply(request, body) {
-  const headers = { 'cache-control': 'no-cache', etag: body.etag, 'x-content-type-options': 'nosniff' };
-  if (request.headers['if-none-match']?.includes(body.etag.slice(2))) return { status: 304, headers };
+  const etag = body.etag();
+  const headers = { 'cache-control': 'no-cache', etag, 'x-content-type-options': 'nosniff' };
+  if (request.headers['if-none-match']?.includes(etag.slice(2))) return { status: 304, headers };
   return privateReply(request, body, headers);
 }
 

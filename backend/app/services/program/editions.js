@@ -1,19 +1,28 @@
+import { asBytes } from '../../../database/dialects.js';
 import { AppError } from '../../errors.js';
 
-/** `{version, publishedAt, congressId}` of the published program, or undefined before the first publish. */
-export const readEdition = (db) =>
-  db.selectFrom('edition').select(['version', 'publishedAt', 'congressId']).executeTakeFirst();
+const EDITION_COLUMNS = ['version', 'publishedAt', 'congressId'];
 
-/** The published program whole: its edition, and the JSON texts of its snapshot and of its abstracts reply. */
+/** `{version, publishedAt, congressId}` of the published program, or undefined before the first publish. */
+export const readEdition = (db) => db.selectFrom('edition').select(EDITION_COLUMNS).executeTakeFirst();
+
+/** The bytes of a JSON object, with `fields` put before its own. */
+export const withFields = (fields, json) =>
+  Buffer.concat([Buffer.from(`${JSON.stringify(fields).slice(0, -1)},`), json.subarray(1)]);
+
+/** The published program whole: its edition, and the JSON bytes of its snapshot and of its abstracts reply. */
 export async function readPublished(db) {
-  const row = await db.selectFrom('edition').selectAll().executeTakeFirst();
+  const row = await db
+    .selectFrom('edition')
+    .select([...EDITION_COLUMNS, asBytes(db, 'content'), asBytes(db, 'abstracts')])
+    .executeTakeFirst();
   if (!row) return undefined;
-  const { version, publishedAt, congressId } = row;
-  const opening = (fields) => JSON.stringify(fields).slice(0, -1);
+  const { content, abstracts, ...edition } = row;
+  const beforeAbstracts = `${JSON.stringify(edition).slice(0, -1)},"abstracts":`;
   return {
-    edition: { version, publishedAt, congressId },
-    snapshotJson: `${opening({ version, publishedAt })},${row.content.slice(1)}`,
-    abstractsJson: `${opening({ version, publishedAt, congressId })},"abstracts":${row.abstracts}}`,
+    edition,
+    snapshotJson: withFields({ version: edition.version, publishedAt: edition.publishedAt }, content),
+    abstractsJson: Buffer.concat([Buffer.from(beforeAbstracts), abstracts, Buffer.from('}')]),
   };
 }
 

@@ -10,16 +10,16 @@ const COMPRESSORS = {
   gzip: (bytes) => promisify(gzip)(bytes, { level: 9 }),
 };
 
-/** A JSON text that many will fetch. Each encoding of it is made once, off the main thread, when first asked for. */
-export function prepareBody(json) {
-  const bytes = Buffer.from(json);
+/** JSON bytes that many will fetch. Each encoding is made once, off the main thread, when first asked for. */
+export function prepareBody(bytes) {
   const encodings = {};
+  let etag;
   return {
     bytes,
     // Too short to gain from compression. As a string, Node sends it in one write with the headers.
-    shortText: bytes.length < 512 ? json : undefined,
+    shortText: bytes.length < 512 ? bytes.toString() : undefined,
     // Weak, since it stands for every encoding.
-    etag: `W/"${createHash('sha256').update(bytes).digest('base64url').slice(0, 27)}"`,
+    etag: () => (etag ??= `W/"${createHash('sha256').update(bytes).digest('base64url').slice(0, 27)}"`),
     encoded: (encoding) => (encodings[encoding] ??= COMPRESSORS[encoding](bytes)),
   };
 }

@@ -1,5 +1,6 @@
 import { countChanges, diffPrograms } from '@congress/core/program/diff.js';
 import { SAMPLE_CONGRESS_ID } from '@congress/core/program/edition.js';
+import { sql } from '../../../database/kysely.js';
 import { readTransaction, writeTransaction } from '../../../database/transactions.js';
 import { AppError } from '../../errors.js';
 import { addPasswordIfMissing, prepareFirstPassword } from '../unlock/passwords.js';
@@ -58,10 +59,11 @@ export async function previewPublish(db) {
 
 async function promoteDraft(trx, { version, publishedAt }) {
   await trx.deleteFrom('edition').execute();
-  const row = await trx.selectFrom('draft').select(PROGRAM_COLUMNS).executeTakeFirstOrThrow();
+  const stamp = [sql.lit(version).as('version'), sql.lit(publishedAt).as('publishedAt')];
   await trx
     .insertInto('edition')
-    .values({ version, publishedAt, ...row })
+    .columns(['version', 'publishedAt', ...PROGRAM_COLUMNS])
+    .expression(trx.selectFrom('draft').select([...stamp, ...PROGRAM_COLUMNS]))
     .execute();
   await trx.deleteFrom('draft').execute();
   await trx.updateTable('images').set({ published: 1 }).where('published', '=', 0).execute();

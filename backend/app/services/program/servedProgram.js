@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { noProgram, readEdition, readImage, readPublished } from './editions.js';
+import { noProgram, readEdition, readImage, readPublished, withFields } from './editions.js';
 import { prepareBody } from './preparedBody.js';
 
 // How long a server answers from memory before it asks the database whether another process has published.
@@ -9,18 +9,15 @@ const FRESH_FOR_MS = 50;
 export const waitForServers = () => sleep(FRESH_FOR_MS + 2);
 
 function prepare(db, { edition, snapshotJson, abstractsJson }) {
-  const abstracts = prepareBody(abstractsJson);
   const images = new Map();
   let unlocked;
   return {
     edition,
-    version: prepareBody(JSON.stringify(edition)),
+    version: prepareBody(Buffer.from(JSON.stringify(edition))),
     snapshot: prepareBody(snapshotJson),
-    abstracts,
+    abstracts: prepareBody(abstractsJson),
     abstractsWithToken(token) {
-      if (unlocked?.token !== token) {
-        unlocked = { token, body: prepareBody(`{"token":${JSON.stringify(token)},${abstracts.bytes.subarray(1)}`) };
-      }
+      if (unlocked?.token !== token) unlocked = { token, body: prepareBody(withFields({ token }, abstractsJson)) };
       return unlocked.body;
     },
     async image(name) {
