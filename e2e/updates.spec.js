@@ -41,6 +41,8 @@ test('a manual check says "up to date" only when the server said so', async ({ p
 
   await page.unrouteAll();
   await check(page);
+  await button(page, 'Dismiss this message').click();
+  await expect(page.getByText('The program was updated')).toBeHidden({ timeout: 3000 });
   await expect(page.getByText('Data version 2')).toBeVisible();
 });
 

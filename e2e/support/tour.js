@@ -86,6 +86,8 @@ async function lookUp({ page, press, tab, more, choose, type, text, see }) {
   await see('search', text('search.introTitle'));
   await type('search.field', '循環器');
   await see('results', page.getByTestId('result-affiliation'));
+  await page.getByTestId('result-affiliation').last().locator('+ [role=button]').click();
+  await see('one group in full', text('search.showFewer'));
   await page.getByTestId('result-affiliation').first().click();
   await see('affiliation', page.getByTestId('name-row'));
   await tab('More');
@@ -157,7 +159,6 @@ async function receiveUpdate({ page, server, press, more, tab, choose, text, see
   await more('shell.more.settings');
   await press('updates.check');
   await see('update toast', text('updates.announced'));
-  await press('common.dismiss');
   await press('updates.whatChanged');
   await see('changes', text('updates.groups.sessions.moved'));
   await page.context().setOffline(true);

@@ -34,7 +34,13 @@ export default {
     delete: {
       label: 'アカウントを削除',
       question: 'アカウントを削除しますか？',
-      detail: 'サーバー上のフォルダと権限を削除し、出展者のお知らせを取り下げます。この端末のフォルダは残ります。',
+      detail: 'サーバーに保存したフォルダを削除します。この端末のフォルダは残ります。',
+    },
+    deleteWithRole: {
+      label: 'アカウントを削除',
+      question: 'アカウントと権限を削除しますか？',
+      detail:
+        'サーバー上のフォルダと投稿の権限を削除し、出展者のお知らせは取り下げます。この端末のフォルダは残ります。',
     },
     staffTitle: '事務局・出展者',
     staffSignIn: '事務局・出展者のサインイン',
@@ -102,8 +108,13 @@ export default {
     delete: {
       label: 'Delete my account',
       question: 'Delete your account?',
+      detail: 'This erases your folder from the server. The folder on this device stays.',
+    },
+    deleteWithRole: {
+      label: 'Delete my account',
+      question: 'Delete your account and its role?',
       detail:
-        'This erases your folder and any role on the server, and withdraws your booth’s notices. The folder on this device stays.',
+        'This erases your folder and your role on the server, and withdraws a booth’s notices. The folder on this device stays.',
     },
     staffTitle: 'Staff and exhibitors',
     staffSignIn: 'Staff and exhibitor sign-in',

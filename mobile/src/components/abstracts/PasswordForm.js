@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { useIsCramped } from '../../hooks/useIsCramped.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { readClipboard } from '../../platform/clipboard.js';
 import { attemptEnded, selectUnlockSheet } from '../../store/abstracts/sheet.js';
@@ -18,6 +19,18 @@ import { TextField } from '../common/TextField.js';
 // These are about what was typed, and stand beside the field. The others are about the way to the server.
 const FIELD_PROBLEMS = ['incorrect', 'empty'];
 const WARN_AT_TRIES_LEFT = 2;
+
+function WhereToLook() {
+  const { t } = useLocale();
+  return (
+    <View className="flex-row items-center gap-3 rounded bg-brand-tint p-3">
+      <Icon name="book-outline" size={28} tone="brand" />
+      <Text size="sm" className="flex-1">
+        {t('abstracts.whereToLook')}
+      </Text>
+    </View>
+  );
+}
 
 function Notes({ stage, problem, seconds }) {
   const { t } = useLocale();
@@ -59,6 +72,8 @@ export function PasswordForm() {
   const dispatch = useDispatch();
   const { stage, problem } = useSelector(selectUnlockSheet);
   const seconds = useSelector(selectWaitSeconds);
+  // Where height is short, the field and what it answers come first.
+  const cramped = useIsCramped();
   const typed = useRef('');
   const [shown, setShown] = useState(false);
   // The field is uncontrolled, and takes pasted text by starting anew.
@@ -86,12 +101,7 @@ export function PasswordForm() {
 
   return (
     <>
-      <View className="flex-row items-center gap-3 rounded bg-brand-tint p-3">
-        <Icon name="book-outline" size={28} tone="brand" />
-        <Text size="sm" className="flex-1">
-          {t('abstracts.whereToLook')}
-        </Text>
-      </View>
+      {!cramped && <WhereToLook />}
       <TextField
         key={pasted.times}
         label={t('abstracts.password')}
@@ -125,6 +135,7 @@ export function PasswordForm() {
         disabled={seconds > 0}
         onPress={submit}
       />
+      {cramped && <WhereToLook />}
     </>
   );
 }

@@ -1,9 +1,11 @@
+import { mayPost } from '@congress/core/accounts/notices.js';
 import { countQueued } from '@congress/core/folder/syncDevice.js';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { deleteAccount, signOut } from '../../store/account/session.js';
+import { selectAccount } from '../../store/account/slice.js';
 import { selectFolder } from '../../store/folder/folderSlice.js';
 import { AskFirst } from '../common/AskFirst.js';
 import { Button } from '../common/Button.js';
@@ -14,6 +16,7 @@ export function LeaveAccount({ syncing }) {
   const { t } = useLocale();
   const { attempt, busy, problem } = useAttempt();
   const [isAsking, setAsking] = useState(false);
+  const hasRole = mayPost(useSelector(selectAccount));
   // Text past a note's limit, and a note that could not be stored, are never sent either.
   const isUnsent = useSelector((state) => {
     const folder = selectFolder(state);
@@ -31,7 +34,11 @@ export function LeaveAccount({ syncing }) {
   return (
     <>
       <Button kind="secondary" label={t('account.signOut')} onPress={syncing ? () => setAsking(true) : leave(false)} />
-      <AskFirst text="account.delete" busy={busy} onConfirm={() => attempt(deleteAccount())} />
+      <AskFirst
+        text={hasRole ? 'account.deleteWithRole' : 'account.delete'}
+        busy={busy}
+        onConfirm={() => attempt(deleteAccount())}
+      />
       {problem && <Message tone="danger">{problem}</Message>}
       {isAsking && (
         <ConfirmDialog

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { EmptyState } from './EmptyState.js';
 import { Pill } from './Pill.js';
@@ -7,10 +7,10 @@ import { Pill } from './Pill.js';
 export function Failure({ reason = 'failed', onRetry }) {
   const { t } = useLocale();
   return (
-    <View className="flex-1 justify-center bg-page">
+    <ScrollView className="bg-page" contentContainerClassName="grow justify-center">
       <EmptyState icon="alert-circle-outline" title={t(`shell.${reason}.title`)} hint={t(`shell.${reason}.hint`)}>
         <Pill icon="refresh" label={t('common.retry')} onPress={onRetry} />
       </EmptyState>
-    </View>
+    </ScrollView>
   );
 }

@@ -20,7 +20,12 @@ export function Message({ tone = 'info', action, style, children }) {
       className={`flex-row flex-wrap items-center justify-end gap-x-2 rounded px-3 ${look.ground}`}
     >
       <Icon name={look.icon} size={20} tone={look.tone} />
-      <Text size="sm" weight="medium" tone={look.tone} className="shrink grow basis-32 py-3">
+      <Text
+        size="sm"
+        weight="medium"
+        tone={look.tone}
+        className="shrink grow basis-32 py-3 web:[word-break:auto-phrase]"
+      >
         {children}
       </Text>
       {action}

@@ -14,7 +14,7 @@ const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 function ToggleButton({ label, onPress, className = '' }) {
   return (
-    <Touchable onPress={onPress} className={`min-h-11 justify-center px-3 ${className}`}>
+    <Touchable onPress={onPress} className={`min-h-11 max-w-full justify-center px-3 ${className}`}>
       <Text size="sm" weight="bold" tone="brand" className="text-center">
         {label}
       </Text>
@@ -25,8 +25,8 @@ function ToggleButton({ label, onPress, className = '' }) {
 const Heading = memo(function Heading({ type, count, isExpanded, onToggle }) {
   const { t } = useLocale();
   return (
-    <View className="min-h-11 flex-row items-center bg-page pl-4 pr-1 roomy:pl-5">
-      <Text heading size="sm" weight="bold" tone="soft" className="flex-1">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center bg-page pl-4 pr-1 roomy:pl-5">
+      <Text heading size="sm" weight="bold" tone="soft" className="max-w-full grow">
         {t('search.heading', { type: t(`search.type.${type}`), count })}
       </Text>
       {isExpanded && <ToggleButton label={t('search.showFewer')} onPress={() => onToggle(type)} />}
