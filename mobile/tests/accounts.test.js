@@ -134,6 +134,14 @@ test("a notice's time follows the event zone's daylight saving, and a search res
   expect(screen.getAllByLabelText('Unread')).toHaveLength(1);
 });
 
+test("a zone that the phone does not know falls back on the sessions' offset", async () => {
+  const unknown = { ...snapshot, eventTimeZone: 'Asia/Unknown', publishedAt: '2027-06-01T00:00:00.000Z' };
+  await launchApp({ snapshot: unknown, path: 'more/settings' });
+  await screen.findByText('Data version 1');
+  await settle(200);
+  expect(screen.getByText('Published Tue, Jun 1 09:00')).toBeTruthy();
+});
+
 test("one congress's notices do not show under the next, even offline", async () => {
   server.grantRole('staff@example.org', { role: 'staff' });
   await call('staff@example.org', 'POST', '/notices', { title: 'Welcome', body: 'Doors open at eight.' });

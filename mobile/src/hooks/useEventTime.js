@@ -1,14 +1,13 @@
 import { clockOf } from '@congress/core/time/clock.js';
-import { timeInZone } from '@congress/core/time/zone.js';
 import { useLocale } from './useLocale.js';
-import { useProgram } from './useProgram.js';
+import { useZoneTime } from './useZoneTime.js';
 
 /** Gives a function that writes an instant, in milliseconds or ISO 8601, as a day and time in the event's zone. */
 export function useEventTime() {
   const { day } = useLocale();
-  const { eventTimeZone } = useProgram();
+  const zoneTime = useZoneTime();
   return (instant) => {
-    const time = timeInZone(new Date(instant).getTime(), eventTimeZone);
+    const time = zoneTime(new Date(instant).getTime());
     return `${day(time)} ${clockOf(time)}`;
   };
 }

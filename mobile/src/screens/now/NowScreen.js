@@ -1,7 +1,6 @@
 import { whatsOn } from '@congress/core/now/whatsOn.js';
 import { resolveTarget } from '@congress/core/program/lookups.js';
-import { clockOf, congressTime } from '@congress/core/time/clock.js';
-import { timeInZone } from '@congress/core/time/zone.js';
+import { clockOf } from '@congress/core/time/clock.js';
 import { View } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { List } from '../../components/common/List.js';
@@ -13,6 +12,7 @@ import { TargetRow } from '../../components/program/TargetRow.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useProgram } from '../../hooks/useProgram.js';
+import { useZoneTime } from '../../hooks/useZoneTime.js';
 
 const ICONS = { before: 'calendar-outline', break: 'cafe-outline', night: 'moon-outline', over: 'flag-outline' };
 // Further off than this, a countdown says less than the day and time do.
@@ -26,8 +26,7 @@ export function NowScreen() {
   const program = useProgram();
   const now = useNow();
   const { phase, running, next } = whatsOn(program, now);
-  // A running session gives the offset at no cost. At other times the zone may be on another one.
-  const clock = phase === 'running' ? congressTime(program, now) : timeInZone(now, program.eventTimeZone);
+  const clock = useZoneTime()(now);
   const resumes = next[0] && { day: day(next[0].start), time: clockOf(next[0].start) };
 
   function renderRow({ kind, of, session }) {
