@@ -1,7 +1,8 @@
 import { planPublish, previewPublish, publish } from '../services/program/publishing.js';
 
 export async function previewBump(request) {
-  const { hasDraft, congressName, nextVersion, changes, concerns, basis } = await previewPublish(request.server.db);
+  const preview = await previewPublish(request.server.db, { withCorrections: false });
+  const { hasDraft, congressName, nextVersion, changes, concerns, basis } = preview;
   return { hasDraft, congressName, nextVersion, changes, concerns, basis };
 }
 

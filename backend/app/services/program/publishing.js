@@ -43,8 +43,8 @@ async function readPlan(db, { withAbstracts = false } = {}) {
 export const planPublish = async (db) => (await readPlan(db)).summary;
 
 /** What `publish` would do. Ids mean nothing across congresses, so all of another congress counts as added. */
-export async function previewPublish(db) {
-  const { summary, before, after } = await readPlan(db, { withAbstracts: true });
+export async function previewPublish(db, { withCorrections = true } = {}) {
+  const { summary, before, after } = await readPlan(db, { withAbstracts: withCorrections });
   const continues = before?.congress.id === after.congress.id;
   const diff = diffPrograms(continues ? before : { ...after, sessions: [], talks: [] }, after);
   return {
@@ -52,7 +52,7 @@ export async function previewPublish(db) {
     replacesSample: !continues && before?.congress.id === SAMPLE_CONGRESS_ID,
     totals: countRecords(continues ? before : undefined, after),
     changes: { sessions: countChanges(diff.sessions), talks: countChanges(diff.talks) },
-    corrections: findCorrections(continues ? before : after, after),
+    corrections: withCorrections ? findCorrections(continues ? before : after, after) : undefined,
     diff,
   };
 }
