@@ -9,9 +9,25 @@ const px = (size) => `${size}px`;
 // Text is in rem so that it follows the browser's font size, as it follows the system's on a phone.
 const rem = (size) => `${size / 16}rem`;
 
+// We use none of these, and together they set fifty variables on every element.
+const EFFECTS = [
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+];
+
 module.exports = {
   content: { relative: true, files: ['./src/**/*.js'] },
   presets: [require('nativewind/preset')],
+  corePlugins: Object.fromEntries(EFFECTS.map((name) => [name, false])),
   theme: {
     colors: { transparent: 'transparent', ...mapValues(palettes.light, (_, name) => `var(--${name})`) },
     spacing: mapValues(spacing, px),

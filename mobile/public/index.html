@@ -22,6 +22,7 @@
         overflow: hidden;
         background: var(--page);
         overscroll-behavior: none;
+        font-family: 'Montserrat Variable', 'Noto Sans CJK JP', 'Noto Sans JP Variable', sans-serif;
       }
       #root {
         display: flex;
@@ -35,6 +36,47 @@
       }
       nav :focus-visible {
         outline-color: var(--bar-active);
+      }
+      /* React Native's defaults, for src/components/web. :where() lets any class override them. */
+      :where(.view) {
+        position: relative;
+        z-index: 0;
+        display: flex;
+        flex: 0 0 auto;
+        flex-direction: column;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+        touch-action: manipulation;
+      }
+      :where(.scrolls-down) {
+        flex: 1 1 auto;
+        overflow: hidden auto;
+      }
+      :where(.scrolls-across) {
+        flex: 1 1 auto;
+        flex-direction: row;
+        overflow: auto hidden;
+      }
+      .no-bar {
+        scrollbar-width: none;
+      }
+      :where(.one-line, .some-lines) {
+        max-width: 100%;
+        overflow: hidden;
+        text-overflow: ellipsis;
+      }
+      :where(.one-line) {
+        white-space: nowrap;
+      }
+      :where(.some-lines) {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+        overflow: clip;
       }
       .icon {
         flex: none;

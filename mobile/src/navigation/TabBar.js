@@ -47,7 +47,7 @@ export function TabBar({ current, onSelect }) {
               <NativeText
                 allowFontScaling={false}
                 numberOfLines={1}
-                style={[fontFor(label), { color, fontSize, fontWeight: '600' }]}
+                style={{ ...fontFor(label), color, fontSize, fontWeight: '600' }}
               >
                 {label}
               </NativeText>

@@ -1,9 +1,4 @@
-import { StyleSheet } from 'react-native';
+/** Text inherits its fonts from the page: see public/index.html. */
+export const fontFor = () => undefined;
 
-const styles = StyleSheet.create({
-  text: { fontFamily: '"Montserrat Variable", "Noto Sans CJK JP", "Noto Sans JP Variable", sans-serif' },
-});
-
-export const fontFor = () => styles.text;
-
-export const anyTextFont = styles.text;
+export const anyTextFont = { fontFamily: 'inherit' };

@@ -1,28 +1,87 @@
-import { FlatList } from 'react-native';
-import { readingWidth } from '../../styles/spacing.js';
-import { RecyclingList } from './RecyclingList.js';
+import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { Virtualizer } from 'virtua';
+import { useSettled } from '../../hooks/useSettled.js';
 
-const COLUMN = { width: '100%', maxWidth: readingWidth, alignSelf: 'center', paddingBottom: 8 };
+/** In px, for rows not yet measured. */
+const ROW_HEIGHT = 90;
+/** In px beyond each edge, so that neither a swipe nor the Tab key outruns the drawing. */
+const SPARE = 400;
+const HEADER = [0];
+const COLUMN = 'view mx-auto w-full max-w-reading';
 
 /**
- * In a browser FlashList lays the page out six or seven times before it shows a row, and FlatList once. But FlatList
- * cannot jump to a row it has not measured, so a list that takes a `ref` stays a FlashList.
+ * As much of FlashList's interface as the app uses. In a browser FlashList lays the page out six or seven times before
+ * it shows a row. Here the header is the first row, and the footer the last.
  */
-export const List = (props) => ('ref' in props ? <RecyclingList {...props} /> : <PlainList {...props} />);
+export function List({
+  ref,
+  testID,
+  data,
+  renderItem,
+  keyExtractor = (_, index) => index,
+  stickyHeaderIndices,
+  initialScrollIndex,
+  ListHeaderComponent: header,
+  ListEmptyComponent: empty,
+  ListFooterComponent: footer,
+}) {
+  const list = useRef(null);
+  const [opensAt] = useState(initialScrollIndex);
+  const settled = useSettled();
+  const [stuck, setStuck] = useState(undefined);
+  useLayoutEffect(() => {
+    if (opensAt) list.current.scrollToIndex(opensAt + 1);
+  }, [opensAt]);
+  useImperativeHandle(
+    ref,
+    () => ({
+      scrollToIndex: ({ index }) => list.current.scrollToIndex(index + 1),
+      scrollToOffset: ({ offset }) => list.current.scrollTo(offset),
+      getAbsoluteLastScrollOffset: () => list.current.scrollOffset,
+    }),
+    [],
+  );
 
-function PlainList({ getItemType: _, stickyHeaderIndices, ...props }) {
+  const followHeadings = (offset) => {
+    const top = list.current.findItemIndex(offset) - 1;
+    setStuck(stickyHeaderIndices.findLast((index) => index <= top));
+  };
+  const rowAt = (index) => renderItem({ item: data[index], index });
+  const drawRow = (_, place) => {
+    const index = place - 1;
+    if (index < 0 || index === data.length) {
+      return (
+        <div key={index < 0 ? 'header' : 'footer'} className={index < 0 ? COLUMN : `${COLUMN} pb-2`}>
+          {index < 0 ? header : footer}
+          {index < 0 && data.length === 0 && empty}
+        </div>
+      );
+    }
+    return (
+      <div key={`row ${keyExtractor(data[index], index)}`} className={COLUMN}>
+        {rowAt(index)}
+      </div>
+    );
+  };
+
   return (
-    <FlatList
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={COLUMN}
-      initialNumToRender={6}
-      maxToRenderPerBatch={5}
-      windowSize={5}
-      // FlatList counts its header as a row.
-      stickyHeaderIndices={
-        props.ListHeaderComponent ? stickyHeaderIndices?.map((index) => index + 1) : stickyHeaderIndices
-      }
-      {...props}
-    />
+    <div data-testid={testID} className="view scrolls-down block">
+      {stickyHeaderIndices?.includes(stuck) && (
+        <div aria-hidden className="sticky top-0 z-10 h-0">
+          <div className={COLUMN}>{rowAt(stuck)}</div>
+        </div>
+      )}
+      <Virtualizer
+        ref={list}
+        data={{ length: data.length + 2 }}
+        itemSize={ROW_HEIGHT}
+        bufferSize={settled ? SPARE : 0}
+        // The header may hold the focus.
+        keepMounted={HEADER}
+        onScroll={stickyHeaderIndices && followHeadings}
+      >
+        {drawRow}
+      </Virtualizer>
+    </div>
   );
 }

@@ -35,9 +35,10 @@ export function Text({ size, weight, tone, heading, className = '', style, child
   const look = nested
     ? `${SIZES[size] ?? ''} ${WEIGHTS[weight] ?? ''} ${TONES[tone] ?? ''}`
     : `${SIZES[size ?? 'base']} ${WEIGHTS[weight ?? 'regular']} ${TONES[tone ?? 'ink']}`;
+  const font = nested ? undefined : fontFor(children);
   if (heading) Object.assign(props, { role: 'heading', 'aria-level': heading === true ? 2 : heading });
   return (
-    <NativeText className={`${look} ${className}`} style={nested ? style : [fontFor(children), style]} {...props}>
+    <NativeText className={`${look} ${className}`} style={font ? [font, style] : style} {...props}>
       {typeof children === 'object' && !nested ? <InsideText value={true}>{children}</InsideText> : children}
     </NativeText>
   );

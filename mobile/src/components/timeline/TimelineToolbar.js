@@ -1,5 +1,5 @@
 import { MAX_ZOOM } from '@congress/core/timeline/scale.js';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { IconButton } from '../common/IconButton.js';
@@ -11,6 +11,7 @@ export const dayLabel = (t, day, index) =>
 export function TimelineToolbar({ days, day, onDay, zoom, onZoom }) {
   const { t } = useLocale();
   const row = useRef(null);
+  const [firstDay] = useState(day);
   // On a later day of a long congress, the day that opens may lie beyond the edge.
   const reveal = ({ nativeEvent }) => row.current?.scrollTo({ x: nativeEvent.layout.x - 40, animated: false });
   return (
@@ -18,14 +19,14 @@ export function TimelineToolbar({ days, day, onDay, zoom, onZoom }) {
       <ScrollView ref={row} horizontal showsHorizontalScrollIndicator={false}>
         <View role="radiogroup" aria-label={t('program.days')} className="flex-row gap-2 px-3">
           {days.map((option, index) => (
-            <Pill
-              key={option}
-              role="radio"
-              label={dayLabel(t, option, index)}
-              selected={option === day}
-              onPress={() => onDay(option)}
-              onLayout={option === day && index > 0 ? reveal : undefined}
-            />
+            <View key={option} {...(option === firstDay && index > 0 && { onLayout: reveal })}>
+              <Pill
+                role="radio"
+                label={dayLabel(t, option, index)}
+                selected={option === day}
+                onPress={() => onDay(option)}
+              />
+            </View>
           ))}
         </View>
       </ScrollView>

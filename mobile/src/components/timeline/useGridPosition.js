@@ -1,9 +1,10 @@
 import { columnRange } from '@congress/core/timeline/layout.js';
 import { carryPosition } from '@congress/core/timeline/scale.js';
-import { startTransition, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { startTransition, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useSettled } from '../../hooks/useSettled.js';
 
 /** Columns drawn beyond each edge, so that neither a swipe nor the Tab key outruns the drawing. */
-const SPARE_COLUMNS = 2;
+const SPARE_COLUMNS = 1000;
 
 /** In px between two scroll events. */
 const JUMP = 60;
@@ -25,12 +26,7 @@ export function useGridPosition({ layout, view, opening, onMove }) {
   const position = useRef(start);
   const previous = useRef(layout);
   const [x, setX] = useState(start.x);
-  const [settled, setSettled] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setSettled(true)), 50);
-    return () => clearTimeout(timer);
-  }, []);
+  const settled = useSettled();
 
   useLayoutEffect(() => {
     if (previous.current === layout) return;

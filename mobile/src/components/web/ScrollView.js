@@ -1,0 +1,29 @@
+import { useImperativeHandle, useRef } from 'react';
+import { domProps, tagOf } from './domProps.js';
+
+/** A browser keeps its own keyboard and paces its own scroll events. */
+export default function ScrollView({
+  ref,
+  horizontal,
+  showsHorizontalScrollIndicator = true,
+  contentContainerClassName = '',
+  keyboardShouldPersistTaps: _taps,
+  keyboardDismissMode: _dismissal,
+  scrollEventThrottle: _throttle,
+  onScroll,
+  children,
+  ...props
+}) {
+  const area = useRef(null);
+  useImperativeHandle(ref, () => ({ scrollTo: ({ x = 0, y = 0 }) => area.current.scrollTo(x, y) }), []);
+  const report = ({ currentTarget: { scrollLeft: x, scrollTop: y } }) =>
+    onScroll({ nativeEvent: { contentOffset: { x, y } } });
+
+  const Tag = tagOf(props, 'div');
+  const look = `view ${horizontal ? 'scrolls-across' : 'scrolls-down'} ${showsHorizontalScrollIndicator ? '' : 'no-bar'}`;
+  return (
+    <Tag ref={area} onScroll={onScroll && report} {...domProps(look, props)}>
+      <div className={`view ${horizontal ? 'flex-row' : ''} ${contentContainerClassName}`}>{children}</div>
+    </Tag>
+  );
+}
