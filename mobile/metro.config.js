@@ -7,6 +7,12 @@ const PLAIN = path.join(SOURCE, 'components/web');
 
 const config = getDefaultConfig(__dirname);
 
+// Babel writes these settings into the code, and Metro's cache would go on serving their earlier values.
+config.cacheVersion += Object.entries(process.env)
+  .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+  .sort()
+  .join();
+
 // A module runs when it is first used, not when it is imported. Most of launch's speed comes from this.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
