@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { openProgram } from '../program/lookups.js';
 import { DAY_1, DAY_2, at, buildSession, buildSnapshot } from '../testing/snapshots.js';
 import { MINUTE, writeTime } from '../time/clock.js';
-import { MIN_BLOCK, columnRange, layOutDay } from './layout.js';
+import { MIN_BLOCK, columnRange, layOutDay, widenRange } from './layout.js';
 import { DEFAULT_ZOOM, MAX_ZOOM, carryPosition, timelineScale } from './scale.js';
 import { currentDay } from './today.js';
 
@@ -92,6 +92,15 @@ test('zooming keeps the time and the room in view', () => {
   expect(moved).toEqual({ x: to.columns[3].left, y: to.topOf(noon) });
   expect(columnRange(to, moved.x, moved.x + 348, 0)).toEqual([3, 3]);
   expect(columnRange(from, 0, 348, 2)).toEqual([0, 5]);
+});
+
+test('a range widens on both sides until it holds enough blocks, or every column', () => {
+  const layout = { columns: [3, 1, 2, 2, 5, 1].map((length) => ({ blocks: Array.from({ length }) })) };
+  expect(widenRange(layout, [2, 3], 4)).toEqual([2, 3]);
+  expect(widenRange(layout, [2, 3], 5)).toEqual([1, 4]);
+  expect(widenRange(layout, [0, 0], 6)).toEqual([0, 2]);
+  expect(widenRange(layout, [4, 5], 600)).toEqual([0, 5]);
+  expect(widenRange({ columns: [] }, [0, -1], 600)).toEqual([0, -1]);
 });
 
 test.each([

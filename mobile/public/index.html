@@ -22,6 +22,7 @@
         overflow: hidden;
         background: var(--page);
         overscroll-behavior: none;
+        line-break: strict;
         font-family: 'Montserrat Variable', 'Noto Sans CJK JP', 'Noto Sans JP Variable', sans-serif;
       }
       #root {

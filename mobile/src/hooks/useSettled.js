@@ -1,5 +1,5 @@
 import { startTransition, useEffect, useState } from 'react';
-import { afterPaint } from './afterPaint.js';
+import { afterPaint } from '../platform/afterPaint.js';
 
 /** False for the first frame, which need only draw what shows. */
 export function useSettled() {

@@ -8,7 +8,7 @@ export function CategoryLegend({ program, day, onOpen, onClose }) {
   const { t, text } = useLocale();
   const used = new Set(program.sessionsOn(day).map((session) => session.categoryId));
   return (
-    <Sheet visible title={t('program.legend')} onClose={onClose}>
+    <Sheet title={t('program.legend')} onClose={onClose}>
       <View className="flex-row flex-wrap gap-x-2">
         {program.categories
           .filter((category) => used.has(category.id))

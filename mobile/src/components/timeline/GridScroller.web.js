@@ -2,6 +2,9 @@ import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 
 const STICK = { x: { left: 'var(--gutter)', alignSelf: 'flex-start' }, y: { top: 'var(--header)' } };
 
+// Chromium paints a scroll area anew every 512 px, which drops frames, unless its content has a perspective.
+const PAINT_ONCE = 'perspective(1px)';
+
 /** Keeps a label in view while the block around it scrolls by. */
 export function Pinned({ axis, children }) {
   return (
@@ -32,6 +35,7 @@ export function GridScroller({
     if (first.x || first.y) area.current.scrollTo(first.x, first.y);
   }, [first]);
 
+  const row = { width: gutterWidth + width, transform: PAINT_ONCE };
   const edges = {
     '--gutter': `${gutterWidth}px`,
     '--header': `${headerHeight}px`,
@@ -47,11 +51,11 @@ export function GridScroller({
       style={{ ...edges, willChange: 'scroll-position' }}
       onScroll={({ currentTarget }) => onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })}
     >
-      <div className="sticky top-0 z-20 flex border-b border-line bg-surface" style={{ width: gutterWidth + width }}>
+      <div className="sticky top-0 z-20 flex border-b border-line bg-surface" style={row}>
         <div className="sticky left-0 z-10 bg-surface" style={{ width: gutterWidth }} />
         <div style={{ width }}>{header}</div>
       </div>
-      <div className="flex" style={{ width: gutterWidth + width, height }}>
+      <div className="flex" style={{ ...row, height }}>
         <div className="sticky left-0 z-10 bg-surface" style={{ width: gutterWidth }}>
           {gutter}
         </div>

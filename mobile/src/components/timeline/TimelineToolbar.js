@@ -1,6 +1,7 @@
 import { MAX_ZOOM } from '@congress/core/timeline/scale.js';
 import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { IconButton } from '../common/IconButton.js';
 import { Pill } from '../common/Pill.js';
@@ -10,6 +11,7 @@ export const dayLabel = (t, day, index) =>
 
 export function TimelineToolbar({ days, day, onDay, zoom, onZoom }) {
   const { t } = useLocale();
+  const narrow = useIsNarrow();
   const row = useRef(null);
   const [firstDay] = useState(day);
   // On a later day of a long congress, the day that opens may lie beyond the edge.
@@ -22,7 +24,7 @@ export function TimelineToolbar({ days, day, onDay, zoom, onZoom }) {
             <View key={option} {...(option === firstDay && index > 0 && { onLayout: reveal })}>
               <Pill
                 role="radio"
-                label={dayLabel(t, option, index)}
+                label={narrow ? t('program.day', { number: index + 1 }) : dayLabel(t, option, index)}
                 selected={option === day}
                 onPress={() => onDay(option)}
               />

@@ -1,10 +1,11 @@
-import { columnRange } from '@congress/core/timeline/layout.js';
+import { columnRange, widenRange } from '@congress/core/timeline/layout.js';
 import { carryPosition } from '@congress/core/timeline/scale.js';
 import { startTransition, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useSettled } from '../../hooks/useSettled.js';
+import { useBlocksAhead } from './useBlocksAhead.js';
 
 /** Columns drawn beyond each edge, so that neither a swipe nor the Tab key outruns the drawing. */
-const SPARE_COLUMNS = 1000;
+const SPARE_COLUMNS = 2;
 
 /** In px between two scroll events. */
 const JUMP = 60;
@@ -51,7 +52,8 @@ export function useGridPosition({ layout, view, opening, onMove }) {
     [layout, view, onMove],
   );
 
-  const [first, last] = columnRange(layout, x, x + view.width, settled ? SPARE_COLUMNS : 0);
+  const near = columnRange(layout, x, x + view.width, settled ? SPARE_COLUMNS : 0);
+  const [first, last] = widenRange(layout, near, useBlocksAhead(layout));
   const stretch = settled ? { from: 0, to: Infinity } : { from: start.y - 60, to: start.y + view.height };
   return { scroller, start, onScroll, stretch, columns: layout.columns.slice(first, last + 1) };
 }
