@@ -8,6 +8,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { ErrorBoundary } from '../components/common/ErrorBoundary.js';
 import { useColors } from '../hooks/useColors.js';
+import { afterPaint } from '../platform/afterPaint.js';
 import { loadFonts } from '../platform/appCache.js';
 import { linkSource } from '../platform/system.js';
 import { TimelineScreen } from '../screens/timeline/TimelineScreen.js';
@@ -42,22 +43,13 @@ function Tabs() {
   );
 }
 
-function Frame({ state, navigation, children }) {
-  useEffect(() => {
-    let timer;
-    // A timer set inside a frame runs once that frame is painted.
-    const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => {
-        startLoadingLateParts();
-        loadFonts();
-      });
-    });
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, []);
+function loadTheRest() {
+  startLoadingLateParts();
+  loadFonts();
+}
 
+function Frame({ state, navigation, children }) {
+  useEffect(() => afterPaint(loadTheRest), []);
   return (
     <View className="flex-1">
       <View role="main" className="flex-1">

@@ -1,9 +1,9 @@
 import { Text as NativeText, View, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common/Icon.js';
 import { Touchable } from '../components/common/Touchable.js';
 import { useColors } from '../hooks/useColors.js';
 import { useLocale } from '../hooks/useLocale.js';
+import { useInsets } from '../platform/safeArea.js';
 import { fontFor } from '../styles/fonts.js';
 import { narrowWidth } from '../styles/spacing.js';
 import { textSizes } from '../styles/type.js';
@@ -16,7 +16,7 @@ const UnreadBadge = latePart('UnreadBadge');
 export function TabBar({ current, onSelect }) {
   const { t } = useLocale();
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const insets = useInsets();
   // As in the systems' own tab bars, labels keep their size: five cannot grow side by side.
   const fontSize = textSizes.xs.size - (useWindowDimensions().width < narrowWidth ? 1 : 0);
   return (

@@ -1,7 +1,6 @@
 import { addEventListener, createURL, getInitialURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
-import { Share } from 'react-native';
 
 /** Null in a build that was given no server. */
 export const serverAddress = () => process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '') || null;
@@ -20,13 +19,6 @@ export const linkSource = () => ({
   // The OAuth library takes Google's redirect, which is no screen.
   filter: (url) => !url.includes('oauthredirect'),
 });
-
-/** Resolves to 'shared', or to 'copied' where the link went to the clipboard instead. */
-export async function shareLink(title, path) {
-  const url = serverAddress() ? serverAddress() + path : createURL(path);
-  await Share.share({ title, message: `${title}\n${url}` });
-  return 'shared';
-}
 
 /** What a font size given in px must be multiplied by. A phone scales text by itself. */
 export const browserFontScale = () => 1;

@@ -1,5 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
-
 export const serverAddress = () => location.origin;
 
 export const systemLanguages = () => navigator.languages.map((tag) => tag.split('-')[0]);
@@ -8,19 +6,6 @@ export const systemLanguages = () => navigator.languages.map((tag) => tag.split(
 export function hideSplash() {}
 
 export const linkSource = () => ({ prefixes: [] });
-
-/** Resolves to 'shared', or to 'copied' where the link went to the clipboard instead. */
-export async function shareLink(title, path) {
-  const url = serverAddress() + path;
-  if (navigator.share) {
-    await navigator.share({ title, url }).catch((error) => {
-      if (error.name !== 'AbortError') throw error;
-    });
-    return 'shared';
-  }
-  if (!(await setStringAsync(url))) throw new Error('The clipboard refused the link');
-  return 'copied';
-}
 
 let fontScale;
 

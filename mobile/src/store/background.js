@@ -1,6 +1,7 @@
 import { startAbstracts } from './abstracts/start.js';
 import { startAccount } from './account/start.js';
 import { startFolder } from './folder/start.js';
+import { startLaunchCopy } from './launchCopy.js';
 import { startNotices } from './notices/start.js';
 import { startOfflineCopy } from './offlineCopy.js';
 import { startProgramUpdates } from './program/update.js';
@@ -18,6 +19,7 @@ export const startBackgroundWork = () => (dispatch) => {
     startAccount,
     startSearch,
     startOfflineCopy,
+    startLaunchCopy,
   ];
   const stops = parts.map((start) => dispatch(start()));
   return () => stops.forEach((stop) => stop());

@@ -1,7 +1,10 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { afterPaint } from '../platform/afterPaint.js';
+import { readLaunchCopy } from '../platform/launchCopy.js';
 import { loadSharedScript } from '../platform/scripts.js';
 import { restoreUnlock } from './abstracts/restore.js';
 import { restoreStars } from './folder/stars.js';
+import { applyLaunchCopy } from './launchCopy.js';
 import { programOpened, selectSnapshot } from './program/slice.js';
 import { readDeviceSnapshot } from './program/stored.js';
 import { rootReducer } from './rootReducer.js';
@@ -24,16 +27,25 @@ async function downloadFirstProgram(dispatch) {
   await dispatch(checkForUpdate());
 }
 
+const readSmallValues = (dispatch) =>
+  Promise.allSettled([loadSettings(), restoreStars(), restoreUnlock()].map((read) => dispatch(read)));
+
 /** Only what the first timeline needs. Everything else starts after it is drawn: see background.js. */
 export const launch = () => async (dispatch, getState) => {
-  const [snapshot] = await Promise.all([readDeviceSnapshot(), dispatch(loadSettings())]);
+  const [snapshot, copy] = await Promise.all([readDeviceSnapshot(), readLaunchCopy()]);
   if (snapshot) {
     dispatch(programOpened(snapshot));
   } else {
+    await dispatch(loadSettings());
     dispatch(stageChanged('downloading'));
     await downloadFirstProgram(dispatch).catch(() => {});
     if (!selectSnapshot(getState())) return dispatch(stageChanged('failed'));
   }
-  await Promise.allSettled([dispatch(restoreStars()), dispatch(restoreUnlock())]);
+  if (snapshot && copy) {
+    dispatch(applyLaunchCopy(copy));
+    afterPaint(() => readSmallValues(dispatch));
+  } else {
+    await readSmallValues(dispatch);
+  }
   return dispatch(stageChanged('done'));
 };

@@ -14,6 +14,9 @@ const slice = createSlice({
   reducers: { settingsChanged: (state, { payload }) => ({ ...state, ...payload }) },
 }).injectInto(rootReducer);
 
+export const { settingsChanged } = slice.actions;
+export const selectSettings = slice.selectSlice;
+
 /** Undefined for a setting that was never changed. */
 export const selectSetting = (state, name) => slice.selectSlice(state)[name];
 
@@ -27,13 +30,13 @@ export const applyLanguage = () => (_, getState) => {
 export const loadSettings = () => async (dispatch) => {
   const stored = await readValues(PREFIX).catch(() => []);
   dispatch(
-    slice.actions.settingsChanged(Object.fromEntries(stored.map(([key, value]) => [key.slice(PREFIX.length), value]))),
+    settingsChanged(Object.fromEntries(stored.map(([key, value]) => [key.slice(PREFIX.length), value]))),
   );
   dispatch(applyLanguage());
 };
 
 export const changeSetting = (name, value) => async (dispatch) => {
-  dispatch(slice.actions.settingsChanged({ [name]: value }));
+  dispatch(settingsChanged({ [name]: value }));
   if (name === 'language') dispatch(applyLanguage());
   try {
     await writeValue(PREFIX + name, value);

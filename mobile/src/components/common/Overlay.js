@@ -1,16 +1,17 @@
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useInsets } from '../../platform/safeArea.js';
 
 /** The dimmed layer under a sheet or a dialog. Tapping it, Escape and Android's Back all close it. */
 export function Overlay({ title, centered, onClose, children }) {
-  const insets = useSafeAreaInsets();
+  const insets = useInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
         <View
           className={`flex-1 items-center bg-scrim ${centered ? 'justify-center px-4 pb-4' : 'justify-end'}`}
-          style={{ paddingTop: insets.top + 24 }}
+          style={{ paddingTop: insets.top }}
         >
+          <View className="h-6" />
           {children}
           <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
         </View>

@@ -1,10 +1,10 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useLocale } from '../../hooks/useLocale.js';
+import { useInsets } from '../../platform/safeArea.js';
 import { setPageTitle } from '../../platform/system.js';
 import { selectIsOffline } from '../../store/connection.js';
 import { IconButton } from './IconButton.js';
@@ -12,20 +12,28 @@ import { OfflineBanner } from './OfflineBanner.js';
 import { Text } from './Text.js';
 
 const FILL = { flex: 1 };
+
 // A browser resizes the page for its keyboard.
-const Frame = Platform.OS === 'web' ? View : KeyboardAvoidingView;
+const AboveKeyboard = ({ children }) =>
+  Platform.OS === 'web' ? (
+    children
+  ) : (
+    <KeyboardAvoidingView behavior="padding" style={FILL}>
+      {children}
+    </KeyboardAvoidingView>
+  );
 
 /** Every screen's frame. A tab has no `back`. `pageTitle` names the browser's tab, where it differs from `title`. */
 export function Screen({ title, pageTitle = title, subtitle, actions, back = true, children }) {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
+  const insets = useInsets();
   const offline = useSelector(selectIsOffline);
   const titleSize = useIsNarrow() ? 'base' : 'lg';
   useFocusEffect(useCallback(() => setPageTitle(pageTitle), [pageTitle]));
 
   return (
-    <Frame behavior="padding" style={FILL}>
+    <AboveKeyboard>
       <View className="flex-1 bg-page" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
         <View className="border-b-2 border-gold bg-surface" style={{ paddingTop: insets.top }}>
           <View className={`min-h-12 flex-row items-center gap-1 pr-1 ${back ? 'pl-1' : 'pl-4'}`}>
@@ -46,6 +54,6 @@ export function Screen({ title, pageTitle = title, subtitle, actions, back = tru
         {offline && <OfflineBanner />}
         {children}
       </View>
-    </Frame>
+    </AboveKeyboard>
   );
 }

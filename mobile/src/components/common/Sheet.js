@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Keyboard, ScrollView, View, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCramped } from '../../hooks/useIsCramped.js';
 import { useLocale } from '../../hooks/useLocale.js';
+import { useInsets } from '../../platform/safeArea.js';
 import { readingWidth } from '../../styles/spacing.js';
 import { Button } from './Button.js';
 import { ButtonRow } from './ButtonRow.js';
@@ -32,7 +32,7 @@ function DiscardQuestion({ onDiscard, onCancel }) {
  */
 export function Sheet({ title, onClose, unsaved = false, scroll = true, footer, children }) {
   const { t } = useLocale();
-  const insets = useSafeAreaInsets();
+  const insets = useInsets();
   const wide = useWindowDimensions().width > readingWidth;
   const cramped = useIsCramped();
   const [isAsking, setAsking] = useState(false);

@@ -1,7 +1,7 @@
 import { plainText } from '@congress/core/text/markup.js';
 import { useDispatch } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
-import { shareLink } from '../../platform/system.js';
+import { shareLink } from '../../platform/share.js';
 import { showToast } from '../../store/toasts.js';
 import { IconButton } from '../common/IconButton.js';
 

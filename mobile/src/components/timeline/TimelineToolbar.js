@@ -21,7 +21,7 @@ export function TimelineToolbar({ days, day, onDay, zoom, onZoom }) {
       <ScrollView ref={row} horizontal showsHorizontalScrollIndicator={false}>
         <View role="radiogroup" aria-label={t('program.days')} className="flex-row gap-2 px-3">
           {days.map((option, index) => (
-            <View key={option} {...(option === firstDay && index > 0 && { onLayout: reveal })}>
+            <View key={option} onLayout={option === firstDay && index > 0 ? reveal : undefined}>
               <Pill
                 role="radio"
                 label={narrow ? t('program.day', { number: index + 1 }) : dayLabel(t, option, index)}

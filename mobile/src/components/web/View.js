@@ -1,8 +1,24 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { View as FullView } from 'react-native';
 import { domProps, isPlain, tagOf } from './domProps.js';
 
+function MeasuredView({ onLayout, ...props }) {
+  const element = useRef(null);
+  const report = useEffectEvent(([{ target }]) => {
+    const { offsetLeft: x, offsetTop: y, offsetWidth: width, offsetHeight: height } = target;
+    onLayout({ nativeEvent: { layout: { x, y, width, height } } });
+  });
+  useEffect(() => {
+    const observer = new ResizeObserver((entries) => report(entries));
+    observer.observe(element.current);
+    return () => observer.disconnect();
+  }, []);
+  return <div ref={element} {...domProps('view', props)} />;
+}
+
 export default function View(props) {
   if (!isPlain(props)) return <FullView {...props} />;
+  if (props.onLayout) return <MeasuredView {...props} />;
   const Tag = tagOf(props, 'div');
   return <Tag {...domProps('view', props)} />;
 }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 // react-native-web gives every element a dozen hooks for gestures and measuring, which most never use. These draw a
 // plain element instead, styled by `.view` in public/index.html, and hand the others to react-native-web.
 
-const PLAIN_PROP = /^(children|className|style|testID|role|id|tabIndex|aria-.+)$/;
+const PLAIN_PROP = /^(children|className|style|testID|role|id|tabIndex|onLayout|aria-.+)$/;
 // What React DOM reads as React Native does. Any other style goes through react-native-web's compiler.
 const SAME_IN_CSS = /^(top|left|(min|max)?(width|height)|padding(top|bottom|left|right)|\w*color|font(size|weight)|boxshadow)$/i;
 const TAGS = { main: 'main', navigation: 'nav' };

@@ -6,7 +6,9 @@ import { readRecords } from './stored.js';
 
 export const restoreStars = () => async (dispatch, getState) => {
   const congressId = selectCongressId(getState());
-  dispatch(folderRead({ congressId, favorites: await readRecords(congressId, 'favorites') }));
+  const favorites = await readRecords(congressId, 'favorites');
+  const folder = selectFolder(getState());
+  if (!folder.ready && folder.congressId === congressId) dispatch(folderRead({ congressId, favorites }));
 };
 
 const selectByTarget = createSelector([(state) => selectFolder(state).favorites], (favorites) => {
