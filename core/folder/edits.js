@@ -6,6 +6,10 @@ import { joinHistories } from './history.js';
 
 const NAMESPACE = '6f1d0c52-8a47-4b0e-9c35-2e7b5d9a41c8';
 
+let run;
+/** Begins this run's change ids. Two phones restored from one backup hold the same ids, and must not both go on with them. */
+const thisRun = () => (run ??= randomId().slice(-10));
+
 /** The same name gives the same id on every device and on the server. */
 export const idFromName = (name) => derivedId(JSON.stringify(name), NAMESPACE);
 
@@ -17,7 +21,7 @@ export const favoriteId = (targetType, targetId) => idFromName(['favorite', targ
  */
 export function editRecord(previous, fields, now = Date.now()) {
   const stamp = Math.max(now, previous.updatedAt ? Date.parse(previous.updatedAt) + 1 : 0);
-  const changeId = previous.changeId ?? randomId().slice(-12);
+  const changeId = previous.changeId?.startsWith(thisRun()) ? previous.changeId : thisRun() + randomId().slice(-6);
   return {
     ...previous,
     deleted: false,

@@ -1,8 +1,8 @@
 // Clocks cannot tell whether an edit was made on top of another or beside it, so each record carries a history:
 // the changes that it accounts for, as `[changeId, stamp]` pairs. The last pair is the change that made this version.
 //
-// All the edits that a device makes to a record until the server confirms them share one change id, with rising
-// stamps. Typing on after a lost reply therefore does not conflict with itself.
+// All the edits that one run of the app makes to a record until the server confirms them share one change id, with
+// rising stamps. Typing on after a lost reply therefore does not conflict with itself.
 
 /** A version older than this many changes looks like a conflict, which costs a spare copy of a note and loses nothing. */
 export const MAX_HISTORY = 100;

@@ -161,3 +161,13 @@ test('an edit that loses to a note with a full history leaves the queue', async 
   expect(countQueued(a.folder)).toBe(0);
   expect(a.texts()).toEqual(['busy', 'offline']);
 });
+
+test('two phones restored from one backup both keep what they add to a note that was never sent', async () => {
+  const made = createNote({ text: 'from the backup' }, a.clock());
+  const backedUp = { ...made, changeId: 'earlier-run', history: [['earlier-run', Date.parse(made.updatedAt)]] };
+  a.put('notes', editRecord(backedUp, { text: 'old phone' }, a.clock()));
+  b.put('notes', editRecord(backedUp, { text: 'new phone' }, b.clock() + 1000));
+  await settle();
+  const texts = Object.values(a.folder.notes).map((note) => note.text);
+  expect(texts.sort()).toEqual(['new phone', 'old phone', 'original']);
+});
