@@ -1,4 +1,5 @@
 import { perProgram } from '../program/lookups.js';
+import { finish } from '../search/segment.js';
 import { familyNameFirst, KANA_ROWS, kanaRowOf, sortKey } from './sortKeys.js';
 
 /** In Japanese, the group of names in Latin letters. */
@@ -35,34 +36,42 @@ const ORDERS = {
   },
 };
 
-function arrange(program, { groups, place }) {
+const inOrder = (a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : a.row - b.row);
+
+function* arrange(program, { groups, place }) {
   const members = new Map(groups.map((id) => [id, []]));
-  program.people.forEach((person, row) => {
+  for (let row = 0; row < program.people.length; row += 1) {
+    const person = program.people[row];
     const { group, key } = place(person);
     members.get(group).push({ person, key, row });
-  });
-  const inOrder = (a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : a.row - b.row);
-  return groups
-    .map((id) => ({
-      id,
-      people: members
-        .get(id)
-        .sort(inOrder)
-        .map((entry) => entry.person),
-    }))
-    .filter((group) => group.people.length > 0);
+    yield;
+  }
+  const arranged = [];
+  for (const [id, entries] of members) {
+    if (entries.length > 0) arranged.push({ id, people: entries.sort(inOrder).map((entry) => entry.person) });
+    yield;
+  }
+  return arranged;
 }
 
-const GROUPS = {
-  ja: perProgram((program) => arrange(program, ORDERS.ja)),
-  en: perProgram((program) => arrange(program, ORDERS.en)),
-};
+const workFor = (order) => perProgram((program) => ({ steps: arrange(program, order), groups: undefined }));
+const WORK = { ja: workFor(ORDERS.ja), en: workFor(ORDERS.en) };
+
+/** A generator that returns `nameGroups`, pausing often. It goes on from wherever an earlier one was left. */
+export function* prepareNameGroups(program, language) {
+  const work = WORK[language](program);
+  while (!work.groups) {
+    work.groups = work.steps.next().value;
+    yield;
+  }
+  return work.groups;
+}
 
 /**
  * Everyone in the program, once, as `{id, people}` groups that are not empty. In Japanese the ids are the kana rows
  * あ to わ, LATIN and OTHER; in English, A to Z by family name and OTHER.
  */
-export const nameGroups = (program, language) => GROUPS[language](program);
+export const nameGroups = (program, language) => finish(prepareNameGroups(program, language));
 
 /**
  * Groups as list rows, `{group}` before each group's `{person}` rows, with the row at which each group `starts`.

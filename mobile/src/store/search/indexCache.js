@@ -1,11 +1,7 @@
 import { packIndex, unpackIndex } from '@congress/core/search/packing.js';
 import { INDEX_FORMAT } from '@congress/core/search/programIndex.js';
 import { readIndex, writeIndex } from '../../platform/searchCache.js';
-
-// Short enough that typing stays smooth while an index is built.
-const SLICE_MS = 24;
-
-const nextFrame = () => new Promise((resolve) => setTimeout(resolve));
+import { inSlices } from '../inSlices.js';
 
 async function readStored(name, key) {
   try {
@@ -25,15 +21,8 @@ export async function loadIndex({ name, editions, steps, isWanted = () => true }
   const stored = await readStored(name, key);
   if (stored) return stored;
 
-  for (; isWanted(); await nextFrame()) {
-    const deadline = Date.now() + SLICE_MS;
-    do {
-      const { done, value: index } = steps.next();
-      if (!done) continue;
-      // It is only a cache: on a full disk search still works, and the next launch builds it again.
-      writeIndex(name, key, packIndex(index)).catch(() => {});
-      return index;
-    } while (Date.now() < deadline);
-  }
-  return null;
+  const index = await inSlices(steps, isWanted);
+  // It is only a cache: on a full disk search still works, and the next launch builds it again.
+  if (index) writeIndex(name, key, packIndex(index)).catch(() => {});
+  return index;
 }
