@@ -35,3 +35,19 @@ export function withTimeHeadings(sessions) {
   }
   return { rows, headingIndices };
 }
+
+/**
+ * The row of `withTimeHeadings` to open at: the latest heading with a session that is running at `now`, or else the
+ * next to come. Before the first session and after the last, it is the top.
+ */
+export function rowAtTime(rows, now) {
+  let heading = 0;
+  let running;
+  for (let index = 0; index < rows.length; index += 1) {
+    const { session, heading: start } = rows[index];
+    if (!session && Date.parse(start) > now) return running ?? index;
+    if (!session) heading = index;
+    else if (Date.parse(session.end) > now) running = heading;
+  }
+  return running ?? 0;
+}

@@ -1,8 +1,8 @@
-import { withTimeHeadings } from '@congress/core/program/filters.js';
+import { rowAtTime, withTimeHeadings } from '@congress/core/program/filters.js';
 import { plainText } from '@congress/core/text/markup.js';
 import { clockOf, formatSpan } from '@congress/core/time/clock.js';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useMemo } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
@@ -52,11 +52,12 @@ const SessionCard = memo(function SessionCard({ session, program, onOpen }) {
 const keyOf = (row) => row.key;
 const typeOf = (row) => (row.session ? 'session' : 'heading');
 
-/** Sorted sessions under sticky time headings. Other props go to the List. */
-export function SessionList({ sessions, ...props }) {
+/** Sorted sessions under sticky time headings. With `fromNow` it opens at the current time. Other props go to the List. */
+export function SessionList({ sessions, fromNow = false, ...props }) {
   const program = useProgram();
   const navigation = useNavigation();
   const { rows, headingIndices } = useMemo(() => withTimeHeadings(sessions), [sessions]);
+  const [opensAt] = useState(() => (fromNow && rowAtTime(rows, Date.now())) || undefined);
   const open = useCallback((id) => navigation.push('Session', { id }), [navigation]);
   const renderItem = useCallback(
     ({ item }) =>
@@ -73,6 +74,7 @@ export function SessionList({ sessions, ...props }) {
       keyExtractor={keyOf}
       getItemType={typeOf}
       stickyHeaderIndices={headingIndices}
+      initialScrollIndex={opensAt}
       renderItem={renderItem}
       {...props}
     />

@@ -55,6 +55,8 @@ export function ProgramScreen() {
         // A new list starts at the top and draws one screenful. Filters inside it must not be drawn anew, or lose focus.
         key={fixed ? JSON.stringify(filters) : 'with filters'}
         sessions={sessions}
+        // Filtered sessions are shown from the first, and so are filters that scroll with the list.
+        fromNow={fixed && !filtering}
         ListHeaderComponent={
           fixed ? null : (
             <>
