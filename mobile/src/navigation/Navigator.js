@@ -14,7 +14,7 @@ import { linkSource } from '../platform/system.js';
 import { TimelineScreen } from '../screens/timeline/TimelineScreen.js';
 import { latePart, lateScreen, startLoadingLateParts } from './late.js';
 import { createBottomTabNavigator, createStackNavigator } from './navigators.js';
-import { PAGES, TABS, linkConfig } from './routes.js';
+import { PAGES, TABS, linkConfig, stateFromPath } from './routes.js';
 import { TabBar } from './TabBar.js';
 
 const Stack = createStackNavigator();
@@ -74,7 +74,7 @@ export function Navigator() {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }),
     [colors],
   );
-  const [linking] = useState(() => ({ ...linkSource(), config: linkConfig }));
+  const [linking] = useState(() => ({ ...linkSource(), config: linkConfig, getStateFromPath: stateFromPath }));
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={NO_DOCUMENT_TITLE}>
       <Stack.Navigator layout={framed} screenLayout={guarded} screenOptions={OPTIONS}>

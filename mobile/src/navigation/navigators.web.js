@@ -9,7 +9,11 @@ function Layer({ shown, descriptor }) {
   const [wasShown, setWasShown] = useState(shown);
   if (shown && !wasShown) setWasShown(true);
   return (
-    <div aria-hidden={!shown} className="absolute inset-0 flex flex-col" style={shown ? { zIndex: 1 } : { zIndex: 0, contentVisibility: 'hidden' }}>
+    <div
+      aria-hidden={!shown}
+      className="absolute inset-0 flex flex-col"
+      style={shown ? { zIndex: 1 } : { zIndex: 0, contentVisibility: 'hidden' }}
+    >
       {wasShown && descriptor.render()}
     </div>
   );

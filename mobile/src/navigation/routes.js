@@ -1,3 +1,5 @@
+import { getStateFromPath } from '@react-navigation/native';
+
 // Every screen by its address. All but Timeline are drawn by the part of the same name in lateParts.js.
 
 export const TABS = {
@@ -29,6 +31,17 @@ export const PAGES = {
   Changes: 'more/changes',
   NotFound: '*',
 };
+
+// The tab to lay under a page that a link opens, by the start of the page's address. Otherwise it is the Timeline.
+const HOME_TABS = { more: 'More', folder: 'Folder' };
+
+export function stateFromPath(path, config) {
+  const state = getStateFromPath(path, config);
+  const screen = HOME_TABS[path.match(/[^/?]+/)?.[0]];
+  if (!(screen && state?.routes.length > 1)) return state;
+  const [tabs, ...pages] = state.routes;
+  return { ...state, routes: [{ ...tabs, state: { routes: [{ name: screen }] } }, ...pages] };
+}
 
 export const linkConfig = {
   // Under a screen opened by a link lie the tabs, so that Back has somewhere to go.
