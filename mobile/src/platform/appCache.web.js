@@ -20,7 +20,8 @@ export async function cacheApp(onNewBuild) {
     hadBuild = true;
   };
 
-  const registration = await workers.register('/sw.js');
+  // Registering again would wait for an install that another tab began, and leave no time to load this tab's scripts.
+  const registration = (await workers.getRegistration()) ?? (await workers.register('/sw.js'));
   const adopt = async (worker) => {
     if (workers.controller) await loadAllScripts();
     const takeOver = () => worker.state === 'installed' && worker.postMessage({ type: 'SKIP_WAITING' });
