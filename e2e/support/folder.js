@@ -35,8 +35,6 @@ export function storeFolder(page, folder) {
   return page.evaluate((entries) => entries.forEach(([key, text]) => localStorage.setItem(key, text)), pairs);
 }
 
-export { button } from './test.js';
-
 export const openSegment = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 export const noteInput = (page) => page.getByRole('textbox', { name: 'Note text' });
