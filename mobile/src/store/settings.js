@@ -29,9 +29,7 @@ export const applyLanguage = () => (_, getState) => {
 
 export const loadSettings = () => async (dispatch) => {
   const stored = await readValues(PREFIX).catch(() => []);
-  dispatch(
-    settingsChanged(Object.fromEntries(stored.map(([key, value]) => [key.slice(PREFIX.length), value]))),
-  );
+  dispatch(settingsChanged(Object.fromEntries(stored.map(([key, value]) => [key.slice(PREFIX.length), value]))));
   dispatch(applyLanguage());
 };
 

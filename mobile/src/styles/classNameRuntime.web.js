@@ -17,11 +17,13 @@ function withStyles(type, props) {
   if (typeof type !== 'object' || !(props.className || props.contentContainerClassName)) return props;
   const { className, contentContainerClassName, ...rest } = props;
   if (className) rest.style = [styleOf(className), props.style];
-  if (contentContainerClassName) rest.contentContainerStyle = [styleOf(contentContainerClassName), props.contentContainerStyle];
+  if (contentContainerClassName)
+    rest.contentContainerStyle = [styleOf(contentContainerClassName), props.contentContainerStyle];
   return rest;
 }
 
 export { Fragment, createElement } from 'react';
 export const jsx = (type, props, key) => reactJsx(type, withStyles(type, props), key);
 export const jsxs = (type, props, key) => reactJsxs(type, withStyles(type, props), key);
-export const createInteropElement = (type, props, ...children) => create(type, props && withStyles(type, props), ...children);
+export const createInteropElement = (type, props, ...children) =>
+  create(type, props && withStyles(type, props), ...children);

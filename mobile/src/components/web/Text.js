@@ -1,9 +1,10 @@
 import { domProps, tagOf } from './domProps.js';
 
-/** In a browser all text can be selected, and its size follows the browser's. */
-export default function Text({ numberOfLines, selectable: _, allowFontScaling: __, ...props }) {
+/** In a browser all text follows the browser's font size. */
+export default function Text({ numberOfLines, selectable, allowFontScaling: _, ...props }) {
   const Tag = tagOf(props, 'span');
-  const attributes = domProps(numberOfLines === 1 ? 'one-line' : numberOfLines ? 'some-lines' : '', props);
+  const cut = numberOfLines === 1 ? 'one-line' : numberOfLines ? 'some-lines' : '';
+  const attributes = domProps(selectable ? `${cut} select-text` : cut, props);
   if (numberOfLines > 1) attributes.style = { ...attributes.style, WebkitLineClamp: numberOfLines };
   return <Tag {...attributes} />;
 }

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { View as FullView } from 'react-native';
 import { domProps, isPlain, tagOf } from './domProps.js';
+import { FullView } from './full.js';
 
 function MeasuredView({ onLayout, ...props }) {
   const element = useRef(null);

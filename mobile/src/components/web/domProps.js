@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { compileStyle } from './full.js';
 
 // On the web, the app's own View, Text and ScrollView are the files beside this one (see metro.config.js).
 // react-native-web gives every element a dozen hooks for gestures and measuring, which most never use. These draw a
@@ -6,7 +6,8 @@ import { StyleSheet } from 'react-native';
 
 const PLAIN_PROP = /^(children|className|style|testID|role|id|tabIndex|onLayout|aria-.+)$/;
 // What React DOM reads as React Native does. Any other style goes through react-native-web's compiler.
-const SAME_IN_CSS = /^(top|left|(min|max)?(width|height)|padding(top|bottom|left|right)|\w*color|font(size|weight)|boxshadow)$/i;
+const SAME_IN_CSS =
+  /^(top|left|(min|max)?(width|height)|padding(top|bottom|left|right)|\w*color|font(size|weight)|boxshadow)$/i;
 const TAGS = { main: 'main', navigation: 'nav' };
 
 const allKeys = (object, pattern) => Object.keys(object).every((key) => pattern.test(key));
@@ -19,7 +20,7 @@ export function tagOf({ role, 'aria-level': level }, otherwise) {
 
 function compile(style) {
   const asItIs = !style || (!Array.isArray(style) && allKeys(style, SAME_IN_CSS));
-  return asItIs ? ['', style || undefined] : StyleSheet(style);
+  return asItIs ? ['', style || undefined] : compileStyle(style);
 }
 
 /** React Native's props as those of an element with the classes `base`. */
