@@ -35,12 +35,16 @@ export const PAGES = {
 // The tab to lay under a page that a link opens, by the start of the page's address. Otherwise it is the Timeline.
 const HOME_TABS = { more: 'More', folder: 'Folder' };
 
+const tabState = (name) => ({ routes: [{ name }] });
+
 export function stateFromPath(path, config) {
+  // The usual launch need not wait for a pattern to be made of every address.
+  if (/^\/?(timeline)?$/.test(path)) return { routes: [{ name: 'Tabs', state: tabState('Timeline') }] };
   const state = getStateFromPath(path, config);
   const screen = HOME_TABS[path.match(/[^/?]+/)?.[0]];
   if (!(screen && state?.routes.length > 1)) return state;
   const [tabs, ...pages] = state.routes;
-  return { ...state, routes: [{ ...tabs, state: { routes: [{ name: screen }] } }, ...pages] };
+  return { ...state, routes: [{ ...tabs, state: tabState(screen) }, ...pages] };
 }
 
 export const linkConfig = {

@@ -1,27 +1,16 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { KeyboardAvoidingView, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useInsets } from '../../platform/safeArea.js';
 import { setPageTitle } from '../../platform/system.js';
 import { selectIsOffline } from '../../store/connection.js';
+import { AboveKeyboard } from './AboveKeyboard.js';
 import { IconButton } from './IconButton.js';
 import { OfflineBanner } from './OfflineBanner.js';
 import { Text } from './Text.js';
-
-const FILL = { flex: 1 };
-
-// A browser resizes the page for its keyboard.
-const AboveKeyboard = ({ children }) =>
-  Platform.OS === 'web' ? (
-    children
-  ) : (
-    <KeyboardAvoidingView behavior="padding" style={FILL}>
-      {children}
-    </KeyboardAvoidingView>
-  );
 
 /** Every screen's frame. A tab has no `back`. `pageTitle` names the browser's tab, where it differs from `title`. */
 export function Screen({ title, pageTitle = title, subtitle, actions, back = true, children }) {
