@@ -112,3 +112,17 @@ test('at 320 px and 200% text, a 100-character title wraps and every action can 
     expect(x + width).toBeLessThanOrEqual(320);
   }
 });
+
+test('during the congress the list opens at the current time, and its heading stays in view', async ({
+  page,
+  sample,
+}) => {
+  await page.clock.setFixedTime(new Date('2027-07-17T14:15:00+09:00'));
+  await page.goto(`${sample.url}/sessions`);
+  const session = page.getByTestId('session-SY2');
+  await expect(session).toBeInViewport({ ratio: 1 });
+  await session.hover();
+  await page.mouse.wheel(0, 300);
+  await expect(session).not.toBeInViewport();
+  await expect(page.getByText('Sat, Jul 17 14:10').first()).toBeInViewport();
+});

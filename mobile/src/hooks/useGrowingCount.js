@@ -1,4 +1,5 @@
 import { startTransition, useEffect, useState } from 'react';
+import { afterPaint } from '../platform/afterPaint.js';
 
 const STEP = 20;
 
@@ -7,8 +8,7 @@ export function useGrowingCount(total, first) {
   const [count, setCount] = useState(first);
   useEffect(() => {
     if (count >= total) return undefined;
-    const timer = setTimeout(() => startTransition(() => setCount(count + STEP)), 50);
-    return () => clearTimeout(timer);
+    return afterPaint(() => startTransition(() => setCount(count + STEP)));
   }, [count, total]);
   return count;
 }

@@ -4,7 +4,7 @@ import {
   StackActions,
   getFocusedRouteNameFromRoute,
 } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { ErrorBoundary } from '../components/common/ErrorBoundary.js';
 import { useColors } from '../hooks/useColors.js';
@@ -50,16 +50,17 @@ function loadTheRest() {
 
 function Frame({ state, navigation, children }) {
   useEffect(() => afterPaint(loadTheRest), []);
+  const showTab = useCallback(
+    (screen) => navigation.dispatch(StackActions.popTo('Tabs', { screen, merge: true })),
+    [navigation],
+  );
   return (
     <View className="flex-1">
       <View role="main" className="flex-1">
         {children}
         <ToastHost />
       </View>
-      <TabBar
-        current={getFocusedRouteNameFromRoute(state.routes[0]) ?? 'Timeline'}
-        onSelect={(screen) => navigation.dispatch(StackActions.popTo('Tabs', { screen, merge: true }))}
-      />
+      <TabBar current={getFocusedRouteNameFromRoute(state.routes[0]) ?? 'Timeline'} onSelect={showTab} />
       <UnlockSheet />
       <Background navigation={navigation} />
     </View>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, View, useWindowDimensions } from 'react-native';
 import { Icon } from '../components/common/Icon.js';
 import { Touchable } from '../components/common/Touchable.js';
@@ -13,7 +14,7 @@ import { TABS } from './routes.js';
 const UnreadBadge = latePart('UnreadBadge');
 
 /** Shown under every screen, so that the timeline is one tap away from the deepest abstract. */
-export function TabBar({ current, onSelect }) {
+export const TabBar = memo(function TabBar({ current, onSelect }) {
   const { t } = useLocale();
   const colors = useColors();
   const insets = useInsets();
@@ -57,4 +58,4 @@ export function TabBar({ current, onSelect }) {
       </View>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { createElement, useEffect, useSyncExternalStore } from 'react';
+import { createElement, memo, useEffect, useSyncExternalStore } from 'react';
 import { Failure } from '../components/common/Failure.js';
 import { Skeleton } from '../components/common/Skeleton.js';
 import { reloadApp } from '../platform/appCache.js';
@@ -36,10 +36,10 @@ const draw = (module, name, props) => <module.Themed>{createElement(module.parts
 
 /** A component of lateParts.js, which draws nothing until they have loaded. */
 export const latePart = (name) =>
-  function LatePart(props) {
+  memo(function LatePart(props) {
     const { module } = useLateParts();
     return module ? draw(module, name, props) : null;
-  };
+  });
 
 /** A screen of lateParts.js, which asks for them at once. */
 export const lateScreen = (name) =>

@@ -33,7 +33,7 @@ export const PAGES = {
 };
 
 // The tab to lay under a page that a link opens, by the start of the page's address. Otherwise it is the Timeline.
-const HOME_TABS = { more: 'More', folder: 'Folder' };
+const HOME_TABS = { more: 'More', people: 'More', folder: 'Folder' };
 
 const tabState = (name) => ({ routes: [{ name }] });
 

@@ -3,7 +3,7 @@ import { Virtualizer } from 'virtua';
 import { useSettled } from '../../hooks/useSettled.js';
 
 /** In px, for rows not yet measured. */
-const ROW_HEIGHT = 90;
+const ROW_HEIGHT = 80;
 /** In px beyond each edge, so that neither a swipe nor the Tab key outruns the drawing. */
 const SPARE = 400;
 const HEADER = [0];

@@ -7,7 +7,7 @@ import { Pill } from '../common/Pill.js';
 /** A row shows this many pills and the chosen ones. The sheet behind its first pill holds them all. */
 const PILLS_IN_ROW = 12;
 /** As many as fill a phone's width, for the first paint. */
-const FIRST_PILLS = 4;
+const FIRST_PILLS = 3;
 
 const OptionPill = memo(function OptionPill({ filter, option, selected, onToggle }) {
   return (

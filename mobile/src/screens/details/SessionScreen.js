@@ -19,7 +19,7 @@ import { useProgram } from '../../hooks/useProgram.js';
 import { NotFoundScreen } from '../NotFoundScreen.js';
 
 function Talks({ program, ids }) {
-  const count = useGrowingCount(ids.length, 3);
+  const count = useGrowingCount(ids.length, 2);
   return ids.slice(0, count).map((id) => <TalkCard key={id} talk={program.talk(id)} />);
 }
 
