@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef } from 'react';
-import { domProps, tagOf } from './domProps.js';
+import { domProps } from './domProps.js';
 
 /** A browser keeps its own keyboard and paces its own scroll events. */
 export default function ScrollView({
@@ -19,11 +19,10 @@ export default function ScrollView({
   const report = ({ currentTarget: { scrollLeft: x, scrollTop: y } }) =>
     onScroll({ nativeEvent: { contentOffset: { x, y } } });
 
-  const Tag = tagOf(props, 'div');
   const look = `view ${horizontal ? 'scrolls-across' : 'scrolls-down'} ${showsHorizontalScrollIndicator ? '' : 'no-bar'}`;
   return (
-    <Tag ref={area} onScroll={onScroll && report} {...domProps(look, props)}>
+    <div ref={area} onScroll={onScroll && report} {...domProps(look, props)}>
       <div className={`view ${horizontal ? 'flex-row' : ''} ${contentContainerClassName}`}>{children}</div>
-    </Tag>
+    </div>
   );
 }

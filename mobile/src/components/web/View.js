@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { createElement, useEffect, useEffectEvent, useRef } from 'react';
 import { domProps, isPlain, tagOf } from './domProps.js';
 import { FullView } from './full.js';
 
@@ -19,6 +19,5 @@ function MeasuredView({ onLayout, ...props }) {
 export default function View(props) {
   if (!isPlain(props)) return <FullView {...props} />;
   if (props.onLayout) return <MeasuredView {...props} />;
-  const Tag = tagOf(props, 'div');
-  return <Tag {...domProps('view', props)} />;
+  return createElement(tagOf(props, 'div'), domProps('view', props));
 }

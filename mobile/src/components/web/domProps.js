@@ -2,7 +2,7 @@ import { compileStyle } from './full.js';
 
 // On the web, the app's own View, Text and ScrollView are the files beside this one (see metro.config.js).
 // react-native-web gives every element a dozen hooks for gestures and measuring, which most never use. These draw a
-// plain element instead, styled by `.view` in public/index.html, and hand the others to react-native-web.
+// plain element instead, styled in public/index.html. A View with any other prop is still react-native-web's.
 
 const PLAIN_PROP = /^(children|className|style|testID|role|id|tabIndex|onLayout|aria-.+)$/;
 // What React DOM reads as React Native does. Any other style goes through react-native-web's compiler.
