@@ -1,7 +1,7 @@
-import { perProgram } from '../program/lookups.js';
+import { perProgramInSteps } from '../program/inSteps.js';
 import { fold } from '../text/fold.js';
 
-const collect = perProgram((program) => {
+const collect = perProgramInSteps(function* (program) {
   const byId = new Map();
   const bySpelling = new Map();
   const byPerson = new Map();
@@ -23,7 +23,10 @@ const collect = perProgram((program) => {
     byPerson.set(personId, [...(byPerson.get(personId) ?? []), affiliation]);
   }
 
-  for (const person of program.people) add(person.id, person.affiliation, person.affiliationEn);
+  for (const person of program.people) {
+    add(person.id, person.affiliation, person.affiliationEn);
+    yield;
+  }
   for (const session of program.sessions) {
     session.chairIds.forEach((id, place) => add(id, session.chairDetails[place]?.affiliation ?? ''));
   }
@@ -32,9 +35,12 @@ const collect = perProgram((program) => {
       for (const at of talk.authorAffiliations[place] ?? [])
         add(id, talk.affiliations[at] ?? '', talk.affiliationsEn[at]);
     });
+    yield;
   }
   return { byId, byPerson };
 });
+
+export const prepareAffiliations = collect.prepare;
 
 /**
  * Every affiliation that someone appears under, as `{id, nameJa, nameEn, spellingsEn, personIds}` by id. The id is the

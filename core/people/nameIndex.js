@@ -1,5 +1,4 @@
-import { perProgram } from '../program/lookups.js';
-import { finish } from '../search/segment.js';
+import { perProgramInSteps } from '../program/inSteps.js';
 import { familyNameFirst, KANA_ROWS, kanaRowOf, sortKey } from './sortKeys.js';
 
 /** In Japanese, the group of names in Latin letters. */
@@ -54,24 +53,16 @@ function* arrange(program, { groups, place }) {
   return arranged;
 }
 
-const workFor = (order) => perProgram((program) => ({ steps: arrange(program, order), groups: undefined }));
-const WORK = { ja: workFor(ORDERS.ja), en: workFor(ORDERS.en) };
+const arranger = (order) => perProgramInSteps((program) => arrange(program, order));
+const GROUPS = { ja: arranger(ORDERS.ja), en: arranger(ORDERS.en) };
 
-/** A generator that returns `nameGroups`, pausing often. It goes on from wherever an earlier one was left. */
-export function* prepareNameGroups(program, language) {
-  const work = WORK[language](program);
-  while (!work.groups) {
-    work.groups = work.steps.next().value;
-    yield;
-  }
-  return work.groups;
-}
+export const prepareNameGroups = (program, language) => GROUPS[language].prepare(program);
 
 /**
  * Everyone in the program, once, as `{id, people}` groups that are not empty. In Japanese the ids are the kana rows
  * あ to わ, LATIN and OTHER; in English, A to Z by family name and OTHER.
  */
-export const nameGroups = (program, language) => finish(prepareNameGroups(program, language));
+export const nameGroups = (program, language) => GROUPS[language](program);
 
 /**
  * Groups as list rows, `{group}` before each group's `{person}` rows, with the row at which each group `starts`.

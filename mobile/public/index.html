@@ -90,6 +90,14 @@
       .icon::before {
         content: attr(data-glyph);
       }
+      /* For src/platform/prepareFonts.web.js. */
+      .font-sample {
+        position: fixed;
+        visibility: hidden;
+      }
+      .font-sample::before {
+        content: 'A1あア心';
+      }
     </style>
   </head>
   <body>

@@ -6,7 +6,6 @@ import { Message } from '../../components/common/Message.js';
 import { Screen } from '../../components/common/Screen.js';
 import { ScrollPage } from '../../components/common/ScrollPage.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { usePreparedNames } from '../../hooks/usePreparedNames.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { serverAddress } from '../../platform/system.js';
 import { selectUnreadCount } from '../../store/notices/selectors.js';
@@ -19,7 +18,6 @@ export function MoreScreen({ navigation }) {
   const program = useProgram();
   const unread = useSelector(selectUnreadCount);
   const offline = useSelector(selectOfflineStatus);
-  usePreparedNames();
   const row = (route, icon, title, count) => (
     <MenuRow icon={icon} title={title} count={count} onPress={() => navigation.push(route)} />
   );

@@ -1,0 +1,2 @@
+/** A phone's fonts are built into the app. */
+export const prepareFonts = () => [];
