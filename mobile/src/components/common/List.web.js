@@ -2,8 +2,6 @@ import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { Virtualizer } from 'virtua';
 import { useSettled } from '../../hooks/useSettled.js';
 
-/** In px, for rows not yet measured. */
-const ROW_HEIGHT = 80;
 /** In px beyond each edge, so that neither a swipe nor the Tab key outruns the drawing. */
 const SPARE = 400;
 const HEADER = [0];
@@ -21,6 +19,7 @@ export function List({
   keyExtractor = (_, index) => index,
   stickyHeaderIndices,
   initialScrollIndex,
+  rowHeight = 100,
   ListHeaderComponent: header,
   ListEmptyComponent: empty,
   ListFooterComponent: footer,
@@ -35,9 +34,9 @@ export function List({
   useImperativeHandle(
     ref,
     () => ({
-      scrollToIndex: ({ index }) => list.current.scrollToIndex(index + 1),
-      scrollToOffset: ({ offset }) => list.current.scrollTo(offset),
-      getAbsoluteLastScrollOffset: () => list.current.scrollOffset,
+      scrollToIndex: ({ index }) => list.current?.scrollToIndex(index + 1),
+      scrollToOffset: ({ offset }) => list.current?.scrollTo(offset),
+      getAbsoluteLastScrollOffset: () => list.current?.scrollOffset ?? 0,
     }),
     [],
   );
@@ -64,6 +63,9 @@ export function List({
     );
   };
 
+  const length = data.length + 2;
+  // The first frame has about a screenful of plain rows, and so waits for nothing to be measured.
+  const isPlain = !opensAt && !settled;
   return (
     <div data-testid={testID} className="view scrolls-down block">
       {stickyHeaderIndices?.includes(stuck) && (
@@ -71,17 +73,21 @@ export function List({
           <div className={COLUMN}>{rowAt(stuck)}</div>
         </div>
       )}
-      <Virtualizer
-        ref={list}
-        data={{ length: data.length + 2 }}
-        itemSize={ROW_HEIGHT}
-        bufferSize={settled ? SPARE : 0}
-        // The header may hold the focus.
-        keepMounted={HEADER}
-        onScroll={stickyHeaderIndices && followHeadings}
-      >
-        {drawRow}
-      </Virtualizer>
+      {isPlain ? (
+        Array.from({ length: Math.min(length, Math.round(window.innerHeight / rowHeight)) }, drawRow)
+      ) : (
+        <Virtualizer
+          ref={list}
+          data={{ length }}
+          itemSize={rowHeight}
+          bufferSize={settled ? SPARE : 0}
+          // The header may hold the focus.
+          keepMounted={HEADER}
+          onScroll={stickyHeaderIndices && followHeadings}
+        >
+          {drawRow}
+        </Virtualizer>
+      )}
     </div>
   );
 }

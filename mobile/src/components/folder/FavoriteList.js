@@ -88,6 +88,7 @@ export function FavoriteList() {
   return (
     <List
       data={rows}
+      rowHeight={160}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => (row.group ? 'heading' : 'favorite')}

@@ -53,6 +53,7 @@ export function NameList({ only, words = NO_WORDS }) {
         ref={list}
         testID="names"
         data={rows}
+        rowHeight={80}
         getItemType={kindOf}
         renderItem={({ item }) =>
           item.person ? <NameRow id={item.person.id} context={context} onOpen={open} /> : <Heading group={item.group} />
