@@ -29,8 +29,8 @@ export function List({
   const settled = useSettled();
   const [stuck, setStuck] = useState(undefined);
   useLayoutEffect(() => {
-    if (opensAt) list.current.scrollToIndex(opensAt + 1);
-  }, [opensAt]);
+    if (opensAt) list.current?.scrollToIndex(opensAt + 1);
+  }, [opensAt, settled]);
   useImperativeHandle(
     ref,
     () => ({
@@ -65,7 +65,11 @@ export function List({
 
   const length = data.length + 2;
   // The first frame has about a screenful of plain rows, and so waits for nothing to be measured.
-  const isPlain = !opensAt && !settled;
+  const drawScreenful = () => {
+    const first = opensAt ? opensAt + 1 : 0;
+    const count = Math.min(length - first, Math.round(window.innerHeight / rowHeight));
+    return Array.from({ length: count }, (_, row) => drawRow(_, first + row));
+  };
   return (
     <div data-testid={testID} className="view scrolls-down block">
       {stickyHeaderIndices?.includes(stuck) && (
@@ -73,8 +77,8 @@ export function List({
           <div className={COLUMN}>{rowAt(stuck)}</div>
         </div>
       )}
-      {isPlain ? (
-        Array.from({ length: Math.min(length, Math.round(window.innerHeight / rowHeight)) }, drawRow)
+      {!settled ? (
+        drawScreenful()
       ) : (
         <Virtualizer
           ref={list}
