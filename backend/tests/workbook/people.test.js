@@ -113,6 +113,28 @@ test.each([
   );
 });
 
+test.each([
+  ['山田 太郎（A大学）　佐藤 花子（B病院）', '', 'read as one name'],
+  ['山田太郎(A大学)佐藤花子(B病院)', '', 'read as one name'],
+  ['Ann Smith (Univ. A) Jan Roe (Univ. B)', '', 'read as one name'],
+  ['山田 太郎　佐藤 さくら', '', 'read as one name'],
+  ['山田太郎 佐藤花子', '', 'read as one name'],
+  ['Taro Yamada and Hanako Sato', '', 'read as one name'],
+  ['Taro Yamada1), and Hanako Sato2)', LIST, '"and Hanako Sato" was read as one name'],
+  ['Yamada T, Sato H', '', 'read as one name'],
+  ['山田 太郎2', '1A大学、2B病院', 'ends in a number'],
+  ['山田 太郎＊２', 'A大学*1、B病院*2', 'ends in a number'],
+])('authors %j with affiliations %j get a warning', async (authors, affiliations, cause) => {
+  const { errors, warnings } = await importTalks([{ authors, affiliations }]);
+  expect(errors).toEqual([]);
+  expect(warnings).toMatchObject([{ row: 2, column: 'authors', message: expect.stringContaining(cause) }]);
+});
+
+test('long and unusual names get no warning', async () => {
+  const authors = '山田 (佐藤) 花子; 勅使河原 健太郎; Smith, John A.; Ana de la Cruz Andrade; John Roe III, Jr.; 演者1';
+  expect(await importTalks([{ authors, affiliations: 'A大学 第2内科' }])).toMatchObject({ errors: [], warnings: [] });
+});
+
 test('English names and affiliations are matched by position', async () => {
   const { talks, people } = contentOf(
     await importTalks([

@@ -49,6 +49,20 @@ function holdsSeveral(name) {
   return japanese.length > 1 || (name.includes(',') && japanese.length + western.length > 1);
 }
 
+// Lists that lack a separator of ours. A long name or a study group can look the same, so these are only warned of.
+const LIST_SHAPES = [
+  // Taro Yamada and Hanako Sato
+  /(^| )(and|&) /,
+  // Yamada T, Sato H
+  / \p{Lu}{1,3}\.?, ?\p{L}+ \p{Lu}/u,
+  // 山田 太郎 佐藤 花子, or 山田太郎 佐藤花子
+  /\p{sc=Han} +\S+ +\p{sc=Han}+ +\S|\p{sc=Han}{4} +\p{sc=Han}{4}/u,
+  // 山田 太郎 (A大学) 佐藤 花子
+  /(\p{L} +\p{L}+|\p{sc=Han}{4}) ?\([^()]*\) ?\p{L}/u,
+];
+
+export const mayBeSeveral = (name) => LIST_SHAPES.some((shape) => shape.test(narrow(name)));
+
 function checkName(written, entry) {
   const name = narrow(written);
   const refuse = (cause) => {

@@ -6,6 +6,18 @@ import { checkDistinct } from './people.js';
 
 const NO_AUTHORS = { speakerIds: [], authorIds: [], affiliations: [], affiliationsEn: [], authorAffiliations: [] };
 
+/** Saving as CSV lowers raised numbers, which then pass for a part of the name and of the affiliation. */
+function checkBareNumber({ name }, list, row, field) {
+  const [number] = /\d+$/.exec(narrow(name)) ?? [];
+  if (!number) return;
+  const doubt = `${quote(name)} ends in a number. If it points to an affiliation, close it with a bracket`;
+  if (list.numbers) {
+    row.error(field, `${doubt}: 山田 太郎1).`);
+  } else if (narrow(list.names.join(' ')).match(/\d+/g)?.includes(number)) {
+    row.warn(field, `${doubt} in both cells: 山田 太郎1) and 1) A大学.`);
+  }
+}
+
 /** For each author, the positions in the affiliations cell that are theirs. */
 function pointIntoList(authors, list, row, field) {
   const numbers = list.numbers ?? list.names.map((_, index) => index + 1);
@@ -18,12 +30,7 @@ function pointIntoList(authors, list, row, field) {
     );
   }
   return authors.map((author) => {
-    if (list.numbers && /\d$/.test(narrow(author.name))) {
-      row.error(
-        field,
-        `${quote(author.name)} ends in a number. If it points to an affiliation, close it with a bracket: 山田 太郎1).`,
-      );
-    }
+    checkBareNumber(author, list, row, field);
     if (shared) return author.affiliation ? [] : list.names.map((_, index) => index);
     const missing = author.numbers.find((number) => !numbers.includes(number));
     if (missing === undefined) return author.numbers.map((number) => numbers.indexOf(number));

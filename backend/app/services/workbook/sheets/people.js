@@ -1,4 +1,4 @@
-import { identify } from '../cells/names.js';
+import { identify, mayBeSeveral } from '../cells/names.js';
 import { derivedId, spellingKey, toLine } from '../cells/text.js';
 import { quote } from '../report.js';
 
@@ -53,6 +53,14 @@ function warnOfUnused(listed, seen) {
   );
 }
 
+function warnOfOddName(name, row, field) {
+  const warn = (doubt) => row.warn(field, `${quote(name)} ${doubt}`);
+  if (/[?？〓]/.test(name))
+    warn('may have lost a character when it was saved as Shift_JIS. Save as .xlsx or "CSV UTF-8".');
+  if (/\p{Co}/u.test(name)) warn('has a user-defined character (外字), which phones cannot show. Use a standard one.');
+  if (mayBeSeveral(name)) warn('was read as one name. If it is part of a list, put only ; or 、 between people.');
+}
+
 /** Gathers the appearances of each name into one person. `rows` are those of the people sheet. */
 export function createPeople(rows) {
   const listed = readListed(rows);
@@ -63,11 +71,7 @@ export function createPeople(rows) {
     add({ key, name, nameEn }, affiliations, row, field) {
       if (!seen.has(key)) {
         seen.set(key, { id: derivedId('person', key), name, affiliations: new Map() });
-        if (/[?？〓]/.test(name))
-          row.warn(
-            field,
-            `${quote(name)} may have lost a character when it was saved as Shift_JIS. Save as .xlsx or "CSV UTF-8".`,
-          );
+        warnOfOddName(name, row, field);
       }
       const person = seen.get(key);
       if (nameEn) tally((person.namesEn ??= new Map()), nameEn);
