@@ -127,6 +127,12 @@ test("Windows' additions to Shift_JIS are read from their own bytes", async () =
   expect(contentOf(result).sessions[0].titleJa).toBe('髙﨑髙﨑①Ⅰ～');
 });
 
+test('a user-defined character of Shift_JIS in a name is warned of', async () => {
+  const start = shiftJis(`${HEADER.trim()},chairs\n${ROW}学会,渡`);
+  const { warnings } = await importSessionsFile(Buffer.concat([start, Buffer.from('f040', 'hex')]));
+  expect(warnings).toMatchObject([{ column: 'chairs', message: expect.stringContaining('外字') }]);
+});
+
 // As Latin-1, \x92 is written as the byte that Windows-1252 has for ’, \x85 for … and \x96 for –.
 test.each([
   'P\xe9rez',
@@ -145,6 +151,15 @@ test.each([
 ])('%j in Windows-1252 is refused for its encoding, and never read as Japanese', async (title) => {
   const result = await importSessionsFile(Buffer.from(`${HEADER}${ROW}${title}\n`, 'latin1'));
   expectRefusal(result, { sheet: 'sessions.csv' }, 'Windows-1252');
+});
+
+test.each([
+  ['ｾﾐﾅｰ in Shift_JIS', 'bed0c5b0'],
+  ['心脏康复 in GBK', 'd0c4d4e0bfb5b8b4'],
+  ['심장 재활 in EUC-KR', 'bdc9c0e520c0e7c8b0'],
+])('%s is refused for its encoding, and never read as other kanji', async (_title, hex) => {
+  const result = await importSessionsFile(Buffer.concat([Buffer.from(HEADER + ROW), Buffer.from(hex, 'hex')]));
+  expectRefusal(result, { sheet: 'sessions.csv' }, 'encoding cannot be told');
 });
 
 test.each(['学会', '第1会場', 'Q＆A', 'CPXのABC', 'ﾘﾊﾋﾞﾘ', 'COPD患者'])(
@@ -168,6 +183,12 @@ test.each([
   [
     'damaged UTF-8',
     Buffer.concat([Buffer.from(`${HEADER}${ROW}心不全の治療`), Buffer.from([0xff])]),
+    { sheet: 'sessions.csv' },
+    'or be damaged',
+  ],
+  [
+    'a Shift_JIS row added to UTF-8',
+    Buffer.concat([Buffer.from(`${HEADER}${ROW}心臓リハビリテーション\n`), shiftJis(`${ROW}運動療法`)]),
     { sheet: 'sessions.csv' },
     'or be damaged',
   ],
