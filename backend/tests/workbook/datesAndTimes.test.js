@@ -212,3 +212,20 @@ describe("Excel's own cells", () => {
     );
   });
 });
+
+describe('a time zone', () => {
+  const importZone = (timeZone) => importCsv(workbook({ congress: [{ id: 'c', nameJa: 'c', timeZone }] }));
+
+  test.each([
+    ['JST', 'Asia/Tokyo'],
+    ['ｊｓｔ', 'Asia/Tokyo'],
+    ['CET', 'CET'],
+    ['UTC', 'UTC'],
+  ])('written %s is %s', async (written, zone) => {
+    expect(contentOf(await importZone(written)).eventTimeZone).toBe(zone);
+  });
+
+  test.each(['BST', 'CST', 'IST'])('written %s is refused', async (written) => {
+    expectRefusal(await importZone(written), { column: 'timeZone' }, 'abbreviation');
+  });
+});

@@ -29,8 +29,14 @@ export function toId(cell) {
   return id;
 }
 
+// Node takes BST for Bangladesh, and CST for Chicago. GMT, CET, EET and WET are zones' own names.
+const ZONE_ABBREVIATION = /^(?!gmt|[cew]et)[a-z]{2}t$/i;
+
 export function toTimeZone(cell) {
-  const zone = narrow(toText(cell)) || 'Asia/Tokyo';
+  const zone = narrow(toText(cell));
+  if (/^(jst)?$/i.test(zone)) return 'Asia/Tokyo';
+  if (ZONE_ABBREVIATION.test(zone))
+    throw new Refusal(`${quote(zone)} is an abbreviation, which zones can share. Write a name such as Asia/Tokyo.`);
   if (!isTimeZone(zone)) throw new Refusal(`${quote(zone)} is not a time zone. Write a name such as Asia/Tokyo.`);
   return zone;
 }
