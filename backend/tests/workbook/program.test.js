@@ -188,3 +188,17 @@ test('the report is empty for a clean workbook, and passes no control character 
     expect([days, rooms, sessions, talks, result.abstracts].map(({ length }) => length)).toEqual(counts);
   });
 });
+
+test('a footnote under the rooms or the categories is warned of', async () => {
+  const { errors, warnings } = await importCsv(
+    workbook({
+      rooms: [{ nameJa: '第1会場' }, { nameJa: '注: 変更の場合あり' }],
+      categories: [{ nameJa: '講演' }, { nameJa: '以上' }],
+    }),
+  );
+  expect(errors).toEqual([]);
+  expect(warnings).toMatchObject([
+    { sheet: 'rooms.csv', row: 3, message: expect.stringContaining('No session has the room') },
+    { sheet: 'categories.csv', row: 3, message: expect.stringContaining('No session has the category "以上"') },
+  ]);
+});

@@ -48,6 +48,7 @@ async function readProgram(tables, images) {
   const sessions = readSessions(rows('sessions'), { rooms, categories, people: directory, timeAt });
   const talks = readTalks(rows('talks'), { sessions: tables.sessions && sessions, people: directory, timeAt });
   const people = directory.finish();
+  if (tables.sessions) for (const catalog of [rooms, categories]) catalog.warnOfUnused();
   checkBookings({ sessions, talks, rooms: rooms.records, categories: categories.records, people });
   return {
     content: {

@@ -10,6 +10,7 @@ export function createCatalog({ sheet, noun, rows, details }) {
   const records = [];
   const byName = new Map();
   const firstRow = new Map();
+  const unusedRows = new Map();
 
   function add(nameJa, nameEn, rest) {
     const record = { id: derivedId(noun, nameKey(nameJa)), nameJa, nameEn, ...rest };
@@ -31,7 +32,7 @@ export function createCatalog({ sheet, noun, rows, details }) {
       );
     } else {
       firstRow.set(nameKey(name), row.number);
-      add(name, nameEn, rest);
+      unusedRows.set(add(name, nameEn, rest), row);
     }
   }
 
@@ -47,6 +48,7 @@ export function createCatalog({ sheet, noun, rows, details }) {
     find(name, row, field) {
       const key = nameKey(name);
       const known = byName.get(key) ?? byEnglishName.get(key);
+      unusedRows.delete(known);
       if (known) return known;
       if (rows.length === 0) return add(name, '', details());
       row.error(
@@ -54,6 +56,14 @@ export function createCatalog({ sheet, noun, rows, details }) {
         `${quote(name)} is not in the ${sheetLabel(sheet)} sheet. Correct the name, or add the ${noun} there.`,
       );
       return undefined;
+    },
+
+    /** A name is all that a row needs, so a footnote passes for one. A room on a map needs no session. */
+    warnOfUnused() {
+      for (const [{ nameJa, floorMapId }, row] of unusedRows) {
+        if (floorMapId) continue;
+        row.warn('nameJa', `No session has the ${noun} ${quote(nameJa)}. Delete the row if it is not a ${noun}.`);
+      }
     },
   };
 }
