@@ -113,3 +113,7 @@ test('it never replaces an existing file', async () => {
   await expect(writeTemplate(scratch('.csv'))).rejects.toThrow('ends in .xlsx');
   expect(await readFile(path, 'utf8')).toBe('a week of work');
 });
+
+test('it asks for a file name when given a folder', async () => {
+  await expect(writeTemplate(scratch('/'))).rejects.toThrow('Nothing was written');
+});

@@ -30,6 +30,7 @@ const HELP_STYLE = {
 const FIRST_DATA_ROW = 3;
 const WRITE_FAULTS = {
   EEXIST: 'already exists. Choose a new file name, such as program-2.xlsx',
+  EISDIR: 'names a folder. Give a file name, such as program.xlsx',
   ENOENT: 'is in a folder that does not exist. Make the folder first',
 };
 
