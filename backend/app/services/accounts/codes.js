@@ -6,13 +6,12 @@ import {
   FAILURES_PER_DAY,
   TRIES_PER_CODE,
 } from '@congress/core/accounts/signIn.js';
+import { MINUTE } from '@congress/core/time/clock.js';
 import { writeTransaction } from '../../../database/transactions.js';
 import { AppError } from '../../errors.js';
 import { clearCounter, countEvent, readCounter, uncountEvent } from '../counters.js';
 import { ensureAccount } from './accounts.js';
 import { issueToken } from './tokens.js';
-
-const MINUTE = 60_000;
 
 // Loose, because a whole venue shares one address.
 export const CODE_REQUESTS_PER_ADDRESS = { limit: 1000, windowMs: 10 * MINUTE };
