@@ -1,29 +1,5 @@
-import { createRequire } from 'node:module';
-import { createInstance } from 'i18next';
+import { controls } from './controls.js';
 import { expect } from './test.js';
-
-// Node takes the app's files for CommonJS. Playwright compiles them when they are required.
-const { areas } = createRequire(import.meta.url)('../../mobile/src/locales/areas.js');
-
-function controls(page, language) {
-  const texts = Object.fromEntries(Object.entries(areas).map(([name, area]) => [name, area[language]]));
-  const i18n = createInstance();
-  i18n.init({ lng: language, resources: { [language]: { translation: texts } }, showSupportNotice: false });
-  const named = (role) => (key, values) => page.getByRole(role, { name: i18n.t(key, values), exact: true }).last();
-  const text = (key, values) => page.getByText(i18n.t(key, values)).filter({ visible: true }).last();
-  return {
-    page,
-    text,
-    press: (key, values) => named('button')(key, values).click(),
-    choose: (key) => named('radio')(key).click(),
-    tab: (name) => named('tab')(`shell.tabs.${name}`).click(),
-    type: (key, value) => page.getByLabel(i18n.t(key), { exact: true }).last().fill(value),
-    async more(title) {
-      await named('tab')('shell.tabs.More').click();
-      await text(title).click();
-    },
-  };
-}
 
 async function browse({ page, press, tab, text, see }) {
   await see('timeline', page.getByTestId('block-SY1'));
