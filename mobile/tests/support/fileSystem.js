@@ -1,7 +1,12 @@
 // expo-file-system in memory. As on a phone, a missing file or folder throws, and so does a move onto an existing file.
+import { Platform } from 'react-native';
 import { device } from './device.js';
 
 const parentOf = (uri) => uri.slice(0, uri.lastIndexOf('/'));
+
+// Expo hands a text to Android as a C string, which ends at the first NUL.
+const received = (content) =>
+  Platform.OS === 'android' && typeof content === 'string' ? content.split('\0')[0] : content;
 
 class Entry {
   constructor(...parts) {
@@ -30,7 +35,7 @@ export class File extends Entry {
   write(content) {
     new Directory(parentOf(this.uri)).mustExist();
     device().beforeWrite('write', this.uri);
-    device().files.set(this.uri, content);
+    device().files.set(this.uri, received(content));
   }
 
   textSync() {
