@@ -15,6 +15,9 @@ export function watchReachability(listener) {
   return () => watchers.delete(listener);
 }
 
+/** Android reports that a text has grown, but not by how much. */
+const bytesSoFar = (loaded, xhr) => loaded || new TextEncoder().encode(xhr?.response).length;
+
 async function send(endpoint, { body, params, token, headers, bytes, onProgress, signal }) {
   const baseURL = serverAddress();
   if (!baseURL) throw new ApiError('offline');
@@ -42,7 +45,7 @@ async function send(endpoint, { body, params, token, headers, bytes, onProgress,
         progressed();
         // A compressed reply counts its progress in uncompressed bytes.
         const size = Number(event?.target?.getResponseHeader?.('X-Content-Length')) || total;
-        if (size && !settled) onProgress?.(Math.min(1, loaded / size));
+        if (size && !settled) onProgress?.(Math.min(1, bytesSoFar(loaded, event?.target) / size));
       },
     });
   } catch {
