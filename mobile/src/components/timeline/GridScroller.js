@@ -27,7 +27,11 @@ export function GridScroller({ ref, label, width, height, gutterWidth, header, g
   const vertical = useRef(null);
   const horizontal = useRef(null);
   const [offsets] = useState(() => ({ x: new Animated.Value(start.x), y: new Animated.Value(start.y) }));
-  const [headerShift] = useState(() => Animated.multiply(offsets.x, -1));
+  // An offset that no view uses is cut off from its scroll view, so the header holds on to y for the pinned titles.
+  const [headerShift] = useState(() => [
+    { translateX: Animated.multiply(offsets.x, -1) },
+    { translateY: Animated.multiply(offsets.y, 0) },
+  ]);
   const [firstOffsets] = useState(() => ({ x: { x: start.x, y: 0 }, y: { x: 0, y: start.y } }));
   const wanted = useRef({ ...start });
 
@@ -56,7 +60,7 @@ export function GridScroller({ ref, label, width, height, gutterWidth, header, g
       <View aria-label={label} className="flex-1">
         <View className="overflow-hidden border-b border-line bg-surface" style={{ paddingLeft: gutterWidth }}>
           <View className="overflow-hidden">
-            <Animated.View style={{ width, transform: [{ translateX: headerShift }] }}>{header}</Animated.View>
+            <Animated.View style={{ width, transform: headerShift }}>{header}</Animated.View>
           </View>
         </View>
         <Animated.ScrollView
