@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 const FREE_POSITION = { disabled: true };
@@ -8,9 +9,17 @@ const FREE_POSITION = { disabled: true };
  * in px, which only the web's list needs.
  */
 export function List({ rowHeight: _, ...props }) {
+  // Holding the rows in view would hide one that is added at the top. But above a list that opens midway lie rows of
+  // guessed height, and each would jolt it when measured. Held before the first drag, it could lose its opening row.
+  const [holdsRows, setHoldsRows] = useState(false);
   return (
     <View className="w-full max-w-reading flex-1 self-center">
-      <FlashList keyboardShouldPersistTaps="handled" maintainVisibleContentPosition={FREE_POSITION} {...props} />
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={holdsRows ? undefined : FREE_POSITION}
+        onScrollBeginDrag={props.initialScrollIndex ? () => setHoldsRows(true) : undefined}
+        {...props}
+      />
     </View>
   );
 }
