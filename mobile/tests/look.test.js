@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { readFileSync, readdirSync } from 'node:fs';
 import { areas } from '../src/locales/areas.js';
 import { categoryColors, contrast } from '../src/styles/categoryColors.js';
 import { palettes } from '../src/styles/colors.js';
+import { readSources } from './support/sources.js';
 
 const flatten = (texts, prefix) =>
   Object.entries(texts).flatMap(([key, text]) =>
@@ -21,11 +21,7 @@ test('no Japanese text has a plural form', () => {
   expect(entriesIn('ja').filter(([key]) => /_(one|other)$/.test(key))).toEqual([]);
 });
 
-const source = `${__dirname}/../src`;
-const code = readdirSync(source, { recursive: true })
-  .filter((file) => file.endsWith('.js') && !file.endsWith('.test.js'))
-  .map((file) => readFileSync(`${source}/${file}`, 'utf8'))
-  .join('\n');
+const code = readSources().join('\n');
 const captures = (pattern) => [...code.matchAll(pattern)].map((match) => match[1]);
 
 test('every text is used: by its key, by a key built in a template, or in a group that the code names', () => {
