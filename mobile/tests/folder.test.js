@@ -1,7 +1,9 @@
 import { at, buildRoom, buildSession, buildSnapshot, buildTalk } from '@congress/core/testing/snapshots.js';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { phone } from '../src/platform/calendars/testing/nativeCalendar.js';
+import { saveTag } from '../src/store/folder/tags.js';
+import { nextTagColor } from '../src/styles/tagColors.js';
 import { createStandIn, launchApp, settle } from './support/app.js';
 
 jest.mock(
@@ -76,6 +78,48 @@ test('closing the tag picker or the tag editor asks before a typed name is lost'
   await press('Discard');
   expect(screen.queryByLabelText('Tag name')).toBeNull();
   expect(screen.getByRole('button', { name: 'Edit tag Must see' })).toBeTruthy();
+});
+
+test("a block's one stop for a screen reader names its title, time, room and star", async () => {
+  await open('/sessions/s1');
+  await press('Favorite');
+  await press('Done');
+  await launchApp();
+  const block = screen.getByRole('button', { name: /Exercise testing/ });
+  expect(block).toHaveAccessibleName('Exercise testing, 09:00–10:00, Main Hall, starred');
+});
+
+test('a long or duplicate tag name and a 31st tag each get a message, and what was typed stays', async () => {
+  const store = await open('/sessions/s1');
+  for (let count = 1; count < 30; count += 1) {
+    await act(() => store.dispatch(saveTag({ name: `Tag ${count}`, color: nextTagColor([]) })));
+  }
+  await press('Favorite');
+
+  async function expectRefused(name, message) {
+    await type('Tag name', name);
+    await press('Done');
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+    expect(screen.getByLabelText('Tag name')).toHaveDisplayValue(name);
+  }
+  await expectRefused('あ'.repeat(21), /up to 20 characters/);
+  await expectRefused('ＴＡＧ １', /already have a tag with this name/);
+  await type('Tag name', 'あ'.repeat(20));
+  await press('Add tag');
+  await expectRefused('One too many', /up to 30 tags/);
+});
+
+test('a note of 5,001 characters gets a message, and keeps all of them across a restart', async () => {
+  const text = `${'心'.repeat(5000)}臓`;
+  await open('/sessions/s1');
+  await press('Add note');
+  await type('Note text', text);
+  expect(await screen.findByText(/up to 5,000 characters/)).toBeOnTheScreen();
+  await press('Back');
+
+  await launchApp({ path: '/sessions/s1' });
+  await press(/心心心/);
+  expect(await screen.findByLabelText('Note text')).toHaveDisplayValue(text);
 });
 
 test('a note leads to its talk', async () => {
