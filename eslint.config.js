@@ -42,7 +42,7 @@ const appSyntax = [
     message: 'NativeWind silently ignores className on Paper components.',
   },
   {
-    selector: "ImportDeclaration[source.value='react-native-paper'] > ImportSpecifier[local.name!=/^(Paper|MD3)/]",
+    selector: "ImportDeclaration[source.value='react-native-paper'] > ImportSpecifier[local.name!=/^(Paper|usePaper)/]",
     message: 'Import Paper components as PaperX, so that a className on one can be caught.',
   },
   {

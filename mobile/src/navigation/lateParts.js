@@ -1,6 +1,5 @@
 // All that the first timeline does not need. On the web this is the second script, loaded after the first paint.
 // Each part's module runs when the part is first shown.
-import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { UnlockSheet } from '../components/abstracts/UnlockSheet.js';
 import { ToastHost } from '../components/common/ToastHost.js';
 import { CategoryLegend } from '../components/timeline/CategoryLegend.js';
@@ -27,9 +26,6 @@ import { CategoryScreen, RoomScreen } from '../screens/program/SelectionScreens.
 import { AffiliationScreen } from '../screens/search/AffiliationScreen.js';
 import { SearchScreen } from '../screens/search/SearchScreen.js';
 import { ChangesScreen } from '../screens/updates/ChangesScreen.js';
-import { palettes } from '../styles/colors.js';
-import { paperThemes } from '../styles/paperTheme.js';
-import { useColors } from '../hooks/useColors.js';
 import { Background } from './Background.js';
 import { UnreadBadge } from './UnreadBadge.js';
 
@@ -65,7 +61,4 @@ export const parts = {
   UnreadBadge: () => UnreadBadge,
 };
 
-export function Themed({ children }) {
-  const theme = useColors() === palettes.dark ? paperThemes.dark : paperThemes.light;
-  return <PaperThemeProvider theme={theme}>{children}</PaperThemeProvider>;
-}
+export { Themed } from '../components/common/Themed.js';

@@ -1,10 +1,10 @@
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 import { palettes } from './colors.js';
 import { anyTextFont } from './fonts.js';
 import { radii } from './spacing.js';
 
-const themed = (base, palette) => ({
+export const paperTheme = (base, palette) => ({
   ...base,
+  dark: palette === palettes.dark,
   roundness: radii.sm,
   fonts: Object.fromEntries(Object.entries(base.fonts).map(([name, font]) => [name, { ...font, ...anyTextFont }])),
   colors: {
@@ -23,5 +23,3 @@ const themed = (base, palette) => ({
     onError: palette['on-brand'],
   },
 });
-
-export const paperThemes = { light: themed(MD3LightTheme, palettes.light), dark: themed(MD3DarkTheme, palettes.dark) };
