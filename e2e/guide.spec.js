@@ -36,6 +36,17 @@ test("a session's room link opens the map with that room highlighted and in view
   await expect(page).toHaveURL(/sessions\/HS1$/);
 });
 
+test('the map shows its room even when the code that moves it cannot be loaded', async ({ page, sample }) => {
+  await page.route('**/ZoomableMap-*.js', (route) => route.abort());
+  const refused = page.waitForEvent('requestfailed');
+  await page.goto(`${sample.url}/sessions/HS1`);
+  await page.getByLabel('Show Hands-on Room on the floor map').click();
+  await refused;
+  await expect.poll(() => pictureHeight(frameOf(page))).toBe(2000);
+  await expect(page.getByTestId('selected-hotspot')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Zoom in')).toBeDisabled();
+});
+
 test('a tap on a room selects it and leads to its sessions', async ({ page, sample }) => {
   const { whole } = await openMap(page, sample);
   await page.mouse.click(whole.x + whole.width * 0.6, whole.y + whole.height * 0.25);

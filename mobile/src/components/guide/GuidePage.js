@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useImageSource } from '../../hooks/useImageSource.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { Card } from '../common/Card.js';
 import { Text } from '../common/Text.js';
@@ -7,7 +8,17 @@ import { ProgramImage } from './ProgramImage.js';
 // Guide text is plain. Japanese notices mark a heading with these brackets, on a line of its own.
 const HEADING = /^【([^】\n]+)】\n([\s\S]+)$/;
 
-const shapeOf = ({ width, height }) => ({ aspectRatio: width / height, maxWidth: width });
+function Picture({ url, size: { width, height }, label }) {
+  const source = useImageSource(url);
+  return (
+    <View
+      className="w-full self-center overflow-hidden rounded bg-sunken"
+      style={{ aspectRatio: width / height, maxWidth: width }}
+    >
+      <ProgramImage source={source} label={label} />
+    </View>
+  );
+}
 
 function Paragraph({ source }) {
   const [, heading, body = source] = source.match(HEADING) ?? [];
@@ -35,13 +46,7 @@ export function GuidePage({ page, imageSizes }) {
         {title}
       </Text>
       {page.imageUrls.map((url, index) => (
-        <View
-          key={index}
-          className="w-full self-center overflow-hidden rounded bg-sunken"
-          style={shapeOf(imageSizes[url])}
-        >
-          <ProgramImage url={url} label={t('guide.picture', { title })} />
-        </View>
+        <Picture key={index} url={url} size={imageSizes[url]} label={t('guide.picture', { title })} />
       ))}
       {paragraphs.map((source, index) => (
         <Paragraph key={index} source={source} />

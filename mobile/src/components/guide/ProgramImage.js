@@ -1,15 +1,13 @@
 import { useState } from 'react';
-import { Image, View } from 'react-native';
-import { useImageSource } from '../../hooks/useImageSource.js';
+import { Image, Platform, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { Message } from '../common/Message.js';
 
 const FILL = { width: '100%', height: '100%' };
 
-/** One of the program's images, filling its parent. Without a `label` it is hidden from screen readers. */
-export function ProgramImage({ url, label }) {
+/** A `source` of useImageSource, filling its parent. Without a `label` it is hidden from screen readers. */
+export function ProgramImage({ source, label }) {
   const { t } = useLocale();
-  const source = useImageSource(url);
   // Kept by source, so that the image is tried again once the device has stored it.
   const [failed, setFailed] = useState();
   if (!source) return null;
@@ -23,6 +21,8 @@ export function ProgramImage({ url, label }) {
   return (
     <Image
       source={source}
+      // react-native-web draws only the default in its first frame.
+      defaultSource={Platform.select({ web: source })}
       accessible={Boolean(label)}
       accessibilityLabel={label}
       resizeMode="contain"

@@ -12,6 +12,11 @@ export function stageFor(frame, image) {
   return { frame, map: { width: image.width * fit, height: image.height * fit } };
 }
 
+export function transformOf({ scale, x, y }) {
+  'worklet';
+  return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+}
+
 function clamp(value, low, high) {
   'worklet';
   return Math.min(high, Math.max(low, value));

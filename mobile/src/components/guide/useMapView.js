@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { WHOLE_MAP, panBy, roomAt, viewOf, zoomBy } from './mapView.js';
+import { WHOLE_MAP, panBy, roomAt, transformOf, viewOf, zoomBy } from './mapView.js';
 
 /** The position of a map: the style that shows it, and the gesture and controls that change it. */
 export function useMapView({ stage, rooms, selected, onSelect }) {
@@ -12,10 +12,7 @@ export function useMapView({ stage, rooms, selected, onSelect }) {
     view.set(hotspot ? viewOf(hotspot, stage, view.get().scale) : WHOLE_MAP);
   }, [hotspot, stage, view]);
 
-  const style = useAnimatedStyle(() => {
-    const { scale, x, y } = view.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-  });
+  const style = useAnimatedStyle(() => transformOf(view.get()));
 
   const controls = useMemo(
     () => ({

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { useLocale } from '../../hooks/useLocale.js';
+import { IconButton } from '../common/IconButton.js';
+import { ZOOM_STEP } from './mapView.js';
+
+// The buttons have a strip of their own, so that they never cover a room.
+export const CONTROLS_HEIGHT = 52;
+
+/** For the view that holds the map. */
+export const PANE = { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' };
+
+/** A map's `frame` above its zoom buttons, which are off without `controls`. */
+export function MapWindow({ ref, frame, label, controls, children }) {
+  const { t } = useLocale();
+  const button = (icon, key, onPress) => (
+    <IconButton icon={icon} label={t(key)} disabled={!controls} onPress={onPress} />
+  );
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <View ref={ref} accessible role="img" aria-label={label} tabIndex={0} style={frame}>
+        {children}
+      </View>
+      <View className="flex-1 flex-row items-center justify-center gap-4">
+        {button('remove', 'program.zoomOut', () => controls.zoom(1 / ZOOM_STEP))}
+        {button('scan-outline', 'guide.showAll', () => controls.reset())}
+        {button('add', 'program.zoomIn', () => controls.zoom(ZOOM_STEP))}
+      </View>
+    </View>
+  );
+}
