@@ -1,5 +1,8 @@
 import { prepareLookups } from '@congress/core/program/prepare.js';
 import { useEffect } from 'react';
+import { Button } from '../components/common/Button.js';
+import { Input } from '../components/common/Input.js';
+import { Overlay } from '../components/common/Overlay.js';
 import { prepareFonts } from '../platform/prepareFonts.js';
 import { inSlices } from '../store/inSlices.js';
 import { useLocale } from './useLocale.js';
@@ -11,7 +14,11 @@ const REST = 1000;
 const SLICE = 6;
 
 function* prepare(program, language) {
-  yield* prepareFonts();
+  // Metro runs a module, and the libraries behind it, when its export is first read.
+  yield Button;
+  yield Overlay;
+  yield Input;
+  yield* prepareFonts(program);
   yield* prepareLookups(program, language);
 }
 

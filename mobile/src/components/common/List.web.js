@@ -84,7 +84,7 @@ export function List({
           ref={list}
           data={{ length }}
           itemSize={rowHeight}
-          bufferSize={settled ? SPARE : 0}
+          bufferSize={SPARE}
           // The header may hold the focus.
           keepMounted={HEADER}
           onScroll={stickyHeaderIndices && followHeadings}

@@ -39,6 +39,7 @@ export function NoticeBoard({ title, notices }) {
     >
       <List
         data={notices}
+        rowHeight={160}
         renderItem={renderNotice}
         keyExtractor={(notice) => notice.id}
         refreshing={busy}

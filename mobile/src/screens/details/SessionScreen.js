@@ -18,9 +18,9 @@ import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { NotFoundScreen } from '../NotFoundScreen.js';
 
-function Talks({ program, ids }) {
-  const count = useGrowingCount(ids.length, 2);
-  return ids.slice(0, count).map((id) => <TalkCard key={id} talk={program.talk(id)} />);
+function Talks({ program, session: { talkIds, chairIds } }) {
+  const count = useGrowingCount(talkIds.length, chairIds.length > 1 ? 1 : 2);
+  return talkIds.slice(0, count).map((id) => <TalkCard key={id} talk={program.talk(id)} />);
 }
 
 export function SessionScreen({ route }) {
@@ -70,7 +70,7 @@ export function SessionScreen({ route }) {
         )}
         {session.talkIds.length > 0 && (
           <Section title={t('details.talks')}>
-            <Talks program={program} ids={session.talkIds} />
+            <Talks program={program} session={session} />
           </Section>
         )}
       </ScrollPage>

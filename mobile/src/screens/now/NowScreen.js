@@ -47,6 +47,7 @@ export function NowScreen() {
     <Screen title={t('now.title')} subtitle={t('now.asOf', { day: day(clock), time: clockOf(clock) })}>
       <List
         data={[...section('running', running), ...section('next', next)]}
+        rowHeight={160}
         keyExtractor={(row) => `${row.kind} ${row.of ?? row.session.id}`}
         getItemType={(row) => row.kind}
         renderItem={({ item }) => <View className="px-3 py-1.5 roomy:px-4">{renderRow(item)}</View>}
