@@ -135,6 +135,18 @@ test('long and unusual names get no warning', async () => {
   expect(await importTalks([{ authors, affiliations: 'A大学 第2内科' }])).toMatchObject({ errors: [], warnings: [] });
 });
 
+test("a chair's affiliation takes the English name that a talk gives it", async () => {
+  const talks = [{ authors: '原 実 (C医院)', authorsEn: 'Minoru Hara (C Clinic)' }];
+  const { people } = contentOf(
+    await importTalks(talks, { sessions: [session({ chairs: '林 健 (C医院); 森 恵 (A大学)' })] }),
+  );
+  expect(Object.fromEntries(people.map((person) => [person.nameJa, person.affiliationEn]))).toEqual({
+    '原 実': 'C Clinic',
+    '林 健': 'C Clinic',
+    '森 恵': '',
+  });
+});
+
 test('English names and affiliations are matched by position', async () => {
   const { talks, people } = contentOf(
     await importTalks([

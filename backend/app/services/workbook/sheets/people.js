@@ -65,6 +65,7 @@ function warnOfOddName(name, row, field) {
 export function createPeople(rows) {
   const listed = readListed(rows);
   const seen = new Map();
+  const englishNames = new Map();
 
   return {
     /** Notes one appearance, with its affiliations as `{name, nameEn}`, and gives the person's id. */
@@ -76,8 +77,10 @@ export function createPeople(rows) {
       const person = seen.get(key);
       if (nameEn) tally((person.namesEn ??= new Map()), nameEn);
       const before = person.affiliations.size;
-      for (const affiliation of affiliations)
+      for (const affiliation of affiliations) {
         tally(person.affiliations, affiliation.name).textEn ||= affiliation.nameEn;
+        if (!englishNames.get(affiliation.name)) englishNames.set(affiliation.name, affiliation.nameEn);
+      }
       // Two posts held at once are no sign of a namesake. A new one in a later appearance may be.
       if (before > 0 && person.affiliations.size > before) person.differsAt ??= { row, field };
       return person.id;
@@ -98,7 +101,8 @@ export function createPeople(rows) {
           nameKana: entry?.nameKana ?? '',
           nameEn: entry?.nameEn || (mostFrequent(namesEn)?.text ?? ''),
           affiliation: affiliation?.text ?? '',
-          affiliationEn: affiliation?.textEn ?? '',
+          // A chair has no English cell, and borrows what a colleague wrote.
+          affiliationEn: affiliation?.textEn || (englishNames.get(affiliation?.text) ?? ''),
         };
       });
     },
