@@ -28,6 +28,17 @@ test('acceptance check 3: filters combine, and Clear filters restores the list',
   await expect(page.getByText(`${sessions.length} sessions`)).toBeVisible();
 });
 
+test('a room chosen in the sheet comes into view, and stays there when it is turned off', async ({ page, sample }) => {
+  await page.goto(`${sample.url}/sessions`);
+  await page.getByRole('button', { name: 'Choose: Room' }).click();
+  await pill(page.getByRole('dialog'), 'Exhibition Hall').click();
+  await page.getByRole('button', { name: 'Show 2 sessions' }).click();
+  await expect(pill(page, 'Exhibition Hall')).toBeInViewport({ ratio: 1 });
+  const place = (await pill(page, 'Exhibition Hall').boundingBox()).x;
+  await pill(page, 'Exhibition Hall').uncheck();
+  expect((await pill(page, 'Exhibition Hall').boundingBox()).x).toBeLessThanOrEqual(place);
+});
+
 test('one room among 106 is found by name, and filters that nothing meets say so', async ({ page, startServer }) => {
   const workbook = sharedData('programs/fosdem2021');
   test.skip(!workbook, 'The shared data is not here.');

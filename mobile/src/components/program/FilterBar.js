@@ -15,13 +15,13 @@ const OptionPill = memo(function OptionPill({ filter, option, selected, onToggle
   );
 });
 
-const FilterRow = memo(function FilterRow({ filter, options, chosen, onToggle, onBrowse }) {
+const FilterRow = memo(function FilterRow({ filter, options, chosen, inFront, onToggle, onBrowse }) {
   const { t } = useLocale();
   const name = t(`program.${filter}`);
-  const shown = [
-    ...options.slice(PILLS_IN_ROW).filter((option) => chosen.includes(option.id)),
-    ...options.slice(0, PILLS_IN_ROW),
-  ];
+  const first = options.filter(
+    ({ id }, index) => inFront?.includes(id) || (index >= PILLS_IN_ROW && chosen.includes(id)),
+  );
+  const shown = [...new Set([...first, ...options.slice(0, PILLS_IN_ROW)])];
   const count = useGrowingCount(shown.length, FIRST_PILLS);
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false}>
@@ -46,13 +46,20 @@ const FilterRow = memo(function FilterRow({ filter, options, chosen, onToggle, o
   );
 });
 
-/** A scrolling row of pills for each filter. `options` and `filters` are both by filter name. */
-export function FilterBar({ options, filters, ...handlers }) {
+/** A scrolling row of pills for each filter, those of `inFront` first. It, `options` and `filters` are by filter name. */
+export function FilterBar({ options, filters, inFront, ...handlers }) {
   return (
     <View className="border-b border-line bg-surface">
       <View className="w-full max-w-reading self-center">
         {Object.keys(options).map((filter) => (
-          <FilterRow key={filter} filter={filter} options={options[filter]} chosen={filters[filter]} {...handlers} />
+          <FilterRow
+            key={filter}
+            filter={filter}
+            options={options[filter]}
+            chosen={filters[filter]}
+            inFront={inFront[filter]}
+            {...handlers}
+          />
         ))}
       </View>
     </View>

@@ -34,11 +34,22 @@ export function ProgramScreen() {
   const options = useMemo(() => filterOptions(program, locale), [program, locale]);
   const [browsing, setBrowsing] = useState(null);
   const toggle = useCallback((filter, id) => dispatch(filterToggled({ filter, id })), [dispatch]);
-  const clear = () => dispatch(filtersCleared());
+  // What was chosen in a sheet moves into view. A pill tapped in its row stays under the finger.
+  const [inFront, setInFront] = useState({});
+  const closeSheet = () => {
+    setInFront({ ...inFront, [browsing]: filters[browsing] });
+    setBrowsing(null);
+  };
+  const clear = () => {
+    setInFront({});
+    dispatch(filtersCleared());
+  };
 
   // Otherwise the filters scroll away with the list.
   const fixed = !useIsCramped();
-  const bar = <FilterBar options={options} filters={filters} onToggle={toggle} onBrowse={setBrowsing} />;
+  const bar = (
+    <FilterBar options={options} filters={filters} inFront={inFront} onToggle={toggle} onBrowse={setBrowsing} />
+  );
   const filtering = Object.values(filters).some((chosen) => chosen.length > 0);
   const clearPill = filtering && sessions.length > 0 && (
     <Pill label={t('program.clear')} icon="close" onPress={clear} />
@@ -80,7 +91,7 @@ export function ProgramScreen() {
           chosen={filters[browsing]}
           count={sessions.length}
           onToggle={toggle}
-          onClose={() => setBrowsing(null)}
+          onClose={closeSheet}
         />
       )}
     </Screen>
