@@ -125,6 +125,14 @@ test.describe('hard cases', () => {
   });
 });
 
+test('a session near its end still shows its title when the timeline opens', async ({ page, sample }) => {
+  await page.clock.setFixedTime(new Date('2027-07-17T11:29:00+09:00'));
+  await page.goto(sample.url);
+  const room = await page.getByTestId('timeline').getByText('Room 1', { exact: true }).boundingBox();
+  expect((await block(page, 'SY1').boundingBox()).y).toBeLessThan(room.y);
+  expect((await block(page, 'SY1').getByText('10:00–11:30').boundingBox()).y).toBeGreaterThan(room.y + room.height);
+});
+
 test('zoom goes from three rooms to one and to six, and the legend leads to a category', async ({ page, sample }) => {
   await page.goto(sample.url);
   const roomsInView = async () => Math.round((390 - 42) / (await block(page, 'KL1').boundingBox()).width);

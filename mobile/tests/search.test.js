@@ -124,7 +124,7 @@ describe('Now in session', () => {
   test('acceptance check 9: at 10:30 on Day 1 it lists exactly the sessions that span it', async () => {
     setClock(at('10:30'));
     const store = await launchApp({ snapshot });
-    fireEvent.press(await screen.findByText('Now in session: 2 sessions'));
+    fireEvent.press(await screen.findByText('2 sessions are on now'));
     expect(await screen.findAllByTestId('running')).toHaveLength(2);
     expect(sessionIds()).toEqual(['starts', 'spans', 'afternoon']);
     expect(screen.getByTestId('talk-under-way')).toHaveTextContent(/O-1/);
@@ -137,7 +137,7 @@ describe('Now in session', () => {
 
   test.each([
     [at('10:30', '2027-07-10'), 'The first session starts on Sat, Jul 17 at 09:00.', null],
-    [at('00:10', DAY_2), '20 min left', 'Now in session: 1 session'],
+    [at('00:10', DAY_2), '20 min left', '1 session is on now'],
     [at('06:00', DAY_2), 'Sessions resume on Sun, Jul 18 at 08:30.', 'Today starts at 08:30'],
     [at('10:30', '2027-08-17'), 'The congress has ended. Thank you for coming.', null],
   ])('at %s it says "%s"', async (time, text, banner) => {

@@ -29,7 +29,8 @@ export function DayGrid({ program, day, zoom, size, now, NowLine, opening, onMov
   const { scroller, start, onScroll, stretch, columns } = useGridPosition({ layout, view, opening, onMove });
 
   const nowTime = layout.start <= now && now < layout.end ? congressTime(program, now) : null;
-  const blockProps = { ...stretch, program, fontScale, onOpen };
+  const nowTop = nowTime && layout.topOf(now);
+  const blockProps = { ...stretch, nowTop, program, fontScale, onOpen };
   return (
     <GridScroller
       ref={scroller}
@@ -52,7 +53,7 @@ export function DayGrid({ program, day, zoom, size, now, NowLine, opening, onMov
               weight="bold"
               tone="on-brand"
               className="absolute left-0 right-0 rounded-sm bg-danger text-center"
-              style={{ top: Math.max(0, layout.topOf(now)) }}
+              style={{ top: Math.max(0, nowTop) }}
             >
               {clockOf(nowTime)}
             </Text>
@@ -68,7 +69,7 @@ export function DayGrid({ program, day, zoom, size, now, NowLine, opening, onMov
         <RoomBlocks key={columnKey(column)} blocks={column.blocks} {...blockProps} />
       ))}
       <RoomBlocks blocks={layout.bands} {...blockProps} />
-      {nowTime && <NowLine top={layout.topOf(now)} width={layout.width} time={nowTime} />}
+      {nowTime && <NowLine top={nowTop} width={layout.width} time={nowTime} />}
     </GridScroller>
   );
 }

@@ -5,6 +5,8 @@ import { useColors } from '../../hooks/useColors.js';
 import { useLocale } from '../../hooks/useLocale.js';
 
 const THICKNESS = 2;
+// At full strength it would strike out the titles of the very sessions that are running.
+const OPACITY = 0.4;
 // Drawn in pieces, since Android makes a bitmap of each Svg and a day may be wider than the largest it can draw.
 const PIECE = 1000;
 
@@ -22,7 +24,15 @@ export function NowLine({ top, width, time }) {
       {Array.from({ length: Math.ceil(width / PIECE) }, (_, index) => (
         <View key={index}>
           <Svg width={PIECE} height={THICKNESS}>
-            <Line x1={0} y1={THICKNESS / 2} x2={PIECE} y2={THICKNESS / 2} stroke={danger} strokeWidth={THICKNESS} />
+            <Line
+              x1={0}
+              y1={THICKNESS / 2}
+              x2={PIECE}
+              y2={THICKNESS / 2}
+              stroke={danger}
+              strokeOpacity={OPACITY}
+              strokeWidth={THICKNESS}
+            />
           </Svg>
         </View>
       ))}

@@ -13,11 +13,13 @@ import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 import { Pinned } from './GridScroller.js';
 
-/** A block that can fill the screen keeps its title in view. Each pinned title adds work to every scrolled frame. */
+// Each pinned title adds work to every scrolled frame. So a block keeps its title in view only if it can fill the
+// screen, or if it is running and the timeline may open below its title.
 const TALL = 600;
+const TALL_WHILE_RUNNING = 120;
 const TITLE_HEIGHT = 100;
 
-export const SessionBlock = memo(function SessionBlock({ block, program, fontScale, onOpen }) {
+export const SessionBlock = memo(function SessionBlock({ block, isRunning, program, fontScale, onOpen }) {
   const { t, text, rooms } = useLocale();
   const colors = useColors();
   const { session, top, left, width, height } = block;
@@ -43,7 +45,11 @@ export const SessionBlock = memo(function SessionBlock({ block, program, fontSca
   const isBand = !block.lanes;
   const pin = isBand
     ? { axis: 'x', from: 0, room: width }
-    : height > TALL * fontScale && { axis: 'y', from: top, room: height - TITLE_HEIGHT * fontScale };
+    : height > (isRunning ? TALL_WHILE_RUNNING : TALL) * fontScale && {
+        axis: 'y',
+        from: top,
+        room: height - TITLE_HEIGHT * fontScale,
+      };
 
   return (
     <Touchable
