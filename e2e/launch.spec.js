@@ -48,6 +48,16 @@ test('stored settings win over an outdated launch copy', async ({ page, sample }
   await expect.poll(async () => (await launchCopy(page)).settings.language).toBe('ja');
 });
 
+test('without an offline copy, only the fonts of what is shown take bandwidth', async ({ page, sample }) => {
+  const fonts = [];
+  page.on('request', (request) => request.url().endsWith('.woff2') && fonts.push(request.url()));
+  await page.goto(`${sample.url}/talks/SY1-1`);
+  await page.locator('.font-sample').first().waitFor({ state: 'attached' });
+  // Nothing marks the end of the background work.
+  await page.waitForTimeout(3000);
+  expect(fonts.length).toBeLessThan(30);
+});
+
 test('a link to a page of More has the More tab under it', async ({ page, sample }) => {
   await page.goto(`${sample.url}/more/guide`);
   await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('More');

@@ -35,5 +35,6 @@ export function* prepareFonts(program) {
   yield* setUpLooks();
   // A device with the font installed uses none of ours.
   const isInUse = [...document.fonts].some((face) => face.family.includes(JAPANESE) && face.status !== 'unloaded');
-  if (isInUse) yield* loadSlices(program);
+  // Only from the offline copy: on venue Wi-Fi these megabytes would starve the abstracts' download.
+  if (isInUse && navigator.serviceWorker?.controller) yield* loadSlices(program);
 }
