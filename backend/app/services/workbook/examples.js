@@ -15,7 +15,8 @@ function isMarked(kind, row, field) {
 const isUntouched = (kind, row, fields) =>
   EXAMPLES[kind].some((example) =>
     fields.every(
-      (field) => !row.has(field) || example[field] instanceof Date || textOf(row, field) === (example[field] ?? ''),
+      (field) =>
+        !row.has(field) || ['date', 'start', 'end'].includes(field) || textOf(row, field) === (example[field] ?? ''),
     ),
   );
 

@@ -6,7 +6,7 @@ import { columnLetter, SHEETS } from './layout.js';
 import { EXAMPLES, HELP, REMARK } from './templateRows.js';
 
 const AS_TEXT = { type: String, format: '@' };
-const AS_TIME = { type: Date, format: '[h]:mm' };
+const AS_TIME = { type: Number, format: '[h]:mm' };
 // As Text, 1-2 does not become a date, nor 001 the number 1.
 const FORMATS = {
   id: AS_TEXT,

@@ -77,7 +77,8 @@ export const HELP = {
 };
 
 const DAY = new Date('2027-07-17T00:00:00Z');
-const clock = (hours, minutes) => new Date(Date.UTC(1899, 11, 30, hours, minutes));
+// A fraction of a day, as Excel keeps it. Versions of write-excel-file differ on which Date stands for that.
+const clock = (hours, minutes) => (hours + minutes / 60) / 24;
 
 // Every name and title holds EXAMPLE, which is how the importer keeps them out of a real program.
 export const EXAMPLES = {
