@@ -34,7 +34,7 @@ const appSyntax = [
     message: 'Colors live in src/styles/colors.js.',
   },
   {
-    selector: "JSXOpeningElement[name.object.name=/^(Animated|Paper)$/] > JSXAttribute[name.name='className']",
+    selector: "JSXOpeningElement[name.object.name=/^(Animated$|Paper)/] > JSXAttribute[name.name='className']",
     message: 'NativeWind silently ignores className on Animated and Paper components.',
   },
   {

@@ -1,5 +1,5 @@
 const { palettes } = require('./src/styles/colors.js');
-const { spacing, radii, readingWidth, narrowWidth } = require('./src/styles/spacing.js');
+const { spacing, radii, readingWidth, dialogWidth, narrowWidth } = require('./src/styles/spacing.js');
 const { textSizes } = require('./src/styles/type.js');
 
 const mapValues = (object, change) =>
@@ -34,7 +34,7 @@ module.exports = {
     borderRadius: mapValues(radii, px),
     fontSize: mapValues(textSizes, ({ size, line }) => [rem(size), rem(line)]),
     screens: { roomy: px(narrowWidth) },
-    extend: { maxWidth: { reading: px(readingWidth), dialog: px(420) } },
+    extend: { maxWidth: { reading: px(readingWidth), dialog: px(dialogWidth) } },
   },
   plugins: [
     ({ addBase }) =>

@@ -81,7 +81,7 @@ export default {
       deleteBody: 'この操作は取り消せません。',
     },
     show: '表示する項目',
-    starred: 'お気に入り済み',
+    starred: '登録済み',
     movedHint: '保存したあとに、時間または会場が変更されました。',
   },
   en: {

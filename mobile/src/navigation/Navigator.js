@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { AboveKeyboard } from '../components/common/AboveKeyboard.js';
 import { ErrorBoundary } from '../components/common/ErrorBoundary.js';
 import { useColors } from '../hooks/useColors.js';
 import { afterPaint } from '../platform/afterPaint.js';
@@ -56,10 +57,12 @@ function Frame({ state, navigation, children }) {
   );
   return (
     <View className="flex-1">
-      <View role="main" className="flex-1">
-        {children}
-        <ToastHost />
-      </View>
+      <AboveKeyboard>
+        <View role="main" className="flex-1">
+          {children}
+          <ToastHost />
+        </View>
+      </AboveKeyboard>
       <TabBar current={getFocusedRouteNameFromRoute(state.routes[0]) ?? 'Timeline'} onSelect={showTab} />
       <UnlockSheet />
       <Background navigation={navigation} />

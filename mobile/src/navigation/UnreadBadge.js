@@ -1,7 +1,10 @@
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { CountBadge } from '../components/common/CountBadge.js';
 import { selectUnreadCount } from '../store/notices/selectors.js';
 
 export const UnreadBadge = () => (
-  <CountBadge count={useSelector(selectUnreadCount)} className="absolute -top-1 left-5" />
+  <View className="absolute -top-1.5 left-5 flex-row native:w-12">
+    <CountBadge count={useSelector(selectUnreadCount)} />
+  </View>
 );

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, nanoid } from '@reduxjs/toolkit';
 import { rootReducer } from './rootReducer.js';
 
 const slice = createSlice({
@@ -6,7 +6,10 @@ const slice = createSlice({
   initialState: null,
   reducers: {
     /** `{text, tone, action}`: tone is 'info', 'success' or 'danger', and the optional action is `{label, run}`. */
-    showToast: (_, { payload }) => ({ tone: 'info', ...payload }),
+    showToast: {
+      prepare: (toast) => ({ payload: { id: nanoid(), tone: 'info', ...toast } }),
+      reducer: (_, { payload }) => payload,
+    },
     toastDismissed: () => null,
   },
 }).injectInto(rootReducer);

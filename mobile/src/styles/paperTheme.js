@@ -5,7 +5,7 @@ import { radii } from './spacing.js';
 export const paperTheme = (base, palette) => ({
   ...base,
   dark: palette === palettes.dark,
-  roundness: radii.sm,
+  roundness: radii.DEFAULT,
   fonts: Object.fromEntries(Object.entries(base.fonts).map(([name, font]) => [name, { ...font, ...anyTextFont }])),
   colors: {
     ...base.colors,
@@ -15,6 +15,7 @@ export const paperTheme = (base, palette) => ({
     background: palette.page,
     surface: palette.surface,
     surfaceVariant: palette.line,
+    inverseSurface: palette.surface,
     onSurface: palette.ink,
     onSurfaceVariant: palette.soft,
     outline: palette.outline,

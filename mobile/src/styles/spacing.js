@@ -5,6 +5,7 @@ module.exports = {
   spacing: { px: 1, ...Object.fromEntries(steps.map((step) => [step, step * 4])) },
   radii: { none: 0, sm: 4, DEFAULT: 8, lg: 16, full: 9999 },
   readingWidth: 760,
+  dialogWidth: 420,
   narrowWidth: 375,
   cardShadow: { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.08)' },
 };

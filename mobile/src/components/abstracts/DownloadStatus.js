@@ -6,6 +6,7 @@ import { openUnlockSheet } from '../../store/abstracts/sheet.js';
 import { selectAbstracts, selectDownloadProblem, selectDownloadProgress } from '../../store/abstracts/slice.js';
 import { Button } from '../common/Button.js';
 import { Message } from '../common/Message.js';
+import { ProgressBar } from '../common/ProgressBar.js';
 import { Text } from '../common/Text.js';
 
 export function DownloadProgress({ fraction }) {
@@ -19,17 +20,7 @@ export function DownloadProgress({ fraction }) {
         </Text>
         <Text weight="semibold">{`${percent}%`}</Text>
       </View>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('abstracts.downloading')}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        className="h-2 overflow-hidden rounded-full bg-line"
-      >
-        <View className="h-2 bg-brand" style={{ width: `${percent}%` }} />
-      </View>
+      <ProgressBar label={t('abstracts.downloading')} fraction={fraction} height={8} />
     </View>
   );
 }

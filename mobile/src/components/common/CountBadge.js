@@ -1,13 +1,19 @@
-import { View } from 'react-native';
-import { Text } from './Text.js';
+import { Badge as PaperBadge } from 'react-native-paper';
+import { useColors } from '../../hooks/useColors.js';
+import { useFontScale } from '../../hooks/useFontScale.js';
+import { anyTextFont } from '../../styles/fonts.js';
 
-export function CountBadge({ count, className = '' }) {
+/** Paper makes the number half as high as the badge. */
+const SIZE = 22;
+
+export function CountBadge({ count }) {
+  const colors = useColors();
+  const size = Math.round(SIZE * useFontScale());
   if (!count) return null;
+  const look = { backgroundColor: colors.gold, color: colors['on-gold'], fontWeight: '700', lineHeight: size };
   return (
-    <View className={`min-w-5 items-center rounded-full bg-gold px-1.5 py-0.5 ${className}`}>
-      <Text size="xs" weight="bold" tone="on-gold">
-        {count > 99 ? '99+' : count}
-      </Text>
-    </View>
+    <PaperBadge size={size} allowFontScaling={false} style={[anyTextFont, look, { alignSelf: 'center' }]}>
+      {count > 99 ? '99+' : count}
+    </PaperBadge>
   );
 }

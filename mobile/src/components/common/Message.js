@@ -10,13 +10,12 @@ const LOOKS = {
 };
 
 /** A short tinted message, which screen readers announce. `action` is a control to show after it. */
-export function Message({ tone = 'info', action, style, children }) {
+export function Message({ tone = 'info', action, children }) {
   const look = LOOKS[tone];
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
-      style={style}
       className={`flex-row flex-wrap items-center justify-end gap-x-2 rounded px-3 ${look.ground}`}
     >
       <Icon name={look.icon} size={20} tone={look.tone} />

@@ -7,7 +7,6 @@ import { useLocale } from '../../hooks/useLocale.js';
 import { useInsets } from '../../platform/safeArea.js';
 import { setPageTitle } from '../../platform/system.js';
 import { selectIsOffline } from '../../store/connection.js';
-import { AboveKeyboard } from './AboveKeyboard.js';
 import { IconButton } from './IconButton.js';
 import { OfflineBanner } from './OfflineBanner.js';
 import { Text } from './Text.js';
@@ -22,27 +21,25 @@ export function Screen({ title, pageTitle = title, subtitle, actions, back = tru
   useFocusEffect(useCallback(() => setPageTitle(pageTitle), [pageTitle]));
 
   return (
-    <AboveKeyboard>
-      <View className="flex-1 bg-page" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
-        <View className="border-b-2 border-gold bg-surface" style={{ paddingTop: insets.top }}>
-          <View className={`min-h-12 flex-row items-center gap-1 pr-1 ${back ? 'pl-1' : 'pl-4'}`}>
-            {back && <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />}
-            <View className="flex-1 py-1">
-              <Text heading={1} size={titleSize} weight="bold" tone="brand" numberOfLines={2}>
-                {title}
+    <View className="flex-1 bg-page" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
+      <View className="border-b-2 border-gold bg-surface" style={{ paddingTop: insets.top }}>
+        <View className={`min-h-12 flex-row items-center gap-1 pr-1 ${back ? 'pl-1' : 'pl-4'}`}>
+          {back && <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />}
+          <View className="flex-1 py-1">
+            <Text heading={1} size={titleSize} weight="bold" tone="brand" numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text size="xs" tone="muted" aria-live="polite">
+                {subtitle}
               </Text>
-              {subtitle ? (
-                <Text size="xs" tone="muted" aria-live="polite">
-                  {subtitle}
-                </Text>
-              ) : null}
-            </View>
-            {actions}
+            ) : null}
           </View>
+          {actions}
         </View>
-        {offline && <OfflineBanner />}
-        {children}
       </View>
-    </AboveKeyboard>
+      {offline && <OfflineBanner />}
+      {children}
+    </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Keyboard, ScrollView, View, useWindowDimensions } from 'react-native';
+import { Divider as PaperDivider } from 'react-native-paper';
 import { useIsCramped } from '../../hooks/useIsCramped.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useInsets } from '../../platform/safeArea.js';
@@ -66,9 +67,12 @@ export function Sheet({ title, onClose, unsaved = false, scroll = true, footer, 
           <View className="flex-1">{children}</View>
         )}
         {(footer || isAsking) && !footerScrolls && (
-          <View className="gap-2 border-t border-line p-4">
-            {isAsking ? <DiscardQuestion onDiscard={onClose} onCancel={() => setAsking(false)} /> : footer}
-          </View>
+          <>
+            <PaperDivider bold />
+            <View className="gap-2 p-4">
+              {isAsking ? <DiscardQuestion onDiscard={onClose} onCancel={() => setAsking(false)} /> : footer}
+            </View>
+          </>
         )}
       </View>
     </Overlay>

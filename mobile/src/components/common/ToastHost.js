@@ -1,12 +1,21 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Snackbar as PaperSnackbar } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
+import { NoInsets } from '../../platform/NoInsets.js';
 import { selectToast, toastDismissed } from '../../store/toasts.js';
-import { cardShadow } from '../../styles/spacing.js';
+import { dialogWidth, spacing } from '../../styles/spacing.js';
 import { Button } from './Button.js';
 import { IconButton } from './IconButton.js';
 import { Message } from './Message.js';
+
+const styles = StyleSheet.create({
+  place: { maxWidth: dialogWidth, alignSelf: 'center', paddingHorizontal: spacing[1] },
+  bar: { minHeight: 0 },
+  content: { marginHorizontal: 0, marginVertical: 0 },
+  untouchable: { pointerEvents: 'none' },
+});
 
 /** Shows the latest toast above the tab bar. One without an action lets taps through, and one with it can be put away. */
 export function ToastHost() {
@@ -14,15 +23,13 @@ export function ToastHost() {
   const dispatch = useDispatch();
   const toast = useSelector(selectToast);
   useEffect(() => {
-    if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(() => dispatch(toastDismissed()), toast.action || toast.tone === 'danger' ? 8000 : 3500);
-    return () => clearTimeout(timer);
-  }, [toast, dispatch]);
+    if (toast) AccessibilityInfo.announceForAccessibility(toast.text);
+  }, [toast]);
   if (!toast) return null;
 
+  const dismiss = () => dispatch(toastDismissed());
   const act = () => {
-    dispatch(toastDismissed());
+    dismiss();
     toast.action.run();
   };
   const controls = toast.action && (
@@ -30,17 +37,27 @@ export function ToastHost() {
       <View className="shrink">
         <Button kind="plain" label={toast.action.label} onPress={act} />
       </View>
-      <IconButton icon="close" label={t('common.dismiss')} onPress={() => dispatch(toastDismissed())} />
+      <IconButton icon="close" label={t('common.dismiss')} onPress={dismiss} />
     </View>
   );
   return (
-    <View
-      className="absolute bottom-2 w-full max-w-dialog self-center px-3"
-      style={{ pointerEvents: toast.action ? 'auto' : 'none' }}
-    >
-      <Message tone={toast.tone} style={cardShadow} action={controls}>
-        {toast.text}
-      </Message>
-    </View>
+    <NoInsets>
+      <PaperSnackbar
+        key={toast.id}
+        visible
+        duration={toast.action || toast.tone === 'danger' ? 8000 : 3500}
+        onDismiss={dismiss}
+        elevation={1}
+        // The Message is a live region itself.
+        accessibilityLiveRegion="none"
+        wrapperStyle={styles.place}
+        style={styles.bar}
+        contentStyle={[styles.content, !toast.action && styles.untouchable]}
+      >
+        <Message tone={toast.tone} action={controls}>
+          {toast.text}
+        </Message>
+      </PaperSnackbar>
+    </NoInsets>
   );
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { Icon } from '../common/Icon.js';
+import { ProgressBar } from '../common/ProgressBar.js';
 import { RichText } from '../common/RichText.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
@@ -51,8 +52,8 @@ export function RunningSession({ session, now }) {
         target={resolveTarget(program, 'session', session.id)}
         eyebrow={t('now.left', { length: lengthUntil(session.end, now, t) })}
       >
-        <View className="mt-1 h-1 overflow-hidden rounded-full bg-sunken">
-          <View className="h-1 bg-brand" style={{ width: `${share * 100}%` }} />
+        <View className="mt-1">
+          <ProgressBar fraction={share} />
         </View>
       </TargetRow>
       {underWay.slice(0, MAX_TALKS).map((talk) => (
