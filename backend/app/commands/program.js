@@ -6,8 +6,6 @@ import { ask } from './prompt.js';
 import { formatPreview } from './previewText.js';
 import { withDatabase } from './withDatabase.js';
 
-const loadPublishing = () => import('../services/program/publishing.js');
-
 async function template(path) {
   await (await import('../services/workbook/template.js')).writeTemplate(path);
   console.log(`Wrote ${path}. Fill it in, then run "congress import ${path}".`);
@@ -21,10 +19,8 @@ async function importWorkbook(path) {
     throw new AppError('invalid_workbook', `${formatReport(workbook)}\nNothing was imported.`);
   }
   if (workbook.warnings.length > 0) console.log(`${formatReport(workbook)}\n`);
-  await withDatabase(async (db) => {
-    await (await import('../services/program/drafts.js')).saveDraft(db, workbook);
-    console.log(formatPreview(await (await loadPublishing()).previewPublish(db)));
-  });
+  const { saveDraft } = await import('../services/program/drafts.js');
+  await withDatabase(async (db) => console.log(formatPreview(await saveDraft(db, workbook))));
   if (workbook.content.congress.id === SAMPLE_CONGRESS_ID) {
     console.log("Caution: this is the sample's congress id, whose password is public. Give a real congress its own.");
   }
@@ -41,7 +37,8 @@ async function confirm(preview) {
 }
 
 async function publishDraft(db, { yes }) {
-  const { planPublish, previewPublish, publish } = await loadPublishing();
+  const { planPublish, previewPublish } = await import('../services/program/plans.js');
+  const { publish } = await import('../services/program/publishing.js');
   const plan = await planPublish(db);
   if (plan.concerns.length > 0 && !yes) await confirm(await previewPublish(db));
   const { edition, password } = await publish(db, { confirmed: plan.basis });

@@ -1,8 +1,8 @@
-import { planPublish, previewPublish, publish } from '../services/program/publishing.js';
+import { planPublish } from '../services/program/plans.js';
+import { publish } from '../services/program/publishing.js';
 
 export async function previewBump(request) {
-  const preview = await previewPublish(request.server.db, { withCorrections: false });
-  const { hasDraft, congressName, nextVersion, changes, concerns, basis } = preview;
+  const { hasDraft, congressName, nextVersion, changes, concerns, basis } = await planPublish(request.server.db);
   return { hasDraft, congressName, nextVersion, changes, concerns, basis };
 }
 

@@ -3,5 +3,11 @@
 import * as foundation from './001-foundation.js';
 import * as program from './002-program.js';
 import * as accounts from './003-accounts.js';
+import * as plan from './004-plan.js';
 
-export const MIGRATIONS = { '001-foundation': foundation, '002-program': program, '003-accounts': accounts };
+export const MIGRATIONS = {
+  '001-foundation': foundation,
+  '002-program': program,
+  '003-accounts': accounts,
+  '004-plan': plan,
+};

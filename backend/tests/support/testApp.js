@@ -1,6 +1,6 @@
 import { createApp } from '../../app/createApp.js';
 import { saveDraft } from '../../app/services/program/drafts.js';
-import { previewPublish, publish } from '../../app/services/program/publishing.js';
+import { publish } from '../../app/services/program/publishing.js';
 import { findPasswordOwner, revokeTokens, setPassword } from '../../app/services/unlock/passwords.js';
 import { readSettings } from '../../config/settings.js';
 import { openDatabase } from '../../database/connection.js';
@@ -45,8 +45,8 @@ export async function createTestApp({ kind = 'sqlite', env } = {}) {
     close,
     /** Publishes a snapshot's content under the next version, whatever version it states. */
     async publish(content, abstracts = [], images = []) {
-      await saveDraft(db, { content, abstracts, images });
-      return publish(db, { confirmed: (await previewPublish(db)).basis });
+      const { basis } = await saveDraft(db, { content, abstracts, images });
+      return publish(db, { confirmed: basis });
     },
     setPassword: async (password) => setPassword(db, (await findPasswordOwner(db)).congressId, password),
     revokeTokens: () => revokeTokens(db),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { abstractSchema, contentSchema } from '@congress/core/program/schema.js';
 import { localized } from '@congress/core/text/localized.js';
 import { writeTransaction } from '../../../database/transactions.js';
+import { previewPublish, storePlan } from './plans.js';
 
 /** A program as the draft and edition tables hold it. Parsing drops every field that is not on the public list. */
 export function programRow({ content, abstracts }) {
@@ -24,13 +25,16 @@ export async function storeImages(trx, images, { published }) {
   }
 }
 
-/** Replaces the draft with what `readWorkbook` gave. */
-export function saveDraft(db, { content, abstracts, images = [] }) {
+/** Replaces the draft with what `readWorkbook` gave, and gives the preview of publishing it. */
+export async function saveDraft(db, { content, abstracts, images = [] }) {
   const row = { id: randomUUID(), ...programRow({ content, abstracts }) };
-  return writeTransaction(db, async (trx) => {
+  await writeTransaction(db, async (trx) => {
     await trx.deleteFrom('draft').execute();
     await trx.deleteFrom('images').where('published', '=', 0).execute();
     await trx.insertInto('draft').values(row).execute();
     await storeImages(trx, images, { published: false });
   });
+  const preview = await previewPublish(db);
+  await storePlan(db, preview);
+  return preview;
 }

@@ -1,61 +1,16 @@
-import { countChanges, diffPrograms } from '@congress/core/program/diff.js';
-import { SAMPLE_CONGRESS_ID } from '@congress/core/program/edition.js';
 import { sql } from '../../../database/kysely.js';
-import { readTransaction, writeTransaction } from '../../../database/transactions.js';
+import { writeTransaction } from '../../../database/transactions.js';
 import { AppError } from '../../errors.js';
 import { addPasswordIfMissing, prepareFirstPassword } from '../unlock/passwords.js';
-import { countRecords, findConcerns } from './concerns.js';
-import { findCorrections } from './corrections.js';
-import { noProgram, readEdition } from './editions.js';
+import { readEdition } from './editions.js';
+import { basisOf, planPublish } from './plans.js';
 import { waitForServers } from './servedProgram.js';
 
 const PROGRAM_COLUMNS = ['congressId', 'congressName', 'content', 'abstracts'];
 
-const basisOf = (draft, edition) => `${draft?.id} ${edition?.version} ${edition?.publishedAt}`;
 const conflict = (code, message) => new AppError(code, message, { status: 409 });
 const changedMeanwhile = () =>
   conflict('changed_meanwhile', 'Someone else has just imported or published. Check the program and try again.');
-
-/** The draft, or else the published program, beside what it would replace. */
-async function readPlan(db, { withAbstracts = false } = {}) {
-  const columns = PROGRAM_COLUMNS.filter((column) => withAbstracts || column !== 'abstracts');
-  const { draft, edition } = await readTransaction(db, async (trx) => ({
-    draft: await trx.selectFrom('draft').select('id').select(columns).executeTakeFirst(),
-    edition: await trx.selectFrom('edition').select(['version', 'publishedAt']).select(columns).executeTakeFirst(),
-  }));
-  if (!draft && !edition) throw noProgram();
-  const { congressId, congressName } = draft ?? edition;
-  const parse = (row) => ({ ...JSON.parse(row.content), abstracts: withAbstracts ? JSON.parse(row.abstracts) : [] });
-  const before = edition && parse(edition);
-  const after = draft ? parse(draft) : before;
-  const summary = {
-    hasDraft: Boolean(draft),
-    congressId,
-    congressName,
-    nextVersion: (edition?.version ?? 0) + 1,
-    concerns: findConcerns(before, after),
-    basis: basisOf(draft, edition),
-  };
-  return { summary, before, after };
-}
-
-/** `{hasDraft, congressId, congressName, nextVersion, concerns, basis}`: a preview without the list of changes. */
-export const planPublish = async (db) => (await readPlan(db)).summary;
-
-/** What `publish` would do. Ids mean nothing across congresses, so all of another congress counts as added. */
-export async function previewPublish(db, { withCorrections = true } = {}) {
-  const { summary, before, after } = await readPlan(db, { withAbstracts: withCorrections });
-  const continues = before?.congress.id === after.congress.id;
-  const diff = diffPrograms(continues ? before : { ...after, sessions: [], talks: [] }, after);
-  return {
-    ...summary,
-    replacesSample: !continues && before?.congress.id === SAMPLE_CONGRESS_ID,
-    totals: countRecords(continues ? before : undefined, after),
-    changes: { sessions: countChanges(diff.sessions), talks: countChanges(diff.talks) },
-    corrections: withCorrections ? findCorrections(continues ? before : after, after) : undefined,
-    diff,
-  };
-}
 
 async function promoteDraft(trx, { version, publishedAt }) {
   await trx.deleteFrom('edition').execute();
