@@ -169,6 +169,18 @@ test.each(['学会', '第1会場', 'Q＆A', 'CPXのABC', 'ﾘﾊﾋﾞﾘ', 'COP
   },
 );
 
+test.each([
+  ['第1会場', '第2会場'],
+  ['ﾒｲﾝﾎｰﾙ', 'ﾎﾟｽﾀｰ会場'],
+  ['会議室①', '301～303'],
+])('a two-row sheet of the rooms %s and %s is read from Shift_JIS', async (...names) => {
+  const sheets = workbook({
+    sessions: [session({ room: names.join(';') })],
+    rooms: names.map((nameJa) => ({ nameJa })),
+  });
+  expect(contentOf(await importCsv(sheets, { encode: shiftJis })).rooms.map((room) => room.nameJa)).toEqual(names);
+});
+
 test.each([Buffer.from, utf16])('characters beyond the basic plane survive (%#)', async (encode) => {
   expect(contentOf(await importSessionsFile(encode(`${HEADER}${ROW}𠮷田`))).sessions[0].titleJa).toBe('𠮷田');
 });
@@ -193,9 +205,12 @@ test.each([
     'or be damaged',
   ],
   ['text garbled before it was saved', `${HEADER}${ROW}心不全\ufffd`, { row: 2, column: 'titleJa' }, 'garbled'],
+  ['a NUL byte between kanji', `${HEADER}${ROW}学\0会`, { row: 2, column: 'titleJa' }, 'NUL byte'],
+  ['a NUL in UTF-16', utf16(`${HEADER}${ROW}a\0b`), { row: 2, column: 'titleJa' }, 'NUL byte'],
   ['an unquoted comma', `${HEADER}${ROW}one, two`, { row: 2 }, 'has 8 cells but the header has 7'],
   ['an unclosed quotation mark', `${HEADER}${ROW}a\n${ROW}"b\n${ROW}c`, { sheet: 'sessions.csv' }, 'In row 3'],
   ['no header', `${ROW}title`, { sheet: 'sessions.csv' }, 'No header row'],
+  ['no header, in UTF-16', utf16(`${ROW}title`), { sheet: 'sessions.csv' }, 'No header row'],
   [
     'a missing column',
     'id,titleJa,category,room,date,start\nS1,a,b,c,2027/7/17,9:00',
@@ -208,6 +223,23 @@ test.each([
   ['nothing in it', '', { sheet: 'sessions.csv' }, 'no rows'],
 ])('a file with %s is refused', async (_fault, bytes, place, cause) => {
   expectRefusal(await importSessionsFile(bytes), place, cause);
+});
+
+describe.each([
+  ['UTF-8', (text) => text],
+  ['UTF-8 with a BOM', (text) => `\ufeff${text}`],
+  ['Shift_JIS', shiftJis],
+])('a NUL byte in %s is named with its place', (_encoding, encode) => {
+  test.each([
+    ['in the header', `\0${HEADER}${ROW}学会`, 1],
+    ['in a row', `${HEADER}${ROW}学会\n${ROW}a\0b\n`, 3],
+    ['at the end', `${HEADER}${ROW}学会\n\0\0\0`, 3],
+    ['in a file of megabytes', `${HEADER}${ROW}a\0b\n${`${ROW}学会\n`.repeat(70_000)}`, 2],
+    ['in place of all text', '\0'.repeat(100), 1],
+  ])('%s', async (_where, text, line) => {
+    const cause = `Line ${line} of the file holds a NUL byte`;
+    expectRefusal(await importSessionsFile(encode(text)), { sheet: 'sessions.csv' }, cause);
+  });
 });
 
 test('a wrong path is explained', async () => {

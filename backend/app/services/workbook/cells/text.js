@@ -6,7 +6,7 @@ import { quote, Refusal } from '../report.js';
 // A cell is a string, number, boolean or Date, or `{text, marked}`: Excel's formatted text, without and with tags.
 
 const EXCEL_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!|#{2,})$/;
-const GARBLED = /[\0\x80-\x84\x86-\x9f\ufffd]/;
+const GARBLED = /[\x80-\x84\x86-\x9f\ufffd]/;
 const LINE_BREAK = /\r\n?|[\v\f\x85\u2028\u2029]/g;
 const CONTROL = /[\0-\x08\x0e-\x1f\x7f\ufeff]/g;
 const REFERENCE = /&(#\d{1,7}|#x[\da-f]{1,6}|[a-z][a-z\d]{1,31});/gi;
@@ -23,6 +23,7 @@ const tidy = (text) => text.replace(LINE_BREAK, '\n').replace(CONTROL, '').trim(
 export function cleanCell(cell) {
   if (cell.marked) return cleanCell(cell.text) && { text: tidy(cell.text), marked: tidy(cell.marked) };
   if (typeof cell !== 'string' || cell === '') return cell;
+  if (cell.includes('\0')) throw new Refusal('The cell holds a NUL byte, which cannot be seen. Type its text again.');
   if (GARBLED.test(cell)) {
     throw new Refusal('The text has garbled characters. Type them again, or save the file as .xlsx or "CSV UTF-8".');
   }

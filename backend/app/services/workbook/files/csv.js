@@ -7,6 +7,8 @@ import { checkExtent, findHeader, isBlank } from './grid.js';
 const DELIMITERS = [',', '\t', ';'];
 const PREVIEW_LENGTH = 100_000;
 const EXCEL_ROWS = 1_048_576;
+const UTF16_MARKS = ['fffe', 'feff'];
+const LINE_FEED = 0x0a;
 // The parser splits a whole line before its cells can be counted.
 const OVERLONG_LINE = new RegExp(`^.{${LIMITS.lineLength + 1}}`, 'm');
 
@@ -19,11 +21,24 @@ function chooseDelimiter(kind, text) {
       data.map((cells) => ({ cells })),
     ).known;
   });
-  return DELIMITERS[known.indexOf(Math.max(...known))];
+  const most = Math.max(...known);
+  return { delimiter: DELIMITERS[known.indexOf(most)], hasHeading: most > 0 };
+}
+
+// One stray NUL byte makes a whole file pass for UTF-16, and then not even its header is legible.
+function refuseStrayNul(bytes) {
+  const at = bytes.indexOf(0);
+  if (at < 0 || UTF16_MARKS.includes(bytes.toString('hex', 0, 2))) return;
+  const line = bytes.subarray(0, at).reduce((count, byte) => count + (byte === LINE_FEED), 1);
+  throw new Refusal(
+    `Line ${line} of the file holds a NUL byte, so the file is damaged or is not CSV text. Save the sheet again as "CSV UTF-8", or the workbook as .xlsx.`,
+  );
 }
 
 export function readCsv(kind, bytes) {
   const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  const { delimiter, hasHeading } = chooseDelimiter(kind, text);
+  if (!hasHeading) refuseStrayNul(bytes);
   if (OVERLONG_LINE.test(text)) {
     throw new Refusal(
       `A line of the file has more than ${grouped(LIMITS.lineLength)} characters. Save the sheet again as CSV.`,
@@ -33,7 +48,7 @@ export function readCsv(kind, bytes) {
   let number = 0;
   let width = 0;
   Papa.parse(text, {
-    delimiter: chooseDelimiter(kind, text),
+    delimiter,
     newline: '\n',
     // The fast mode splits the whole file before any limit can stop it.
     fastMode: false,
