@@ -1,37 +1,47 @@
-// An index as a device stores it: a text and a run of bytes, laid out so that opening it takes almost no parsing.
+// An index as a device stores it: a text and a run of bytes. An opened index reads both where they lie, so opening
+// takes the same time whatever the number of records.
+import { openFilter } from './gramFilter.js';
 
-// Neither folded text nor JSON can hold this character.
-const SEPARATOR = '\0';
+// JSON cannot hold this character.
+const HEADER_END = '\n';
 
-/** Gives `{text, bytes}`. The text is a JSON header and then each record's folded text; the bytes are the filters. */
+const lastOf = (bounds) => bounds[bounds.length - 1];
+
+/**
+ * Gives `{text, bytes}`. The text is a JSON header and then each segment's records, and holds no NUL, at which Android
+ * would cut it. The bytes are each segment's bounds and filter.
+ */
 export function packIndex(index) {
-  const segments = Object.values(index);
-  const header = Object.entries(index).map(([name, { ids, titleEnds, filter }]) => {
-    const { bits, ...layout } = filter;
-    return { name, ids, titleEnds, layout, size: bits.length };
+  const header = Object.entries(index).map(([name, { bounds, filter }]) => {
+    const { common, bits, ...layout } = filter;
+    return { name, layout: { ...layout, grams: [...common.keys()] }, sizes: [bounds.length, bits.length] };
   });
-  const bits = new Int32Array(header.reduce((sum, { size }) => sum + size, 0));
+  const texts = [JSON.stringify(header) + HEADER_END];
+  const numbers = new Int32Array(header.reduce((sum, { sizes }) => sum + sizes[0] + sizes[1], 0));
+  let end = texts[0].length;
   let offset = 0;
-  for (const { filter } of segments) {
-    bits.set(filter.bits, offset);
+  for (const { text, bounds, filter } of Object.values(index)) {
+    texts.push(text.slice(bounds[0], lastOf(bounds)));
+    const shift = end - bounds[0];
+    end = lastOf(bounds) + shift;
+    for (let i = 0; i < bounds.length; i += 1) numbers[offset++] = bounds[i] + shift;
+    numbers.set(filter.bits, offset);
     offset += filter.bits.length;
   }
-  // The closing separator tells a whole text from one that was cut short.
-  const text = [JSON.stringify(header), ...segments.flatMap((segment) => segment.texts), ''].join(SEPARATOR);
-  return { text, bytes: new Uint8Array(bits.buffer) };
+  return { text: texts.join(''), bytes: new Uint8Array(numbers.buffer) };
 }
 
 /** Throws if either part is incomplete. */
 export function unpackIndex({ text, bytes }) {
-  const parts = text.split(SEPARATOR);
-  const bits = new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length / Int32Array.BYTES_PER_ELEMENT);
+  const numbers = new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length / Int32Array.BYTES_PER_ELEMENT);
   const index = {};
-  let part = 1;
+  let end = text.indexOf(HEADER_END) + 1;
   let offset = 0;
-  for (const { name, ids, titleEnds, layout, size } of JSON.parse(parts[0])) {
-    const texts = parts.slice(part, (part += ids.length));
-    index[name] = { ids, texts, titleEnds, filter: { ...layout, bits: bits.subarray(offset, (offset += size)) } };
+  for (const { name, layout, sizes } of JSON.parse(text.slice(0, end))) {
+    const [bounds, bits] = sizes.map((size) => numbers.subarray(offset, (offset += size)));
+    index[name] = { text, bounds, filter: openFilter(layout, bits) };
+    end = lastOf(bounds);
   }
-  if (part !== parts.length - 1 || offset !== bits.length) throw new Error('The stored search index is incomplete');
+  if (end !== text.length || offset !== numbers.length) throw new Error('The stored search index is incomplete');
   return index;
 }

@@ -6,7 +6,7 @@ import { FIELDS } from './fields.js';
 import { buildSegment } from './segment.js';
 
 /** Part of a stored index's key. Raise it with any change to folding, to the fields or to a segment's shape. */
-export const INDEX_FORMAT = 1;
+export const INDEX_FORMAT = 2;
 
 const NO_ABSTRACT = { bodyJa: '', bodyEn: '' };
 

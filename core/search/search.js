@@ -1,5 +1,6 @@
 import { fold } from '../text/fold.js';
 import { queryWords } from '../text/match.js';
+import { termOf } from './gramFilter.js';
 import { matchRecords } from './matches.js';
 
 const TYPES = ['session', 'talk', 'person', 'affiliation', 'room', 'category', 'guide', 'notice'];
@@ -12,12 +13,13 @@ const TYPES = ['session', 'talk', 'person', 'affiliation', 'room', 'category', '
 export function search(segments, query) {
   const words = queryWords(query);
   if (words.length === 0) return { words, groups: [] };
+  const terms = words.map(termOf);
 
   // Groups swap places only for a clear reason, so that the list holds still while a word is typed.
   const [byNumber, byTitle, others] = [[], [], []];
   for (const type of TYPES) {
     const options = type === 'talk' ? { bodies: segments.abstract, exact: fold(query) } : {};
-    const found = segments[type] && matchRecords(segments[type], words, options);
+    const found = segments[type] && matchRecords(segments[type], terms, options);
     if (!found) continue;
     (found.isExact ? byNumber : found.inTitle ? byTitle : others).push({ type, count: found.count, ids: found.ids });
   }
@@ -25,4 +27,4 @@ export function search(segments, query) {
 }
 
 /** The ids of the people whose names or affiliations hold every word. */
-export const searchPeople = (segments, words) => matchRecords(segments.person, words, {})?.ids() ?? [];
+export const searchPeople = (segments, words) => matchRecords(segments.person, words.map(termOf), {})?.ids() ?? [];

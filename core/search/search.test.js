@@ -159,5 +159,5 @@ describe('cards', () => {
 
 test('INDEX_FORMAT is raised whenever an index would come out differently', () => {
   const digest = createHash('sha256').update(JSON.stringify([segments, [...EQUIVALENTS]]));
-  expect([INDEX_FORMAT, digest.digest('hex').slice(0, 12)]).toEqual([1, '7923440319e9']);
+  expect([INDEX_FORMAT, digest.digest('hex').slice(0, 12)]).toEqual([2, 'a375eed222df']);
 });

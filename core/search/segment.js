@@ -1,5 +1,6 @@
 import { fold } from '../text/fold.js';
 import { BREAK, buildFilter } from './gramFilter.js';
+import { layOutRecords } from './records.js';
 
 const joinFolded = (fields) => fields.map((field) => fold(field) + BREAK).join('');
 
@@ -9,16 +10,11 @@ const joinFolded = (fields) => fields.map((field) => fold(field) + BREAK).join('
  * the work over frames.
  */
 export function* buildSegment(records, fieldsOf) {
-  const texts = [];
-  const titleEnds = [];
-  for (const record of records) {
+  const laidOut = yield* layOutRecords(records, (record) => {
     const { titles = [], details = [] } = fieldsOf(record);
-    const title = joinFolded(titles);
-    titleEnds.push(title.length);
-    texts.push(title + joinFolded([...new Set(details)].filter(Boolean)));
-    yield;
-  }
-  return { ids: records.map((record) => record.id), texts, titleEnds, filter: yield* buildFilter(texts, titleEnds) };
+    return [joinFolded(titles), joinFolded([...new Set(details)].filter(Boolean))];
+  });
+  return { ...laidOut, filter: yield* buildFilter(laidOut) };
 }
 
 /** Runs one of the building generators to its end. */

@@ -3,9 +3,6 @@ import { STORAGE_FORMAT } from '../constants/storage.js';
 
 // Packed search indexes. They can be rebuilt, so they live where the system neither backs up nor promises to keep.
 
-// No NUL survives the way to an Android file or back. An index's text has many, and none of this character.
-const STORED_NUL = '\x01';
-
 const folderOf = (name) => new Directory(Paths.cache, STORAGE_FORMAT, 'search', name);
 const filesOf = (name) => ['key', 'text', 'bytes'].map((part) => new File(folderOf(name), part));
 
@@ -14,7 +11,7 @@ export async function readIndex(name, key) {
   const [keyFile, textFile, bytesFile] = filesOf(name);
   if (!keyFile.exists || (await keyFile.text()) !== key) return null;
   const [text, bytes] = await Promise.all([textFile.text(), bytesFile.bytes()]);
-  return { text: text.replaceAll(STORED_NUL, '\0'), bytes };
+  return { text, bytes };
 }
 
 export async function removeIndex(name) {
@@ -29,7 +26,7 @@ export async function writeIndex(name, key, { text, bytes }) {
   const [keyFile, textFile, bytesFile] = filesOf(name);
   // The key goes last, so that a write cut short leaves nothing that would be read.
   for (const [file, content] of [
-    [textFile, text.replaceAll('\0', STORED_NUL)],
+    [textFile, text],
     [bytesFile, bytes],
     [keyFile, key],
   ]) {
