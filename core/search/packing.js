@@ -4,7 +4,9 @@ import { openFilter } from './gramFilter.js';
 
 // JSON cannot hold this character.
 const HEADER_END = '\n';
+const INCOMPLETE = 'The stored search index is incomplete';
 
+const numberCount = (header) => header.reduce((sum, { sizes }) => sum + sizes[0] + sizes[1], 0);
 const lastOf = (bounds) => bounds[bounds.length - 1];
 
 /**
@@ -17,7 +19,7 @@ export function packIndex(index) {
     return { name, layout: { ...layout, grams: [...common.keys()] }, sizes: [bounds.length, bits.length] };
   });
   const texts = [JSON.stringify(header) + HEADER_END];
-  const numbers = new Int32Array(header.reduce((sum, { sizes }) => sum + sizes[0] + sizes[1], 0));
+  const numbers = new Int32Array(numberCount(header));
   let end = texts[0].length;
   let offset = 0;
   for (const { text, bounds, filter } of Object.values(index)) {
@@ -33,15 +35,23 @@ export function packIndex(index) {
 
 /** Throws if either part is incomplete. */
 export function unpackIndex({ text, bytes }) {
-  const numbers = new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length / Int32Array.BYTES_PER_ELEMENT);
-  const index = {};
   let end = text.indexOf(HEADER_END) + 1;
-  let offset = 0;
-  for (const { name, layout, sizes } of JSON.parse(text.slice(0, end))) {
-    const [bounds, bits] = sizes.map((size) => numbers.subarray(offset, (offset += size)));
+  const header = JSON.parse(text.slice(0, end));
+  if (bytes.length !== numberCount(header) * Int32Array.BYTES_PER_ELEMENT) throw new Error(INCOMPLETE);
+
+  let offset = bytes.byteOffset;
+  const nextNumbers = (size) => {
+    // Not subarray, which on Hermes takes time in proportion to its length.
+    const numbers = new Int32Array(bytes.buffer, offset, size);
+    offset += numbers.byteLength;
+    return numbers;
+  };
+  const index = {};
+  for (const { name, layout, sizes } of header) {
+    const [bounds, bits] = sizes.map(nextNumbers);
     index[name] = { text, bounds, filter: openFilter(layout, bits) };
     end = lastOf(bounds);
   }
-  if (end !== text.length || offset !== numbers.length) throw new Error('The stored search index is incomplete');
+  if (end !== text.length) throw new Error(INCOMPLETE);
   return index;
 }
