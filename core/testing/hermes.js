@@ -1,6 +1,6 @@
 // Runs plain JavaScript on Hermes, the phones' engine, through the command-line build that npm has.
 import { execFileSync, spawnSync } from 'node:child_process';
-import { writeFileSync } from 'node:fs';
+import { appendFileSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 
@@ -34,13 +34,19 @@ export function bundleForHermes(path) {
 
 /**
  * Compiles a bundle and its input to bytecode at `path`. Gives a function that starts Hermes on it and returns what the
- * module's default export returned for that input, through JSON.
+ * module's default export returned for that input, through JSON. Bytes given to that function reach the module as its
+ * second argument, with no new compilation: Hermes hands over what follows the bytecode as its epilogue.
  */
 export function compileForHermes(bundle, input, path) {
-  const call = `print(JSON.stringify(entry.default(${JSON.stringify(input)})));`;
+  const call = `print(JSON.stringify(entry.default(${JSON.stringify(input)}, HermesInternal.getEpilogues().pop())));`;
   writeFileSync(`${path}.js`, `${bundle}\n${call}`);
   execFileSync(HERMES, ['-O', '-w', '-emit-binary', '-out', path, `${path}.js`]);
+  const { size } = statSync(path);
   // Hermes prints in the locale's encoding.
   const options = { maxBuffer: 2 ** 30, env: { ...process.env, LC_ALL: 'C.UTF-8' } };
-  return () => JSON.parse(execFileSync(HERMES, ['-b', path], options));
+  return (bytes = new Uint8Array()) => {
+    truncateSync(path, size);
+    appendFileSync(path, bytes);
+    return JSON.parse(execFileSync(HERMES, ['-b', path], options));
+  };
 }
