@@ -1,25 +1,36 @@
-import { prepareLookups } from '@congress/core/program/prepare.js';
+import { preparePeople, prepareRecords } from '@congress/core/program/prepare.js';
 import { useEffect } from 'react';
 import { Button } from '../components/common/Button.js';
 import { Input } from '../components/common/Input.js';
+import { MenuRow } from '../components/common/MenuRow.js';
 import { Overlay } from '../components/common/Overlay.js';
+import { Sheet } from '../components/common/Sheet.js';
+import { TextField } from '../components/common/TextField.js';
 import { prepareFonts } from '../platform/prepareFonts.js';
 import { inSlices } from '../store/inSlices.js';
 import { useLocale } from './useLocale.js';
 import { useProgram } from './useProgram.js';
 
 /** In ms, so that what a launch or an update has set going comes first. */
-const REST = 1000;
-/** In ms. It leaves room in each frame for scrolling. */
+const REST = 200;
+/** In ms, for the long part. It leaves room in each frame for scrolling. */
 const SLICE = 6;
 
-function* prepare(program, language) {
+function* prepareFirstTap(program) {
   // Metro runs a module, and the libraries behind it, when its export is first read.
   yield Button;
   yield Overlay;
+  yield Sheet;
   yield Input;
+  yield TextField;
+  yield MenuRow;
+  yield* prepareRecords(program);
   yield* prepareFonts(program);
-  yield* prepareLookups(program, language);
+}
+
+async function prepare(program, language, isWanted) {
+  await inSlices(prepareFirstTap(program), isWanted);
+  await inSlices(preparePeople(program, language), isWanted, SLICE);
 }
 
 /** Does in the background what would otherwise slow the first opening of each screen. */
@@ -28,7 +39,7 @@ export function usePreparedScreens() {
   const { language } = useLocale();
   useEffect(() => {
     let wanted = true;
-    const timer = setTimeout(() => inSlices(prepare(program, language), () => wanted, SLICE), REST);
+    const timer = setTimeout(() => prepare(program, language, () => wanted), REST);
     return () => {
       wanted = false;
       clearTimeout(timer);

@@ -22,19 +22,26 @@ function* setUpLooks() {
 
 /** The Japanese font comes in slices, and the page is laid out again for each that arrives. */
 function* loadSlices({ sessions, talks, people }) {
-  const characters = new Set();
-  for (const record of [...sessions, ...talks, ...people]) {
-    for (const character of JSON.stringify(record).replace(/[ -~]+/g, '')) characters.add(character);
-    yield;
-  }
+  const seen = new Uint8Array(0x10000);
+  let characters = '';
+  const note = (text) => {
+    for (let at = 0; at < text.length; at += 1) {
+      if (!seen[text.charCodeAt(at)]) characters += text[at];
+      seen[text.charCodeAt(at)] = 1;
+    }
+  };
+  for (const { titleJa } of [...sessions, ...talks]) note(titleJa);
+  yield;
+  for (const { nameJa, affiliation } of people) note(nameJa + affiliation);
+  yield;
   // A slice that fails here is asked for again by the text that needs it.
-  document.fonts.load(`1em "${JAPANESE}"`, [...characters].join('')).catch(() => {});
+  document.fonts.load(`1em "${JAPANESE}"`, characters).catch(() => {});
 }
 
 export function* prepareFonts(program) {
-  yield* setUpLooks();
   // A device with the font installed uses none of ours.
   const isInUse = [...document.fonts].some((face) => face.family.includes(JAPANESE) && face.status !== 'unloaded');
   // Only from the offline copy: on venue Wi-Fi these megabytes would starve the abstracts' download.
   if (isInUse && navigator.serviceWorker?.controller) yield* loadSlices(program);
+  yield* setUpLooks();
 }

@@ -18,7 +18,7 @@ export function NowLine({ top, width, time }) {
       testID="now-line"
       role="img"
       aria-label={t('program.now', { time: clockOf(time) })}
-      className="absolute left-0 flex-row overflow-hidden"
+      className="absolute left-0 flex-row overflow-hidden web:z-10"
       style={{ top: top - THICKNESS / 2, width, pointerEvents: 'none' }}
     >
       {Array.from({ length: Math.ceil(width / PIECE) }, (_, index) => (

@@ -18,6 +18,8 @@ import { Pinned } from './GridScroller.js';
 const TALL = 600;
 const TALL_WHILE_RUNNING = 120;
 const TITLE_HEIGHT = 100;
+// A browser gives a pinned title a layer. Painted among the others, it would split them into as many layers again.
+const PAINTED_LAST = 'web:z-10';
 
 export const SessionBlock = memo(function SessionBlock({ block, isRunning, program, fontScale, onOpen }) {
   const { t, text, rooms } = useLocale();
@@ -58,7 +60,7 @@ export const SessionBlock = memo(function SessionBlock({ block, isRunning, progr
         .filter(Boolean)
         .join(', ')}
       onPress={() => onOpen(session.id)}
-      className={`absolute rounded-sm border-b-2 border-l-4 border-r-2 border-b-page border-r-page py-0.5 pl-1 native:overflow-hidden web:overflow-clip ${starred && lines <= 2 ? 'pr-4' : 'pr-0.5'}`}
+      className={`absolute rounded-sm border-b-2 border-l-4 border-r-2 border-b-page border-r-page py-0.5 pl-1 native:overflow-hidden web:overflow-clip ${starred && lines <= 2 ? 'pr-4' : 'pr-0.5'} ${pin ? PAINTED_LAST : ''}`}
       style={{ top, left, width, height, backgroundColor: tint, borderLeftColor: color }}
     >
       {pin ? <Pinned {...pin}>{content}</Pinned> : content}

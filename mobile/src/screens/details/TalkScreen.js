@@ -16,7 +16,24 @@ import { WhenAndWhere } from '../../components/details/WhenAndWhere.js';
 import { TargetActions } from '../../components/folder/TargetActions.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
+import { useSettled } from '../../hooks/useSettled.js';
 import { NotFoundScreen } from '../NotFoundScreen.js';
+
+/** It follows the first paint, as the end of the abstract above it does. */
+function SessionLink({ session, navigation }) {
+  const { t, text } = useLocale();
+  if (!useSettled()) return null;
+  return (
+    <Card flush>
+      <MenuRow
+        icon="albums-outline"
+        title={plainText(text(session, 'title'))}
+        detail={t('details.session')}
+        onPress={() => navigation.push('Session', { id: session.id })}
+      />
+    </Card>
+  );
+}
 
 export function TalkScreen({ route, navigation }) {
   const { t, text } = useLocale();
@@ -60,14 +77,7 @@ export function TalkScreen({ route, navigation }) {
           <TargetActions target={target} />
         </Card>
         <AbstractPanel talk={talk} query={route.params.q} />
-        <Card flush>
-          <MenuRow
-            icon="albums-outline"
-            title={plainText(text(session, 'title'))}
-            detail={t('details.session')}
-            onPress={() => navigation.push('Session', { id: session.id })}
-          />
-        </Card>
+        <SessionLink session={session} navigation={navigation} />
       </ScrollPage>
     </Screen>
   );
