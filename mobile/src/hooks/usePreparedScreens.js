@@ -5,7 +5,6 @@ import { Input } from '../components/common/Input.js';
 import { MenuRow } from '../components/common/MenuRow.js';
 import { Overlay } from '../components/common/Overlay.js';
 import { Sheet } from '../components/common/Sheet.js';
-import { TextField } from '../components/common/TextField.js';
 import { prepareFonts } from '../platform/prepareFonts.js';
 import { inSlices } from '../store/inSlices.js';
 import { useLocale } from './useLocale.js';
@@ -22,7 +21,6 @@ function* prepareFirstTap(program) {
   yield Overlay;
   yield Sheet;
   yield Input;
-  yield TextField;
   yield MenuRow;
   yield* prepareRecords(program);
   yield* prepareFonts(program);

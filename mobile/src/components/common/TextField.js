@@ -1,49 +1,35 @@
 import { lengthOf } from '@congress/core/folder/records.js';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { TextInput as PaperTextInput } from 'react-native-paper';
-import { useColors } from '../../hooks/useColors.js';
 import { Input } from './Input.js';
 import { Text } from './Text.js';
 
-/**
- * Paper's outlined field around an Input, with its error or hint. The label stands above, since Paper's floating one
- * is cut to a line. `limit` shows a counter, and never cuts what is typed.
- */
+/** A labelled Input with its error or hint. `limit` shows a counter, and never cuts what is typed. */
 export function TextField({ label, error, hint, limit, trailing, onChangeText, ...props }) {
-  const colors = useColors();
   const [length, setLength] = useState(() => lengthOf(props.defaultValue ?? ''));
-  const change = (text) => {
-    if (limit) setLength(lengthOf(text));
-    onChangeText?.(text);
-  };
-  // Paper also offers a `value`, which would make the input a controlled one.
-  const drawInput = ({ onFocus, onBlur, cursorColor, selectionColor }) => (
-    <View
-      className={`flex-row pl-3 ${trailing ? 'items-center' : 'pr-3'} ${props.multiline ? 'min-h-48' : 'min-h-12'}`}
-    >
-      <Input
-        label={label}
-        aria-invalid={Boolean(error)}
-        onChangeText={change}
-        {...{ onFocus, onBlur, cursorColor, selectionColor }}
-        {...props}
-      />
-      {trailing}
-    </View>
-  );
+  const [focused, setFocused] = useState(false);
+  const border = error ? 'border-danger' : focused ? 'border-brand' : 'border-outline';
   return (
     <View className="gap-1">
       <Text size="sm" weight="semibold" tone="soft">
         {label}
       </Text>
-      <PaperTextInput
-        mode="outlined"
-        dense
-        error={Boolean(error)}
-        style={{ backgroundColor: colors.surface }}
-        render={drawInput}
-      />
+      <View
+        className={`flex-row rounded border bg-surface pl-3 ${trailing ? 'items-center' : 'pr-3'} ${border} ${props.multiline ? 'min-h-48' : ''}`}
+      >
+        <Input
+          label={label}
+          aria-invalid={Boolean(error)}
+          onChangeText={(text) => {
+            if (limit) setLength(lengthOf(text));
+            onChangeText?.(text);
+          }}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          {...props}
+        />
+        {trailing}
+      </View>
       {error || hint || limit ? (
         <View className="flex-row flex-wrap justify-end gap-x-2">
           <Text
