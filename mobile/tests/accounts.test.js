@@ -157,6 +157,7 @@ test('staff see what a bump would change, and then publish', async () => {
   await signIn('staff@example.org', 'Staff and exhibitor sign-in');
   await press('Publish the program');
   await press('Show what would change');
+  expect(await screen.findByText(snapshot.congress.nameEn)).toBeTruthy();
   await press('Publish version 2');
   expect(screen.getByText('Version 2 is published')).toBeTruthy();
 });

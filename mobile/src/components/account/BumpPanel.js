@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { useLocale } from '../../hooks/useLocale.js';
+import { useProgram } from '../../hooks/useProgram.js';
 import { bumpProgram, previewBump } from '../../store/account/bump.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
@@ -8,10 +9,11 @@ import { Message } from '../common/Message.js';
 import { Text } from '../common/Text.js';
 
 function Preview({ preview: { congressName, hasDraft, changes, concerns } }) {
-  const { t } = useLocale();
+  const { t, text } = useLocale();
+  const { congress } = useProgram();
   return (
     <Card className="gap-2">
-      <Text weight="bold">{congressName}</Text>
+      <Text weight="bold">{congressName === congress.nameJa ? text(congress, 'name') : congressName}</Text>
       {!hasDraft && <Text tone="soft">{t('account.bump.noDraft')}</Text>}
       {hasDraft &&
         ['sessions', 'talks'].map((kind) => (
