@@ -1,4 +1,17 @@
+import { SAMPLE_CONGRESS_ID } from '@congress/core/program/edition.js';
 import { button, expect, test, waitUntilReadyOffline } from './support/test.js';
+
+const NOTICE = {
+  congressId: SAMPLE_CONGRESS_ID,
+  senderType: 'organizer',
+  senderName: '',
+  authorUserId: 'staff',
+  title: 'Welcome',
+  body: 'Doors open at eight.',
+  status: 'published',
+  publishedAt: '2027-01-01T00:00:00.000Z',
+  updatedAt: '2027-01-01T00:00:00.000Z',
+};
 
 test('Space and Enter each work a checkbox once', async ({ page, sample }) => {
   await page.goto(`${sample.url}/sessions`);
@@ -10,6 +23,20 @@ test('Space and Enter each work a checkbox once', async ({ page, sample }) => {
   await expect(room).not.toBeChecked();
   await button(page, 'Close').press('Space');
   await expect(room).toBeHidden();
+});
+
+test('the largest unread badge stays inside its tab at 320 px and 200% text', async ({ page, context, sample }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  const notices = Array.from({ length: 100 }, (_, index) => ({ ...NOTICE, id: `n${index}` }));
+  await page.route(`${sample.url}/notices*`, async (route) =>
+    route.fulfill({ json: { ...(await (await route.fetch()).json()), notices } }),
+  );
+  await page.goto(sample.url);
+  const tab = page.getByRole('tab', { name: 'More' });
+  const [badge, label] = await Promise.all(['99+', 'More'].map((text) => tab.getByText(text).boundingBox()));
+  expect(badge.x + badge.width).toBeLessThanOrEqual(320);
+  expect(badge.y + badge.height).toBeLessThanOrEqual(label.y);
 });
 
 test.describe(() => {

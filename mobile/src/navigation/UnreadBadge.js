@@ -4,7 +4,7 @@ import { CountBadge } from '../components/common/CountBadge.js';
 import { selectUnreadCount } from '../store/notices/selectors.js';
 
 export const UnreadBadge = () => (
-  <View className="absolute -top-1.5 left-5 flex-row native:w-12">
-    <CountBadge count={useSelector(selectUnreadCount)} />
+  <View className="absolute -right-4 -top-1.5 flex-row justify-end native:w-12">
+    <CountBadge count={useSelector(selectUnreadCount)} fixed />
   </View>
 );

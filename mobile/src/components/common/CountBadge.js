@@ -6,9 +6,11 @@ import { anyTextFont } from '../../styles/fonts.js';
 /** Paper makes the number half as high as the badge. */
 const SIZE = 22;
 
-export function CountBadge({ count }) {
+/** Grows with the system's text size, unless it is `fixed`. */
+export function CountBadge({ count, fixed = false }) {
   const colors = useColors();
-  const size = Math.round(SIZE * useFontScale());
+  const fontScale = useFontScale();
+  const size = fixed ? SIZE : Math.round(SIZE * fontScale);
   if (!count) return null;
   const look = { backgroundColor: colors.gold, color: colors['on-gold'], fontWeight: '700', lineHeight: size };
   return (
