@@ -8,4 +8,5 @@ const project = (name) => ({
   setupFiles: ['<rootDir>/core/testing/seed.js'],
 });
 
-export default { projects: [project('core'), project('backend')], testTimeout: 60_000 };
+// By default Jest leaves one core idle, which on two cores doubles the time.
+export default { projects: [project('core'), project('backend')], testTimeout: 60_000, maxWorkers: '100%' };

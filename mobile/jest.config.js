@@ -29,4 +29,4 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000, maxWorkers: '100%' };
