@@ -15,6 +15,12 @@ jest.setTimeout(300_000);
 // Large enough that writing it takes a while. Its mark is the version that it is meant to become.
 const programFor = (version) => buildProgram({ talks: 1500, mark: `v${version}` });
 
+function signal() {
+  let send;
+  const sent = new Promise((resolve) => (send = resolve));
+  return { send, sent };
+}
+
 describe.each(DATABASE_KINDS)('killed with SIGKILL (%s)', (kind) => {
   // The app in this process only arranges the data. What is killed is a process of its own.
   let api, staff, serving;
@@ -33,10 +39,14 @@ describe.each(DATABASE_KINDS)('killed with SIGKILL (%s)', (kind) => {
     await api.close();
   });
 
-  /** Runs each of `clients` until the server, killed after `afterMs`, cuts it off. Then starts the server again. */
-  async function killDuring(afterMs, clients) {
+  /**
+   * Runs each of `clients` until the server, killed `afterMs` after `underWay` has resolved, cuts it off. Then starts
+   * the server again.
+   */
+  async function killDuring(afterMs, clients, underWay) {
     const cutOff = (error) => expect(error.code).toMatch(/^(ECONNRESET|ECONNREFUSED|EPIPE)$/);
     const running = Promise.all(clients.map((client) => client().catch(cutOff)));
+    await Promise.race([underWay, running]);
     await sleep(afterMs);
     serving.child.kill('SIGKILL');
     await Promise.all([running, serving.finished]);
@@ -96,53 +106,54 @@ describe.each(DATABASE_KINDS)('killed with SIGKILL (%s)', (kind) => {
     }));
 
   test('the server, unlocking: every token given still works, and every failure still counts', async () => {
-    let checked = 0;
     for (const round of range(ROUNDS)) {
       const [tokens, failures] = [new Set(), new Map()];
+      const firstFailure = signal();
       const from = (install) => ({ install: `${round} ${install}` });
       tokens.add((await tryPassword(server, PASSWORD)).body.token);
       async function unlock() {
         for (;;) tokens.add((await tryPassword(server, PASSWORD, from('right'))).body.token);
       }
       const guess = (install) => async () => {
-        while ((await tryPassword(server, 'wrong', from(install))).status === 401)
+        while ((await tryPassword(server, 'wrong', from(install))).status === 401) {
           failures.set(install, (failures.get(install) ?? 0) + 1);
+          firstFailure.send();
+        }
       };
-      await killDuring(5 + round * 4, [unlock, guess('a'), guess('b')]);
+      await killDuring(round * 4, [unlock, guess('a'), guess('b')], firstFailure.sent);
 
+      expect(failures.size).toBeGreaterThan(0);
       for (const token of tokens) expect((await server.call('GET', '/program/abstracts', { token })).status).toBe(200);
-      for (const [install, before] of failures) {
+      for (const install of failures.keys()) {
         await guess(install)();
         expect(failures.get(install)).toBeLessThanOrEqual(5);
-        checked += before;
       }
     }
-    expect(checked).toBeGreaterThan(0);
   });
 
   test('the server, syncing: every acknowledged note is kept, and a request is applied whole or not at all', async () => {
-    let acknowledgedInAll = 0;
     for (const round of range(ROUNDS)) {
       const token = await tokenFor(api, `round${round}@example.org`);
       const sync = async (body) => (await server.call('POST', '/sync', { token, body })).body;
       const acknowledged = [];
+      const firstReply = signal();
       const device = (name) => async () => {
         for (let batch = 0; ; batch++) {
           const notes = range(3).map((i) => plainNote(`${name}-${batch}-${i}`, 'メモ'));
           expect(await sync({ changes: { notes } })).toHaveProperty('cursor');
           acknowledged.push(...notes.map((note) => note.id));
+          firstReply.send();
         }
       };
-      await killDuring(40 + round * 10, ['a', 'b', 'c'].map(device));
+      await killDuring(round * 10, ['a', 'b', 'c'].map(device), firstReply.sent);
 
       const stored = [];
       for (let reply = await sync({}); reply.changes.notes.length > 0; reply = await sync({ since: reply.cursor })) {
         stored.push(...reply.changes.notes.map((note) => note.id));
       }
+      expect(acknowledged).not.toHaveLength(0);
       expect(stored).toEqual(expect.arrayContaining(acknowledged));
       expect(stored.length % 3).toBe(0);
-      acknowledgedInAll += acknowledged.length;
     }
-    expect(acknowledgedInAll).toBeGreaterThan(0);
   });
 });
