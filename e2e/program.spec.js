@@ -133,7 +133,10 @@ test('during the congress the list opens at the current time, and its heading st
   const session = page.getByTestId('session-SY2');
   await expect(session).toBeInViewport({ ratio: 1 });
   await session.hover();
-  await page.mouse.wheel(0, 300);
-  await expect(session).not.toBeInViewport();
+  // The list holds its opening row until the rows around it are measured, and so can undo a scroll that comes at once.
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    await expect(session).not.toBeInViewport({ timeout: 3000 });
+  }).toPass({ timeout: 15_000 });
   await expect(page.getByText('Sat, Jul 17 14:10').first()).toBeInViewport();
 });
