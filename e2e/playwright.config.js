@@ -18,6 +18,7 @@ export default defineConfig({
     // Filling the offline cache is slow. Tests of it opt in with test.use({serviceWorkers: 'allow'}).
     serviceWorkers: 'block',
     actionTimeout: 15_000,
-    launchOptions: launchOptions(),
+    // Without background tile drawing, in which Chromium can deadlock: see docs/testing.md.
+    launchOptions: launchOptions(['--disable-best-effort-tasks']),
   },
 });
