@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { hostname } from 'node:os';
 import { join } from 'node:path';
+import { createTransport } from 'nodemailer';
 import { AppError } from '../../errors.js';
 
 // The app gives up after 15 seconds, and should hear of a dead mail server before that.
@@ -50,7 +51,7 @@ export function createMailer({ smtpUrl, mailFrom, dataDir }, log) {
 
   return async function send(message) {
     try {
-      transport ??= (await import('nodemailer')).createTransport(options, defaults);
+      transport ??= createTransport(options, defaults);
       const sent = await transport.sendMail(message);
       await keep?.(sent);
     } catch (cause) {
