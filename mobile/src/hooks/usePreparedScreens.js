@@ -1,4 +1,5 @@
 import { preparePeople, prepareRecords } from '@congress/core/program/prepare.js';
+import { splitSections } from '@congress/core/text/sections.js';
 import { useEffect } from 'react';
 import { Button } from '../components/common/Button.js';
 import { Input } from '../components/common/Input.js';
@@ -24,6 +25,8 @@ function* prepareFirstTap(program) {
   yield MenuRow;
   yield* prepareRecords(program);
   yield* prepareFonts(program);
+  // A pattern is compiled when it first runs, and that of the abstracts' headings is long.
+  yield splitSections('【目的】');
 }
 
 async function prepare(program, language, isWanted) {
