@@ -19,7 +19,8 @@ const within = (layout, view, { x, y }) => ({
 
 /**
  * Tracks the scroll position, keeps the same time and room in view when the layout changes, and says what to draw:
- * for the first frame only what shows, and after it the nearby columns from top to bottom.
+ * for the first frame only what shows, and after it the nearby columns from top to bottom. A zoom, too, paints the
+ * columns in view before their neighbors.
  */
 export function useGridPosition({ layout, view, opening, onMove }) {
   const scroller = useRef(null);
@@ -28,6 +29,7 @@ export function useGridPosition({ layout, view, opening, onMove }) {
   const previous = useRef(layout);
   const [x, setX] = useState(start.x);
   const settled = useSettled();
+  const spare = useSettled(layout) ? SPARE_COLUMNS : 0;
 
   useLayoutEffect(() => {
     if (previous.current === layout) return;
@@ -52,7 +54,7 @@ export function useGridPosition({ layout, view, opening, onMove }) {
     [layout, view, onMove],
   );
 
-  const near = columnRange(layout, x, x + view.width, settled ? SPARE_COLUMNS : 0);
+  const near = columnRange(layout, x, x + view.width, spare);
   const [first, last] = widenRange(layout, near, useBlocksAhead(layout));
   const stretch = settled ? { from: 0, to: Infinity } : { from: start.y - 60, to: start.y + view.height };
   return { scroller, start, onScroll, stretch, columns: layout.columns.slice(first, last + 1) };
