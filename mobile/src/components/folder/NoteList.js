@@ -20,6 +20,7 @@ export function NoteList() {
   return (
     <List
       data={useSelector(selectNotes)}
+      rowHeight={160}
       renderItem={renderNote}
       keyExtractor={(note) => note.id}
       ListHeaderComponent={
