@@ -94,6 +94,7 @@
       .font-sample {
         position: fixed;
         visibility: hidden;
+        word-break: auto-phrase;
       }
       .font-sample::before {
         content: 'A1あア心';

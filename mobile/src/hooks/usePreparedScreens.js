@@ -6,6 +6,7 @@ import { Input } from '../components/common/Input.js';
 import { MenuRow } from '../components/common/MenuRow.js';
 import { Overlay } from '../components/common/Overlay.js';
 import { Sheet } from '../components/common/Sheet.js';
+import { i18n } from '../locales/i18n.js';
 import { prepareFonts } from '../platform/prepareFonts.js';
 import { inSlices } from '../store/inSlices.js';
 import { useLocale } from './useLocale.js';
@@ -16,7 +17,7 @@ const REST = 200;
 /** In ms, for the long part. It leaves room in each frame for scrolling. */
 const SLICE = 6;
 
-function* prepareFirstTap(program) {
+function* prepareFirstTap(program, language) {
   // Metro runs a module, and the libraries behind it, when its export is first read.
   yield Button;
   yield Overlay;
@@ -24,13 +25,13 @@ function* prepareFirstTap(program) {
   yield Input;
   yield MenuRow;
   yield* prepareRecords(program);
-  yield* prepareFonts(program);
+  yield* prepareFonts(program, JSON.stringify(i18n.getDataByLanguage(language)));
   // A pattern is compiled when it first runs, and that of the abstracts' headings is long.
   yield splitSections('【目的】');
 }
 
 async function prepare(program, language, isWanted) {
-  await inSlices(prepareFirstTap(program), isWanted);
+  await inSlices(prepareFirstTap(program, language), isWanted);
   await inSlices(preparePeople(program, language), isWanted, SLICE);
 }
 

@@ -21,7 +21,7 @@ function* setUpLooks() {
 }
 
 /** The Japanese font comes in slices, and the page is laid out again for each that arrives. */
-function* loadSlices({ sessions, talks, people }) {
+function* loadSlices({ sessions, talks, people }, wording) {
   const seen = new Uint8Array(0x10000);
   let characters = '';
   const note = (text) => {
@@ -30,6 +30,7 @@ function* loadSlices({ sessions, talks, people }) {
       seen[text.charCodeAt(at)] = 1;
     }
   };
+  note(wording);
   for (const { titleJa } of [...sessions, ...talks]) note(titleJa);
   yield;
   for (const { nameJa, affiliation } of people) note(nameJa + affiliation);
@@ -38,10 +39,11 @@ function* loadSlices({ sessions, talks, people }) {
   document.fonts.load(`1em "${JAPANESE}"`, characters).catch(() => {});
 }
 
-export function* prepareFonts(program) {
+/** `wording` holds the app's own texts. */
+export function* prepareFonts(program, wording) {
   // A device with the font installed uses none of ours.
   const isInUse = [...document.fonts].some((face) => face.family.includes(JAPANESE) && face.status !== 'unloaded');
   // Only from the offline copy: on venue Wi-Fi these megabytes would starve the abstracts' download.
-  if (isInUse && navigator.serviceWorker?.controller) yield* loadSlices(program);
+  if (isInUse && navigator.serviceWorker?.controller) yield* loadSlices(program, wording);
   yield* setUpLooks();
 }
