@@ -1,5 +1,5 @@
 // The server's half of a sync, for the backend and for its in-memory stand-in.
-import { readCursor, writeCursor } from '../accounts/cursor.js';
+import { readCursor, writeCursor } from '../sync/cursor.js';
 import { idFromName } from './edits.js';
 import { joinHistories } from './history.js';
 import { mergeRecord, retireNamesakes } from './merge.js';

@@ -1,4 +1,4 @@
-import { newNoticeSchema, noticeEditSchema } from '@congress/core/accounts/schema.js';
+import { newNoticeSchema, noticeEditSchema } from '@congress/core/notices/schema.js';
 import { parseInput } from '../errors.js';
 import { editNotice, listNotices, publishNotice, withdrawNotice } from '../services/notices/notices.js';
 

@@ -1,4 +1,4 @@
-import { mayEdit, mayWithdraw } from '@congress/core/accounts/notices.js';
+import { mayEdit, mayWithdraw } from '@congress/core/notices/notices.js';
 import { AppError } from '../errors.js';
 
 const enforce = (allowed, message) => (account, notice) => {

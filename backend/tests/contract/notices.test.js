@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { POSTS_PER_HOUR } from '@congress/core/accounts/notices.js';
+import { POSTS_PER_HOUR } from '@congress/core/notices/notices.js';
 import { booth, refusal, STAFF, tokenFor } from '../support/accounts.js';
 import { describeContract } from '../support/contract.js';
 import { buildProgram, range, tally } from '../support/programs.js';

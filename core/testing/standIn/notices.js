@@ -1,5 +1,5 @@
 import { v4 as randomId } from 'uuid';
-import { readCursor, writeCursor } from '../../accounts/cursor.js';
+import { readCursor, writeCursor } from '../../sync/cursor.js';
 import {
   editedNotice,
   listChanges,
@@ -9,8 +9,8 @@ import {
   noticeEpoch,
   POSTS_PER_HOUR,
   withdrawnNotice,
-} from '../../accounts/notices.js';
-import { newNoticeSchema, noticeEditSchema } from '../../accounts/schema.js';
+} from '../../notices/notices.js';
+import { newNoticeSchema, noticeEditSchema } from '../../notices/schema.js';
 import { ok, refuse } from './replies.js';
 import { taking } from './signIn.js';
 

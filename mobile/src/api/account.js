@@ -1,4 +1,5 @@
-import { accountSchema, bumpPreviewSchema, bumpReplySchema, sessionSchema } from '@congress/core/accounts/schema.js';
+import { accountSchema, sessionSchema } from '@congress/core/accounts/schema.js';
+import { bumpPreviewSchema, bumpReplySchema } from '@congress/core/publishing/schema.js';
 import { syncReplySchema } from '@congress/core/folder/schema.js';
 import { request } from './client.js';
 import { endpoints } from './endpoints.js';

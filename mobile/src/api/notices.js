@@ -1,4 +1,4 @@
-import { noticeSchema, noticesReplySchema } from '@congress/core/accounts/schema.js';
+import { noticeSchema, noticesReplySchema } from '@congress/core/notices/schema.js';
 import { request } from './client.js';
 import { endpoints } from './endpoints.js';
 

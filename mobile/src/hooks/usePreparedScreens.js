@@ -8,7 +8,7 @@ import { Overlay } from '../components/common/Overlay.js';
 import { Sheet } from '../components/common/Sheet.js';
 import { i18n } from '../locales/i18n.js';
 import { prepareFonts } from '../platform/prepareFonts.js';
-import { inSlices } from '../store/inSlices.js';
+import { inSlices } from '../utils/inSlices.js';
 import { useLocale } from './useLocale.js';
 import { useProgram } from './useProgram.js';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readCursor, writeCursor } from '@congress/core/accounts/cursor.js';
+import { readCursor, writeCursor } from '@congress/core/sync/cursor.js';
 import {
   editedNotice,
   listChanges,
@@ -7,7 +7,7 @@ import {
   noticeEpoch,
   POSTS_PER_HOUR,
   withdrawnNotice,
-} from '@congress/core/accounts/notices.js';
+} from '@congress/core/notices/notices.js';
 import { readTransaction, writeTransaction } from '../../../database/transactions.js';
 import { AppError } from '../../errors.js';
 import { authorizeEdit, authorizeWithdrawal } from '../../policies/noticePolicy.js';

@@ -1,4 +1,4 @@
-import { mayPost } from '@congress/core/accounts/notices.js';
+import { mayPost } from '@congress/core/notices/notices.js';
 import { countQueued } from '@congress/core/folder/syncDevice.js';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';

@@ -1,4 +1,4 @@
-import { mayPost } from '@congress/core/accounts/notices.js';
+import { mayPost } from '@congress/core/notices/notices.js';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';

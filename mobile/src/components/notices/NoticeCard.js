@@ -1,4 +1,4 @@
-import { mayEdit, mayWithdraw } from '@congress/core/accounts/notices.js';
+import { mayEdit, mayWithdraw } from '@congress/core/notices/notices.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import { checkNoticeField, NOTICE_LIMITS } from '@congress/core/accounts/notices.js';
+import { checkNoticeField, NOTICE_LIMITS } from '@congress/core/notices/notices.js';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { v4 as randomId } from 'uuid';

@@ -1,4 +1,4 @@
-import { mayEdit, mayPost } from '@congress/core/accounts/notices.js';
+import { mayEdit, mayPost } from '@congress/core/notices/notices.js';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { StaffSettings } from '../../components/account/StaffSettings.js';

@@ -1,4 +1,4 @@
-import { mayEdit } from '@congress/core/accounts/notices.js';
+import { mayEdit } from '@congress/core/notices/notices.js';
 import { useSelector } from 'react-redux';
 import { NoticeBoard } from '../../components/notices/NoticeBoard.js';
 import { useLocale } from '../../hooks/useLocale.js';

@@ -1,8 +1,8 @@
 import { editionOf, supersedes } from '@congress/core/program/edition.js';
 import { fetchEdition } from '../../api/program.js';
 import { fetchAbstracts } from '../../api/unlock.js';
-import { createTurns } from '../inTurn.js';
-import { perStore } from '../perStore.js';
+import { createTurns } from '../../utils/inTurn.js';
+import { perStore } from '../../utils/perStore.js';
 import { problemOf } from '../program/problems.js';
 import { selectCongressId, selectSnapshot } from '../program/slice.js';
 import { checkForUpdate } from '../program/update.js';

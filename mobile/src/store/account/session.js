@@ -3,7 +3,7 @@ import { i18n } from '../../locales/i18n.js';
 import { readValue, writeValue } from '../../platform/keyValue.js';
 import { readSecret, removeSecret, writeSecret } from '../../platform/secrets.js';
 import { eraseFolder } from '../folder/folderThunks.js';
-import { createTurns } from '../inTurn.js';
+import { createTurns } from '../../utils/inTurn.js';
 import { showToast } from '../toasts.js';
 import { accountChanged, NO_SESSION, selectAccount, selectSession, selectToken } from './slice.js';
 

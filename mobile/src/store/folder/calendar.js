@@ -7,7 +7,7 @@ import { changeSetting, selectSetting } from '../settings.js';
 import { showToast } from '../toasts.js';
 import { selectFolder } from './folderSlice.js';
 import { loadWholeFolder, updateFolder } from './folderThunks.js';
-import { createTurns } from '../inTurn.js';
+import { createTurns } from '../../utils/inTurn.js';
 
 const STEPS_PER_WRITE = 20;
 

@@ -4,7 +4,7 @@ import { KINDS, recordKey } from '@congress/core/folder/records.js';
 import { listKeys, readValue, removeValue, writeValue } from '../../platform/keyValue.js';
 import { selectCongressId } from '../program/slice.js';
 import { folderErased, folderRead, folderUnreadable, recordsStored, selectFolder } from './folderSlice.js';
-import { createTurns } from '../inTurn.js';
+import { createTurns } from '../../utils/inTurn.js';
 import { readRecords } from './stored.js';
 
 const inTurn = createTurns();

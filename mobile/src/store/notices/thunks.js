@@ -1,9 +1,9 @@
-import { mergeNotices } from '@congress/core/accounts/notices.js';
+import { mergeNotices } from '@congress/core/notices/notices.js';
 import { fetchNotices, sendNotice, sendWithdrawal } from '../../api/notices.js';
 import { readValue, writeValue } from '../../platform/keyValue.js';
 import { withToken } from '../account/session.js';
-import { createTurns } from '../inTurn.js';
-import { perStore } from '../perStore.js';
+import { createTurns } from '../../utils/inTurn.js';
+import { perStore } from '../../utils/perStore.js';
 import { noticesChanged, selectNoticeState } from './slice.js';
 
 const CACHE_KEY = 'notices/cache';

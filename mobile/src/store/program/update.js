@@ -4,7 +4,7 @@ import { fetchEdition, fetchSnapshot } from '../../api/program.js';
 import { i18n } from '../../locales/i18n.js';
 import { cameToForeground, reconnected } from '../connection.js';
 import { listen } from '../listen.js';
-import { perStore } from '../perStore.js';
+import { perStore } from '../../utils/perStore.js';
 import { showToast } from '../toasts.js';
 import { recordUpdate } from './changes.js';
 import { problemOf } from './problems.js';

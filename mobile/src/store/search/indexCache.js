@@ -1,7 +1,7 @@
 import { packIndex, unpackIndex } from '@congress/core/search/packing.js';
 import { INDEX_FORMAT } from '@congress/core/search/programIndex.js';
 import { readIndex, writeIndex } from '../../platform/searchCache.js';
-import { inSlices } from '../inSlices.js';
+import { inSlices } from '../../utils/inSlices.js';
 
 async function readStored(name, key) {
   try {

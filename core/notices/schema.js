@@ -1,0 +1,33 @@
+import * as z from 'zod';
+import { checkNoticeField, NOTICE_LIMITS } from './notices.js';
+
+const noticeField = (field) =>
+  z
+    .string()
+    .trim()
+    .refine((text) => !checkNoticeField(field, text), `Write 1 to ${NOTICE_LIMITS[field]} characters.`);
+
+export const noticeEditSchema = z.object({ title: noticeField('title'), body: noticeField('body') });
+
+/** With an `id` of the sender's choosing, a retry finds the notice that the first try made. */
+export const newNoticeSchema = noticeEditSchema.extend({ id: z.guid().toLowerCase().optional() });
+
+export const noticeSchema = z.object({
+  id: z.string(),
+  congressId: z.string(),
+  senderType: z.enum(['organizer', 'exhibitor']),
+  senderName: z.string(),
+  authorUserId: z.string(),
+  title: z.string(),
+  body: z.string(),
+  status: z.literal('published'),
+  publishedAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+});
+
+export const noticesReplySchema = z.object({
+  notices: z.array(noticeSchema),
+  withdrawnIds: z.array(z.string()),
+  cursor: z.string(),
+  reset: z.boolean(),
+});

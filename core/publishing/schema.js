@@ -1,0 +1,20 @@
+import * as z from 'zod';
+
+const counts = z.object({
+  added: z.number(),
+  removed: z.number(),
+  withdrawn: z.number(),
+  newTime: z.number(),
+  newRoom: z.number(),
+});
+
+export const bumpPreviewSchema = z.object({
+  hasDraft: z.boolean(),
+  congressName: z.string(),
+  nextVersion: z.number(),
+  changes: z.object({ sessions: counts, talks: counts }),
+  concerns: z.array(z.object({ code: z.string() })),
+  basis: z.string(),
+});
+
+export const bumpReplySchema = z.object({ version: z.number(), password: z.string().optional() });
