@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { storedImageSource } from '../platform/images.js';
 import { serverAddress } from '../platform/system.js';
-import { selectImagesStored } from '../store/offlineCopy.js';
+import { selectImagesStored } from '../store/offlineCopy/slice.js';
 
 /** A `source` for one of the program's images: the device's copy, or else the server's. Null while it is looked up. */
 export function useImageSource(url) {

@@ -3,7 +3,7 @@ import { startAccount } from './account/start.js';
 import { startFolder } from './folder/start.js';
 import { startLaunchCopy } from './launchCopy.js';
 import { startNotices } from './notices/start.js';
-import { startOfflineCopy } from './offlineCopy.js';
+import { startOfflineCopy } from './offlineCopy/start.js';
 import { startProgramUpdates } from './program/update.js';
 import { startSearch } from './search/start.js';
 import { watchConnection } from './watchConnection.js';

@@ -1,5 +1,4 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
-import { rootReducer } from './rootReducer.js';
 
 export const cameToForeground = createAction('connection/cameToForeground');
 export const wentToBackground = createAction('connection/wentToBackground');
@@ -7,7 +6,7 @@ export const wentToBackground = createAction('connection/wentToBackground');
 /** A prompt to try again: the network came back, or the server answered after a time offline. */
 export const reconnected = createAction('connection/reconnected');
 
-const slice = createSlice({
+export const connectionSlice = createSlice({
   name: 'connection',
   initialState: { offline: false },
   reducers: {
@@ -15,7 +14,7 @@ const slice = createSlice({
       state.offline = payload;
     },
   },
-}).injectInto(rootReducer);
+});
 
-export const { offlineChanged } = slice.actions;
-export const selectIsOffline = (state) => slice.selectSlice(state).offline;
+export const { offlineChanged } = connectionSlice.actions;
+export const selectIsOffline = (state) => connectionSlice.selectSlice(state).offline;

@@ -1,9 +1,8 @@
 import { NO_FILTERS, knownFilters } from '@congress/core/program/filters.js';
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { selectProgram } from './program/slice.js';
-import { rootReducer } from './rootReducer.js';
 
-const slice = createSlice({
+export const filtersSlice = createSlice({
   name: 'filters',
   initialState: NO_FILTERS,
   reducers: {
@@ -14,7 +13,7 @@ const slice = createSlice({
     },
     filtersCleared: () => NO_FILTERS,
   },
-}).injectInto(rootReducer);
+});
 
-export const { filterToggled, filtersCleared } = slice.actions;
-export const selectFilters = createSelector([selectProgram, slice.selectSlice], knownFilters);
+export const { filterToggled, filtersCleared } = filtersSlice.actions;
+export const selectFilters = createSelector([selectProgram, filtersSlice.selectSlice], knownFilters);

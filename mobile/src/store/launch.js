@@ -7,18 +7,17 @@ import { restoreStars } from './folder/stars.js';
 import { applyLaunchCopy } from './launchCopy.js';
 import { programOpened, selectSnapshot } from './program/slice.js';
 import { readDeviceSnapshot } from './program/stored.js';
-import { rootReducer } from './rootReducer.js';
 import { loadSettings } from './settings.js';
 
-const slice = createSlice({
+export const launchSlice = createSlice({
   name: 'launch',
   // 'reading' the device, 'downloading' a first program, 'failed' to get one, or 'done'.
   initialState: 'reading',
   reducers: { stageChanged: (_, { payload }) => payload },
-}).injectInto(rootReducer);
+});
 
-const { stageChanged } = slice.actions;
-export const selectLaunchStage = slice.selectSlice;
+const { stageChanged } = launchSlice.actions;
+export const selectLaunchStage = launchSlice.selectSlice;
 
 /** Only a browser's first visit needs the network's code before its first screen. */
 async function downloadFirstProgram(dispatch) {

@@ -2,23 +2,22 @@ import { createSlice } from '@reduxjs/toolkit';
 import { i18n, resolveLanguage } from '../locales/i18n.js';
 import { readValues, writeValue } from '../platform/keyValue.js';
 import { setPageLanguage } from '../platform/system.js';
-import { rootReducer } from './rootReducer.js';
 import { showToast } from './toasts.js';
 
 // Preferences and dismissed hints, one key each. All are read before the first screen, so keep them small.
 const PREFIX = 'setting/';
 
-const slice = createSlice({
+export const settingsSlice = createSlice({
   name: 'settings',
   initialState: { language: 'system' },
   reducers: { settingsChanged: (state, { payload }) => ({ ...state, ...payload }) },
-}).injectInto(rootReducer);
+});
 
-export const { settingsChanged } = slice.actions;
-export const selectSettings = slice.selectSlice;
+export const { settingsChanged } = settingsSlice.actions;
+export const selectSettings = settingsSlice.selectSlice;
 
 /** Undefined for a setting that was never changed. */
-export const selectSetting = (state, name) => slice.selectSlice(state)[name];
+export const selectSetting = (state, name) => settingsSlice.selectSlice(state)[name];
 
 /** Also run on coming to the foreground: Android changes the system language without restarting the app. */
 export const applyLanguage = () => (_, getState) => {

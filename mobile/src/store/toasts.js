@@ -1,7 +1,6 @@
 import { createSlice, nanoid } from '@reduxjs/toolkit';
-import { rootReducer } from './rootReducer.js';
 
-const slice = createSlice({
+export const toastSlice = createSlice({
   name: 'toast',
   initialState: null,
   reducers: {
@@ -12,7 +11,7 @@ const slice = createSlice({
     },
     toastDismissed: () => null,
   },
-}).injectInto(rootReducer);
+});
 
-export const { showToast, toastDismissed } = slice.actions;
-export const selectToast = slice.selectSlice;
+export const { showToast, toastDismissed } = toastSlice.actions;
+export const selectToast = toastSlice.selectSlice;

@@ -9,7 +9,7 @@ import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { serverAddress } from '../../platform/system.js';
 import { selectUnreadCount } from '../../store/notices/selectors.js';
-import { selectOfflineStatus } from '../../store/offlineCopy.js';
+import { selectOfflineStatus } from '../../store/offlineCopy/slice.js';
 
 const OFFLINE_TONES = { ready: 'success', saving: 'info', incomplete: 'warning' };
 

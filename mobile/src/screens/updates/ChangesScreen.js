@@ -4,7 +4,8 @@ import { Screen } from '../../components/common/Screen.js';
 import { Skeleton } from '../../components/common/Skeleton.js';
 import { ChangeList } from '../../components/updates/ChangeList.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { loadUpdates, selectUpdates } from '../../store/program/changes.js';
+import { loadUpdates } from '../../store/program/changes.js';
+import { selectUpdates } from '../../store/program/changesSlice.js';
 
 export function ChangesScreen() {
   const { t } = useLocale();

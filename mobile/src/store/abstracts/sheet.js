@@ -1,9 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { rootReducer } from '../rootReducer.js';
 import { abstractsLocked, downloadEnded } from './slice.js';
 
 // The password itself never enters the store.
-const slice = createSlice({
+export const unlockSheetSlice = createSlice({
   name: 'unlockSheet',
   // stage is 'typing', 'checking', 'busy' (waiting for a crowded server) or 'downloading' (until that succeeds).
   initialState: { open: false, stage: 'typing', problem: null },
@@ -18,7 +17,7 @@ const slice = createSlice({
       (action) => abstractsLocked.match(action) || (downloadEnded.match(action) && action.payload === 'revoked'),
       (state) => (state.stage === 'downloading' ? { ...state, stage: 'typing' } : state),
     ),
-}).injectInto(rootReducer);
+});
 
-export const { openUnlockSheet, closeUnlockSheet, stageReached, attemptEnded } = slice.actions;
-export const selectUnlockSheet = slice.selectSlice;
+export const { openUnlockSheet, closeUnlockSheet, stageReached, attemptEnded } = unlockSheetSlice.actions;
+export const selectUnlockSheet = unlockSheetSlice.selectSlice;

@@ -1,7 +1,6 @@
 import { editionOf, supersedes } from '@congress/core/program/edition.js';
 import { createSlice } from '@reduxjs/toolkit';
 import { selectCongressId, selectSnapshot } from '../program/slice.js';
-import { rootReducer } from '../rootReducer.js';
 
 const LOCKED = {
   // The congress that this device has unlocked.
@@ -15,7 +14,7 @@ const LOCKED = {
   problem: null,
 };
 
-const slice = createSlice({
+export const abstractsSlice = createSlice({
   name: 'abstracts',
   initialState: LOCKED,
   reducers: {
@@ -37,12 +36,13 @@ const slice = createSlice({
     downloadProgressed: (state, { payload }) => ({ ...state, progress: payload, problem: null }),
     downloadEnded: (state, { payload = null }) => ({ ...state, progress: null, problem: payload }),
   },
-}).injectInto(rootReducer);
+});
 
-export const { unlockFound, abstractsLocked, abstractsLoaded, downloadProgressed, downloadEnded } = slice.actions;
+export const { unlockFound, abstractsLocked, abstractsLoaded, downloadProgressed, downloadEnded } =
+  abstractsSlice.actions;
 
 function current(state) {
-  const own = slice.selectSlice(state);
+  const own = abstractsSlice.selectSlice(state);
   return own.congressId === selectCongressId(state) ? own : LOCKED;
 }
 

@@ -1,7 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { readValue, writeValue } from '../../platform/keyValue.js';
 import { listen } from '../listen.js';
-import { rootReducer } from '../rootReducer.js';
 
 // The wait never reads the clock, which a user can change. It counts the time that the app runs, and stores what is left.
 
@@ -9,7 +8,7 @@ const MAX_FAILURES = 5;
 const WAIT_SECONDS = 60;
 const KEY = 'unlock-wait';
 
-const slice = createSlice({
+export const unlockWaitSlice = createSlice({
   name: 'unlockWait',
   initialState: { failures: 0, seconds: 0 },
   reducers: {
@@ -20,12 +19,12 @@ const slice = createSlice({
     passwordAccepted: () => ({ failures: 0, seconds: 0 }),
     ticked: (state, { payload }) => ({ ...state, seconds: payload }),
   },
-}).injectInto(rootReducer);
+});
 
-const { waitRestored, ticked } = slice.actions;
-export const { passwordRefused, blockedFor, passwordAccepted } = slice.actions;
-export const selectWaitSeconds = (state) => slice.selectSlice(state).seconds;
-export const selectTriesLeft = (state) => MAX_FAILURES - slice.selectSlice(state).failures;
+const { waitRestored, ticked } = unlockWaitSlice.actions;
+export const { passwordRefused, blockedFor, passwordAccepted } = unlockWaitSlice.actions;
+export const selectWaitSeconds = (state) => unlockWaitSlice.selectSlice(state).seconds;
+export const selectTriesLeft = (state) => MAX_FAILURES - unlockWaitSlice.selectSlice(state).failures;
 
 export const startWait = () => (dispatch, getState) => {
   let timer;
@@ -42,7 +41,7 @@ export const startWait = () => (dispatch, getState) => {
     }, 1000);
   };
   // If this cannot be stored, the server still holds the device to its wait.
-  const save = () => writeValue(KEY, slice.selectSlice(getState())).catch(() => {});
+  const save = () => writeValue(KEY, unlockWaitSlice.selectSlice(getState())).catch(() => {});
 
   const changes = [passwordRefused, blockedFor, passwordAccepted];
   const stops = [dispatch(listen([...changes, waitRestored], countDown)), dispatch(listen([...changes, ticked], save))];

@@ -1,7 +1,6 @@
 import { byKind } from '@congress/core/folder/records.js';
 import { createSlice, original } from '@reduxjs/toolkit';
 import { programOpened } from '../program/slice.js';
-import { rootReducer } from '../rootReducer.js';
 
 // A mirror of the open congress's records on disk, tombstones included. Until it is `ready` it has favorites alone.
 // `drafts` are the notes that could not be written, by id. Records are frozen in bulk, so that Immer does not walk them.
@@ -23,7 +22,7 @@ function withEntries(records, entries) {
   return Object.freeze(next);
 }
 
-const slice = createSlice({
+export const folderSlice = createSlice({
   name: 'folder',
   initialState: emptyFolder(null),
   reducers: {
@@ -54,7 +53,8 @@ const slice = createSlice({
     builder.addCase(programOpened, (draft, { payload: { congress } }) =>
       draft.congressId === congress.id ? undefined : emptyFolder(congress.id),
     ),
-}).injectInto(rootReducer);
+});
 
-export const { folderRead, folderUnreadable, recordsStored, draftKept, draftDropped, folderErased } = slice.actions;
-export const selectFolder = slice.selectSlice;
+export const { folderRead, folderUnreadable, recordsStored, draftKept, draftDropped, folderErased } =
+  folderSlice.actions;
+export const selectFolder = folderSlice.selectSlice;

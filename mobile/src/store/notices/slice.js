@@ -1,12 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { rootReducer } from '../rootReducer.js';
 
 // `read` holds, by id, the `updatedAt` that the user saw, so that an edited notice is unread again.
-const slice = createSlice({
+export const noticesSlice = createSlice({
   name: 'notices',
   initialState: { loaded: false, notices: [], cursor: null, read: {} },
   reducers: { noticesChanged: (state, { payload }) => ({ ...state, ...payload }) },
-}).injectInto(rootReducer);
+});
 
-export const { noticesChanged } = slice.actions;
-export const selectNoticeState = slice.selectSlice;
+export const { noticesChanged } = noticesSlice.actions;
+export const selectNoticeState = noticesSlice.selectSlice;

@@ -1,23 +1,12 @@
 import { countChanges, diffPrograms } from '@congress/core/program/diff.js';
 import { editionOf, supersedes } from '@congress/core/program/edition.js';
-import { createSlice } from '@reduxjs/toolkit';
 import { readDocument, replaceDocument } from '../../platform/documents.js';
-import { rootReducer } from '../rootReducer.js';
+import { selectUpdates, updatesLoaded } from './changesSlice.js';
 import { selectSnapshot } from './slice.js';
 
 // Several updates are kept, since a second one can arrive before anyone has looked at the first.
 const KEPT_UPDATES = 10;
 const DOCUMENT = 'changes';
-
-const slice = createSlice({
-  name: 'changes',
-  // Null until read. Then `{from, to, sessions, talks}` for each update, newest first.
-  initialState: null,
-  reducers: { updatesLoaded: (_, { payload }) => Object.freeze(payload) },
-}).injectInto(rootReducer);
-
-const { updatesLoaded } = slice.actions;
-export const selectUpdates = slice.selectSlice;
 
 async function readUpdates(edition) {
   try {

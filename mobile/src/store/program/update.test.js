@@ -14,7 +14,8 @@ import {
 import { selectDownloadProblem } from '../abstracts/slice.js';
 import { cameToForeground } from '../connection.js';
 import { selectToast } from '../toasts.js';
-import { loadUpdates, selectUpdates } from './changes.js';
+import { loadUpdates } from './changes.js';
+import { selectUpdates } from './changesSlice.js';
 import { selectSnapshot } from './slice.js';
 import { checkForUpdate } from './update.js';
 

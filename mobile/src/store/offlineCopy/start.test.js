@@ -1,8 +1,9 @@
 import { waitFor } from '@testing-library/react-native';
-import { http, watchReachability } from '../api/client.js';
-import { hasImage } from '../platform/images.js';
-import { openStore, snapshotWith } from './folder/testing/folderStore.js';
-import { selectOfflineStatus, startOfflineCopy } from './offlineCopy.js';
+import { http, watchReachability } from '../../api/client.js';
+import { hasImage } from '../../platform/images.js';
+import { openStore, snapshotWith } from '../folder/testing/folderStore.js';
+import { selectOfflineStatus } from './slice.js';
+import { startOfflineCopy } from './start.js';
 
 const MAPS = ['/images/first.png', '/images/second.png', '/images/third.png'];
 const [first, second, third] = MAPS;

@@ -1,33 +1,15 @@
-import { createSlice } from '@reduxjs/toolkit';
-import { fetchImage } from '../api/program.js';
-import { i18n } from '../locales/i18n.js';
-import { cacheApp, reloadApp } from '../platform/appCache.js';
-import { bundledEdition } from '../platform/bundledProgram.js';
-import { hasImage, keepOnlyImages, storeImage } from '../platform/images.js';
-import { cameToForeground, reconnected } from './connection.js';
-import { listen } from './listen.js';
-import { programOpened, selectSnapshot } from './program/slice.js';
-import { readStoredSnapshot } from './program/stored.js';
-import { rootReducer } from './rootReducer.js';
-import { changeSetting, selectSetting } from './settings.js';
-import { showToast } from './toasts.js';
-
-const slice = createSlice({
-  name: 'offlineCopy',
-  // status is 'saving', 'ready' or 'incomplete'.
-  initialState: { status: 'saving', imagesStored: 0 },
-  reducers: {
-    statusChanged(state, { payload }) {
-      state.status = payload;
-    },
-    imageStored(state) {
-      state.imagesStored += 1;
-    },
-  },
-}).injectInto(rootReducer);
-
-export const selectOfflineStatus = (state) => slice.selectSlice(state).status;
-export const selectImagesStored = (state) => slice.selectSlice(state).imagesStored;
+import { fetchImage } from '../../api/program.js';
+import { i18n } from '../../locales/i18n.js';
+import { cacheApp, reloadApp } from '../../platform/appCache.js';
+import { bundledEdition } from '../../platform/bundledProgram.js';
+import { hasImage, keepOnlyImages, storeImage } from '../../platform/images.js';
+import { cameToForeground, reconnected } from '../connection.js';
+import { listen } from '../listen.js';
+import { programOpened, selectSnapshot } from '../program/slice.js';
+import { readStoredSnapshot } from '../program/stored.js';
+import { changeSetting, selectSetting } from '../settings.js';
+import { showToast } from '../toasts.js';
+import { imageStored, statusChanged } from './slice.js';
 
 async function storeImages(dispatch, snapshot) {
   const urls = Object.keys(snapshot.imageSizes);
@@ -36,7 +18,7 @@ async function storeImages(dispatch, snapshot) {
     if (await hasImage(url)) continue;
     await storeImage(url, await fetchImage(url));
     hasNew = true;
-    dispatch(slice.actions.imageStored());
+    dispatch(imageStored());
   }
   // Not otherwise: a browser tab that is a version behind would delete the maps that another tab has just stored.
   if (hasNew) await keepOnlyImages(urls);
@@ -56,7 +38,7 @@ const completeCopy = () => async (dispatch, getState) => {
     ].map((part) => part.catch(() => false)),
   );
   const ready = parts.every(Boolean);
-  dispatch(slice.actions.statusChanged(ready ? 'ready' : 'incomplete'));
+  dispatch(statusChanged(ready ? 'ready' : 'incomplete'));
   if (ready && !announced && !bundledEdition) {
     dispatch(showToast({ text: i18n.t('shell.offline.ready'), tone: 'success' }));
     dispatch(changeSetting('readyAnnounced', true));
