@@ -1,11 +1,12 @@
 import { startTransition, useEffect, useState } from 'react';
 import { afterPaint } from '../platform/afterPaint.js';
 
+const FIRST = 8;
 const STEP = 20;
 
-/** How many of `total` rows to draw: `first` for the first paint, and then more until all are there. */
-export function useGrowingCount(total, first) {
-  const [count, setCount] = useState(first);
+/** How many of a long page's `total` rows to draw: a screenful for the first paint, then more until all are there. */
+export function useGrowingCount(total) {
+  const [count, setCount] = useState(FIRST);
   useEffect(() => {
     if (count >= total) return undefined;
     return afterPaint(() => startTransition(() => setCount(count + STEP)));

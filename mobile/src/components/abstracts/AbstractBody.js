@@ -4,7 +4,6 @@ import { splitSections } from '@congress/core/text/sections.js';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useGrowingCount } from '../../hooks/useGrowingCount.js';
 import { browserFontScale } from '../../platform/system.js';
 import { selectTextSize, TEXT_SCALES } from '../../store/abstracts/textSize.js';
 import { textSizes } from '../../styles/type.js';
@@ -13,8 +12,6 @@ import { RichText } from '../common/RichText.js';
 const BODY_SIZE = textSizes.base.size;
 // Long lines of kanji need more room than the app's labels.
 const LINE_HEIGHT = 1.75;
-/** As many as show below a talk's title and authors, for the first paint. */
-const FIRST_SECTIONS = 1;
 
 /** An abstract at the chosen text size, with the words of `query` highlighted. */
 export function AbstractBody({ source, language, query = '' }) {
@@ -24,12 +21,11 @@ export function AbstractBody({ source, language, query = '' }) {
     const marked = (text) => ({ source: text, ranges: matchRanges(plainText(text), words) });
     return splitSections(source).map(({ heading, body }) => ({ heading: marked(heading), body: marked(body) }));
   }, [source, query]);
-  const count = useGrowingCount(sections.length, FIRST_SECTIONS);
 
   const shared = { style: { fontSize, lineHeight: fontSize * LINE_HEIGHT }, selectable: true, lang: language };
   return (
     <View className="gap-4">
-      {sections.slice(0, count).map(({ heading, body }, index) => (
+      {sections.map(({ heading, body }, index) => (
         <View key={index} className="gap-1">
           {heading.source !== '' && <RichText {...heading} {...shared} weight="bold" tone="brand" />}
           <RichText {...body} {...shared} />

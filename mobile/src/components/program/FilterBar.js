@@ -1,13 +1,10 @@
 import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useGrowingCount } from '../../hooks/useGrowingCount.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { Pill } from '../common/Pill.js';
 
 /** A row shows this many pills and the chosen ones. The sheet behind its first pill holds them all. */
 const PILLS_IN_ROW = 12;
-/** As many as fill a phone's width, for the first paint. */
-const FIRST_PILLS = 3;
 
 const OptionPill = memo(function OptionPill({ filter, option, selected, onToggle }) {
   return (
@@ -22,7 +19,6 @@ const FilterRow = memo(function FilterRow({ filter, options, chosen, inFront, on
     ({ id }, index) => inFront?.includes(id) || (index >= PILLS_IN_ROW && chosen.includes(id)),
   );
   const shown = [...new Set([...first, ...options.slice(0, PILLS_IN_ROW)])];
-  const count = useGrowingCount(shown.length, FIRST_PILLS);
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false}>
       <View role="group" aria-label={name} className="flex-row gap-2 px-3">
@@ -32,7 +28,7 @@ const FilterRow = memo(function FilterRow({ filter, options, chosen, inFront, on
           icon="chevron-down"
           onPress={() => onBrowse(filter)}
         />
-        {shown.slice(0, count).map((option) => (
+        {shown.map((option) => (
           <OptionPill
             key={option.id}
             filter={filter}

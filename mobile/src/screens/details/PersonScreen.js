@@ -6,7 +6,6 @@ import { ScrollPage } from '../../components/common/ScrollPage.js';
 import { Text } from '../../components/common/Text.js';
 import { ShareButton } from '../../components/details/ShareButton.js';
 import { TargetRow } from '../../components/program/TargetRow.js';
-import { useGrowingCount } from '../../hooks/useGrowingCount.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { NotFoundScreen } from '../NotFoundScreen.js';
@@ -17,7 +16,6 @@ export function PersonScreen({ route }) {
   const { id } = route.params;
   const person = program.person(id);
   const appearances = useMemo(() => appearancesOf(program, id), [program, id]);
-  const count = useGrowingCount(appearances.length, 6);
   if (!person) return <NotFoundScreen />;
 
   const name = text(person, 'name');
@@ -41,7 +39,7 @@ export function PersonScreen({ route }) {
           )}
           {affiliation ? <Text tone="soft">{affiliation}</Text> : null}
         </Card>
-        {appearances.slice(0, count).map((target) => (
+        {appearances.map((target) => (
           <TargetRow
             key={`${target.type} ${target.id}`}
             target={target}

@@ -18,8 +18,8 @@ import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { NotFoundScreen } from '../NotFoundScreen.js';
 
-function Talks({ program, session: { talkIds, chairIds } }) {
-  const count = useGrowingCount(talkIds.length, chairIds.length > 1 ? 1 : 2);
+function Talks({ program, session: { talkIds } }) {
+  const count = useGrowingCount(talkIds.length);
   return talkIds.slice(0, count).map((id) => <TalkCard key={id} talk={program.talk(id)} />);
 }
 

@@ -8,14 +8,10 @@ import { ScrollPage } from '../../components/common/ScrollPage.js';
 import { Section } from '../../components/common/Section.js';
 import { Segments } from '../../components/common/Segments.js';
 import { UpdateSettings } from '../../components/updates/UpdateSettings.js';
-import { useGrowingCount } from '../../hooks/useGrowingCount.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { changeSetting, selectSetting } from '../../store/settings.js';
 
-const SECTIONS = [AbstractSettings, UpdateSettings, SyncSettings, GoogleSettings, StaffSettings];
-
 export function SettingsScreen() {
-  const count = useGrowingCount(SECTIONS.length, 1);
   const { t } = useLocale();
   const dispatch = useDispatch();
   const language = useSelector((state) => selectSetting(state, 'language'));
@@ -36,9 +32,11 @@ export function SettingsScreen() {
             onChange={(value) => dispatch(changeSetting('language', value))}
           />
         </Section>
-        {SECTIONS.slice(0, count).map((Part, index) => (
-          <Part key={index} />
-        ))}
+        <AbstractSettings />
+        <UpdateSettings />
+        <SyncSettings />
+        <GoogleSettings />
+        <StaffSettings />
       </ScrollPage>
     </Screen>
   );
