@@ -8,7 +8,6 @@ import { selectVisibleNotices } from '../store/notices/selectors.js';
 import { abstractIndexOf, programIndexOf } from '../store/search/indexes.js';
 import { useLocale } from './useLocale.js';
 import { useProgram } from './useProgram.js';
-import { useSettled } from './useSettled.js';
 
 /** The index of a load from store/search/indexes.js, or undefined until it is ready. */
 function useLoad(load) {
@@ -43,9 +42,7 @@ export function useSearch(query) {
 
   const programIndex = useProgramIndex();
   const abstractIndex = useLoad(abstracts && abstractIndexOf(program, abstracts));
-  // An empty search is painted first, without it.
-  const needsNotices = useSettled() || query !== '';
-  const noticeIndex = useMemo(() => (needsNotices ? finish(indexNotices(notices)) : null), [needsNotices, notices]);
+  const noticeIndex = useMemo(() => finish(indexNotices(notices)), [notices]);
 
   const found = useMemo(() => {
     const { words, groups } = search({ ...programIndex, ...abstractIndex, ...noticeIndex }, query);

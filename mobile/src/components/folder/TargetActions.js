@@ -7,7 +7,6 @@ import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useOpenNote } from '../../hooks/useOpenNote.js';
 import { useProgram } from '../../hooks/useProgram.js';
-import { afterPaint } from '../../platform/afterPaint.js';
 import { exportToCalendar } from '../../store/folder/calendar.js';
 import { markSeen, star } from '../../store/folder/favorites.js';
 import { selectNotes } from '../../store/folder/selectors.js';
@@ -59,8 +58,7 @@ export function TargetActions({ target: { type, id, record } }) {
   const [isPicking, setPicking] = useState(false);
 
   async function starAndPick() {
-    // The star is painted first, and the sheet a frame later.
-    if (await dispatch(star(type, id))) afterPaint(() => setPicking(true));
+    if (await dispatch(star(type, id))) setPicking(true);
   }
 
   async function addToCalendar(destination) {

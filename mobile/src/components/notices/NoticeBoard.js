@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useBusy } from '../../hooks/useBusy.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { afterPaint } from '../../platform/afterPaint.js';
 import { selectAccount } from '../../store/account/slice.js';
 import { refreshNotices } from '../../store/notices/thunks.js';
 import { Button } from '../common/Button.js';
@@ -29,7 +28,9 @@ export function NoticeBoard({ title, notices }) {
   const [busy, whileBusy] = useBusy();
   const refresh = () => whileBusy(() => dispatch(refreshNotices()));
 
-  useEffect(() => afterPaint(() => dispatch(refreshNotices())), [dispatch]);
+  useEffect(() => {
+    dispatch(refreshNotices());
+  }, [dispatch]);
 
   return (
     <Screen

@@ -16,13 +16,10 @@ import { WhenAndWhere } from '../../components/details/WhenAndWhere.js';
 import { TargetActions } from '../../components/folder/TargetActions.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
-import { useSettled } from '../../hooks/useSettled.js';
 import { NotFoundScreen } from '../NotFoundScreen.js';
 
-/** It follows the first paint, as the end of the abstract above it does. */
 function SessionLink({ session, navigation }) {
   const { t, text } = useLocale();
-  if (!useSettled()) return null;
   return (
     <Card flush>
       <MenuRow
