@@ -1,7 +1,7 @@
-import { perProgramInSteps } from '../program/inSteps.js';
+import { perProgram } from '../program/lookups.js';
 import { fold } from '../text/fold.js';
 
-const collect = perProgramInSteps(function* (program) {
+const collect = perProgram((program) => {
   const byId = new Map();
   const bySpelling = new Map();
   const byPerson = new Map();
@@ -23,10 +23,7 @@ const collect = perProgramInSteps(function* (program) {
     byPerson.set(personId, [...(byPerson.get(personId) ?? []), affiliation]);
   }
 
-  for (const person of program.people) {
-    add(person.id, person.affiliation, person.affiliationEn);
-    yield;
-  }
+  for (const person of program.people) add(person.id, person.affiliation, person.affiliationEn);
   for (const session of program.sessions) {
     session.chairIds.forEach((id, place) => add(id, session.chairDetails[place]?.affiliation ?? ''));
   }
@@ -35,12 +32,9 @@ const collect = perProgramInSteps(function* (program) {
       for (const at of talk.authorAffiliations[place] ?? [])
         add(id, talk.affiliations[at] ?? '', talk.affiliationsEn[at]);
     });
-    yield;
   }
   return { byId, byPerson };
 });
-
-export const prepareAffiliations = collect.prepare;
 
 /**
  * Every affiliation that someone appears under, as `{id, nameJa, nameEn, spellingsEn, personIds}` by id. The id is the

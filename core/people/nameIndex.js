@@ -1,4 +1,4 @@
-import { perProgramInSteps } from '../program/inSteps.js';
+import { perProgram } from '../program/lookups.js';
 import { familyNameFirst, KANA_ROWS, kanaRowOf, sortKey } from './sortKeys.js';
 
 /** In Japanese, the group of names in Latin letters. */
@@ -37,26 +37,19 @@ const ORDERS = {
 
 const inOrder = (a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : a.row - b.row);
 
-function* arrange(program, { groups, place }) {
+function arrange(program, { groups, place }) {
   const members = new Map(groups.map((id) => [id, []]));
-  for (let row = 0; row < program.people.length; row += 1) {
-    const person = program.people[row];
+  program.people.forEach((person, row) => {
     const { group, key } = place(person);
     members.get(group).push({ person, key, row });
-    yield;
-  }
-  const arranged = [];
-  for (const [id, entries] of members) {
-    if (entries.length > 0) arranged.push({ id, people: entries.sort(inOrder).map((entry) => entry.person) });
-    yield;
-  }
-  return arranged;
+  });
+  return [...members]
+    .filter(([, entries]) => entries.length > 0)
+    .map(([id, entries]) => ({ id, people: entries.sort(inOrder).map((entry) => entry.person) }));
 }
 
-const arranger = (order) => perProgramInSteps((program) => arrange(program, order));
+const arranger = (order) => perProgram((program) => arrange(program, order));
 const GROUPS = { ja: arranger(ORDERS.ja), en: arranger(ORDERS.en) };
-
-export const prepareNameGroups = (program, language) => GROUPS[language].prepare(program);
 
 /**
  * Everyone in the program, once, as `{id, people}` groups that are not empty. In Japanese the ids are the kana rows

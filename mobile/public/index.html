@@ -90,15 +90,6 @@
       .icon::before {
         content: attr(data-glyph);
       }
-      /* For src/platform/prepareFonts.web.js. */
-      .font-sample {
-        position: fixed;
-        visibility: hidden;
-        word-break: auto-phrase;
-      }
-      .font-sample::before {
-        content: 'A1あア心';
-      }
     </style>
   </head>
   <body>

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
-import { usePreparedScreens } from '../hooks/usePreparedScreens.js';
 import { startBackgroundWork } from '../store/background.js';
 import { listen } from '../store/listen.js';
 import { changesRequested } from '../store/program/update.js';
@@ -10,6 +9,5 @@ export function Background({ navigation }) {
   const dispatch = useDispatch();
   useEffect(() => dispatch(startBackgroundWork()), [dispatch]);
   useEffect(() => dispatch(listen([changesRequested], () => navigation.navigate('Changes'))), [dispatch, navigation]);
-  usePreparedScreens();
   return null;
 }

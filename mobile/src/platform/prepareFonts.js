@@ -1,2 +1,0 @@
-/** A phone's fonts are built into the app. */
-export const prepareFonts = () => [];
