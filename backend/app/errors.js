@@ -1,11 +1,13 @@
 /**
  * A failure that its caller can act on. The API sends it as `{error: {code, message}}` and the command prints its
- * message alone, so the message must hold nothing secret. `retryAfter` is in seconds.
+ * message alone, so the message must hold nothing secret. One that the command can print is given as
+ * `{en, ja}`. `retryAfter` is in seconds.
  */
 export class AppError extends Error {
   constructor(code, message, { status = 400, retryAfter, cause } = {}) {
-    super(message, { cause });
-    Object.assign(this, { name: 'AppError', code, status, retryAfter });
+    const texts = typeof message === 'string' ? { en: message, ja: message } : message;
+    super(texts.en, { cause });
+    Object.assign(this, { name: 'AppError', code, texts, status, retryAfter });
   }
 }
 

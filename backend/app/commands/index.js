@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { AppError } from '../errors.js';
 import { addAccountCommands } from './account.js';
 import { addBackupCommands } from './backup.js';
+import { say } from './language.js';
 import { addPasswordCommands } from './password.js';
 import { addProgramCommands } from './program.js';
 import { addServeCommand } from './serve.js';
@@ -23,7 +24,7 @@ export async function runCommand(argv) {
     await createProgram().parseAsync(argv);
   } catch (error) {
     // A system error, such as a full disk, explains itself. Anything else is a bug, and its stack helps to find it.
-    console.error(error instanceof AppError || error.syscall ? error.message : error.stack);
+    console.error(error instanceof AppError ? say(error.texts) : error.syscall ? error.message : error.stack);
     process.exitCode = 1;
   }
 }

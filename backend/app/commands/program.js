@@ -1,6 +1,7 @@
 import { SAMPLE_CONGRESS_ID } from '@congress/core/program/edition.js';
 import { BUNDLED_PROGRAM_DIR, IS_CHECKOUT } from '../../config/paths.js';
 import { AppError } from '../errors.js';
+import { LANGUAGE } from './language.js';
 import { printNewPassword } from './password.js';
 import { ask } from './prompt.js';
 import { formatPreview } from './previewText.js';
@@ -13,12 +14,12 @@ async function template(path) {
 
 async function importWorkbook(path) {
   const { readWorkbook } = await import('../services/workbook/readWorkbook.js');
-  const { formatReport } = await import('../services/workbook/report.js');
-  const workbook = await readWorkbook(path);
+  const { formatReport } = await import('../services/workbook/reportText.js');
+  const workbook = await readWorkbook(path, { language: LANGUAGE });
   if (workbook.errors.length > 0) {
-    throw new AppError('invalid_workbook', `${formatReport(workbook)}\nNothing was imported.`);
+    throw new AppError('invalid_workbook', `${formatReport(workbook, LANGUAGE)}\nNothing was imported.`);
   }
-  if (workbook.warnings.length > 0) console.log(`${formatReport(workbook)}\n`);
+  if (workbook.warnings.length > 0) console.log(`${formatReport(workbook, LANGUAGE)}\n`);
   const { saveDraft } = await import('../services/program/drafts.js');
   await withDatabase(async (db) => console.log(formatPreview(await saveDraft(db, workbook))));
   if (workbook.content.congress.id === SAMPLE_CONGRESS_ID) {

@@ -4,8 +4,8 @@ import { fileURLToPath } from 'node:url';
 
 const BIN = fileURLToPath(new URL('../../bin/congress.js', import.meta.url));
 
-// Whatever the shell has set, a test never reaches a real database or mail server.
-const ISOLATED = { DATABASE_URL: '', SMTP_URL: '', TRUST_PROXY: '', HOST: '127.0.0.1', PORT: '0' };
+// Whatever the shell has set, a test never reaches a real database or mail server, and reads English.
+const ISOLATED = { DATABASE_URL: '', SMTP_URL: '', TRUST_PROXY: '', HOST: '127.0.0.1', PORT: '0', LC_ALL: 'C' };
 
 /** Starts the command. `finished` resolves to `{code, signal, stdout, stderr}`; `output()` is all it has printed. */
 export function startCommand(args, { env, input = '', bin = BIN, cwd } = {}) {

@@ -1,7 +1,7 @@
 import { sharedData } from '@congress/core/testing/sharedData.js';
 import { parseMarkup, plainText } from '@congress/core/text/markup.js';
 import { readWorkbook } from '../../app/services/workbook/readWorkbook.js';
-import { formatReport } from '../../app/services/workbook/report.js';
+import { formatReport } from '../../app/services/workbook/reportText.js';
 import { contentOf, expectRefusal, FORMATS, importCsv, session, talk, workbook } from '../support/workbookImports.js';
 
 const numbered = (rows) => rows.map((cells, index) => session({ id: `S${index + 1}`, ...cells }));

@@ -2,7 +2,7 @@ import { rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import Encoding from 'encoding-japanese';
 import { readWorkbook } from '../../app/services/workbook/readWorkbook.js';
-import { formatReport } from '../../app/services/workbook/report.js';
+import { formatReport } from '../../app/services/workbook/reportText.js';
 import {
   contentOf,
   expectRefusal,

@@ -72,15 +72,12 @@ async function readProgram(tables, images) {
  * Reads an .xlsx file or a folder of CSV files into `{content, abstracts, images, errors, warnings}`.
  * A fault in the workbook never throws: it is listed in `errors`, and then `content` is null.
  */
-export async function readWorkbook(path) {
-  const report = createReport();
-  const { errors, warnings } = report;
+export async function readWorkbook(path, { language = 'en' } = {}) {
+  const report = createReport(language);
   const source = await readSheets(path, report).catch((error) => report.refuse({}, error));
-  if (source) {
-    const images = createImageStore(source.folder);
-    const { content, abstracts } = await readProgram(readTables(source.sheets, report), images);
-    if (errors.length === 0)
-      return { content: contentSchema.parse(content), abstracts, images: images.list(), errors, warnings };
-  }
-  return { content: null, abstracts: [], images: [], errors, warnings };
+  const images = source && createImageStore(source.folder);
+  const program = source && (await readProgram(readTables(source.sheets, report), images));
+  const problems = report.problems();
+  if (problems.errors.length > 0) return { content: null, abstracts: [], images: [], ...problems };
+  return { ...program, content: contentSchema.parse(program.content), images: images.list(), ...problems };
 }

@@ -1,50 +1,53 @@
-/** A fault in the user's file. Its message gives the cause and what to do; whoever catches it knows the place. */
-export class Refusal extends Error {}
+import { MESSAGES, wordProblem } from './messages/index.js';
 
-/** Collects problems as `{sheet?, row?, column?, cell?, message}`. `cell` is an address such as F5. */
-export function createReport() {
+export { quote } from './messages/wording.js';
+
+/** A fault in the user's file, named by its code in `messages`. Whoever catches it knows the place. */
+export class Refusal extends Error {
+  constructor(code, params = {}) {
+    super(code);
+    Object.assign(this, { code, params });
+  }
+}
+
+/** Compares problems by when the value of their `key` first came up. */
+function byFirst(problems, key) {
+  const position = new Map([...new Set(problems.map((problem) => problem[key]))].map((value, index) => [value, index]));
+  return (a, b) => position.get(a[key]) - position.get(b[key]);
+}
+
+/** Sheet by sheet as they were read, and down each sheet. */
+function inReadingOrder(problems) {
+  const bySheet = byFirst(problems, 'sheet');
+  return problems.toSorted((a, b) => bySheet(a, b) || (a.row ?? 0) - (b.row ?? 0));
+}
+
+/** Those of one kind together, and the kinds that do the most harm first. */
+function byHarm(warnings) {
+  const harm = ({ code }) => MESSAGES[code]?.harm ?? 0;
+  const byKind = byFirst(warnings, 'code');
+  return inReadingOrder(warnings).sort((a, b) => harm(b) - harm(a) || byKind(a, b));
+}
+
+/**
+ * Collects problems as plain data, `{code, params, message, sheet?, row?, column?, cell?}`. The message is in
+ * `language`, and `cell` is an address such as F5.
+ */
+export function createReport(language) {
   const errors = [];
   const warnings = [];
-  const error = (place, message) => void errors.push({ ...place, message });
+  const addTo =
+    (problems) =>
+    (place, code, params = {}) =>
+      void problems.push({ code, ...place, params, message: wordProblem(code, params, language) });
+  const error = addTo(errors);
   return {
-    errors,
-    warnings,
     error,
-    warn: (place, message) => void warnings.push({ ...place, message }),
+    warn: addTo(warnings),
     refuse(place, thrown) {
       if (!(thrown instanceof Refusal)) throw thrown;
-      error(place, thrown.message);
+      error(place, thrown.code, thrown.params);
     },
+    problems: () => ({ errors: inReadingOrder(errors), warnings: byHarm(warnings) }),
   };
 }
-
-/** A user's text inside a message, cut to a readable length. */
-export function quote(text) {
-  const characters = [...String(text).slice(0, 200)];
-  return `"${characters.slice(0, 60).join('')}${characters.length > 60 ? '…' : ''}"`;
-}
-
-function formatProblem({ sheet, row, column, cell, message }) {
-  const place = [sheet, row && `row ${row}`, column && `column ${column}`].filter(Boolean).join(', ');
-  const line = place ? `${place}${cell ? ` (cell ${cell})` : ''}: ${message}` : message;
-  // The report goes to a terminal, which would obey control characters that came from a cell or a file name.
-  return `  ${line.replace(/\p{Cc}+/gu, ' ')}`;
-}
-
-function formatSection(problems, noun, meaning) {
-  if (problems.length === 0) return [];
-  const sheets = [...new Set(problems.map((problem) => problem.sheet))];
-  const position = new Map(sheets.map((sheet, index) => [sheet, index]));
-  const sorted = problems.toSorted(
-    (a, b) => position.get(a.sheet) - position.get(b.sheet) || (a.row ?? 0) - (b.row ?? 0),
-  );
-  const heading = `${problems.length} ${noun}${problems.length === 1 ? '' : 's'} (${meaning}):`;
-  return [[heading, ...sorted.map(formatProblem)].join('\n')];
-}
-
-/** Every problem on a line of its own, or '' if there is none. Errors come last, where a terminal leaves them in view. */
-export const formatReport = ({ errors, warnings }) =>
-  [
-    ...formatSection(warnings, 'warning', 'to check; warnings do not stop an import'),
-    ...formatSection(errors, 'error', 'to correct before importing again'),
-  ].join('\n\n');

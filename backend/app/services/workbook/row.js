@@ -71,12 +71,12 @@ export class Row {
     };
   }
 
-  error(field, message) {
-    this.#table.report.error(this.place(field), message);
+  error(field, code, params) {
+    this.#table.report.error(this.place(field), code, params);
   }
 
-  warn(field, message) {
-    this.#table.report.warn(this.place(field), message);
+  warn(field, code, params) {
+    this.#table.report.warn(this.place(field), code, params);
   }
 
   refuse(field, thrown) {

@@ -1,0 +1,10 @@
+// Every message of the importer, by code: `{en, ja}`, each a text or a function of the problem's `params`.
+// A warning also has a `harm`.
+export const CATALOGS = [];
+
+export const MESSAGES = Object.assign({}, ...CATALOGS);
+
+export function wordProblem(code, params, language) {
+  const text = MESSAGES[code]?.[language] ?? code;
+  return typeof text === 'function' ? text(params) : text;
+}
