@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { PROGRAM_FORMAT, upgradeProgram } from './upgrade.js';
 
 // Every object strips unknown keys. Parsing is therefore also the allow-list that keeps abstracts out of a snapshot.
 // Absent text is '', never null.
@@ -73,6 +74,11 @@ const guidePage = z.object({
 });
 
 const contentShape = {
+  // Parsing strips what a later format added, so the result is always of this one.
+  format: z
+    .number()
+    .int()
+    .transform(() => PROGRAM_FORMAT),
   congress: z.object({ id, nameJa: text, nameEn: text }),
   eventTimeZone: id,
   days: z.array(z.iso.date()).min(1),
@@ -83,6 +89,8 @@ const contentShape = {
   people: z.array(person),
   floorMaps: z.array(floorMap),
   guidePages: z.array(guidePage),
+  // Sets of spellings that search takes as one term.
+  terms: z.array(z.array(text)),
   // Pixel size by image URL, so that a screen can lay an image out before it loads.
   imageSizes: z.record(imageUrl, z.object({ width: z.number().positive(), height: z.number().positive() })),
 };
@@ -108,10 +116,13 @@ function checkReferences(content, context) {
   }
 }
 
-/** What a workbook yields: a snapshot that has no version yet. */
-export const contentSchema = z.object(contentShape).superRefine(checkReferences);
+const programSchema = (shape) =>
+  z.preprocess((value) => value && upgradeProgram(value), z.object(shape).superRefine(checkReferences));
 
-export const snapshotSchema = z.object({ version, publishedAt, ...contentShape }).superRefine(checkReferences);
+/** What a workbook yields: a snapshot that has no version yet. */
+export const contentSchema = programSchema(contentShape);
+
+export const snapshotSchema = programSchema({ version, publishedAt, ...contentShape });
 
 export const versionSchema = z.object({ version, publishedAt, congressId: id });
 

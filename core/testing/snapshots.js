@@ -1,4 +1,5 @@
 // Small valid snapshots for tests. Every field has a default, so a test states only what it is about.
+import { upgradeProgram } from '../program/upgrade.js';
 
 export const DAY_1 = '2027-07-17';
 export const DAY_2 = '2027-07-18';
@@ -74,7 +75,7 @@ export function buildSnapshot({
   ...fields
 } = {}) {
   const personIds = [...sessions.flatMap((s) => s.chairIds), ...talks.flatMap((t) => t.authorIds)];
-  return {
+  return upgradeProgram({
     version: 1,
     publishedAt: '2027-06-01T00:00:00.000Z',
     congress: { id: 'test-congress', nameJa: 'テスト学術集会', nameEn: 'Test Congress' },
@@ -97,5 +98,5 @@ export function buildSnapshot({
     guidePages: [],
     imageSizes: {},
     ...fields,
-  };
+  });
 }

@@ -1,3 +1,4 @@
+import { PROGRAM_FORMAT, upgradeProgram } from '@congress/core/program/upgrade.js';
 import { asBytes } from '../../../database/dialects.js';
 import { AppError } from '../../errors.js';
 
@@ -10,6 +11,17 @@ export const readEdition = (db) => db.selectFrom('edition').select(EDITION_COLUM
 export const withFields = (fields, json) =>
   Buffer.concat([Buffer.from(`${JSON.stringify(fields).slice(0, -1)},`), json.subarray(1)]);
 
+/** A `content` column, which any release may have written, in today's shape. */
+export const parseContent = (json) => upgradeProgram(JSON.parse(json));
+
+const TODAYS_START = `{"format":${PROGRAM_FORMAT},`;
+
+/** The same as bytes. Content of today's format is served without being parsed. */
+const upgradedBytes = (json) =>
+  json.toString('utf8', 0, TODAYS_START.length) === TODAYS_START
+    ? json
+    : Buffer.from(JSON.stringify(parseContent(json)));
+
 /** The published program whole: its edition, and the JSON bytes of its snapshot and of its abstracts reply. */
 export async function readPublished(db) {
   const row = await db
@@ -21,7 +33,7 @@ export async function readPublished(db) {
   const beforeAbstracts = `${JSON.stringify(edition).slice(0, -1)},"abstracts":`;
   return {
     edition,
-    snapshotJson: withFields({ version: edition.version, publishedAt: edition.publishedAt }, content),
+    snapshotJson: withFields({ version: edition.version, publishedAt: edition.publishedAt }, upgradedBytes(content)),
     abstractsJson: Buffer.concat([Buffer.from(beforeAbstracts), abstracts, Buffer.from('}')]),
   };
 }

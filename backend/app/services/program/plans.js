@@ -5,7 +5,7 @@ import { SAMPLE_CONGRESS_ID } from '@congress/core/program/edition.js';
 import { readTransaction, writeTransaction } from '../../../database/transactions.js';
 import { countRecords, findConcerns } from './concerns.js';
 import { findCorrections } from './corrections.js';
-import { noProgram } from './editions.js';
+import { noProgram, parseContent } from './editions.js';
 
 const NO_CHANGES = countChanges({ added: [], removed: [], withdrawn: [], moved: [] });
 const NO_EFFECTS = { changes: { sessions: NO_CHANGES, talks: NO_CHANGES }, concerns: [] };
@@ -27,7 +27,7 @@ async function readRows(db, largeColumns = []) {
   return { subject, draft, edition };
 }
 
-const parseProgram = (row) => ({ ...JSON.parse(row.content), abstracts: JSON.parse(row.abstracts) });
+const parseProgram = (row) => ({ ...parseContent(row.content), abstracts: JSON.parse(row.abstracts) });
 
 /** The plan with every change listed. Ids mean nothing across congresses, so all of another congress counts as added. */
 export async function previewPublish(db) {

@@ -2,14 +2,14 @@ import { editionOf, supersedes } from '@congress/core/program/edition.js';
 import { createAction } from '@reduxjs/toolkit';
 import { fetchEdition, fetchSnapshot } from '../../api/program.js';
 import { i18n } from '../../locales/i18n.js';
+import { perStore } from '../../utils/perStore.js';
 import { cameToForeground, reconnected } from '../connection.js';
 import { listen } from '../listen.js';
-import { perStore } from '../../utils/perStore.js';
+import { problemOf } from '../problems.js';
 import { showToast } from '../toasts.js';
 import { recordUpdate } from './changes.js';
-import { problemOf } from './problems.js';
 import { programOpened, selectSnapshot } from './slice.js';
-import { storeSnapshot } from './stored.js';
+import { improvesOn, storeSnapshot } from './stored.js';
 
 /** The user asks to see "What changed". The store cannot navigate, so the app listens for this. */
 export const changesRequested = createAction('program/changesRequested');
@@ -30,19 +30,19 @@ const check = () => async (dispatch, getState) => {
       () => false,
     );
   const before = selectSnapshot(getState());
-  const isNewer = (edition) => supersedes(edition, before && editionOf(before));
 
   if (work.unsaved) work.unsaved = !(await save(before));
-  if (before && !isNewer(await fetchEdition())) return 'current';
+  if (before && !improvesOn(await fetchEdition(), before)) return 'current';
   const snapshot = await fetchSnapshot();
   // A cache on the way gave an older program than the server has just named.
-  if (!isNewer(editionOf(snapshot))) return 'invalid';
+  if (!improvesOn(editionOf(snapshot), before)) return 'invalid';
 
   const saved = await save(snapshot);
   // Showing it would bring the old program back at the next launch, without a word.
   if (!saved && before && !work.unsaved) return 'storage';
   work.unsaved = !saved;
   dispatch(programOpened(snapshot));
+  if (before && !supersedes(editionOf(snapshot), editionOf(before))) return 'current';
   if (before) dispatch(announce(await dispatch(recordUpdate(before, snapshot))));
   return 'updated';
 };

@@ -17,6 +17,7 @@ import { selectToast } from '../toasts.js';
 import { loadUpdates } from './changes.js';
 import { selectUpdates } from './changesSlice.js';
 import { selectSnapshot } from './slice.js';
+import { readStoredSnapshot, storeSnapshot } from './stored.js';
 import { checkForUpdate } from './update.js';
 
 setUpWorld();
@@ -41,6 +42,22 @@ test('a quiet check brings the program, its abstracts and what changed, all kept
     [3, ['new-in-3']],
     [2, ['new-in-2']],
   ]);
+});
+
+test('a program that an earlier release stored is downloaded again, once and without a word', async () => {
+  const [snapshot, abstracts] = edition(2);
+  world.server.publish({ ...snapshot, terms: [['CPX', '心肺運動負荷試験']] }, abstracts);
+  await openApp();
+  const { format, terms, ...stripped } = await readStoredSnapshot();
+  await storeSnapshot(stripped);
+  expect((await readStoredSnapshot()).terms).toEqual([]);
+
+  const app = await restart({ offline: false });
+  expect(app.select(selectSnapshot).terms).toEqual(terms);
+  expect([app.select(selectToast), await listedUpdates(app)]).toEqual([null, [[2, ['new-in-2']]]]);
+  const downloads = callsTo('/program/snapshot');
+  expect(await (await restart({ offline: false })).run(checkForUpdate())).toBe('current');
+  expect(callsTo('/program/snapshot')).toBe(downloads);
 });
 
 test('checks at the same time share one download', async () => {

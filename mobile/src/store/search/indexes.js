@@ -12,7 +12,7 @@ function track(promise) {
 }
 
 export const programIndexOf = perProgram((program) =>
-  track(loadIndex({ name: 'program', editions: [editionOf(program)], steps: indexProgram(program) })),
+  track(loadIndex({ name: 'program', editions: [editionOf(program), program.partial], steps: indexProgram(program) })),
 );
 
 let abstractLoad = null;

@@ -83,7 +83,7 @@ export const callsTo = (path) => world.server.requests.filter((request) => reque
 export async function openApp() {
   const { dispatch, getState } = createStore();
   await dispatch(launch());
-  world.stops.push(dispatch(startAbstracts()), dispatch(startProgramUpdates()));
+  if (selectSnapshot(getState())) world.stops.push(dispatch(startAbstracts()), dispatch(startProgramUpdates()));
   await pass();
   return {
     dispatch,
