@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { problemOf } from '../store/account/problems.js';
+import { accountProblemText } from '../store/account/problems.js';
 import { useBusy } from './useBusy.js';
 import { useLocale } from './useLocale.js';
 
@@ -18,7 +18,7 @@ export function useAttempt() {
         const result = await dispatch(thunk);
         await then?.(result);
       } catch (error) {
-        setProblem(problemOf(error));
+        setProblem(accountProblemText(error));
       }
     });
 

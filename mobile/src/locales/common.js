@@ -14,6 +14,7 @@ export default {
     loading: '読み込み中',
     starred: 'お気に入り登録済み',
     storageFull: '端末に保存できませんでした。空き容量を確認してください。',
+    unexpected: 'アプリで問題が発生しました。もう一度お試しください。',
     offline: 'サーバーに接続できません。通信環境を確認して、もう一度お試しください。',
   },
   en: {
@@ -31,6 +32,7 @@ export default {
     loading: 'Loading',
     starred: 'starred',
     storageFull: 'Could not save on this device. Check its free space.',
+    unexpected: 'Something went wrong in the app. Please try again.',
     offline: 'Could not reach the server. Check your connection and try again.',
   },
 };

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { bundledImages } from '../../assets/program/index.js';
 import { STORAGE_FORMAT } from '../constants/storage.js';
+import { storageCall } from './StorageError.js';
 
 // The program's images by their URL, whose last part is a hash of the content.
 
@@ -17,13 +18,13 @@ export async function storedImageSource(url) {
   return file.exists ? { uri: file.uri } : null;
 }
 
-export async function storeImage(url, bytes) {
+export const storeImage = storageCall(async (url, bytes) => {
   folder().create({ intermediates: true, idempotent: true });
   const draft = new File(folder(), 'draft');
   draft.create({ overwrite: true });
   draft.write(bytes);
   draft.moveSync(fileOf(url), { overwrite: true });
-}
+});
 
 export async function keepOnlyImages(urls) {
   const wanted = new Set(urls.map(nameOf));

@@ -1,5 +1,6 @@
 import { createStore, delMany, get, keys, set } from 'idb-keyval';
 import { STORAGE_FORMAT } from '../constants/storage.js';
+import { storageCall } from './StorageError.js';
 
 // The program's images by their URL, whose last part is a hash of the content.
 
@@ -18,7 +19,7 @@ export async function storedImageSource(url) {
   return sources.get(url);
 }
 
-export const storeImage = (url, bytes) => set(url, bytes, store);
+export const storeImage = storageCall((url, bytes) => set(url, bytes, store));
 
 export async function keepOnlyImages(urls) {
   const unwanted = (await keys(store)).filter((url) => !urls.includes(url));

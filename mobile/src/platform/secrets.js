@@ -1,6 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 import { STORAGE_FORMAT } from '../constants/storage.js';
 import { readValue, removeValue, writeValue } from './keyValue.js';
+import { storageCall } from './StorageError.js';
 
 // Tokens, as text. On iOS the secure store outlives an uninstall, so a secret counts only while its mark in ordinary
 // storage exists.
@@ -16,13 +17,13 @@ export async function readSecret(name) {
   return SecureStore.getItemAsync(keyOf(name)).catch(() => null);
 }
 
-export async function writeSecret(name, text) {
+export const writeSecret = storageCall(async (name, text) => {
   // By default iOS hides a secret while the phone is locked, and a sync on the way into a pocket would find none.
   await SecureStore.setItemAsync(keyOf(name), text, { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK });
   await writeValue(markOf(name), true);
-}
+});
 
-export async function removeSecret(name) {
+export const removeSecret = storageCall(async (name) => {
   await removeValue(markOf(name));
   await SecureStore.deleteItemAsync(keyOf(name));
-}
+});

@@ -2,6 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { i18n, resolveLanguage } from '../locales/i18n.js';
 import { readValues, writeValue } from '../platform/keyValue.js';
 import { setPageLanguage } from '../platform/system.js';
+import { problemText } from './problems.js';
 import { showToast } from './toasts.js';
 
 // Preferences and dismissed hints, one key each. All are read before the first screen, so keep them small.
@@ -37,7 +38,7 @@ export const changeSetting = (name, value) => async (dispatch) => {
   if (name === 'language') dispatch(applyLanguage());
   try {
     await writeValue(PREFIX + name, value);
-  } catch {
-    dispatch(showToast({ text: i18n.t('common.storageFull'), tone: 'danger' }));
+  } catch (error) {
+    dispatch(showToast({ text: i18n.t(problemText(error)), tone: 'danger' }));
   }
 };

@@ -3,7 +3,7 @@ import { fetchEdition } from '../../api/program.js';
 import { fetchAbstracts } from '../../api/unlock.js';
 import { createTurns } from '../../utils/inTurn.js';
 import { perStore } from '../../utils/perStore.js';
-import { problemOf } from '../program/problems.js';
+import { problemOf } from '../problems.js';
 import { selectCongressId, selectSnapshot } from '../program/slice.js';
 import { checkForUpdate } from '../program/update.js';
 import {
@@ -91,9 +91,8 @@ const reconcile = (signal) => async (dispatch, getState) => {
     return null;
   }
   dispatch(unlockFound(flag.congressId));
-  const problem = await dispatch(catchUp(signal)).catch((error) =>
-    error.code === 'invalid_token' ? 'revoked' : problemOf(error),
-  );
+  const explain = (error) => (error.code === 'invalid_token' ? 'revoked' : problemOf(error));
+  const problem = await dispatch(catchUp(signal)).catch((error) => signal.aborted || explain(error));
   if (signal.aborted) return null;
   // With neither abstracts nor a token to fetch them, the device is as good as locked.
   if (problem === 'revoked' && !selectAbstracts(getState())) await dispatch(lockNow());
@@ -110,7 +109,7 @@ export const refreshAbstracts = () => (dispatch, getState) => {
   work.waiting ??= work.inTurn(() => {
     work.waiting = null;
     const { signal } = (work.running = new AbortController());
-    return dispatch(reconcile(signal)).catch(() => (signal.aborted ? null : 'storage'));
+    return dispatch(reconcile(signal)).catch((error) => (signal.aborted ? null : problemOf(error)));
   });
   return work.waiting;
 };

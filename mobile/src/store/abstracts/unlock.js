@@ -1,6 +1,6 @@
 import { requestToken } from '../../api/unlock.js';
 import { i18n } from '../../locales/i18n.js';
-import { problemOf } from '../program/problems.js';
+import { problemOf } from '../problems.js';
 import { selectCongressId } from '../program/slice.js';
 import { checkForUpdate } from '../program/update.js';
 import { showToast } from '../toasts.js';

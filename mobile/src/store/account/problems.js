@@ -1,3 +1,5 @@
+import { problemText } from '../problems.js';
+
 const EXPLAINED = [
   'wrong_code',
   'too_many_failures',
@@ -10,9 +12,6 @@ const EXPLAINED = [
   'changed_meanwhile',
 ];
 
-/** The key of the text that tells the user about an error. One that is not the API's came from storage. */
-export function problemOf(error) {
-  if (error.name !== 'ApiError') return 'common.storageFull';
-  if (error.kind === 'offline') return 'common.offline';
-  return `account.problems.${EXPLAINED.includes(error.code) ? error.code : 'server'}`;
-}
+/** The key of the text that tells the user about an error, with a text of its own for each refusal above. */
+export const accountProblemText = (error) =>
+  EXPLAINED.includes(error?.code) ? `account.problems.${error.code}` : problemText(error);

@@ -5,7 +5,7 @@ import { selectFolder } from '../folder/folderSlice.js';
 import { eraseFolder, loadWholeFolder, rereadRecords, updateFolder } from '../folder/folderThunks.js';
 import { createTurns } from '../../utils/inTurn.js';
 import { perStore } from '../../utils/perStore.js';
-import { problemOf } from './problems.js';
+import { accountProblemText } from './problems.js';
 import { changeSession, loadSession, withToken } from './session.js';
 import { accountChanged, selectSession, selectToken } from './slice.js';
 
@@ -53,7 +53,7 @@ export const syncNow = () => (dispatch, getState) =>
   turnsOf(getState)(async () => {
     const problem = await exchange(dispatch, getState).then(
       (rejected) => (rejected.length > 0 ? 'account.problems.rejected' : null),
-      (error) => (error instanceof Superseded ? null : problemOf(error)),
+      (error) => (error instanceof Superseded ? null : accountProblemText(error)),
     );
     dispatch(accountChanged({ problem }));
     return problem;

@@ -1,6 +1,7 @@
 import { describeTarget } from '@congress/core/folder/records.js';
 import { resolveTarget } from '@congress/core/program/lookups.js';
 import { i18n } from '../../locales/i18n.js';
+import { problemText } from '../problems.js';
 import { selectProgram } from '../program/slice.js';
 import { showToast } from '../toasts.js';
 import { updateFolder } from './folderThunks.js';
@@ -16,8 +17,8 @@ export const editFolder = (change) => async (dispatch, getState) => {
   const congressId = selectProgram(getState()).congress.id;
   try {
     return await dispatch(updateFolder(congressId, (folder) => change(folder, selectProgram(getState()))));
-  } catch {
-    dispatch(showToast({ text: i18n.t('common.storageFull'), tone: 'danger' }));
+  } catch (error) {
+    dispatch(showToast({ text: i18n.t(problemText(error)), tone: 'danger' }));
     return false;
   }
 };

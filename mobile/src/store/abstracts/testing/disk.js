@@ -1,4 +1,5 @@
 // A device's storage, as the store sees it, that can fill up or die between any two writes.
+import { StorageError } from '../../../platform/StorageError.js';
 
 const never = () => new Promise(() => {});
 
@@ -19,7 +20,7 @@ async function write(key, value) {
   if (disk.writesLeft-- <= 0) disk.killed = true;
   if (disk.killed) await never();
   if (value === undefined) disk.entries.delete(key);
-  else if (disk.full?.test(key)) throw new Error('No space left on device');
+  else if (disk.full?.test(key)) throw new StorageError('No space left on device');
   else disk.entries.set(key, JSON.stringify(value));
 }
 
