@@ -1,17 +1,13 @@
-import { createServer } from 'node:http';
 import Fastify from 'fastify';
 import { apiRoutes } from '../routes/api.js';
 import { webRoutes } from '../routes/web.js';
 import { refusal, replyWithError } from './middleware/errorReplies.js';
 import { loggingOptions } from './middleware/requestLog.js';
-import { withProgramShortcut } from './middleware/programShortcut.js';
 import { sweepCounters } from './services/counters.js';
 import { watchProgram } from './services/program/servedProgram.js';
 import { createUnlocking } from './services/unlock/unlocking.js';
 
 const SWEEP_EVERY_MS = 10 * 60_000;
-// Longer than proxies keep an idle connection, so that none sends a request on one that we are closing.
-const HTTP_OPTIONS = { keepAliveTimeout: 72_000 };
 
 function sweepWhileOpen(app) {
   const sweep = () => sweepCounters(app.db).catch((error) => app.log.warn({ code: error.code }, 'sweep failed'));
@@ -21,9 +17,7 @@ function sweepWhileOpen(app) {
 
 /** The server, not yet listening. Controllers find its decorations on `request.server`. */
 export async function createApp({ db, settings }) {
-  const currentProgram = watchProgram(db);
   const app = Fastify({
-    serverFactory: (route) => createServer(HTTP_OPTIONS, withProgramShortcut(currentProgram, route)),
     ...loggingOptions(settings),
     trustProxy: settings.trustProxy,
     // A route that takes more sets its own limit.
@@ -33,7 +27,7 @@ export async function createApp({ db, settings }) {
   });
   app.decorate('db', db);
   app.decorate('settings', settings);
-  app.decorate('currentProgram', currentProgram);
+  app.decorate('currentProgram', watchProgram(db));
   app.decorate('unlocking', createUnlocking(db));
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((request, reply) => replyWithError(refusal(404), request, reply));

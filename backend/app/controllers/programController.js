@@ -1,14 +1,14 @@
 import { refusal } from '../middleware/errorReplies.js';
-import { publicReply, send } from '../middleware/preparedReplies.js';
+import { sendPublic } from '../middleware/preparedReplies.js';
 
 const IMAGE_TYPES = { png: 'image/png', jpg: 'image/jpeg', webp: 'image/webp' };
 
 export async function showVersion(request, reply) {
-  return send(reply, await publicReply(request, (await request.server.currentProgram()).version));
+  return sendPublic(request, reply, (await request.server.currentProgram()).version);
 }
 
 export async function showSnapshot(request, reply) {
-  return send(reply, await publicReply(request, (await request.server.currentProgram()).snapshot));
+  return sendPublic(request, reply, (await request.server.currentProgram()).snapshot);
 }
 
 export async function showImage(request, reply) {

@@ -1,6 +1,6 @@
 import { AppError } from '../errors.js';
 import { bearerToken, networkAddress } from '../middleware/caller.js';
-import { privateReply, send } from '../middleware/preparedReplies.js';
+import { sendPrivate } from '../middleware/preparedReplies.js';
 
 export async function unlock(request, reply) {
   const password = request.body?.password;
@@ -11,7 +11,7 @@ export async function unlock(request, reply) {
   const token = await unlocking.exchangePassword(program.edition.congressId, password, caller);
 
   if (!/\breturn=minimal\b/i.test(request.headers.prefer ?? '')) {
-    return send(reply, await privateReply(request, program.abstractsWithToken(token)));
+    return sendPrivate(request, reply, program.abstractsWithToken(token));
   }
   reply.header('preference-applied', 'return=minimal');
   return { token, ...program.edition };
@@ -21,5 +21,5 @@ export async function showAbstracts(request, reply) {
   const { currentProgram, unlocking } = request.server;
   const program = await currentProgram();
   await unlocking.requireToken(program.edition.congressId, bearerToken(request));
-  return send(reply, await privateReply(request, program.abstracts));
+  return sendPrivate(request, reply, program.abstracts);
 }

@@ -2,30 +2,23 @@ const ACCEPTS = Object.entries({
   br: /\bbr\b(?!\s*;\s*q=0(?:\.0*)?\s*(?:,|$))/,
   gzip: /\bgzip\b(?!\s*;\s*q=0(?:\.0*)?\s*(?:,|$))/,
 });
+const TOO_SHORT_TO_COMPRESS = 512;
 
-/** `{status, headers, payload}` for a prepared body, or a promise of that, in the best encoding the client takes. */
-export function privateReply(request, body, headers = {}) {
-  const replyWith = (payload, length = payload.length) => {
-    headers['content-type'] = 'application/json; charset=utf-8';
-    headers['content-length'] = length;
-    return { status: 200, headers, payload };
-  };
-  if (body.shortText) return replyWith(body.shortText, body.bytes.length);
+/** Sends a prepared body in the best encoding that the client takes. */
+export async function sendPrivate(request, reply, body) {
+  reply.type('application/json; charset=utf-8');
+  if (body.bytes.length < TOO_SHORT_TO_COMPRESS) return reply.send(body.bytes);
   // Clients count decoded bytes as they arrive, and need the decoded total to show progress.
-  headers['x-content-length'] = body.bytes.length;
-  headers.vary = 'accept-encoding';
+  reply.headers({ 'x-content-length': body.bytes.length, vary: 'accept-encoding' });
   const [encoding] = ACCEPTS.find(([, pattern]) => pattern.test(request.headers['accept-encoding'] ?? '')) ?? [];
-  if (!encoding) return replyWith(body.bytes);
-  headers['content-encoding'] = encoding;
-  return body.encoded(encoding).then(replyWith);
+  if (!encoding) return reply.send(body.bytes);
+  return reply.header('content-encoding', encoding).send(await body.encoded(encoding));
 }
 
 /** The same for a body that anyone may keep and ask about again. */
-export function publicReply(request, body) {
+export function sendPublic(request, reply, body) {
   const etag = body.etag();
-  const headers = { 'cache-control': 'no-cache', etag, 'x-content-type-options': 'nosniff' };
-  if (request.headers['if-none-match']?.includes(etag.slice(2))) return { status: 304, headers };
-  return privateReply(request, body, headers);
+  reply.headers({ 'cache-control': 'no-cache', etag });
+  if (request.headers['if-none-match']?.includes(etag.slice(2))) return reply.code(304).send();
+  return sendPrivate(request, reply, body);
 }
-
-export const send = (reply, { status, headers, payload }) => reply.code(status).headers(headers).send(payload);

@@ -16,8 +16,6 @@ export function prepareBody(bytes) {
   let etag;
   return {
     bytes,
-    // Too short to gain from compression. As a string, Node sends it in one write with the headers.
-    shortText: bytes.length < 512 ? bytes.toString() : undefined,
     // Weak, since it stands for every encoding.
     etag: () => (etag ??= `W/"${createHash('sha256').update(bytes).digest('base64url').slice(0, 27)}"`),
     encoded: (encoding) => (encodings[encoding] ??= COMPRESSORS[encoding](bytes)),
