@@ -8,7 +8,7 @@ const counts = z.object({
   newRoom: z.number(),
 });
 
-export const bumpPreviewSchema = z.object({
+export const previewSchema = z.object({
   hasDraft: z.boolean(),
   congressName: z.string(),
   nextVersion: z.number(),
@@ -17,4 +17,4 @@ export const bumpPreviewSchema = z.object({
   basis: z.string(),
 });
 
-export const bumpReplySchema = z.object({ version: z.number(), password: z.string().optional() });
+export const publishedSchema = z.object({ version: z.number(), password: z.string().optional() });

@@ -120,9 +120,9 @@ async function work({ server, press, more, type, text, see }) {
   await more('notices.title');
   await see('notices', text('notices.edit'));
   await more('shell.more.settings');
-  await text('account.bump.title').click();
-  await press('account.bump.check');
-  await see('publish', text('account.bump.noDraft'));
+  await text('account.publishing.title').click();
+  await press('account.publishing.check');
+  await see('publish', text('account.publishing.noDraft'));
 }
 
 async function receiveUpdate({ page, server, press, more, tab, choose, text, see }) {

@@ -1,13 +1,13 @@
 import { planPublish } from '../services/program/plans.js';
 import { publish } from '../services/program/publishing.js';
 
-export async function previewBump(request) {
+export async function previewProgram(request) {
   const { hasDraft, congressName, nextVersion, changes, concerns, basis } = await planPublish(request.server.db);
   return { hasDraft, congressName, nextVersion, changes, concerns, basis };
 }
 
 /** With the `basis` of a preview, it publishes what that preview showed or nothing. */
-export async function bump({ server: { db }, body }) {
+export async function publishProgram({ server: { db }, body }) {
   // A basis would also count as agreeing to the concerns, which only the command may do.
   const harmless = typeof body?.basis === 'string' && (await planPublish(db)).concerns.length === 0;
   const { edition, password } = await publish(db, { orRepublish: true, confirmed: harmless ? body.basis : undefined });

@@ -22,7 +22,7 @@ function createSync(state, epoch) {
   return taking(syncRequestSchema, (request) => (lastSync = lastSync.then(() => sync(request))));
 }
 
-function createBump(state) {
+function createPublishing(state) {
   let draft;
   const basis = () => `${Boolean(draft)} ${state.snapshot.version}`;
   const whenPublished = (handler) => (request) => (state.snapshot ? handler(request) : refuse(404, 'no_program'));
@@ -40,7 +40,7 @@ function createBump(state) {
         basis: basis(),
       });
     }),
-    bump: whenPublished(({ body }) => {
+    publish: whenPublished(({ body }) => {
       if (draft?.concerns.length > 0) return refuse(409, 'needs_confirmation');
       if (body?.basis && body.basis !== basis()) return refuse(409, 'changed_meanwhile');
       const { version, publishedAt } = state.snapshot;
@@ -60,14 +60,14 @@ export function createAccounts(state) {
   const epoch = randomId();
   const { signedIn, routes, controls } = createSignIn({ onErase: (account) => notices.withdrawBoothNotices(account) });
   const notices = createNotices({ signedIn, epoch, congressId: () => state.snapshot?.congress.id ?? '' });
-  const { preview, bump, setDraft } = createBump(state);
+  const { preview, publish, setDraft } = createPublishing(state);
   return {
     routes: {
       ...routes,
       ...notices.routes,
       'POST /sync': signedIn(createSync(state, epoch)),
       'GET /admin/program/preview': signedIn(preview, ['staff']),
-      'POST /admin/program/bump': signedIn(bump, ['staff']),
+      'POST /admin/program/bump': signedIn(publish, ['staff']),
     },
     controls: { ...controls, setDraft },
   };

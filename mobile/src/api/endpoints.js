@@ -17,6 +17,6 @@ export const endpoints = {
   publishNotice: call('POST', '/notices'),
   editNotice: (id) => call('PUT', notice(id)),
   withdrawNotice: (id) => call('POST', `${notice(id)}/withdraw`),
-  previewBump: call('GET', '/admin/program/preview'),
-  bumpProgram: call('POST', '/admin/program/bump'),
+  previewProgram: call('GET', '/admin/program/preview'),
+  publishProgram: call('POST', '/admin/program/bump'),
 };

@@ -46,7 +46,7 @@ export default {
     staffSignIn: '事務局・出展者のサインイン',
     staffWhy: '事務局に登録したメールアドレスを入力してください。',
     noRole: 'このアカウントは事務局・出展者として登録されていません。事務局にお問い合わせください。',
-    bump: {
+    publishing: {
       title: 'プログラムを公開',
       check: '変更内容を確認',
       noDraft: '下書きはありません。同じ内容を新しいバージョンとして公開します。',
@@ -120,7 +120,7 @@ export default {
     staffSignIn: 'Staff and exhibitor sign-in',
     staffWhy: 'Use the email address that the organizer registered for you.',
     noRole: 'This account is not registered as staff or an exhibitor. Ask the organizer.',
-    bump: {
+    publishing: {
       title: 'Publish the program',
       check: 'Show what would change',
       noDraft: 'There is no draft. The same content will be published as a new version.',

@@ -38,7 +38,11 @@ export function StaffSettings() {
           />
           <MenuRow icon="megaphone-outline" title={t('notices.own')} onPress={open('OwnNotices')} />
           {account.role === 'staff' && (
-            <MenuRow icon="cloud-upload-outline" title={t('account.bump.title')} onPress={open('PublishProgram')} />
+            <MenuRow
+              icon="cloud-upload-outline"
+              title={t('account.publishing.title')}
+              onPress={open('PublishProgram')}
+            />
           )}
         </Card>
       )}

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { BumpPanel } from '../../components/account/BumpPanel.js';
+import { PublishPanel } from '../../components/account/PublishPanel.js';
 import { StaffSettings } from '../../components/account/StaffSettings.js';
 import { Screen } from '../../components/common/Screen.js';
 import { ScrollPage } from '../../components/common/ScrollPage.js';
@@ -10,8 +10,8 @@ export function PublishProgramScreen() {
   const { t } = useLocale();
   const isStaff = useSelector(selectAccount)?.role === 'staff';
   return (
-    <Screen title={t('account.bump.title')}>
-      <ScrollPage>{isStaff ? <BumpPanel /> : <StaffSettings />}</ScrollPage>
+    <Screen title={t('account.publishing.title')}>
+      <ScrollPage>{isStaff ? <PublishPanel /> : <StaffSettings />}</ScrollPage>
     </Screen>
   );
 }

@@ -3,10 +3,10 @@ import { refusal, STAFF, tokenFor } from '../support/accounts.js';
 import { describeContract } from '../support/contract.js';
 import { buildProgram } from '../support/programs.js';
 
-describeContract('program bump', (api) => {
+describeContract('publishing over the API', (api) => {
   let token;
   const preview = async () => (await api.call('GET', '/admin/program/preview', { token })).body;
-  const bump = (body) => api.call('POST', '/admin/program/bump', { token, body });
+  const publish = (body) => api.call('POST', '/admin/program/bump', { token, body });
   const served = async () => (await api.call('GET', '/program/snapshot')).body;
   function draft(sessions, concerns) {
     const [content, abstracts] = buildProgram({ sessions });
@@ -21,7 +21,11 @@ describeContract('program bump', (api) => {
   test('without a draft it publishes the same content anew', async () => {
     const before = await served();
     expect(await preview()).toMatchObject({ hasDraft: false, nextVersion: 2, concerns: [] });
-    expect((await bump()).body).toEqual({ version: 2, publishedAt: expect.any(String), congressId: 'test-congress' });
+    expect((await publish()).body).toEqual({
+      version: 2,
+      publishedAt: expect.any(String),
+      congressId: 'test-congress',
+    });
     expect(await served()).toEqual({ ...before, version: 2, publishedAt: expect.any(String) });
   });
 
@@ -29,8 +33,8 @@ describeContract('program bump', (api) => {
     await draft(6);
     const { basis, changes } = await preview();
     expect(changes.sessions).toEqual({ added: 2, removed: 0, withdrawn: 0, newTime: 0, newRoom: 0 });
-    expect((await bump({ basis })).body.version).toBe(2);
-    expect(await bump({ basis })).toMatchObject(refusal(409, 'changed_meanwhile'));
+    expect((await publish({ basis })).body.version).toBe(2);
+    expect(await publish({ basis })).toMatchObject(refusal(409, 'changed_meanwhile'));
     expect((await served()).sessions).toHaveLength(6);
   });
 
@@ -39,7 +43,7 @@ describeContract('program bump', (api) => {
     const { basis, concerns } = await preview();
     expect(concerns).toMatchObject([{ code: 'removes_sessions' }]);
     for (const body of [undefined, { basis }])
-      expect(await bump(body)).toMatchObject(refusal(409, 'needs_confirmation'));
+      expect(await publish(body)).toMatchObject(refusal(409, 'needs_confirmation'));
     expect((await served()).version).toBe(1);
   });
 });

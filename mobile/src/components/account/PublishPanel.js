@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
-import { bumpProgram, previewBump } from '../../store/account/bump.js';
+import { publishProgram, previewProgram } from '../../store/account/publishing.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
 import { Message } from '../common/Message.js';
@@ -14,14 +14,14 @@ function Preview({ preview: { congressName, hasDraft, changes, concerns } }) {
   return (
     <Card className="gap-2">
       <Text weight="bold">{congressName === congress.nameJa ? text(congress, 'name') : congressName}</Text>
-      {!hasDraft && <Text tone="soft">{t('account.bump.noDraft')}</Text>}
+      {!hasDraft && <Text tone="soft">{t('account.publishing.noDraft')}</Text>}
       {hasDraft &&
         ['sessions', 'talks'].map((kind) => (
-          <Text key={kind}>{t('account.bump.counts', { kind: t(`updates.${kind}`), ...changes[kind] })}</Text>
+          <Text key={kind}>{t('account.publishing.counts', { kind: t(`updates.${kind}`), ...changes[kind] })}</Text>
         ))}
       {hasDraft && (
         <Text size="sm" tone="soft">
-          {t('account.bump.alsoText')}
+          {t('account.publishing.alsoText')}
         </Text>
       )}
       {concerns.length > 0 && <Message tone="danger">{t('account.problems.needs_confirmation')}</Message>}
@@ -29,7 +29,7 @@ function Preview({ preview: { congressName, hasDraft, changes, concerns } }) {
   );
 }
 
-export function BumpPanel() {
+export function PublishPanel() {
   const { t } = useLocale();
   const { attempt, busy, problem } = useAttempt();
   const [preview, setPreview] = useState(null);
@@ -38,8 +38,10 @@ export function BumpPanel() {
   if (published) {
     return (
       <>
-        <Message tone="success">{t('account.bump.done', { version: published.version })}</Message>
-        {published.password && <Text selectable>{t('account.bump.password', { password: published.password })}</Text>}
+        <Message tone="success">{t('account.publishing.done', { version: published.version })}</Message>
+        {published.password && (
+          <Text selectable>{t('account.publishing.password', { password: published.password })}</Text>
+        )}
       </>
     );
   }
@@ -47,17 +49,17 @@ export function BumpPanel() {
     <>
       <Button
         kind="secondary"
-        label={t('account.bump.check')}
+        label={t('account.publishing.check')}
         disabled={busy}
-        onPress={() => attempt(previewBump(), setPreview)}
+        onPress={() => attempt(previewProgram(), setPreview)}
       />
       {preview && <Preview preview={preview} />}
       {problem && <Message tone="danger">{problem}</Message>}
       {preview?.concerns.length === 0 && (
         <Button
-          label={t('account.bump.publish', { version: preview.nextVersion })}
+          label={t('account.publishing.publish', { version: preview.nextVersion })}
           busy={busy}
-          onPress={() => attempt(bumpProgram(preview.basis), setPublished)}
+          onPress={() => attempt(publishProgram(preview.basis), setPublished)}
         />
       )}
     </>
