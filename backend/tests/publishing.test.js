@@ -1,7 +1,7 @@
 import { SAMPLE_CONGRESS_ID } from '@congress/core/program/edition.js';
 import { jest } from '@jest/globals';
 import { saveDraft } from '../app/services/program/drafts.js';
-import { previewPublish } from '../app/services/program/plans.js';
+import { previewPublish } from '../app/services/program/preview.js';
 import { publish } from '../app/services/program/publishing.js';
 import { loadSampleIfEmpty } from '../app/services/program/sample.js';
 import { SAMPLE_PASSWORD } from '../database/seeders/sample/index.js';

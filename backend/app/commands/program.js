@@ -38,12 +38,12 @@ async function confirm(preview) {
 }
 
 async function publishDraft(db, { yes }) {
-  const { planPublish, previewPublish } = await import('../services/program/plans.js');
+  const { previewPublish } = await import('../services/program/preview.js');
   const { publish } = await import('../services/program/publishing.js');
-  const plan = await planPublish(db);
-  if (plan.concerns.length > 0 && !yes) await confirm(await previewPublish(db));
-  const { edition, password } = await publish(db, { confirmed: plan.basis });
-  console.log(`Published version ${edition.version} of ${plan.congressName} (${edition.congressId}).`);
+  const preview = await previewPublish(db);
+  if (preview.concerns.length > 0 && !yes) await confirm(preview);
+  const { edition, password } = await publish(db, { confirmed: preview.basis });
+  console.log(`Published version ${edition.version} of ${preview.congressName} (${edition.congressId}).`);
   if (password) printNewPassword(password);
 }
 

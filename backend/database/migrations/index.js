@@ -4,10 +4,12 @@ import * as foundation from './001-foundation.js';
 import * as program from './002-program.js';
 import * as accounts from './003-accounts.js';
 import * as plan from './004-plan.js';
+import * as dropPlan from './005-drop-plan.js';
 
 export const MIGRATIONS = {
   '001-foundation': foundation,
   '002-program': program,
   '003-accounts': accounts,
   '004-plan': plan,
+  '005-drop-plan': dropPlan,
 };

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { abstractSchema, contentSchema } from '@congress/core/program/schema.js';
 import { localized } from '@congress/core/text/localized.js';
 import { writeTransaction } from '../../../database/transactions.js';
-import { previewPublish, storePlan } from './plans.js';
+import { previewPublish } from './preview.js';
 
 /** A program as the draft and edition tables hold it. Parsing drops every field that is not on the public list. */
 export function programRow({ content, abstracts }) {
@@ -34,7 +34,5 @@ export async function saveDraft(db, { content, abstracts, images = [] }) {
     await trx.insertInto('draft').values(row).execute();
     await storeImages(trx, images, { published: false });
   });
-  const preview = await previewPublish(db);
-  await storePlan(db, preview);
-  return preview;
+  return previewPublish(db);
 }

@@ -3,7 +3,7 @@ import { writeTransaction } from '../../../database/transactions.js';
 import { AppError } from '../../errors.js';
 import { addPasswordIfMissing, prepareFirstPassword } from '../unlock/passwords.js';
 import { readEdition } from './editions.js';
-import { basisOf, planPublish } from './plans.js';
+import { basisOf, previewPublish } from './preview.js';
 import { waitForServers } from './servedProgram.js';
 
 const PROGRAM_COLUMNS = ['congressId', 'congressName', 'content', 'abstracts'];
@@ -30,7 +30,7 @@ async function promoteDraft(trx, { version, publishedAt }) {
  * Gives `{edition, password}`, the password only if this publish made one.
  */
 export async function publish(db, { orRepublish = false, confirmed } = {}) {
-  const { hasDraft, congressId, nextVersion, concerns, basis } = await planPublish(db);
+  const { hasDraft, congressId, nextVersion, concerns, basis } = await previewPublish(db);
   if (!hasDraft && !orRepublish) throw conflict('no_draft', 'There is no draft. Run "congress import <path>" first.');
   if (confirmed && confirmed !== basis) throw changedMeanwhile();
   if (concerns.length > 0 && !confirmed) {
