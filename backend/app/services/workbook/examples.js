@@ -35,20 +35,15 @@ export function withoutExamples(tables, sheets, report) {
         leftOut.push({ sheet: sheets[kind].name, row: row.number });
         return false;
       }
-      for (const field of marked)
-        row.error(field, "The cell still holds the template's example. Type over it, or clear it.");
+      for (const field of marked) row.error(field, 'example_in_cell');
       return true;
     });
   }
   if (leftOut.length > 0 && Object.values(own).every((rows) => rows?.length === 0)) {
-    report.warn(
-      {},
-      `This is the template with nothing filled in, so the program is its examples. Type over the rows marked ${EXAMPLE}.`,
-    );
+    report.warn({}, 'template_unfilled', { mark: EXAMPLE });
     // The example floor names an image that is not there.
     return { ...tables, floors: [] };
   }
-  for (const place of leftOut)
-    report.warn(place, 'This example from the template was left out. You can delete the row.');
+  for (const place of leftOut) report.warn(place, 'example_left_out');
   return own;
 }

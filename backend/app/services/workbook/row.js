@@ -1,6 +1,6 @@
 import { cleanCell, toPlain, unformatted } from './cells/text.js';
 import { columnLabel, columnLetter } from './layout.js';
-import { grouped, LIMITS } from './limits.js';
+import { LIMITS } from './limits.js';
 import { Refusal } from './report.js';
 
 /** One row of a table. It hands out only the cells of known columns, and reports problems at their place. */
@@ -32,7 +32,7 @@ export class Row {
     try {
       const cell = this.raw(field);
       if (unformatted(cell).length > LIMITS.cellLength) {
-        throw new Refusal(`The cell has more than ${grouped(LIMITS.cellLength)} characters. Shorten it.`);
+        throw new Refusal('cell_too_long');
       }
       return parse(cleanCell(cell));
     } catch (error) {
@@ -41,20 +41,20 @@ export class Row {
   }
 
   /** As `read`, for a cell that may not be empty. */
-  require(field, what, parse = toPlain) {
+  require(field, parse = toPlain) {
     return this.read(field, (cell) => {
       const value = cell === '' ? '' : parse(cell);
-      if (value === '' || value === null) throw new Refusal(`The cell is empty. Enter ${what}.`);
+      if (value === '' || value === null) throw new Refusal('cell_empty', { kind: this.#table.kind, field });
       return value;
     });
   }
 
-  /** `{titleJa, titleEn}` for 'title'. Where `what` is given, one of the two must be filled in. */
-  inBothLanguages(field, parse, what) {
+  /** `{titleJa, titleEn}` for 'title'. Where it is `required`, one of the two must be filled in. */
+  inBothLanguages(field, parse, { required = false } = {}) {
     const [ja, en] = [`${field}Ja`, `${field}En`];
     const texts = { [ja]: this.read(ja, parse), [en]: this.read(en, parse) };
-    if (what && texts[ja] === '' && texts[en] === '') {
-      this.error(this.has(ja) ? ja : en, `The cell is empty. Enter ${what} in Japanese, English or both.`);
+    if (required && texts[ja] === '' && texts[en] === '') {
+      this.error(this.has(ja) ? ja : en, 'cell_empty_in_both_languages', { kind: this.#table.kind, field });
     }
     return texts;
   }

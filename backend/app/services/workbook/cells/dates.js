@@ -1,4 +1,4 @@
-import { quote, Refusal } from '../report.js';
+import { Refusal } from '../report.js';
 import { toText } from './text.js';
 
 const MONTHS = [
@@ -19,7 +19,6 @@ const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Frida
 const WEEKDAY =
   /\(([日月火水木金土])(?:曜日?)?(?:[・,]?祝日?)?\)|([日月火水木金土])曜日?|(?<=[日 ])([日月火水木金土])$|\(?\b(sun|mon|tue|wed|thu|fri|sat)[a-z]*\.?\)?,?/;
 const YEAR_BEFORE_REIWA = 2018;
-const WRITE_IT = 'Write year, month and day, as in 2027/7/17.';
 
 /** Half-width, lower case, single spaces and one kind of dash: the form that the patterns for dates and times expect. */
 export const evenOut = (text) =>
@@ -51,20 +50,18 @@ function splitDate(text, written) {
   if ((match = /^(\d\d?)[-/.](\d\d?)[-/.](\d{4})$/.exec(text))) {
     const [small, large] = [Number(match[1]), Number(match[2])].sort((a, b) => a - b);
     if (large > 12 || small === large) return [match[3], small, large];
-    throw new Refusal(`${quote(written)} is ambiguous: the month could come first or second. ${WRITE_IT}`);
+    throw new Refusal('date_order_unclear', { text: written });
   }
   if (/^\d\d?[-/.]\d\d?[-/.]\d\d?$/.test(text)) {
-    throw new Refusal(`${quote(written)} is ambiguous: it does not show which number is the year. ${WRITE_IT}`);
+    throw new Refusal('date_year_unclear', { text: written });
   }
   if (/^(\d\d?[-/月]\d\d?日?|\d\d?[- ][a-z]{3,9}|[a-z]{3,9} \d\d?)$/.test(text)) {
-    throw new Refusal(`${quote(written)} has no year. ${WRITE_IT}`);
+    throw new Refusal('date_without_year', { text: written });
   }
   if (/^\d{5}(\.\d+)?$/.test(text)) {
-    throw new Refusal(
-      `${quote(written)} is a plain number, perhaps a date that lost its format. Format the cell as a date. ${WRITE_IT}`,
-    );
+    throw new Refusal('date_is_number', { text: written });
   }
-  throw new Refusal(`${quote(written)} is not a date. ${WRITE_IT}`);
+  throw new Refusal('date_invalid', { text: written });
 }
 
 /** '2027-07-17', from a date in writing. A weekday beside it must be the right one. */
@@ -74,20 +71,17 @@ export function parseDate(written) {
   const [year, month, day] = splitDate(text.replace(WEEKDAY, '').replace(/^ |,? ?$/g, ''), written).map(Number);
   const date = new Date(Date.UTC(year, month - 1, day));
   if (date.getUTCMonth() !== month - 1 || date.getUTCDate() !== day || date.getUTCFullYear() !== year) {
-    throw new Refusal(`${quote(written)} is not in the calendar. Correct the month or the day.`);
+    throw new Refusal('date_not_in_calendar', { text: written });
   }
   const actual = WEEKDAYS[date.getUTCDay()];
   if (weekday && weekday !== '日月火水木金土'[date.getUTCDay()] && !actual.toLowerCase().startsWith(weekday)) {
-    throw new Refusal(
-      `${quote(written)} names the wrong weekday: that date is a ${actual}. Correct the date or the weekday.`,
-    );
+    throw new Refusal('date_wrong_weekday', { text: written, year, weekday: date.getUTCDay() });
   }
   return date.toISOString().slice(0, 10);
 }
 
 export function toDay(cell) {
   const day = cell instanceof Date ? new Date(roundedTime(cell)).toJSON()?.slice(0, 10) : parseDate(toText(cell));
-  if (!(day >= '1970' && day < '2200'))
-    throw new Refusal(`The cell holds a time alone, or a date in the wrong century. ${WRITE_IT}`);
+  if (!(day >= '1970' && day < '2200')) throw new Refusal('date_out_of_range');
   return day;
 }

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { plainText } from '@congress/core/text/markup.js';
 import { decodeHTMLStrict } from 'entities/decode';
-import { quote, Refusal } from '../report.js';
+import { Refusal } from '../report.js';
 
 // A cell is a string, number, boolean or Date, or `{text, marked}`: Excel's formatted text, without and with tags.
 
@@ -23,26 +23,21 @@ const tidy = (text) => text.replace(LINE_BREAK, '\n').replace(CONTROL, '').trim(
 export function cleanCell(cell) {
   if (cell.marked) return cleanCell(cell.text) && { text: tidy(cell.text), marked: tidy(cell.marked) };
   if (typeof cell !== 'string' || cell === '') return cell;
-  if (cell.includes('\0')) throw new Refusal('The cell holds a NUL byte, which cannot be seen. Type its text again.');
+  if (cell.includes('\0')) throw new Refusal('cell_nul');
   if (GARBLED.test(cell)) {
-    throw new Refusal('The text has garbled characters. Type them again, or save the file as .xlsx or "CSV UTF-8".');
+    throw new Refusal('text_garbled');
   }
   const text = tidy(cell);
-  if (text === UNCALCULATED)
-    throw new Refusal('The formula has no result in the file. Open the file in Excel and save it again.');
+  if (text === UNCALCULATED) throw new Refusal('formula_uncalculated');
   if (EXCEL_ERROR.test(text)) {
-    throw new Refusal(
-      `The cell holds the Excel error ${quote(text)}. Correct the formula or type the value, and save again in Excel.`,
-    );
+    throw new Refusal('excel_error', { text });
   }
   return text;
 }
 
-export const TYPE_AS_TEXT = 'Format the column as Text (文字列) and type the value again.';
-
 /** The cell's characters as they were typed. */
 export function toText(cell) {
-  if (cell instanceof Date) throw new Refusal(`Excel has turned this cell into a date or time. ${TYPE_AS_TEXT}`);
+  if (cell instanceof Date) throw new Refusal('text_became_date');
   if (typeof cell === 'boolean') return cell ? 'TRUE' : 'FALSE';
   // Excel shows 15 digits, which hides the rounding errors of formulas.
   if (typeof cell === 'number') return String(Number(cell.toPrecision(15)));

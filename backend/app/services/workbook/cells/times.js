@@ -1,12 +1,11 @@
 import { MINUTE } from '@congress/core/time/clock.js';
 import { timesAtWallClock } from '@congress/core/time/zone.js';
-import { quote, Refusal } from '../report.js';
+import { Refusal } from '../report.js';
 import { evenOut, parseDate, roundedTime } from './dates.js';
 import { isNothing, toText } from './text.js';
 
 export const DAY_MINUTES = 24 * 60;
 const LATEST = 2 * DAY_MINUTES;
-const WRITE_IT = 'Write hours and minutes, as in 9:00 or 13:30.';
 const CLOCK =
   /^(翌日?)? ?(午前|午後|am|pm)? ?(\d\d?)(?: ?: ?(\d\d)(?::(\d\d)(?:\.0+)?)?| ?時 ?(?:(\d\d?) ?分?(?:(\d\d?)秒)?|(半))?|(?= ?[ap]))(?: ?([ap])\.?m\.?)? ?(z|\+\d\d:\d\d|utc[+-]\d\d:\d\d)?$/;
 const DATE_AND_CLOCK = /^(.{8,30}?)[ t](\d\d?:\d\d.*)$/;
@@ -26,8 +25,7 @@ function fromExcel(date, day) {
 function parseClock(text, written) {
   const match = CLOCK.exec(text);
   if (!match) {
-    const cause = /^[\d.,]+$/.test(text) ? 'is a plain number, not a time' : 'is not a single time';
-    throw new Refusal(`${quote(written)} ${cause}. ${WRITE_IT}`);
+    throw new Refusal(/^[\d.,]+$/.test(text) ? 'time_is_number' : 'time_invalid', { text: written });
   }
   const [, nextDay, before, hourText, minuteA, secondA, minuteB, secondB, halfPast, after, zone] = match;
   const half = before ?? after;
@@ -35,7 +33,7 @@ function parseClock(text, written) {
   let hour = Number(hourText);
   // 午前12時 is noon to some and midnight to others.
   if (minute > 59 || (half && hour > 12) || (half === '午前' && hour === 12)) {
-    throw new Refusal(`${quote(written)} is not a time on the clock. ${WRITE_IT}`);
+    throw new Refusal('time_not_on_clock', { text: written });
   }
   if (half) hour = (hour % 12) + (half === '午後' || half[0] === 'p' ? 12 : 0);
   const minutes = (nextDay ? DAY_MINUTES : 0) + hour * 60 + minute + Number(secondA ?? secondB ?? 0) / 60;
@@ -61,12 +59,10 @@ export function toClock(cell, day) {
   // Without a readable date there is nothing to count from, and the date's own error is enough.
   if (clock.dated && !day) return undefined;
   if (!(clock.minutes >= 0 && clock.minutes <= LATEST)) {
-    const cause = clock.dated ? `holds a date that is not the session's, ${day}` : 'is not between 0:00 and 48:00';
-    throw new Refusal(`The cell ${cause}. ${WRITE_IT}`);
+    throw clock.dated ? new Refusal('time_on_other_day', { day }) : new Refusal('time_out_of_range');
   }
-  if (clock.dated && cell instanceof Date && clock.minutes === 0)
-    throw new Refusal(`The cell holds a date but no time. ${WRITE_IT}`);
-  if (!Number.isInteger(clock.minutes)) throw new Refusal(`The time has seconds. ${WRITE_IT}`);
+  if (clock.dated && cell instanceof Date && clock.minutes === 0) throw new Refusal('time_missing');
+  if (!Number.isInteger(clock.minutes)) throw new Refusal('time_has_seconds');
   return clock;
 }
 
@@ -80,11 +76,9 @@ export function createTimekeeper(zone) {
     const times = offset ? all.filter((time) => time.endsWith(offset)) : all;
     if (times.length === 1) return times[0];
     const clock = formatMinutes(minutes);
-    if (all.length === 0)
-      throw new Refusal(`Clocks in ${zone} skip ${clock} on ${day} for daylight saving. Enter a time that exists.`);
-    if (offset)
-      throw new Refusal(`${zone} is not at UTC${offset} then. Write the time as clocks at the venue show it.`);
-    const choices = all.map((time) => `${clock} UTC${time.slice(-6)}`).join(' or ');
-    throw new Refusal(`Clocks in ${zone} show ${clock} twice on ${day}, as daylight saving ends. Write ${choices}.`);
+    if (all.length === 0) throw new Refusal('time_skipped', { zone, clock, day });
+    if (offset) throw new Refusal('time_wrong_offset', { zone, offset });
+    const choices = all.map((time) => `${clock} UTC${time.slice(-6)}`);
+    throw new Refusal('time_repeated', { zone, clock, day, choices });
   };
 }

@@ -1,7 +1,7 @@
 import { isTimeZone } from '@congress/core/time/zone.js';
 import { LIMITS } from '../limits.js';
-import { quote, Refusal } from '../report.js';
-import { isNothing, nameKey, narrow, toText, TYPE_AS_TEXT } from './text.js';
+import { Refusal } from '../report.js';
+import { isNothing, nameKey, narrow, toText } from './text.js';
 
 const MONTH = '(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
 // What Excel writes to a CSV file after it has taken 1-2 or 1-2-3 for a date, in Japanese and in English.
@@ -12,20 +12,17 @@ const DATE_SHAPED = new RegExp(
 /** An id or a talk number, unchanged. Excel rewrites many of them, and the original cannot be told from the result. */
 export function toCode(cell) {
   const text = toText(cell);
-  if (DATE_SHAPED.test(text))
-    throw new Refusal(`${quote(text)} looks like a code that Excel turned into a date. ${TYPE_AS_TEXT}`);
+  if (DATE_SHAPED.test(text)) throw new Refusal('code_became_date', { text });
   if (typeof cell === 'number' ? !Number.isInteger(cell) || Math.abs(cell) >= 1e15 : /^\d(\.\d+)?E\+\d+$/.test(text)) {
-    throw new Refusal(`Excel has turned this code into the number ${text}, and digits may be lost. ${TYPE_AS_TEXT}`);
+    throw new Refusal('code_became_number', { text });
   }
-  if (text.length > LIMITS.idLength)
-    throw new Refusal(`This is longer than ${LIMITS.idLength} characters. Shorten it.`);
+  if (text.length > LIMITS.idLength) throw new Refusal('code_too_long');
   return text;
 }
 
 export function toId(cell) {
   const id = toCode(cell);
-  if (/[\n\t]|^\.\.?$/.test(id))
-    throw new Refusal(`${quote(id)} cannot be part of a link. Use letters and digits on one line.`);
+  if (/[\n\t]|^\.\.?$/.test(id)) throw new Refusal('id_not_linkable', { text: id });
   return id;
 }
 
@@ -35,9 +32,8 @@ const ZONE_ABBREVIATION = /^(?!gmt|[cew]et)[a-z]{2}t$/i;
 export function toTimeZone(cell) {
   const zone = narrow(toText(cell));
   if (/^(jst)?$/i.test(zone)) return 'Asia/Tokyo';
-  if (ZONE_ABBREVIATION.test(zone))
-    throw new Refusal(`${quote(zone)} is an abbreviation, which zones can share. Write a name such as Asia/Tokyo.`);
-  if (!isTimeZone(zone)) throw new Refusal(`${quote(zone)} is not a time zone. Write a name such as Asia/Tokyo.`);
+  if (ZONE_ABBREVIATION.test(zone)) throw new Refusal('zone_abbreviated', { text: zone });
+  if (!isTimeZone(zone)) throw new Refusal('zone_unknown', { text: zone });
   return zone;
 }
 
@@ -48,9 +44,7 @@ export function toWithdrawn(cell) {
   const word = nameKey(toText(cell));
   if (WITHDRAWN.test(word)) return true;
   if (isNothing(word) || NOT_WITHDRAWN.test(word)) return false;
-  throw new Refusal(
-    `${quote(toText(cell))} could mean yes or no. Write 取り下げ or yes for a withdrawn talk, and otherwise leave the cell empty.`,
-  );
+  throw new Refusal('withdrawn_unclear', { text: toText(cell) });
 }
 
 export function toColor(cell) {
@@ -58,9 +52,7 @@ export function toColor(cell) {
   if (text === '') return '';
   if (/^#?[\da-f]{6}$/i.test(text)) return `#${text.slice(-6)}`;
   if (/^#[\da-f]{3}$/i.test(text)) return text.replace(/\w/g, '$&$&');
-  throw new Refusal(
-    `${quote(text)} is not a color code. Write one such as #1F7A8C, or leave the cell empty to have one chosen.`,
-  );
+  throw new Refusal('color_invalid', { text });
 }
 
 /** 0.25, 0,25 or 25%; null for an empty cell. */
@@ -69,10 +61,7 @@ export function toFraction(cell) {
   if (text === '') return null;
   const [, digits, exponent = 0, percent] = /^(\d+(?:[.,]\d+)?|\.\d+)(?:e([+-]?\d\d?))? ?(%?)$/i.exec(text) ?? [];
   const value = Number(`${digits?.replace(',', '.')}e${exponent - (percent ? 2 : 0)}`);
-  if (!(value <= 1))
-    throw new Refusal(
-      `${quote(text)} is not a fraction of the image. Write a number from 0 to 1, such as 0.25, not pixels.`,
-    );
+  if (!(value <= 1)) throw new Refusal('fraction_invalid', { text });
   return value;
 }
 
@@ -80,5 +69,5 @@ export function toGuideKind(cell) {
   const word = nameKey(toText(cell));
   if (/^(overview|(開催|大会)?概要)$/.test(word)) return 'overview';
   if (/^(access|(交通|会場)?アクセス|交通(案内)?)$/.test(word)) return 'access';
-  throw new Refusal(`${quote(toText(cell))} is not a kind of page. Write overview (概要) or access (アクセス).`);
+  throw new Refusal('guide_kind_unknown', { text: toText(cell) });
 }

@@ -1,6 +1,10 @@
+import cells from './cells.js';
+import dates from './dates.js';
+import program from './program.js';
+
 // Every message of the importer, by code: `{en, ja}`, each a text or a function of the problem's `params`.
 // A warning also has a `harm`.
-export const CATALOGS = [];
+export const CATALOGS = [cells, dates, program];
 
 export const MESSAGES = Object.assign({}, ...CATALOGS);
 

@@ -1,6 +1,4 @@
 import { derivedId, nameKey, toLine } from '../cells/text.js';
-import { sheetLabel } from '../layout.js';
-import { quote } from '../report.js';
 
 /**
  * Rooms or categories, found by name. With `rows` they are those of the sheet, and another name is an error; without,
@@ -20,16 +18,13 @@ export function createCatalog({ sheet, noun, rows, details }) {
   }
 
   for (const row of rows) {
-    const name = row.require('nameJa', `the ${noun}'s name`, toLine);
+    const name = row.require('nameJa', toLine);
     const nameEn = row.read('nameEn', toLine);
     const rest = details(row);
     if (!name) continue;
     const first = firstRow.get(nameKey(name));
     if (first) {
-      row.error(
-        'nameJa',
-        `${quote(name)} is also in row ${first}. Keep one of the two rows, or give them different names.`,
-      );
+      row.error('nameJa', 'entry_twice', { name, firstRow: first });
     } else {
       firstRow.set(nameKey(name), row.number);
       unusedRows.set(add(name, nameEn, rest), row);
@@ -51,10 +46,7 @@ export function createCatalog({ sheet, noun, rows, details }) {
       unusedRows.delete(known);
       if (known) return known;
       if (rows.length === 0) return add(name, '', details());
-      row.error(
-        field,
-        `${quote(name)} is not in the ${sheetLabel(sheet)} sheet. Correct the name, or add the ${noun} there.`,
-      );
+      row.error(field, 'entry_unknown', { kind: sheet, name });
       return undefined;
     },
 
@@ -62,7 +54,7 @@ export function createCatalog({ sheet, noun, rows, details }) {
     warnOfUnused() {
       for (const [{ nameJa, floorMapId }, row] of unusedRows) {
         if (floorMapId) continue;
-        row.warn('nameJa', `No session has the ${noun} ${quote(nameJa)}. Delete the row if it is not a ${noun}.`);
+        row.warn('nameJa', 'entry_unused', { kind: sheet, name: nameJa });
       }
     },
   };

@@ -1,5 +1,4 @@
 import { dayOf, formatSpan } from '@congress/core/time/clock.js';
-import { quote } from '../report.js';
 
 const POSTER = /ポスター|示説|\be?posters?\b/i;
 
@@ -21,14 +20,17 @@ function findClashes(bookings, onClash) {
   }
 }
 
-function warnOfClashes(bookings, holders, advice) {
+function warnOfClashes(bookings, holders, code) {
   const names = new Map(holders.map(({ id, nameJa }) => [id, nameJa]));
   findClashes(bookings, ({ holder, row, field, start, end }, other) => {
-    const { sheet } = other.row.place(other.field);
-    row.warn(
-      field,
-      `${quote(names.get(holder))} is booked twice on ${dayOf(start)}: here at ${formatSpan(start, end)}, and in ${sheet} row ${other.row.number} at ${formatSpan(other.start, other.end)}. ${advice}`,
-    );
+    row.warn(field, code, {
+      name: names.get(holder),
+      day: dayOf(start),
+      span: formatSpan(start, end),
+      otherSheet: other.row.place(other.field).sheet,
+      otherRow: other.row.number,
+      otherSpan: formatSpan(other.start, other.end),
+    });
   });
 }
 
@@ -50,10 +52,6 @@ export function checkBookings({ sessions, talks, rooms, categories, people }) {
       const field = row.has('authors') ? 'authors' : 'authorsEn';
       return talk.speakerIds.map((holder) => ({ holder, row, field, use: session, ...times }));
     });
-  warnOfClashes(inRooms, rooms, 'Check the times, unless they share the room.');
-  warnOfClashes(
-    [...ofSessions('chairIds', 'chairs'), ...speakers],
-    people,
-    'Check the times, or add #2 to a namesake.',
-  );
+  warnOfClashes(inRooms, rooms, 'room_booked_twice');
+  warnOfClashes([...ofSessions('chairIds', 'chairs'), ...speakers], people, 'person_booked_twice');
 }

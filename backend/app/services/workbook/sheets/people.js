@@ -23,7 +23,7 @@ function mostFrequent(counts) {
 function readListed(rows) {
   const listed = new Map();
   for (const row of rows) {
-    const written = row.require('nameJa', "the person's name as the program spells it", toLine);
+    const written = row.require('nameJa', toLine);
     const details = { nameKana: row.read('nameKana', toLine), nameEn: row.read('nameEn', toLine) };
     if (!written) continue;
     const { name, key } = identify(written);

@@ -1,26 +1,22 @@
 import { formatMinutes, DAY_MINUTES } from '../cells/times.js';
 import { toId } from '../cells/values.js';
-import { quote } from '../report.js';
 
 // What sessions and talks have in common: a permanent id, and a start and an end.
 
 export const idKey = (id) => id.normalize('NFKC');
 
 /** Reads each row's id. One that an earlier row has is reported, and comes back undefined. */
-export function createIdReader(noun) {
+export function createIdReader(kind) {
   const firstRow = new Map();
   return (row) => {
-    const id = row.require('id', `an id that no other ${noun} has, and keep it from then on`, toId);
+    const id = row.require('id', toId);
     if (!id) return undefined;
     const first = firstRow.get(idKey(id));
     if (!first) {
       firstRow.set(idKey(id), row.number);
       return id;
     }
-    row.error(
-      'id',
-      `The id ${quote(id)} is in both row ${first} and row ${row.number}. Give the newer ${noun} an id of its own.`,
-    );
+    row.error('id', 'id_twice', { kind, id, firstRow: first, row: row.number });
     return undefined;
   };
 }
@@ -32,10 +28,7 @@ export function placeInTime(row, day, from, to, timeAt) {
   const end = at('end', to);
   if (start && end ? Date.parse(end) < Date.parse(start) : from && to && to.minutes < from.minutes) {
     const [startText, endText, nextDay] = [from.minutes, to.minutes, to.minutes + DAY_MINUTES].map(formatMinutes);
-    row.error(
-      'end',
-      `The end, ${endText}, is before the start, ${startText}. Correct one of them or, if it ends on the next day, write ${nextDay}.`,
-    );
+    row.error('end', 'end_before_start', { start: startText, end: endText, nextDay });
     return { start, end: null };
   }
   return { start, end };

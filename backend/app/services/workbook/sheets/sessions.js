@@ -16,9 +16,7 @@ function toRoomNames(cell) {
     .map(oneLine)
     .filter((name) => !isNothing(name));
   if (names.length <= LIMITS.roomsOfSession) return names;
-  throw new Refusal(
-    `The cell lists more than ${LIMITS.roomsOfSession} rooms. For a session in every room, leave it empty.`,
-  );
+  throw new Refusal('too_many_rooms');
 }
 
 function readChairs(row, people) {
@@ -34,19 +32,18 @@ function readChairs(row, people) {
 
 /** Each session as `{row, session, day, from, to}`: its record, and its date and clock readings as they were written. */
 export function readSessions(rows, { rooms, categories, people, timeAt }) {
-  const readId = createIdReader('session');
+  const readId = createIdReader('sessions');
   return rows.map((row) => {
     const id = readId(row);
-    const titles = row.inBothLanguages('title', toMarkup, "the session's title");
-    const category = row.require('category', "the session's category, such as シンポジウム", toLine);
+    const titles = row.inBothLanguages('title', toMarkup, { required: true });
+    const category = row.require('category', toLine);
     const categoryId = category && categories.find(category, row, 'category')?.id;
     const names = row.read('room', toRoomNames) ?? [];
     const roomIds = [...new Set(names.flatMap((name) => rooms.find(name, row, 'room')?.id ?? []))];
-    const day = row.require('date', 'the date, as in 2027/7/17', toDay);
-    const from = row.require('start', 'the time it starts, as in 9:00', (cell) => toClock(cell, day));
-    const to = row.require('end', 'the time it ends, as in 10:30', (cell) => toClock(cell, day));
-    if (from?.dated && from.minutes >= DAY_MINUTES)
-      row.error('start', `The cell holds a date that is not the session's, ${day}. Correct one of the two.`);
+    const day = row.require('date', toDay);
+    const from = row.require('start', (cell) => toClock(cell, day));
+    const to = row.require('end', (cell) => toClock(cell, day));
+    if (from?.dated && from.minutes >= DAY_MINUTES) row.error('start', 'time_on_other_day', { day });
     const session = {
       id,
       ...titles,
@@ -72,10 +69,8 @@ export function listDays(sessions) {
   days.slice(1).forEach((day, index) => {
     const gap = (Date.parse(day) - Date.parse(days[index])) / (DAY_MINUTES * MINUTE);
     if (gap <= LONGEST_GAP_DAYS) return;
-    const earlier = `${days[index]} (row ${firstRow.get(days[index]).number})`;
-    firstRow
-      .get(day)
-      .warn('date', `${day} is ${gap} days after the day before it, ${earlier}. Check the year and month of both.`);
+    const earlier = days[index];
+    firstRow.get(day).warn('date', 'days_far_apart', { day, gap, earlier, earlierRow: firstRow.get(earlier).number });
   });
   return days;
 }

@@ -2,8 +2,6 @@ import { formatSpan } from '@congress/core/time/clock.js';
 import { oneLine, toMarkup } from '../cells/text.js';
 import { DAY_MINUTES, toClock } from '../cells/times.js';
 import { toCode, toId, toWithdrawn } from '../cells/values.js';
-import { sheetLabel } from '../layout.js';
-import { quote } from '../report.js';
 import { readAuthors } from './authors.js';
 import { createIdReader, idKey, placeInTime } from './schedule.js';
 
@@ -24,16 +22,17 @@ function readTimes(row, parent, timeAt) {
       parent,
     ),
   );
-  if (from === null && to) row.error('start', 'The talk has an end but no start. Enter the start, or remove the end.');
+  if (from === null && to) row.error('start', 'end_without_start');
   const { start, end } = placeInTime(row, parent.day, from, to, timeAt);
   const { session } = parent;
   if (start && session?.start && session.end) {
     const early = Date.parse(start) < Date.parse(session.start);
     if (early || Date.parse(end ?? start) > Date.parse(session.end)) {
-      row.warn(
-        early || !end ? 'start' : 'end',
-        `The talk, ${formatSpan(start, end ?? start)}, lies outside its session ${quote(session.id)}, ${formatSpan(session.start, session.end)}. Check both times.`,
-      );
+      row.warn(early || !end ? 'start' : 'end', 'talk_outside_session', {
+        span: formatSpan(start, end ?? start),
+        sessionId: session.id,
+        sessionSpan: formatSpan(session.start, session.end),
+      });
     }
   }
   return { start, end };
@@ -47,16 +46,13 @@ export function readTalks(rows, { sessions, people, timeAt }) {
   const parents = new Map(
     sessions?.filter(({ session }) => session.id).map((entry) => [idKey(entry.session.id), entry]),
   );
-  const readId = createIdReader('talk');
+  const readId = createIdReader('talks');
   return rows.map((row) => {
     const id = readId(row);
-    const sessionId = row.require('sessionId', 'the id of the session that the talk is in', toId);
+    const sessionId = row.require('sessionId', toId);
     const parent = (sessionId && parents.get(idKey(sessionId))) || {};
     if (sessionId && sessions && !parent.session) {
-      row.error(
-        'sessionId',
-        `No session has the id ${quote(sessionId)}. Use an id from the ${sheetLabel('sessions')} sheet.`,
-      );
+      row.error('sessionId', 'session_unknown', { id: sessionId });
     }
     parent.session?.talkIds.push(id);
 
@@ -67,7 +63,7 @@ export function readTalks(rows, { sessions, people, timeAt }) {
       id,
       sessionId: parent.session?.id,
       number: row.read('number', (cell) => oneLine(toCode(cell))),
-      ...row.inBothLanguages('title', toMarkup, "the talk's title"),
+      ...row.inBothLanguages('title', toMarkup, { required: true }),
       ...readTimes(row, parent, timeAt),
       ...readAuthors(row, people),
       hasAbstract,
