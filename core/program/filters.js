@@ -1,4 +1,4 @@
-import { dayOf } from '../time/clock.js';
+import { MINUTE, dayOf, offsetOf, writeTime } from '../time/clock.js';
 
 export const NO_FILTERS = Object.freeze({ days: [], categoryIds: [], roomIds: [] });
 
@@ -36,18 +36,23 @@ export function withTimeHeadings(sessions) {
   return { rows, headingIndices };
 }
 
+/** An exhibition or a poster display, which would hold the list at the morning all day. */
+const isAllDay = ({ start, end }) => Date.parse(end) - Date.parse(start) > 4 * 60 * MINUTE;
+
 /**
- * The row of `withTimeHeadings` to open at: the latest heading with a session that is running at `now`, or else the
- * next to come. Before the first session and after the last, it is the top.
+ * The row of `withTimeHeadings` to open at: the heading of the first session that has not ended at `now`, so that all
+ * that are running lie below it. All-day items count only when nothing else is left that day. After the last session
+ * it is the last heading, and from the next day on the top.
  */
 export function rowAtTime(rows, now) {
-  let heading = 0;
-  let running;
-  for (let index = 0; index < rows.length; index += 1) {
-    const { session, heading: start } = rows[index];
-    if (!session && Date.parse(start) > now) return running ?? index;
-    if (!session) heading = index;
-    else if (Date.parse(session.end) > now) running = heading;
-  }
-  return running ?? 0;
+  const sessions = rows.flatMap((row) => row.session ?? []);
+  const last = sessions[sessions.length - 1];
+  if (!last) return 0;
+  const today = dayOf(writeTime(now, offsetOf(last.start)));
+  const left = sessions.filter((session) => Date.parse(session.end) > now);
+  const first =
+    left.find((session) => dayOf(session.start) <= today && (!isAllDay(session) || Date.parse(session.start) > now)) ??
+    left[0] ??
+    (dayOf(last.start) === today ? last : sessions[0]);
+  return rows.findIndex((row) => row.heading === first.start);
 }

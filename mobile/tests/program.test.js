@@ -7,8 +7,10 @@ import {
   buildSnapshot,
   buildTalk,
 } from '@congress/core/testing/snapshots.js';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { loadBundledSnapshot } from '../assets/program/index.js';
+import { cameToForeground, wentToBackground } from '../src/store/connection.js';
 import { launchApp, setClock, settle } from './support/app.js';
 
 const idsOf = (kind) =>
@@ -59,6 +61,54 @@ test('acceptance check 1: a fresh install shows all sessions of both days offlin
     expect(await blocksAcrossTheGrid()).toEqual(expected.sort());
   }
   expect(screen.getByText(/^Offline · program published/)).toBeTruthy();
+});
+
+describe('during the congress', () => {
+  const down = () => screen.getByTestId('timeline-down');
+  const scrollDown = (y) => fireEvent.scroll(down(), { nativeEvent: { contentOffset: { x: 0, y } } });
+  const belowTop = () => screen.getByTestId('now-line').props.style.top - down().props.contentOffset.y;
+  async function leaveUntil(store, time) {
+    act(() => void store.dispatch(wentToBackground()));
+    setClock(time);
+    act(() => void store.dispatch(cameToForeground()));
+    await settle();
+  }
+
+  test('the timeline keeps its place over a short absence, and goes to now after a long one or a tap', async () => {
+    setClock(at('08:40'));
+    const store = await launchApp();
+    scrollDown(300);
+    const first = down();
+    await leaveUntil(store, at('08:50'));
+    expect(down() === first).toBe(true);
+
+    await press('radio', /^Day 2/);
+    await leaveUntil(store, at('11:30'));
+    expect(belowTop()).toBeCloseTo(119);
+    await press('radio', /^Day 2/);
+    await press('button', 'Go to now');
+    expect(belowTop()).toBeCloseTo(119);
+  });
+
+  test('late in the day, the now line is in view once the grid knows its height', async () => {
+    setClock(at('16:15', DAY_2));
+    await launchApp();
+    ScrollView.prototype.scrollTo.mockClear();
+    fireEvent(down(), 'layout', { nativeEvent: { layout: { width: 390, height: 400 } } });
+    const { y } = ScrollView.prototype.scrollTo.mock.calls.findLast(([to]) => 'y' in to)[0];
+    expect(screen.getByTestId('now-line').props.style.top - y).toBeLessThan(300);
+  });
+
+  test("the program list leaves yesterday's filter behind, and Now leaves tomorrow's", async () => {
+    setClock(at('09:30'));
+    const store = await launchApp({ snapshot, path: '/sessions' });
+    await press('checkbox', /^Day 2/);
+    await press('button', 'Go to now');
+    expect(idsOf('session')).toContain('first');
+    await press('checkbox', /^Day 1/);
+    await leaveUntil(store, at('08:45', DAY_2));
+    expect(idsOf('session')).toContain('wanted');
+  });
 });
 
 test('acceptance check 3: filters combine, and Clear filters restores the list', async () => {

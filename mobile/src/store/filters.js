@@ -11,9 +11,13 @@ export const filtersSlice = createSlice({
         ? state[filter].filter((other) => other !== id)
         : [...state[filter], id];
     },
+    /** Yesterday's choice of day would hide today's sessions. */
+    dayBegan(state, { payload: today }) {
+      if (state.days.every((day) => day < today)) state.days.length = 0;
+    },
     filtersCleared: () => NO_FILTERS,
   },
 });
 
-export const { filterToggled, filtersCleared } = filtersSlice.actions;
+export const { dayBegan, filterToggled, filtersCleared } = filtersSlice.actions;
 export const selectFilters = createSelector([selectProgram, filtersSlice.selectSlice], knownFilters);

@@ -11,8 +11,8 @@ import { RoomBlocks, RoomName, columnKey } from './RoomColumn.js';
 import { TimeLabels, TimeLines } from './TimeAxis.js';
 import { useGridPosition } from './useGridPosition.js';
 
-/** One day of the timeline in an area of `size`. `opening(layout)` gives the position it starts at. */
-export function DayGrid({ program, day, zoom, size, now, NowLine, opening, onMove, onOpen }) {
+/** One day of the timeline in an area of `size`. `useGridPosition` says where it opens. */
+export function DayGrid({ program, day, zoom, size, now, NowLine, onOpen, ...opening }) {
   const { t } = useLocale();
   const fontScale = useFontScale();
   const gutterWidth = Math.round(8 + 34 * fontScale);
@@ -26,11 +26,11 @@ export function DayGrid({ program, day, zoom, size, now, NowLine, opening, onMov
     () => layOutDay(program, day, timelineScale(zoom, viewWidth, fontScale)),
     [program, day, zoom, viewWidth, fontScale],
   );
-  const { scroller, start, onScroll, stretch, columns } = useGridPosition({ layout, view, opening, onMove });
+  const { scroller, start, onScroll, columns } = useGridPosition({ layout, view, now, ...opening });
 
   const nowTime = layout.start <= now && now < layout.end ? congressTime(program, now) : null;
   const nowTop = nowTime && layout.topOf(now);
-  const blockProps = { ...stretch, nowTop, program, fontScale, onOpen };
+  const blockProps = { nowTop, program, fontScale, onOpen };
   return (
     <GridScroller
       ref={scroller}
@@ -45,7 +45,7 @@ export function DayGrid({ program, day, zoom, size, now, NowLine, opening, onMov
       }
       gutter={
         <>
-          <TimeLabels layout={layout} program={program} {...stretch} />
+          <TimeLabels layout={layout} program={program} />
           {nowTime && (
             <Text
               aria-hidden
@@ -64,7 +64,7 @@ export function DayGrid({ program, day, zoom, size, now, NowLine, opening, onMov
       {layout.shaded.map(({ session, top, height }) => (
         <View key={session.id} className="absolute left-0 right-0 bg-sunken" style={{ top, height }} />
       ))}
-      <TimeLines layout={layout} {...stretch} />
+      <TimeLines layout={layout} />
       {columns.map((column) => (
         <RoomBlocks key={columnKey(column)} blocks={column.blocks} {...blockProps} />
       ))}

@@ -27,10 +27,10 @@ export const RoomName = memo(function RoomName({ column: { room, left, width }, 
   );
 });
 
-/** A room's blocks between `from` and `to` px, in time order, which is the order a keyboard visits them in. */
-export const RoomBlocks = memo(function RoomBlocks({ blocks, from, to, nowTop, ...props }) {
+/** A room's blocks in time order, which is the order a keyboard visits them in. */
+export const RoomBlocks = memo(function RoomBlocks({ blocks, nowTop, ...props }) {
   const isRunning = ({ top, height }) => nowTop !== null && top <= nowTop && nowTop < top + height;
-  return blocks
-    .filter((block) => block.top <= to && block.top + block.height >= from)
-    .map((block) => <SessionBlock key={block.session.id} block={block} isRunning={isRunning(block)} {...props} />);
+  return blocks.map((block) => (
+    <SessionBlock key={block.session.id} block={block} isRunning={isRunning(block)} {...props} />
+  ));
 });

@@ -4,19 +4,18 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from '../common/Text.js';
 
-/** The rows of `step` minutes that begin between `from` and `to` px. */
-function rowsOf(layout, step, from, to) {
+/** The day's rows of `step` minutes. */
+function rowsOf(layout, step) {
   const rows = [];
   for (let minutes = 0; layout.start + minutes * MINUTE < layout.end; minutes += step) {
     const top = minutes * layout.minuteHeight;
-    if (top >= from && top <= to)
-      rows.push({ top, instant: layout.start + minutes * MINUTE, onHour: minutes % 60 === 0 });
+    rows.push({ top, instant: layout.start + minutes * MINUTE, onHour: minutes % 60 === 0 });
   }
   return rows;
 }
 
-export const TimeLabels = memo(function TimeLabels({ layout, program, from, to }) {
-  return rowsOf(layout, 2 * ROW_MINUTES, from, to).map(({ top, instant, onHour }) => (
+export const TimeLabels = memo(function TimeLabels({ layout, program }) {
+  return rowsOf(layout, 2 * ROW_MINUTES).map(({ top, instant, onHour }) => (
     <Text
       key={instant}
       aria-hidden
@@ -31,8 +30,8 @@ export const TimeLabels = memo(function TimeLabels({ layout, program, from, to }
   ));
 });
 
-export const TimeLines = memo(function TimeLines({ layout, from, to }) {
-  return rowsOf(layout, ROW_MINUTES, from, to).map(({ top, instant, onHour }) => (
+export const TimeLines = memo(function TimeLines({ layout }) {
+  return rowsOf(layout, ROW_MINUTES).map(({ top, instant, onHour }) => (
     <View
       key={instant}
       className={`absolute left-0 right-0 h-px ${onHour ? 'bg-line' : 'bg-sunken'}`}

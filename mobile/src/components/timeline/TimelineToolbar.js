@@ -5,11 +5,13 @@ import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { IconButton } from '../common/IconButton.js';
 import { Pill } from '../common/Pill.js';
+import { NowButton } from '../now/NowButton.js';
 
 export const dayLabel = (t, day, index) =>
   `${t('program.day', { number: index + 1 })} · ${Number(day.slice(5, 7))}/${Number(day.slice(8))}`;
 
-export function TimelineToolbar({ days, day, onDay, zoom, onZoom }) {
+/** Without `onNow`, as outside the congress, there is no Now button. */
+export function TimelineToolbar({ days, day, onDay, onNow, zoom, onZoom }) {
   const { t } = useLocale();
   const narrow = useIsNarrow();
   const row = useRef(null);
@@ -19,7 +21,7 @@ export function TimelineToolbar({ days, day, onDay, zoom, onZoom }) {
   return (
     <View className="flex-row items-center border-b border-line bg-surface pr-1">
       <ScrollView ref={row} horizontal showsHorizontalScrollIndicator={false}>
-        <View role="radiogroup" aria-label={t('program.days')} className="flex-row gap-2 px-3">
+        <View role="radiogroup" aria-label={t('program.days')} className="flex-row gap-2 pl-3 pr-1">
           {days.map((option, index) => (
             <View key={option} onLayout={option === firstDay && index > 0 ? reveal : undefined}>
               <Pill
@@ -32,6 +34,7 @@ export function TimelineToolbar({ days, day, onDay, zoom, onZoom }) {
           ))}
         </View>
       </ScrollView>
+      {onNow && <NowButton onPress={onNow} />}
       <IconButton
         icon="remove-circle-outline"
         label={t('program.zoomOut')}

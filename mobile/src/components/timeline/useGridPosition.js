@@ -1,7 +1,6 @@
 import { columnRange, widenRange } from '@congress/core/timeline/layout.js';
 import { carryPosition } from '@congress/core/timeline/scale.js';
 import { startTransition, useCallback, useLayoutEffect, useRef, useState } from 'react';
-import { useSettled } from '../../hooks/useSettled.js';
 import { useBlocksAhead } from './useBlocksAhead.js';
 
 /** Columns drawn beyond each edge, so that neither a swipe nor the Tab key outruns the drawing. */
@@ -9,6 +8,9 @@ const SPARE_COLUMNS = 2;
 
 /** In px between two scroll events. */
 const JUMP = 60;
+
+/** How far below the top the now line is put, to show what has just begun. Less in a low window. */
+const nowMargin = (view) => Math.min(120, view.height / 3);
 
 const clamp = (value, most) => Math.max(0, Math.min(value, most));
 
@@ -18,33 +20,42 @@ const within = (layout, view, { x, y }) => ({
 });
 
 /**
- * Tracks the scroll position, keeps the same time and room in view when the layout changes, and says what to draw:
- * for the first frame only what shows, and after it the nearby columns from top to bottom. A zoom, too, paints the
- * columns in view before their neighbors.
+ * Tracks the scroll position, keeps the same time and room in view when the layout changes, and says which columns to
+ * draw. The grid opens at `place`, a `{position, layout}` that `onMove` gave. With `opensAtNow` it takes only the room
+ * from there, and keeps the time `now` in view until the user scrolls up or down.
  */
-export function useGridPosition({ layout, view, opening, onMove }) {
+export function useGridPosition({ layout, view, now, place, opensAtNow, onMove }) {
   const scroller = useRef(null);
-  const [start] = useState(() => within(layout, view, opening(layout)));
+  const atNow = layout.topOf(now) - nowMargin(view);
+  const [start] = useState(() => {
+    const { x, y } = place ? carryPosition(place.position, place.layout, layout) : { x: 0, y: 0 };
+    return within(layout, view, { x, y: opensAtNow ? atNow : y });
+  });
   const position = useRef(start);
-  const previous = useRef(layout);
+  const followsNow = useRef(opensAtNow);
+  const previous = useRef({ layout, view });
   const [x, setX] = useState(start.x);
-  const settled = useSettled();
-  const spare = useSettled(layout) ? SPARE_COLUMNS : 0;
 
   useLayoutEffect(() => {
-    if (previous.current === layout) return;
-    position.current = within(layout, view, carryPosition(position.current, previous.current, layout));
-    previous.current = layout;
+    const before = previous.current;
+    previous.current = { layout, view };
+    const nearsBottom = atNow > position.current.y + view.height - 2 * nowMargin(view);
+    const needsNow = followsNow.current && (before.view !== view || nearsBottom);
+    if (before.layout === layout && !needsNow) return;
+    const carried = carryPosition(position.current, before.layout, layout);
+    position.current = within(layout, view, followsNow.current ? { ...carried, y: atNow } : carried);
     scroller.current.scrollTo(position.current);
     setX(position.current.x);
-  }, [layout, view]);
+  }, [layout, view, atNow]);
 
   const onScroll = useCallback(
     (moved) => {
       const columnsAt = (edge) => columnRange(layout, edge, edge + view.width, 0).join();
       const before = position.current;
       position.current = { ...before, ...moved };
-      onMove(position.current, layout);
+      // The grid's own moves come back here too, rounded to the screen's pixels.
+      if (Math.abs(position.current.y - before.y) > 1) followsNow.current = false;
+      onMove({ position: position.current, layout });
       const left = position.current.x;
       if (columnsAt(left) === columnsAt(before.x)) return;
       // A swipe only needs more spare columns, which can be drawn between frames. A jump shows ones not yet drawn.
@@ -54,8 +65,7 @@ export function useGridPosition({ layout, view, opening, onMove }) {
     [layout, view, onMove],
   );
 
-  const near = columnRange(layout, x, x + view.width, spare);
+  const near = columnRange(layout, x, x + view.width, SPARE_COLUMNS);
   const [first, last] = widenRange(layout, near, useBlocksAhead(layout));
-  const stretch = settled ? { from: 0, to: Infinity } : { from: start.y - 60, to: start.y + view.height };
-  return { scroller, start, onScroll, stretch, columns: layout.columns.slice(first, last + 1) };
+  return { scroller, start, onScroll, columns: layout.columns.slice(first, last + 1) };
 }

@@ -1,18 +1,22 @@
 import { filterSessions } from '@congress/core/program/filters.js';
-import { useCallback, useMemo, useState } from 'react';
+import { currentDay } from '@congress/core/timeline/today.js';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { Pill } from '../../components/common/Pill.js';
 import { Screen } from '../../components/common/Screen.js';
+import { NowButton } from '../../components/now/NowButton.js';
 import { FilterBar } from '../../components/program/FilterBar.js';
 import { FilterSheet } from '../../components/program/FilterSheet.js';
 import { SessionList } from '../../components/program/SessionList.js';
 import { dayLabel } from '../../components/timeline/TimelineToolbar.js';
 import { useIsCramped } from '../../hooks/useIsCramped.js';
 import { useLocale } from '../../hooks/useLocale.js';
+import { useNow } from '../../hooks/useNow.js';
 import { useProgram } from '../../hooks/useProgram.js';
-import { filterToggled, filtersCleared, selectFilters } from '../../store/filters.js';
+import { useVisit } from '../../hooks/useVisit.js';
+import { dayBegan, filterToggled, filtersCleared, selectFilters } from '../../store/filters.js';
 
 function filterOptions(program, { t, text }) {
   const named = (record) => ({ id: record.id, label: text(record, 'name'), color: record.color });
@@ -45,6 +49,20 @@ export function ProgramScreen() {
     dispatch(filtersCleared());
   };
 
+  const today = currentDay(program, useNow());
+  useEffect(() => {
+    if (today) dispatch(dayBegan(today));
+  }, [dispatch, today]);
+  const [visit, startVisit] = useVisit();
+  const goToNow = () => {
+    if (!filters.days.includes(today)) filters.days.forEach((day) => toggle('days', day));
+    startVisit();
+  };
+  // A new choice of filters is shown from its first session, and a new visit from now.
+  const choice = JSON.stringify(filters);
+  const [shown, setShown] = useState({ choice, visit, revisited: false });
+  if (shown.choice !== choice || shown.visit !== visit) setShown({ choice, visit, revisited: shown.visit !== visit });
+
   // Otherwise the filters scroll away with the list.
   const fixed = !useIsCramped();
   const bar = (
@@ -59,15 +77,20 @@ export function ProgramScreen() {
       back={false}
       title={t('shell.tabs.Program')}
       subtitle={t('program.count', { count: sessions.length })}
-      actions={fixed && clearPill}
+      actions={
+        <>
+          {fixed && clearPill}
+          {today && <NowButton onPress={goToNow} />}
+        </>
+      }
     >
       {fixed && bar}
       <SessionList
         // A new list starts at the top and draws one screenful. Filters inside it must not be drawn anew, or lose focus.
-        key={fixed ? JSON.stringify(filters) : 'with filters'}
+        key={fixed ? `${visit} ${choice}` : visit}
         sessions={sessions}
-        // Filtered sessions are shown from the first, and so are filters that scroll with the list.
-        fromNow={fixed && !filtering}
+        // Filters that scroll with the list must be seen when it first opens.
+        fromNow={shown.revisited || (fixed && !filtering)}
         ListHeaderComponent={
           fixed ? null : (
             <>

@@ -1,4 +1,4 @@
-import { DEFAULT_ZOOM, carryPosition } from '@congress/core/timeline/scale.js';
+import { DEFAULT_ZOOM } from '@congress/core/timeline/scale.js';
 import { currentDay } from '@congress/core/timeline/today.js';
 import { useCallback, useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
@@ -13,13 +13,12 @@ import { useIsCramped } from '../../hooks/useIsCramped.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useProgram } from '../../hooks/useProgram.js';
+import { useVisit } from '../../hooks/useVisit.js';
 import { latePart } from '../../navigation/late.js';
 
 const CategoryLegend = latePart('CategoryLegend');
 const NowLine = latePart('NowLine');
 
-/** How far below the top the now line opens, to show what has just begun. */
-const NOW_MARGIN = 120;
 /** About what the header, the toolbar and the tab bar take. */
 const BARS = 150;
 
@@ -39,21 +38,22 @@ export function TimelineScreen({ navigation }) {
   const now = useNow();
   const cramped = useIsCramped();
   const today = currentDay(program, now);
-  // A choice lasts for the day it was made on: next morning the timeline opens on the new day.
+  const [visit, goToNow] = useVisit();
+  // A choice of day lasts for one visit, and never into the next morning.
   const [choice, setChoice] = useState(null);
-  const chosen = choice?.madeOn === today && program.days.includes(choice.day) ? choice.day : null;
+  const chosen =
+    choice?.madeOn === today && choice.visit === visit && program.days.includes(choice.day) ? choice.day : null;
   const day = chosen ?? today ?? program.days[0];
   const [zoom, setZoom] = useState(DEFAULT_ZOOM);
   const [showsLegend, setShowsLegend] = useState(false);
   const [size, onLayout] = useGridSize();
 
-  const [positions] = useState(() => new Map());
-  const remember = useCallback((position, layout) => positions.set(day, { position, layout }), [positions, day]);
-  const opening = (layout) => {
-    const left = positions.get(day);
-    if (left) return carryPosition(left.position, left.layout, layout);
-    return { x: 0, y: day === today ? layout.topOf(now) - NOW_MARGIN : 0 };
-  };
+  const [places] = useState(() => new Map());
+  const place = places.get(day);
+  const remember = useCallback(
+    (left) => places.set(day, { ...left, visit, leftOn: today }),
+    [places, day, visit, today],
+  );
   const openSession = useCallback((id) => navigation.push('Session', { id }), [navigation]);
   const openCategory = (id) => {
     setShowsLegend(false);
@@ -74,14 +74,16 @@ export function TimelineScreen({ navigation }) {
       <TimelineToolbar
         days={program.days}
         day={day}
-        onDay={(next) => setChoice({ day: next, madeOn: today })}
+        onDay={(next) => setChoice({ day: next, madeOn: today, visit })}
+        onNow={today && goToNow}
         zoom={zoom}
         onZoom={setZoom}
       />
       <View className="flex-1" onLayout={onLayout}>
         <DayGrid
-          key={day}
-          {...{ program, day, zoom, size, now, NowLine, opening }}
+          key={`${day} ${visit}`}
+          {...{ program, day, zoom, size, now, NowLine, place }}
+          opensAtNow={day === today && (place?.visit !== visit || place.leftOn !== today)}
           onMove={remember}
           onOpen={openSession}
         />
