@@ -9,7 +9,10 @@ export const http = axios.create({ validateStatus: null, transformResponse: [] }
 
 const watchers = new Set();
 
-/** Calls `listener(reached)` after each request. Returns a function that stops it. */
+/**
+ * Calls `listener(outcome)` after each request: 'reached', 'offline', or 'failing' when the server or a proxy before it
+ * answered with a fault of its own. Returns a function that stops it.
+ */
 export function watchReachability(listener) {
   watchers.add(listener);
   return () => watchers.delete(listener);
@@ -57,11 +60,18 @@ async function send(endpoint, { body, params, token, headers, bytes, onProgress,
   }
 }
 
-function parseJson(text) {
+/** 511 is how a captive portal asks for its sign-in. */
+const isServerFault = (status) => status >= 500 && status !== 511;
+
+/** For a reply that is not ours: a proxy's page about a server that is down, or else a captive portal's. */
+const foreignReply = (status) =>
+  isServerFault(status) ? new ApiError('refused', { status, code: 'server_error' }) : new ApiError('offline');
+
+function parseJson(text, status) {
   try {
     return JSON.parse(text);
   } catch {
-    throw new ApiError('offline');
+    throw foreignReply(status);
   }
 }
 
@@ -69,12 +79,12 @@ function read({ status, headers, data }, { schema, bytes }) {
   if (bytes) {
     const type = headers['content-type'];
     if (status === 200 && /^image\//.test(type)) return new Uint8Array(data);
-    throw new ApiError(/^application\/json/.test(type) ? 'invalid' : 'offline');
+    throw /^application\/json/.test(type) && !isServerFault(status) ? new ApiError('invalid') : foreignReply(status);
   }
   if (status === 204 && !schema) return null;
-  const body = parseJson(data);
+  const body = parseJson(data, status);
   if (status >= 300) {
-    if (typeof body?.error?.code !== 'string') throw new ApiError('offline');
+    if (typeof body?.error?.code !== 'string') throw foreignReply(status);
     const { code, message } = body.error;
     throw new ApiError('refused', { status, code, message, body, retryAfter: Number(headers['retry-after']) || 0 });
   }
@@ -89,13 +99,14 @@ function read({ status, headers, data }, { schema, bytes }) {
  * Other options: `body`, `params`, `token`, `headers`, `signal` and `onProgress(fraction)`. Rejects with an ApiError.
  */
 export async function request(endpoint, options = {}) {
-  let reached = true;
+  let outcome = 'reached';
   try {
     return read(await send(endpoint, options), options);
   } catch (error) {
-    reached = error.kind !== 'offline';
+    if (error.kind === 'offline') outcome = 'offline';
+    else if (isServerFault(error.status)) outcome = 'failing';
     throw error;
   } finally {
-    if (!options.signal?.aborted) for (const watcher of watchers) watcher(reached);
+    if (!options.signal?.aborted) for (const watcher of watchers) watcher(outcome);
   }
 }

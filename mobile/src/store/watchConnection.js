@@ -10,22 +10,25 @@ const PROBE_MS = 30_000;
 export const watchConnection = () => (dispatch, getState) => {
   let connected = true;
   let inForeground = true;
+  let serverFails = false;
+  const isCutOff = () => serverFails || selectIsOffline(getState());
   let lastPrompt = -Infinity;
   const prompt = () => {
     lastPrompt = performance.now();
     dispatch(reconnected());
   };
   const probe = setInterval(() => {
-    if (inForeground && selectIsOffline(getState())) fetchEdition().catch(() => {});
+    if (inForeground && isCutOff()) fetchEdition().catch(() => {});
   }, PROBE_MS);
 
   const stops = [
     () => clearInterval(probe),
-    watchReachability((reached) => {
-      const wasOffline = selectIsOffline(getState());
-      dispatch(offlineChanged(!reached));
+    watchReachability((outcome) => {
+      const wasCutOff = isCutOff();
+      serverFails = outcome === 'failing';
+      dispatch(offlineChanged(outcome === 'offline'));
       // Spaced out, since one call that always fails beside one that succeeds would prompt each other for ever.
-      if (reached && wasOffline && performance.now() - lastPrompt > PROBE_MS / 2) prompt();
+      if (outcome === 'reached' && wasCutOff && performance.now() - lastPrompt > PROBE_MS / 2) prompt();
     }),
     watchNetwork((isConnected) => {
       if (!isConnected) dispatch(offlineChanged(true));

@@ -5,7 +5,7 @@ import { selectCongressId } from '../program/slice.js';
 import { checkForUpdate } from '../program/update.js';
 import { showToast } from '../toasts.js';
 import { acceptGrant, lockAbstracts, refreshAbstracts } from './refresh.js';
-import { attemptEnded, closeUnlockSheet, selectUnlockSheet, stageReached } from './sheet.js';
+import { attemptEnded, closeUnlockSheet, openUnlockSheet, selectUnlockSheet, stageReached } from './sheet.js';
 import { readInstallId } from './stored.js';
 import { blockedFor, passwordAccepted, passwordRefused, selectWaitSeconds } from './wait.js';
 
@@ -60,6 +60,19 @@ const obtainToken = (password) => async (dispatch, getState) => {
   return null;
 };
 
+/** An open sheet shows what went wrong. Whoever closed it meanwhile is told by a toast. */
+const tellIfClosed = (key) => (dispatch, getState) => {
+  const { open, stage } = selectUnlockSheet(getState());
+  if (open) return;
+  const action = { label: i18n.t('abstracts.enterPassword'), run: () => dispatch(openUnlockSheet()) };
+  dispatch(showToast({ text: i18n.t(key), tone: 'danger', ...(stage === 'typing' && { action }) }));
+};
+
+const failAttempt = (problem) => (dispatch) => {
+  dispatch(attemptEnded(problem));
+  dispatch(tellIfClosed(problem === 'blocked' ? 'abstracts.tooManyTries' : `abstracts.problems.${problem}`));
+};
+
 export const submitPassword = (typed) => async (dispatch, getState) => {
   if (selectUnlockSheet(getState()).stage !== 'typing' || selectWaitSeconds(getState())) return;
   const password = typed.trim();
@@ -70,11 +83,13 @@ export const submitPassword = (typed) => async (dispatch, getState) => {
   dispatch(stageReached('checking'));
   const problem = await dispatch(obtainToken(password)).catch((error) => dispatch(explainRefusal(error)));
   if (problem) {
-    dispatch(attemptEnded(problem));
+    dispatch(failAttempt(problem));
     return;
   }
   dispatch(stageReached('downloading'));
-  if ((await dispatch(refreshAbstracts())) === 'revoked') dispatch(attemptEnded('server'));
+  const downloadProblem = await dispatch(refreshAbstracts());
+  if (downloadProblem === 'revoked') dispatch(failAttempt('server'));
+  else if (downloadProblem) dispatch(tellIfClosed(`abstracts.download.${downloadProblem}`));
 };
 
 /** For when the abstracts have arrived, which may be several retries after the password was accepted. */

@@ -119,8 +119,45 @@ test('a busy server is asked again, with no failure counted, until the sheet is 
   expect(app.abstract()).toBe('secret 1');
 });
 
+test.each([
+  ['wrong', {}, 'Incorrect password'],
+  [PASSWORD, { '/unlock': () => ({ status: 502, headers: {}, data: '' }) }, 'The server had a problem.'],
+  [PASSWORD, { '/program/abstracts': () => Promise.reject(new Error('cut')) }, 'The download was interrupted.'],
+  [PASSWORD, {}, 'Abstracts unlocked'],
+])('a sheet closed during the check of %s still tells the result', async (password, faults, text) => {
+  const app = await openApp();
+  world.faults = faults;
+  const typing = app.type(password);
+  app.dispatch(closeUnlockSheet());
+  await typing;
+  expect(app.select(selectToast).text).toContain(text);
+});
+
 describe('the wait', () => {
-  test.each([0, 3_600_000, -3_600_000])('survives a restart with the clock moved by %d ms', async (jump) => {
+  async function failFiveTimes() {
+    const app = await openApp();
+    for (let tries = 0; tries < 5; tries += 1) await app.type('wrong');
+    return app;
+  }
+
+  test.each([
+    [20, 40],
+    [480, 0],
+  ])('runs on while the app is closed: after %d seconds, %d are left', async (away, left) => {
+    await failFiveTimes();
+    jest.setSystemTime(Date.now() + away * 1000);
+    expect((await restart()).select(selectWaitSeconds)).toBe(left);
+  });
+
+  test('runs on while the phone sleeps', async () => {
+    const app = await failFiveTimes();
+    jest.setSystemTime(Date.now() + 480_000);
+    await pass(1000);
+    await app.type(PASSWORD);
+    expect(app.abstract()).toBe('secret 1');
+  });
+
+  test.each([0, -3_600_000])('survives a restart with the clock moved by %d ms', async (jump) => {
     let app = await openApp();
     for (let tries = 0; tries < 3; tries += 1) await app.type('wrong');
     app = await restart({ offline: false });

@@ -46,6 +46,9 @@ export const FAULTS = [
   ['a captive portal that answers 401', 'offline', () => ({ status: 401, headers: {}, data: '<html>Sign in</html>' })],
   ['truncated JSON', 'offline', (reply) => ({ ...reply, data: reply.data.slice(0, -9) })],
   ['JSON of the wrong shape', 'invalid', (reply) => ({ ...reply, data: '{"version":99,"abstracts":[1]}' })],
+  ['a captive portal that answers 511', 'offline', () => ({ status: 511, headers: {}, data: '<html>Sign in</html>' })],
+  ["a proxy's 502 page", 'server', () => ({ status: 502, headers: {}, data: '<html>Bad Gateway</html>' })],
+  ["a proxy's 504 in JSON of its own", 'server', () => ({ status: 504, headers: {}, data: '{"message":"Timeout"}' })],
   ['a server error', 'server', (reply) => ({ ...reply, status: 500, data: '{"error":{"code":"server_error"}}' })],
 ];
 
