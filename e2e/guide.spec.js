@@ -79,16 +79,23 @@ test('the map zooms by buttons, keys and wheel, and a drag moves it without sele
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
 
-  test('the map zooms by pinch', async ({ page, sample }) => {
-    const { whole, center } = await openMap(page, sample);
+  test('the map zooms by pinch, around the point between the fingers', async ({ page, sample }) => {
+    const { whole, center, expectZoom } = await openMap(page, sample);
     const input = await page.context().newCDPSession(page);
-    const fingers = (gap) => [-gap, gap].map((dx, id) => ({ id, x: center.x + dx, y: center.y }));
-    await input.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: fingers(30) });
-    for (let gap = 40; gap <= 150; gap += 10) {
+    // Zoomed in first, since a map that is smaller than its frame stays centered.
+    for (let times = 0; times < 2; times += 1) await button(page, 'Zoom in').click();
+    await expectZoom(2.25);
+    const point = { x: center.x + 30, y: center.y - 40 };
+    const placeOnMap = ({ x, y, width, height }) => [(point.x - x) / width, (point.y - y) / height];
+    const before = placeOnMap(await mapBox(page));
+    const fingers = (gap) => [-gap, gap].map((dx, id) => ({ id, x: point.x + dx, y: point.y }));
+    await input.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: fingers(60) });
+    for (let gap = 64; gap <= 140; gap += 4) {
       await input.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: fingers(gap) });
     }
     await input.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-    await expect.poll(async () => (await mapBox(page)).width / whole.width).toBeGreaterThan(2);
+    await expect.poll(async () => (await mapBox(page)).width / whole.width).toBeGreaterThan(3.5);
+    expect(placeOnMap(await mapBox(page))).toEqual(before.map((share) => expect.closeTo(share, 1.7)));
   });
 });
 

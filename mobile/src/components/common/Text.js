@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { Children, createContext, isValidElement, useContext } from 'react';
 import { Text as NativeText } from 'react-native';
 import { fontFor } from '../../styles/fonts.js';
 
@@ -29,6 +29,15 @@ const TONES = {
 
 const InsideText = createContext(false);
 
+/**
+ * A browser that translates the page replaces and reorders the pieces of a text, and React then fails on those that it
+ * wants to change. With this as its key, a text of several pieces is replaced whole instead.
+ */
+const outlineOf = (children) =>
+  Children.toArray(children)
+    .map((child) => (isValidElement(child) ? `<${child.key} ${outlineOf(child.props.children)}>` : child))
+    .join('|');
+
 /** All of the app's text. Inside another Text it inherits what it does not set. `heading` is true, or a level. */
 export function Text({ size, weight, tone, heading, className = '', style, children, ...props }) {
   const nested = useContext(InsideText);
@@ -36,10 +45,16 @@ export function Text({ size, weight, tone, heading, className = '', style, child
     ? `${SIZES[size] ?? ''} ${WEIGHTS[weight] ?? ''} ${TONES[tone] ?? ''}`
     : `${SIZES[size ?? 'base']} ${WEIGHTS[weight ?? 'regular']} ${TONES[tone ?? 'ink']}`;
   const font = nested ? undefined : fontFor(children);
+  const inPieces = typeof children === 'object' && !nested;
   if (heading) Object.assign(props, { role: 'heading', 'aria-level': heading === true ? 2 : heading });
   return (
-    <NativeText className={`${look} ${className}`} style={font ? [font, style] : style} {...props}>
-      {typeof children === 'object' && !nested ? <InsideText value={true}>{children}</InsideText> : children}
+    <NativeText
+      key={inPieces ? outlineOf(children) : undefined}
+      className={`${look} ${className}`}
+      style={font ? [font, style] : style}
+      {...props}
+    >
+      {inPieces ? <InsideText value={true}>{children}</InsideText> : children}
     </NativeText>
   );
 }

@@ -12,7 +12,7 @@ import { useWheelAndKeys } from './useWheelAndKeys.js';
  */
 export function ZoomableMap({ stage, label, rooms, selected, onSelect, children }) {
   const frameRef = useRef(null);
-  const { style, controls, gesture } = useMapView({ stage, rooms, selected, onSelect });
+  const { style, controls, gesture } = useMapView({ frameRef, stage, rooms, selected, onSelect });
   useWheelAndKeys(frameRef, controls);
 
   return (

@@ -2,9 +2,10 @@ import { useEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { WHOLE_MAP, panBy, roomAt, transformOf, viewOf, zoomBy } from './mapView.js';
+import { pinchFocusIn } from './pinchFocus.js';
 
 /** The position of a map: the style that shows it, and the gesture and controls that change it. */
-export function useMapView({ stage, rooms, selected, onSelect }) {
+export function useMapView({ frameRef, stage, rooms, selected, onSelect }) {
   const view = useSharedValue(WHOLE_MAP);
   const hotspot = selected?.hotspot;
 
@@ -24,8 +25,9 @@ export function useMapView({ stage, rooms, selected, onSelect }) {
   );
 
   const gesture = useMemo(() => {
+    const focusOf = pinchFocusIn(frameRef);
     const pinch = Gesture.Pinch().onChange((event) => {
-      view.set(zoomBy(view.get(), stage, event.scaleChange, { x: event.focalX, y: event.focalY }));
+      view.set(zoomBy(view.get(), stage, event.scaleChange, focusOf(event)));
     });
     const drag = Gesture.Pan()
       .averageTouches(true)
@@ -39,7 +41,7 @@ export function useMapView({ stage, rooms, selected, onSelect }) {
         if (room) onSelect(room);
       });
     return Gesture.Race(Gesture.Simultaneous(pinch, drag), tap);
-  }, [rooms, onSelect, stage, view]);
+  }, [frameRef, rooms, onSelect, stage, view]);
 
   return { style, controls, gesture };
 }
