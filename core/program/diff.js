@@ -1,4 +1,16 @@
+import { findEdits } from './edits.js';
 import { openProgram, resolveTarget } from './lookups.js';
+
+const NO_ENTRIES = { added: [], removed: [], withdrawn: [], moved: [], edited: [] };
+
+export const NO_CHANGES = {
+  sessions: NO_ENTRIES,
+  talks: NO_ENTRIES,
+  rooms: { renamed: [] },
+  abstracts: { corrected: [] },
+};
+
+const named = ({ id, nameJa, nameEn }) => ({ id, nameJa, nameEn });
 
 const describe = ({ type, id, record, start, end, rooms }) => ({
   type,
@@ -8,7 +20,7 @@ const describe = ({ type, id, record, start, end, rooms }) => ({
   titleEn: record.titleEn,
   start,
   end,
-  rooms: rooms.map((room) => ({ id: room.id, nameJa: room.nameJa, nameEn: room.nameEn })),
+  rooms: rooms.map(named),
 });
 
 const sameInstant = (a, b) => Date.parse(a) === Date.parse(b);
@@ -19,7 +31,7 @@ const roomKey = (target) =>
     .join('\n');
 
 function diffKind(before, after, type, field) {
-  const changes = { added: [], removed: [], withdrawn: [], moved: [] };
+  const changes = { added: [], removed: [], withdrawn: [], moved: [], edited: [] };
   for (const { id } of after[field]) {
     const now = resolveTarget(after, type, id);
     const was = resolveTarget(before, type, id);
@@ -32,7 +44,9 @@ function diffKind(before, after, type, field) {
     } else {
       const newTime = !sameInstant(was.start, now.start) || !sameInstant(was.end, now.end);
       const newRoom = roomKey(was) !== roomKey(now);
-      if (newTime || newRoom) changes.moved.push({ ...describe(now), newTime, newRoom, before: describe(was) });
+      const edits = findEdits(before, after, type, id);
+      if (newTime || newRoom) changes.moved.push({ ...describe(now), newTime, newRoom, edits, before: describe(was) });
+      else if (edits.length > 0) changes.edited.push({ ...describe(now), edits });
     }
   }
   for (const { id } of before[field]) {
@@ -41,15 +55,44 @@ function diffKind(before, after, type, field) {
   return changes;
 }
 
+const renamedRooms = (before, after) =>
+  after.rooms.flatMap((room) => {
+    const was = before.room(room.id);
+    return was && (was.nameJa !== room.nameJa || was.nameEn !== room.nameEn)
+      ? { ...named(room), before: named(was) }
+      : [];
+  });
+
 /**
  * What changed between two snapshots, for the import preview and the app's "What changed".
- * Gives `{sessions, talks}`, each `{added, removed, withdrawn, moved}`. Entries are plain data and need neither snapshot.
+ * Gives `{sessions, talks}`, each `{added, removed, withdrawn, moved, edited}`, and `rooms: {renamed}`. An item is in
+ * one group at most, and a moved or edited one has the `edits` of `findEdits`. Entries need neither snapshot.
  */
 export function diffPrograms(beforeSnapshot, afterSnapshot) {
   const before = openProgram(beforeSnapshot);
   const after = openProgram(afterSnapshot);
-  return { sessions: diffKind(before, after, 'session', 'sessions'), talks: diffKind(before, after, 'talk', 'talks') };
+  return {
+    sessions: diffKind(before, after, 'session', 'sessions'),
+    talks: diffKind(before, after, 'talk', 'talks'),
+    rooms: { renamed: renamedRooms(before, after) },
+  };
 }
+
+/** `{corrected}`: the talks of `program` whose abstract differs between two Maps by talk id. No text is copied. */
+export function diffAbstracts(program, before, after) {
+  const differs = (was, now) => was && now && (was.bodyJa !== now.bodyJa || was.bodyEn !== now.bodyEn);
+  const talks = program.talks.filter(({ id }) => differs(before.get(id), after.get(id)));
+  return { corrected: talks.map(({ id }) => describe(resolveTarget(program, 'talk', id))) };
+}
+
+/** Changes with an empty list for each group that they lack, as those stored by an earlier release do. */
+export const withAllGroups = (changes) => ({
+  ...changes,
+  ...Object.fromEntries(Object.entries(NO_CHANGES).map(([kind, groups]) => [kind, { ...groups, ...changes[kind] }])),
+});
+
+export const hasChanges = (changes) =>
+  Object.keys(NO_CHANGES).some((kind) => Object.values(changes[kind]).some((entries) => entries.length > 0));
 
 /** Counts for one kind of `diffPrograms`. An item with both a new time and a new room counts under each. */
 export const countChanges = ({ added, removed, withdrawn, moved }) => ({
@@ -59,3 +102,11 @@ export const countChanges = ({ added, removed, withdrawn, moved }) => ({
   newTime: moved.filter((entry) => entry.newTime).length,
   newRoom: moved.filter((entry) => entry.newRoom).length,
 });
+
+/** For one kind of `diffPrograms`, how many items have an edit of each field. */
+export function countEdits({ moved, edited }) {
+  const counts = {};
+  for (const { field } of [...moved, ...edited].flatMap(({ edits = [] }) => edits))
+    counts[field] = (counts[field] ?? 0) + 1;
+  return counts;
+}

@@ -1,3 +1,4 @@
+import { contrast } from '@congress/core/program/edits.js';
 import { localized } from '@congress/core/text/localized.js';
 import { plainText } from '@congress/core/text/markup.js';
 import { dayOf, formatSpan } from '@congress/core/time/clock.js';
@@ -18,6 +19,14 @@ function list(verb, entries, describe = label) {
   const lines = entries.slice(0, MAX_LISTED).map((entry) => `  ${verb} ${describe(entry)}`);
   return entries.length > MAX_LISTED ? [...lines, `  ... and ${entries.length - MAX_LISTED} more ${verb}`] : lines;
 }
+
+function change(before, after) {
+  const [was, now] = contrast(before, after, 'ja').map((text) => oneLine(plainText(text)) || '(none)');
+  return `${was} -> ${now}`;
+}
+
+const editsOf = ({ moved, edited }) =>
+  [...moved, ...edited].flatMap((entry) => entry.edits.map((edit) => ({ id: entry.id, ...edit })));
 
 const amount = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
@@ -41,6 +50,11 @@ function describeKind(title, kind, preview) {
     ...list('moved', diff.moved, (entry) => `${label(entry)}: ${place(entry.before)} -> ${place(entry)}`),
     ...(total.before > 0 ? list('added', diff.added) : []),
     ...listCorrected(corrected),
+    ...list(
+      'changed',
+      editsOf(diff),
+      ({ id, field, before, after }) => `${oneLine(id)} ${field}: ${change(before, after)}`,
+    ),
   ];
 }
 
@@ -48,6 +62,7 @@ function describeKind(title, kind, preview) {
 export function formatPreview({ congressId, congressName, nextVersion, replacesSample, ...preview }) {
   const { totals, corrections, concerns } = preview;
   const { sessions, talks, abstracts } = totals;
+  const { renamed } = preview.diff.rooms;
   return [
     oneLine(`Draft of ${congressName} (${congressId}): `) +
       `${amount(sessions.after, 'session')}, ${amount(talks.after, 'talk')}, ${amount(abstracts.after, 'abstract')}.`,
@@ -57,6 +72,10 @@ export function formatPreview({ congressId, congressName, nextVersion, replacesS
     `Abstracts: ${abstracts.after - abstracts.before + abstracts.removed} added, ${abstracts.removed} removed, ${corrections.abstracts.length} corrected`,
     ...listCorrected(corrections.abstracts),
     ...(corrections.otherParts.length > 0 ? [`Also changed: ${corrections.otherParts.join(', ')}`] : []),
+    ...list('renamed', renamed, (room) => change([room.before], [room])),
+    ...(renamed.length > 0
+      ? ['  If the sessions move to another room instead, keep the old room in the rooms sheet too.']
+      : []),
     ...concerns.map((concern) => `Caution: ${concern.message}`),
   ].join('\n');
 }

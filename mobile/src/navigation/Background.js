@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { startBackgroundWork } from '../store/background.js';
 import { listen } from '../store/listen.js';
-import { changesRequested } from '../store/program/update.js';
+import { changesRequested } from '../store/program/changes.js';
 
 /** Runs the background work for as long as the app is up. */
 export function Background({ navigation }) {

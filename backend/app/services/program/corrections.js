@@ -1,4 +1,4 @@
-// Attendees hear only of what was added, moved or removed. Staff also need to see that a corrected word was read.
+// The diff names the changes that matter to attendees. Staff also need to see that any other corrected word was read.
 import { isDeepStrictEqual } from 'node:util';
 
 const OTHER_PARTS = {

@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { abstractSchema, contentSchema } from '@congress/core/program/schema.js';
 import { localized } from '@congress/core/text/localized.js';
 import { writeTransaction } from '../../../database/transactions.js';
+import { parseContent } from './editions.js';
+import { keepIdentities } from './identities.js';
 import { previewPublish } from './preview.js';
+import { refuseStrandedTalks } from './strandedTalks.js';
 
 /** A program as the draft and edition tables hold it. Parsing drops every field that is not on the public list. */
 export function programRow({ content, abstracts }) {
@@ -25,9 +28,22 @@ export async function storeImages(trx, images, { published }) {
   }
 }
 
+/** The content as the next version of the published program, if that is the same congress's. */
+async function continuePublished(db, content) {
+  const row = await db
+    .selectFrom('edition')
+    .select('content')
+    .where('congressId', '=', content.congress.id)
+    .executeTakeFirst();
+  if (!row) return content;
+  const published = parseContent(row.content);
+  refuseStrandedTalks(published, content);
+  return keepIdentities(published, content);
+}
+
 /** Replaces the draft with what `readWorkbook` gave, and gives the preview of publishing it. */
 export async function saveDraft(db, { content, abstracts, images = [] }) {
-  const row = { id: randomUUID(), ...programRow({ content, abstracts }) };
+  const row = { id: randomUUID(), ...programRow({ content: await continuePublished(db, content), abstracts }) };
   await writeTransaction(db, async (trx) => {
     await trx.deleteFrom('draft').execute();
     await trx.deleteFrom('images').where('published', '=', 0).execute();

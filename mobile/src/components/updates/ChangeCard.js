@@ -1,32 +1,38 @@
+import { contrast } from '@congress/core/program/edits.js';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { Card } from '../common/Card.js';
-import { Icon } from '../common/Icon.js';
 import { RichText } from '../common/RichText.js';
 import { Text } from '../common/Text.js';
+import { Fact } from './Fact.js';
 
 const ROUTES = { session: 'Session', talk: 'Talk' };
 
-/** A time or a room, with the earlier one under it if it `changed`. */
-function Fact({ icon, now, was, changed }) {
-  const { t } = useLocale();
-  if (!now && !changed) return null;
+const EDIT_ICONS = {
+  session: 'albums-outline',
+  chairs: 'person-outline',
+  speakers: 'person-outline',
+  coauthors: 'people-outline',
+};
+
+function Edit({ field, before, after }) {
+  const { t, language } = useLocale();
+  const [was, now] = contrast(before, after, language);
+  return <Fact icon={EDIT_ICONS[field] ?? 'create-outline'} label={t(`updates.fields.${field}`)} now={now} was={was} />;
+}
+
+function Rooms({ before, after }) {
+  const { t, language } = useLocale();
+  const [was, now] = contrast(before, after, language).map((names) => names || t('updates.noRoom'));
+  return <Fact icon="location-outline" now={now} was={was} />;
+}
+
+export function RenamedRoomCard({ entry }) {
   return (
-    <View className="flex-row gap-2">
-      <Icon name={icon} size={17} tone={changed ? 'brand' : 'muted'} />
-      <View className="flex-1">
-        <Text size="sm" weight={changed ? 'bold' : 'regular'} tone={changed ? 'brand' : 'soft'}>
-          {now || t('updates.noRoom')}
-        </Text>
-        {changed && (
-          <Text size="sm" tone="muted">
-            {t('updates.was', { value: was || t('updates.noRoom') })}
-          </Text>
-        )}
-      </View>
-    </View>
+    <Card>
+      <Rooms before={[entry.before]} after={[entry]} />
+    </Card>
   );
 }
 
@@ -35,7 +41,7 @@ export function ChangeCard({ group, entry }) {
   const { text, when, rooms } = useLocale();
   const navigation = useNavigation();
   const exists = Boolean(useProgram()[entry.type](entry.id));
-  const { before = entry } = entry;
+  const { before, edits = [] } = entry;
   const isGone = group === 'removed' || group === 'withdrawn';
   return (
     <Card className="gap-1" onPress={exists ? () => navigation.push(ROUTES[entry.type], { id: entry.id }) : undefined}>
@@ -53,10 +59,16 @@ export function ChangeCard({ group, entry }) {
       <Fact
         icon="time-outline"
         now={when(entry.start, entry.end)}
-        was={when(before.start, before.end)}
-        changed={entry.newTime}
+        was={entry.newTime ? when(before.start, before.end) : undefined}
       />
-      <Fact icon="location-outline" now={rooms(entry.rooms)} was={rooms(before.rooms)} changed={entry.newRoom} />
+      {entry.newRoom ? (
+        <Rooms before={before.rooms} after={entry.rooms} />
+      ) : (
+        <Fact icon="location-outline" now={rooms(entry.rooms)} />
+      )}
+      {edits.map((edit) => (
+        <Edit key={edit.field} {...edit} />
+      ))}
     </Card>
   );
 }

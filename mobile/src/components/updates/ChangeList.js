@@ -4,7 +4,7 @@ import { useLocale } from '../../hooks/useLocale.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { List } from '../common/List.js';
 import { Text } from '../common/Text.js';
-import { ChangeCard } from './ChangeCard.js';
+import { ChangeCard, RenamedRoomCard } from './ChangeCard.js';
 import { changeRows } from './changeRows.js';
 import { UpdateSummary } from './UpdateSummary.js';
 
@@ -17,7 +17,7 @@ function GroupHeading({ group, kind, count }) {
   );
 }
 
-const ROWS = { summary: UpdateSummary, heading: GroupHeading, entry: ChangeCard };
+const ROWS = { summary: UpdateSummary, heading: GroupHeading, entry: ChangeCard, room: RenamedRoomCard };
 
 function renderRow({ item: { type, key, ...props } }) {
   const Row = ROWS[type];

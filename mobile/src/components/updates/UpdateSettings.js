@@ -1,3 +1,4 @@
+import { MINUTE } from '@congress/core/time/clock.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -5,6 +6,7 @@ import { useDispatch, useStore } from 'react-redux';
 import { useBusy } from '../../hooks/useBusy.js';
 import { useEventTime } from '../../hooks/useEventTime.js';
 import { useLocale } from '../../hooks/useLocale.js';
+import { useNow } from '../../hooks/useNow.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { refreshAbstracts } from '../../store/abstracts/refresh.js';
 import { selectSnapshot } from '../../store/program/slice.js';
@@ -24,13 +26,14 @@ export function UpdateSettings() {
   const navigation = useNavigation();
   const { version, publishedAt } = useProgram();
   const eventTime = useEventTime();
+  const now = useNow();
   const [busy, whileBusy] = useBusy();
   const [result, setResult] = useState(null);
 
   async function check() {
     setResult(null);
     const outcome = await dispatch(checkForUpdate());
-    setResult({ outcome, about: selectSnapshot(store.getState()).publishedAt });
+    setResult({ outcome, about: selectSnapshot(store.getState()).publishedAt, at: Date.now() });
     if (outcome === 'current') dispatch(refreshAbstracts());
   }
 
@@ -50,8 +53,8 @@ export function UpdateSettings() {
           busy={busy}
           onPress={() => whileBusy(check)}
         />
-        {/* A quiet update since then has made the message untrue. */}
-        {result?.about === publishedAt && (
+        {/* The message is about one moment. A quiet update, or time alone, makes it untrue. */}
+        {result?.about === publishedAt && now - result.at < MINUTE && (
           <Message tone={TONES[result.outcome] ?? 'danger'}>
             {t(`updates.outcomes.${result.outcome}`, { version })}
           </Message>

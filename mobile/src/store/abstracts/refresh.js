@@ -4,6 +4,7 @@ import { fetchAbstracts } from '../../api/unlock.js';
 import { createTurns } from '../../utils/inTurn.js';
 import { perStore } from '../../utils/perStore.js';
 import { problemOf } from '../problems.js';
+import { recordCorrectedAbstracts } from '../program/changes.js';
 import { selectCongressId, selectSnapshot } from '../program/slice.js';
 import { checkForUpdate } from '../program/update.js';
 import {
@@ -58,6 +59,7 @@ const download = (signal) => async (dispatch, getState) => {
   if (set.congressId !== congressId) return 'invalid';
   dispatch(abstractsLoaded(set));
   workOf(getState).unsaved = set;
+  if (loaded) dispatch(recordCorrectedAbstracts(loaded, selectAbstracts(getState())));
   if (supersedes(set, editionOf(selectSnapshot(getState())))) dispatch(checkForUpdate());
   return null;
 };

@@ -6,16 +6,17 @@ import { hasImage, keepOnlyImages, storeImage } from '../../platform/images.js';
 import { cameToForeground, reconnected } from '../connection.js';
 import { listen } from '../listen.js';
 import { programOpened, selectSnapshot } from '../program/slice.js';
-import { readStoredSnapshot } from '../program/stored.js';
+import { isProgramStored } from '../program/update.js';
 import { changeSetting, selectSetting } from '../settings.js';
 import { showToast } from '../toasts.js';
-import { imageStored, statusChanged } from './slice.js';
+import { imageStored, selectOfflineStatus, statusChanged } from './slice.js';
 
-async function storeImages(dispatch, snapshot) {
-  const urls = Object.keys(snapshot.imageSizes);
+async function storeImages(dispatch, getState) {
+  const urls = Object.keys(selectSnapshot(getState()).imageSizes);
   let hasNew = false;
   for (const url of urls) {
     if (await hasImage(url)) continue;
+    if (selectOfflineStatus(getState()) === 'ready') dispatch(statusChanged('saving'));
     await storeImage(url, await fetchImage(url));
     hasNew = true;
     dispatch(imageStored());
@@ -30,14 +31,9 @@ const completeCopy = () => async (dispatch, getState) => {
     dispatch(showToast({ text: i18n.t('shell.newBuild'), action: { label: i18n.t('shell.reload'), run: reloadApp } }));
   const announced = selectSetting(getState(), 'readyAnnounced');
   const parts = await Promise.all(
-    [
-      cacheApp(offerReload),
-      storeImages(dispatch, selectSnapshot(getState())),
-      // A browser with full storage shows a program that it could not keep.
-      Promise.resolve(bundledEdition || announced || readStoredSnapshot()),
-    ].map((part) => part.catch(() => false)),
+    [cacheApp(offerReload), storeImages(dispatch, getState)].map((part) => part.catch(() => false)),
   );
-  const ready = parts.every(Boolean);
+  const ready = parts.every(Boolean) && dispatch(isProgramStored());
   dispatch(statusChanged(ready ? 'ready' : 'incomplete'));
   if (ready && !announced && !bundledEdition) {
     dispatch(showToast({ text: i18n.t('shell.offline.ready'), tone: 'success' }));

@@ -2,6 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 import { http, watchReachability } from '../../api/client.js';
 import { hasImage } from '../../platform/images.js';
 import { openStore, snapshotWith } from '../folder/testing/folderStore.js';
+import { programOpened } from '../program/slice.js';
 import { selectOfflineStatus } from './slice.js';
 import { startOfflineCopy } from './start.js';
 
@@ -29,11 +30,22 @@ test('a new map replaces the old one, but a tab that is a version behind deletes
   expect(await openWith([first, third])).toEqual(['ready', true, false, true]);
 });
 
+test('the copy is not called ready while the map of an update is still on its way', async () => {
+  answerWith('image/png');
+  const store = await openStore(snapshotWith({}, { imageSizes: {} }));
+  store.dispatch(startOfflineCopy());
+  await waitFor(() => expect(selectOfflineStatus(store.getState())).toBe('ready'));
+  const statuses = [];
+  store.subscribe(() => statuses.push(selectOfflineStatus(store.getState())));
+  store.dispatch(programOpened(snapshotWith({}, { imageSizes: { [first]: { width: 8, height: 6 } } })));
+  await waitFor(() => expect(statuses.slice(-2)).toEqual(['saving', 'ready']));
+});
+
 test("a captive portal's page is not stored as a map, and counts as offline", async () => {
   answerWith('text/html');
   const onRequest = jest.fn();
   const stop = watchReachability(onRequest);
   expect(await openWith([first])).toEqual(['incomplete', false, false, false]);
-  expect(onRequest.mock.calls).toEqual([[false]]);
+  expect(onRequest.mock.calls).toEqual([['offline']]);
   stop();
 });

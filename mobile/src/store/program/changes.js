@@ -1,17 +1,25 @@
-import { countChanges, diffPrograms } from '@congress/core/program/diff.js';
+import { NO_CHANGES, diffAbstracts, diffPrograms, hasChanges, withAllGroups } from '@congress/core/program/diff.js';
 import { editionOf, supersedes } from '@congress/core/program/edition.js';
+import { createAction } from '@reduxjs/toolkit';
+import { i18n } from '../../locales/i18n.js';
 import { readDocument, replaceDocument } from '../../platform/documents.js';
+import { showToast } from '../toasts.js';
 import { selectUpdates, updatesLoaded } from './changesSlice.js';
-import { selectSnapshot } from './slice.js';
+import { selectProgram, selectSnapshot } from './slice.js';
 
 // Several updates are kept, since a second one can arrive before anyone has looked at the first.
 const KEPT_UPDATES = 10;
 const DOCUMENT = 'changes';
 
+/** The user asks to see "What changed". The store cannot navigate, so the app listens for this. */
+export const changesRequested = createAction('program/changesRequested');
+
 async function readUpdates(edition) {
   try {
     const updates = JSON.parse(await readDocument(DOCUMENT));
-    return updates.filter(({ to }) => to.congressId === edition.congressId && !supersedes(to, edition));
+    return updates
+      .filter(({ to }) => to.congressId === edition.congressId && !supersedes(to, edition))
+      .map(withAllGroups);
   } catch {
     return [];
   }
@@ -23,17 +31,38 @@ export const loadUpdates = () => async (dispatch, getState) => {
   if (!selectUpdates(getState())) dispatch(updatesLoaded(updates));
 };
 
-const isEmptyUpdate = ({ sessions, talks }) =>
-  [sessions, talks].every((changes) => Object.values(countChanges(changes)).every((count) => count === 0));
-
-/** Resolves to whether there is anything to list. Another congress is a fresh start, not a list of changes. */
-export const recordUpdate = (before, after) => async (dispatch, getState) => {
-  const [from, to] = [editionOf(before), editionOf(after)];
-  const update = from.congressId === to.congressId && { from, to, ...diffPrograms(before, after) };
-  const updates = update ? [update, ...(selectUpdates(getState()) ?? (await readUpdates(from)))] : [];
-  const kept = updates.slice(0, KEPT_UPDATES);
-  dispatch(updatesLoaded(kept));
+const keepAndAnnounce = (updates, update) => (dispatch) => {
+  dispatch(updatesLoaded(updates));
+  const action = { label: i18n.t('updates.whatChanged'), run: () => dispatch(changesRequested()) };
+  dispatch(showToast({ text: i18n.t('updates.announced'), tone: 'success', ...(hasChanges(update) && { action }) }));
   // The program itself is already stored. Without room for the list, it lasts until the app closes.
-  await replaceDocument(DOCUMENT, JSON.stringify(kept)).catch(() => {});
-  return Boolean(update) && !isEmptyUpdate(update);
+  return replaceDocument(DOCUMENT, JSON.stringify(updates)).catch(() => {});
+};
+
+/** A version's program and its abstracts arrive apart, in either order, and each adds its `part` to one update. */
+const addToUpdate = (editions, part) => async (dispatch, getState) => {
+  await dispatch(loadUpdates());
+  const updates = selectUpdates(getState());
+  const begun = updates.find(({ to }) => to.publishedAt === editions.to.publishedAt);
+  const update = { ...NO_CHANGES, ...editions, ...begun, ...part };
+  const others = updates.filter((other) => other !== begun);
+  await dispatch(keepAndAnnounce([update, ...others].slice(0, KEPT_UPDATES), update));
+};
+
+/** Another congress is a fresh start, not a list of changes. */
+export function recordUpdate(before, after) {
+  const editions = { from: editionOf(before), to: editionOf(after) };
+  return editions.from.congressId === editions.to.congressId
+    ? addToUpdate(editions, { ...editions, ...diffPrograms(before, after) })
+    : keepAndAnnounce([], NO_CHANGES);
+}
+
+/**
+ * Only an unlocked device learns of a corrected abstract, by comparing the two sets that it holds, each as
+ * `selectAbstracts` gives it. The list names the talk and keeps none of the text, since it outlasts "Lock again".
+ */
+export const recordCorrectedAbstracts = (before, after) => async (dispatch, getState) => {
+  const abstracts = diffAbstracts(selectProgram(getState()), before.byTalk, after.byTalk);
+  if (abstracts.corrected.length > 0)
+    await dispatch(addToUpdate({ from: before.edition, to: after.edition }, { abstracts }));
 };

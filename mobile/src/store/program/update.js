@@ -1,26 +1,18 @@
 import { editionOf, supersedes } from '@congress/core/program/edition.js';
-import { createAction } from '@reduxjs/toolkit';
 import { fetchEdition, fetchSnapshot } from '../../api/program.js';
-import { i18n } from '../../locales/i18n.js';
 import { perStore } from '../../utils/perStore.js';
 import { cameToForeground, reconnected } from '../connection.js';
 import { listen } from '../listen.js';
 import { problemOf } from '../problems.js';
-import { showToast } from '../toasts.js';
 import { recordUpdate } from './changes.js';
 import { programOpened, selectSnapshot } from './slice.js';
 import { improvesOn, storeSnapshot } from './stored.js';
 
-/** The user asks to see "What changed". The store cannot navigate, so the app listens for this. */
-export const changesRequested = createAction('program/changesRequested');
-
 // `unsaved` is true while a browser shows a program that it had no room to keep.
 const workOf = perStore(() => ({ check: null, unsaved: false }));
 
-const announce = (hasChanges) => (dispatch) => {
-  const action = { label: i18n.t('updates.whatChanged'), run: () => dispatch(changesRequested()) };
-  dispatch(showToast({ text: i18n.t('updates.announced'), tone: 'success', ...(hasChanges && { action }) }));
-};
+/** False while a browser shows a program that it had no room to keep. */
+export const isProgramStored = () => (_, getState) => !workOf(getState).unsaved;
 
 const check = () => async (dispatch, getState) => {
   const work = workOf(getState);
@@ -43,7 +35,7 @@ const check = () => async (dispatch, getState) => {
   work.unsaved = !saved;
   dispatch(programOpened(snapshot));
   if (before && !supersedes(editionOf(snapshot), editionOf(before))) return 'current';
-  if (before) dispatch(announce(await dispatch(recordUpdate(before, snapshot))));
+  if (before) await dispatch(recordUpdate(before, snapshot));
   return 'updated';
 };
 

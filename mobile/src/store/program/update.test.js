@@ -1,3 +1,5 @@
+import { countEdits } from '@congress/core/program/diff.js';
+import { editionOf } from '@congress/core/program/edition.js';
 import { bundle, disk } from '../abstracts/testing/disk.js';
 import {
   callsTo,
@@ -12,6 +14,8 @@ import {
   world,
 } from '../abstracts/testing/world.js';
 import { selectDownloadProblem } from '../abstracts/slice.js';
+import { replaceDocument } from '../../platform/documents.js';
+import { lockAgain } from '../abstracts/unlock.js';
 import { cameToForeground } from '../connection.js';
 import { selectToast } from '../toasts.js';
 import { loadUpdates } from './changes.js';
@@ -42,6 +46,39 @@ test('a quiet check brings the program, its abstracts and what changed, all kept
     [3, ['new-in-3']],
     [2, ['new-in-2']],
   ]);
+});
+
+test('an unlocked device lists a corrected abstract with its update, and keeps none of the text there', async () => {
+  const corrected = async (app) => {
+    await app.run(loadUpdates());
+    return app.select(selectUpdates).map(({ to, abstracts }) => [to.version, abstracts.corrected.map(({ id }) => id)]);
+  };
+  const app = await openUnlocked();
+  world.server.publish(...edition(2));
+  await app.run(cameToForeground());
+  world.server.publish(edition(3)[0], edition(2)[1]);
+  await app.run(cameToForeground());
+  await app.run(lockAgain());
+  expect(disk.dump()).not.toContain('secret');
+  expect(await corrected(await restart())).toEqual([
+    [3, []],
+    [2, ['t1']],
+  ]);
+});
+
+test('a list of changes that release 1.2.1 stored opens, and takes a new update', async () => {
+  const none = { added: [], removed: [], withdrawn: [], moved: [] };
+  const to = editionOf(edition(1)[0]);
+  const moved = [{ type: 'session', id: 's1', start: '2027-07-17T09:00:00+09:00', newTime: true, newRoom: false }];
+  await replaceDocument('changes', JSON.stringify([{ from: to, to, sessions: { ...none, moved }, talks: none }]));
+  world.server.publish(...edition(2));
+  const [, stored] = (await openApp()).select(selectUpdates);
+  expect(stored).toMatchObject({
+    sessions: { moved, edited: [] },
+    rooms: { renamed: [] },
+    abstracts: { corrected: [] },
+  });
+  expect(countEdits(stored.sessions)).toEqual({});
 });
 
 test('a program that an earlier release stored is downloaded again, once and without a word', async () => {
