@@ -22,7 +22,7 @@ import { loadUpdates } from './changes.js';
 import { selectUpdates } from './changesSlice.js';
 import { selectSnapshot } from './slice.js';
 import { readStoredSnapshot, storeSnapshot } from './stored.js';
-import { checkForUpdate } from './update.js';
+import { checkForUpdate, isProgramStored } from './update.js';
 
 setUpWorld();
 
@@ -149,9 +149,10 @@ test("a browser's first visit shows a program that it has no room for, and store
   bundle.snapshot = null;
   disk.full = /./;
   const app = await openApp();
-  expect([app.version(), app.select(selectToast)]).toEqual([1, null]);
+  await app.run(checkForUpdate()); // Launch does so through import(), which Jest cannot run.
+  expect([app.version(), app.select(selectToast), app.dispatch(isProgramStored())]).toEqual([1, null, false]);
   disk.full = null;
-  await app.run(cameToForeground());
+  await app.run(checkForUpdate());
   expect((await restart()).version()).toBe(1);
 });
 
