@@ -4,7 +4,7 @@ import { createStandIn } from '@congress/core/testing/standIn/index.js';
 import { http } from '../../../api/client.js';
 import { launch } from '../../launch.js';
 import { selectSnapshot } from '../../program/slice.js';
-import { startProgramUpdates } from '../../program/update.js';
+import { checkForUpdate, startProgramUpdates } from '../../program/update.js';
 import { createStore } from '../../store.js';
 import { openUnlockSheet, selectUnlockSheet } from '../sheet.js';
 import { selectAbstracts } from '../slice.js';
@@ -86,7 +86,9 @@ export const callsTo = (path) => world.server.requests.filter((request) => reque
 export async function openApp() {
   const { dispatch, getState } = createStore();
   await dispatch(launch());
-  if (selectSnapshot(getState())) world.stops.push(dispatch(startAbstracts()), dispatch(startProgramUpdates()));
+  // Jest cannot run the import() by which a first visit's launch downloads the program.
+  if (!selectSnapshot(getState())) await dispatch(checkForUpdate());
+  world.stops.push(dispatch(startAbstracts()), dispatch(startProgramUpdates()));
   await pass();
   return {
     dispatch,
