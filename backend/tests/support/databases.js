@@ -7,9 +7,9 @@ const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
 export const DATABASE_KINDS = POSTGRES_URL ? ['sqlite', 'postgres'] : ['sqlite'];
 
-async function administer(statement) {
+export async function runSql(url, statement) {
   const { default: pg } = await import('pg');
-  const client = new pg.Client(POSTGRES_URL);
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
@@ -20,13 +20,13 @@ export async function createStorage(kind = 'sqlite') {
   const env = { CONGRESS_DATA_DIR: dataDir, DATABASE_URL: '' };
   const schema = kind === 'postgres' && `test_${randomUUID().replaceAll('-', '')}`;
   if (schema) {
-    await administer(`create schema ${schema}`);
+    await runSql(POSTGRES_URL, `create schema ${schema}`);
     const url = new URL(POSTGRES_URL);
     url.searchParams.set('options', `-c search_path=${schema}`);
     env.DATABASE_URL = url.href;
   }
   async function remove() {
-    if (schema) await administer(`drop schema ${schema} cascade`);
+    if (schema) await runSql(POSTGRES_URL, `drop schema ${schema} cascade`);
     await rm(dataDir, { recursive: true, force: true });
   }
   return { dataDir, env, remove };

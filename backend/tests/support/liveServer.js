@@ -4,9 +4,10 @@ import { callServer } from './http.js';
 
 /**
  * A real `congress serve` process on a free port with its own data, serving `workbook` or else the sample.
+ * `prepare(server)` runs before either, on the empty data.
  * `congress(args, {input})` runs a command on that data, and gives `{code, stdout, stderr}`.
  */
-export async function startLiveServer({ workbook, password, env: extraEnv, kind, bin, cwd } = {}) {
+export async function startLiveServer({ workbook, password, prepare, env: extraEnv, kind, bin, cwd } = {}) {
   const storage = await createStorage(kind);
   const env = { ...storage.env, ...extraEnv };
   const congress = (args, options) => runCommand(args, { env, bin, cwd, ...options });
@@ -50,6 +51,7 @@ export async function startLiveServer({ workbook, password, env: extraEnv, kind,
   };
 
   try {
+    await prepare?.(server);
     if (workbook) await publish(workbook);
     if (workbook && password) await succeed(['password', 'set'], { input: password });
     await server.start();
