@@ -1,7 +1,9 @@
 // Only Node's own modules: this runs before anything is installed.
 import { spawn } from 'node:child_process';
 import { createHash } from 'node:crypto';
+import { once } from 'node:events';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -39,6 +41,14 @@ export async function installPackages() {
   if (!installed)
     await step('Installing packages (a few minutes, once)', 'npm', ['ci', '--include=dev', '--no-audit', '--no-fund']);
   if (!installed || !existsSync(stamp)) writeFileSync(stamp, wanted);
+}
+
+export async function freePort() {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address();
+  await once(server.close(), 'close');
+  return port;
 }
 
 /** Runs a script's work, and ends with a plain message if it fails. */

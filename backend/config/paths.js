@@ -12,3 +12,6 @@ export const IS_CHECKOUT = existsSync(join(ROOT, 'mobile/src')) || existsSync(jo
 export const DEFAULT_DATA_DIR = IS_CHECKOUT ? join(ROOT, 'data') : join(homedir(), '.congress');
 export const WEB_BUILD_DIR = join(ROOT, 'mobile/dist');
 export const BUNDLED_PROGRAM_DIR = join(ROOT, 'mobile/assets/program');
+
+/** Every other address is the web app's. */
+export const isApiPath = (url) => /^\/(program|images|unlock|notices|auth|sync|account|admin|health)([/?]|$)/.test(url);

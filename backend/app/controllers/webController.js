@@ -1,11 +1,11 @@
 import { readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { isApiPath } from '../../config/paths.js';
 import { refusal } from '../middleware/errorReplies.js';
 import { allowInlineScripts } from '../middleware/pageHeaders.js';
 
 const PAGE = 'index.html';
 const HASHED = /^(_expo|assets)\//;
-const API = /^(program|images|unlock|notices|auth|sync|account|admin|health)(\/|$)/;
 const NO_BUILD = 'The API is running, but the web app has not been built. Run "npm run build", then reload.\n';
 
 async function isFile(dir, path) {
@@ -15,7 +15,7 @@ async function isFile(dir, path) {
 
 // An id may hold a dot, so only the first part of a path tells a missing file from an address of the app.
 function wantsPage(path, accept = '*/*') {
-  if (HASHED.test(path) || API.test(path)) return false;
+  if (HASHED.test(path) || isApiPath(`/${path}`)) return false;
   return accept.includes('text/html') || (accept === '*/*' && !path.split('/')[0].includes('.'));
 }
 

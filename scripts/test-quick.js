@@ -1,0 +1,12 @@
+// For each edit: the tests that start no server and draw no app, and ESLint on the files that changed.
+import { installPackages, main, step } from './shell.js';
+
+const run = (title, script, ...args) => step(title, 'npm', ['run', '--silent', script, '--', ...args]);
+
+await main(async () => {
+  await installPackages();
+  await Promise.all([
+    run('Lint', 'lint', '--cache', '--cache-location=node_modules/.cache/eslint/'),
+    run('Core tests', 'test:server', '--selectProjects=core', '--testPathIgnorePatterns=hermes'),
+  ]);
+});
