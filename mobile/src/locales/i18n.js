@@ -1,6 +1,8 @@
-import { createInstance } from 'i18next';
 import { systemLanguages } from '../platform/system.js';
 import { areas } from './areas.js';
+import { i18n } from './instance.js';
+
+export { i18n };
 
 export const LANGUAGES = ['ja', 'en'];
 
@@ -10,14 +12,8 @@ export const resolveLanguage = (setting) =>
 
 const textsIn = (language) => Object.fromEntries(Object.entries(areas).map(([name, area]) => [name, area[language]]));
 
-export const i18n = createInstance();
+for (const language of LANGUAGES) i18n.addResourceBundle(language, 'translation', textsIn(language));
+if (!i18n.language) i18n.changeLanguage(resolveLanguage('system'));
 
-i18n.init({
-  lng: resolveLanguage('system'),
-  fallbackLng: false,
-  resources: Object.fromEntries(LANGUAGES.map((language) => [language, { translation: textsIn(language) }])),
-  initAsync: false,
-  showSupportNotice: false,
-  // React never reads text as HTML.
-  interpolation: { escapeValue: false },
-});
+// In development, an edited text shows without a reload.
+module.hot?.accept();
