@@ -3,59 +3,46 @@ import { button, expect, test } from './support/test.js';
 
 const FIRST_BLOCK = '[data-testid^="block-"]';
 
-/** The device's copy of what the first frame needs. */
-const launchCopy = (page) =>
-  page.evaluate(
-    () =>
-      new Promise((resolve) => {
-        indexedDB.open('congress-1').onsuccess = ({ target }) => {
-          const read = target.result.transaction('documents').objectStore('documents').get('launch');
-          read.onsuccess = () => resolve(JSON.parse(read.result ?? null));
-        };
-      }),
-  );
-
-test('the first frame is in the chosen language before localStorage is read, and the stars follow', async ({
-  page,
-  sample,
-}) => {
+test("a launch's first timeline has the stars and the chosen language", async ({ page, sample }) => {
   await page.goto(`${sample.url}/more/settings`);
   await page.getByRole('radio', { name: '日本語' }).click();
-  await expect.poll(async () => (await launchCopy(page))?.settings.language).toBe('ja');
+  await expect(page.getByRole('tab', { name: '日程表' })).toBeVisible();
   const snapshot = await (await fetch(`${sample.url}/program/snapshot`)).json();
   await storeFolder(page, buildFolder(snapshot, { favorites: 1 }));
 
   await page.addInitScript((selector) => {
-    const storage = localStorage;
-    Object.defineProperty(window, 'localStorage', {
-      get() {
-        window.atFirstRead ??= document.querySelector(selector)?.ariaLabel ?? 'no block';
-        return storage;
-      },
-    });
+    new MutationObserver(() => {
+      window.asFirstDrawn ??= document.querySelector(selector)?.ariaLabel;
+    }).observe(document, { childList: true, subtree: true });
   }, FIRST_BLOCK);
-  await page.goto(`${sample.url}/timeline`);
+  // The later scripts read the whole folder, and would hide a launch that had not read the stars.
+  await page.route('**/lateParts-*.js', () => {});
+  await page.goto(`${sample.url}/timeline`, { waitUntil: 'commit' });
   await expect(page.locator(FIRST_BLOCK).first()).toHaveAccessibleName(/^開会式.*お気に入り/);
-  expect(await page.evaluate(() => window.atFirstRead)).toBe('開会式, 08:30–08:50, 第1会場');
+  expect(await page.evaluate(() => window.asFirstDrawn)).toMatch(/^開会式.*お気に入り/);
 });
 
-test('stored settings win over an outdated launch copy', async ({ page, sample }) => {
-  await page.goto(sample.url);
-  await expect.poll(async () => (await launchCopy(page))?.settings.language).toBe('system');
-  await page.evaluate(() => localStorage.setItem('congress-1/setting/language', '"ja"'));
-  await page.reload();
-  await expect(page.getByRole('tab', { name: '日程表' })).toBeVisible();
-  await expect.poll(async () => (await launchCopy(page)).settings.language).toBe('ja');
-});
-
-test('without an offline copy, only the fonts of what is shown take bandwidth', async ({ page, sample }) => {
+test('a device with a Japanese font of its own draws with that', async ({ page, sample }) => {
   const fonts = [];
   page.on('request', (request) => request.url().endsWith('.woff2') && fonts.push(request.url()));
   await page.goto(`${sample.url}/talks/SY1-1`);
-  await page.locator('.font-sample').first().waitFor({ state: 'attached' });
-  // Nothing marks the end of the background work.
-  await page.waitForTimeout(3000);
-  expect(fonts.length).toBeLessThan(30);
+  const hasFont = await page.evaluate(() =>
+    new FontFace('probe', 'local("NotoSansCJKjp-Regular")').load().then(Boolean, () => false),
+  );
+  test.skip(!hasFont, 'Noto Sans CJK JP is not installed');
+  await expect(page.getByText(/[ぁ-ん]/).last()).toBeVisible();
+  await expect.poll(() => fonts.join()).toContain('montserrat');
+  await page.evaluate(() => document.fonts.ready);
+  expect(fonts.filter((url) => url.includes('noto-sans-jp'))).toEqual([]);
+});
+
+test('a screen that was asked for without a signal opens once its script can be had', async ({ page, sample }) => {
+  await page.route('**/lateParts-*.js', (route) => route.abort());
+  await page.goto(`${sample.url}/more`);
+  await expect(button(page, 'Retry')).toBeVisible();
+  await page.unroute('**/lateParts-*.js');
+  await button(page, 'Retry').click();
+  await expect(page.getByRole('heading', { name: 'More' })).toBeVisible();
 });
 
 test('a link to a page of More has the More tab under it', async ({ page, sample }) => {

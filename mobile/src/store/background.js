@@ -1,7 +1,6 @@
 import { startAbstracts } from './abstracts/start.js';
 import { startAccount } from './account/start.js';
 import { startFolder } from './folder/start.js';
-import { startLaunchCopy } from './launchCopy.js';
 import { startNotices } from './notices/start.js';
 import { startOfflineCopy } from './offlineCopy/start.js';
 import { startProgramUpdates } from './program/update.js';
@@ -19,7 +18,6 @@ export const startBackgroundWork = () => (dispatch) => {
     startAccount,
     startSearch,
     startOfflineCopy,
-    startLaunchCopy,
   ];
   const stops = parts.map((start) => dispatch(start()));
   return () => stops.forEach((stop) => stop());

@@ -1,10 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { afterPaint } from '../platform/afterPaint.js';
-import { readLaunchCopy } from '../platform/launchCopy.js';
 import { loadSharedScript } from '../platform/scripts.js';
 import { restoreUnlock } from './abstracts/restore.js';
 import { restoreStars } from './folder/stars.js';
-import { applyLaunchCopy } from './launchCopy.js';
 import { programOpened, selectSnapshot } from './program/slice.js';
 import { readDeviceSnapshot } from './program/stored.js';
 import { loadSettings } from './settings.js';
@@ -26,25 +23,17 @@ async function downloadFirstProgram(dispatch) {
   await dispatch(checkForUpdate());
 }
 
-const readSmallValues = (dispatch) =>
-  Promise.allSettled([loadSettings(), restoreStars(), restoreUnlock()].map((read) => dispatch(read)));
-
 /** Only what the first timeline needs. Everything else starts after it is drawn: see background.js. */
 export const launch = () => async (dispatch, getState) => {
-  const [snapshot, copy] = await Promise.all([readDeviceSnapshot(), readLaunchCopy()]);
+  const [snapshot] = await Promise.all([readDeviceSnapshot(), dispatch(loadSettings())]);
   if (snapshot) {
     dispatch(programOpened(snapshot));
   } else {
-    await dispatch(loadSettings());
     dispatch(stageChanged('downloading'));
     await downloadFirstProgram(dispatch).catch(() => {});
     if (!selectSnapshot(getState())) return dispatch(stageChanged('failed'));
   }
-  if (snapshot && copy) {
-    dispatch(applyLaunchCopy(copy));
-    afterPaint(() => readSmallValues(dispatch));
-  } else {
-    await readSmallValues(dispatch);
-  }
+  // The timeline is of use without either, and the background work reads both again.
+  await Promise.allSettled([dispatch(restoreStars()), dispatch(restoreUnlock())]);
   return dispatch(stageChanged('done'));
 };

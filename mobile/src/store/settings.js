@@ -14,8 +14,7 @@ export const settingsSlice = createSlice({
   reducers: { settingsChanged: (state, { payload }) => ({ ...state, ...payload }) },
 });
 
-export const { settingsChanged } = settingsSlice.actions;
-export const selectSettings = settingsSlice.selectSlice;
+const { settingsChanged } = settingsSlice.actions;
 
 /** Undefined for a setting that was never changed. */
 export const selectSetting = (state, name) => settingsSlice.selectSlice(state)[name];
