@@ -13,6 +13,11 @@
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
     <style>
+      /* Android finds a system font by its PostScript name, and not by its family's. */
+      @font-face {
+        font-family: 'Android Japanese';
+        src: local('NotoSansCJKjp-Regular');
+      }
       html,
       body,
       #root {
@@ -23,7 +28,10 @@
         background: var(--page);
         overscroll-behavior: none;
         line-break: strict;
-        font-family: 'Montserrat Variable', 'Noto Sans CJK JP', 'Noto Sans JP Variable', sans-serif;
+        /* Each system's own Japanese font, by name so that English pages keep Japanese shapes. Ours is the last resort. */
+        font-family:
+          'Montserrat Variable', 'Hiragino Sans', 'Noto Sans CJK JP', 'Android Japanese', 'Noto Sans JP',
+          'Yu Gothic UI', 'Noto Sans JP Variable', sans-serif;
       }
       #root {
         display: flex;
