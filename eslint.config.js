@@ -51,6 +51,10 @@ const appSyntax = [
     message: 'NativeWind drops a function style on phones. Use active: classes.',
   },
   {
+    selector: "ImportDeclaration[source.value='react-native'] > ImportSpecifier[local.name=/^(View|Text|ScrollView)$/]",
+    message: "Import it from components/common. For a ref or a gesture, import React Native's View as NativeView.",
+  },
+  {
     selector: "ImportDeclaration[source.value='react-native'] > ImportSpecifier[imported.name='Alert']",
     message: 'Alert does nothing on the web. Use ConfirmDialog.',
   },

@@ -3,7 +3,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 const SOURCE = path.join(__dirname, 'src');
-const PLAIN = path.join(SOURCE, 'components/web');
 
 const config = getDefaultConfig(__dirname);
 
@@ -28,11 +27,6 @@ config.resolver.resolveRequest = (context, name, platform) => {
   }
   if (platform === 'web' && /^(nativewind|react-native-css-interop)(\/jsx-runtime)?$/.test(name)) {
     return { type: 'sourceFile', filePath: path.join(SOURCE, 'styles/classNameRuntime.web.js') };
-  }
-  // The app's own views are plain elements where they can be: see src/components/web/domProps.js.
-  const plain = /^react-native-web\/dist\/exports\/(View|Text|ScrollView)$/.exec(name)?.[1];
-  if (plain && context.originModulePath.startsWith(SOURCE) && !context.originModulePath.startsWith(PLAIN)) {
-    return { type: 'sourceFile', filePath: path.join(PLAIN, `${plain}.js`) };
   }
   // Redux Toolkit both imports and re-exports Immer, and Metro would give it a copy for each.
   if (name === 'immer') return context.resolveRequest({ ...context, isESMImport: false }, name, platform);

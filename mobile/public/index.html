@@ -46,7 +46,7 @@
       nav :focus-visible {
         outline-color: var(--bar-active);
       }
-      /* React Native's defaults, for src/components/web. :where() lets any class override them. */
+      /* React Native's defaults, for components/common/views.web.js. :where() lets any class override them. */
       :where(.view) {
         position: relative;
         z-index: 0;

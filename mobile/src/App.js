@@ -1,9 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { Provider, useSelector } from 'react-redux';
 import { ErrorBoundary } from './components/common/ErrorBoundary.js';
+import { View } from './components/common/views.js';
 import { PaletteContext } from './hooks/useColors.js';
 import { LocaleContext, createLocale } from './hooks/useLocale.js';
 import { i18n } from './locales/i18n.js';

@@ -5,9 +5,9 @@ import {
   getFocusedRouteNameFromRoute,
 } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { AboveKeyboard } from '../components/common/AboveKeyboard.js';
 import { ErrorBoundary } from '../components/common/ErrorBoundary.js';
+import { View } from '../components/common/views.js';
 import { useColors } from '../hooks/useColors.js';
 import { afterPaint } from '../platform/afterPaint.js';
 import { loadFonts } from '../platform/appCache.js';

@@ -1,7 +1,8 @@
 import { memo } from 'react';
-import { Text as NativeText, View, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Icon } from '../components/common/Icon.js';
 import { Touchable } from '../components/common/Touchable.js';
+import { BareText, View } from '../components/common/views.js';
 import { useColors } from '../hooks/useColors.js';
 import { useLocale } from '../hooks/useLocale.js';
 import { useInsets } from '../platform/safeArea.js';
@@ -45,13 +46,13 @@ export const TabBar = memo(function TabBar({ current, onSelect }) {
                 <Icon name={chosen ? icon : `${icon}-outline`} size={24} color={color} />
                 {name === 'More' && <UnreadBadge />}
               </View>
-              <NativeText
+              <BareText
                 allowFontScaling={false}
                 numberOfLines={1}
                 style={{ ...fontFor(label), color, fontSize, fontWeight: '600' }}
               >
                 {label}
-              </NativeText>
+              </BareText>
             </Touchable>
           );
         })}

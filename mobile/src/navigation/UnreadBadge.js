@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { CountBadge } from '../components/common/CountBadge.js';
+import { View } from '../components/common/views.js';
 import { selectUnreadCount } from '../store/notices/selectors.js';
 
 export const UnreadBadge = () => (

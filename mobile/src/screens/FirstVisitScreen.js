@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Failure } from '../components/common/Failure.js';
 import { Skeleton } from '../components/common/Skeleton.js';
+import { View } from '../components/common/views.js';
 import { launch } from '../store/launch.js';
 
 /** A browser has no program until its first download ends. */

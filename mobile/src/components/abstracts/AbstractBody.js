@@ -2,12 +2,12 @@ import { plainText } from '@congress/core/text/markup.js';
 import { matchRanges, queryWords } from '@congress/core/text/match.js';
 import { splitSections } from '@congress/core/text/sections.js';
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { browserFontScale } from '../../platform/system.js';
 import { selectTextSize, TEXT_SCALES } from '../../store/abstracts/textSize.js';
 import { textSizes } from '../../styles/type.js';
 import { RichText } from '../common/RichText.js';
+import { View } from '../common/views.js';
 
 const BODY_SIZE = textSizes.base.size;
 // Long lines of kanji need more room than the app's labels.

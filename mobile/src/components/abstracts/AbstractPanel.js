@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
 import { selectAbstracts, selectIsUnlocked } from '../../store/abstracts/slice.js';
@@ -6,6 +5,7 @@ import { Card } from '../common/Card.js';
 import { Section } from '../common/Section.js';
 import { Skeleton } from '../common/Skeleton.js';
 import { Text } from '../common/Text.js';
+import { View } from '../common/views.js';
 import { AbstractReader } from './AbstractReader.js';
 import { DownloadStatus } from './DownloadStatus.js';
 import { LockPanel } from './LockPanel.js';

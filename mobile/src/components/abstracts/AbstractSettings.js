@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
 import { openUnlockSheet } from '../../store/abstracts/sheet.js';
@@ -10,6 +9,7 @@ import { Card } from '../common/Card.js';
 import { ConfirmDialog } from '../common/ConfirmDialog.js';
 import { Section } from '../common/Section.js';
 import { Text } from '../common/Text.js';
+import { View } from '../common/views.js';
 import { AbstractBody } from './AbstractBody.js';
 import { DownloadStatus } from './DownloadStatus.js';
 import { TextSizeSlider } from './TextSizeSlider.js';

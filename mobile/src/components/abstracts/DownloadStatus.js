@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
 import { refreshAbstracts } from '../../store/abstracts/refresh.js';
@@ -8,6 +7,7 @@ import { Button } from '../common/Button.js';
 import { Message } from '../common/Message.js';
 import { ProgressBar } from '../common/ProgressBar.js';
 import { Text } from '../common/Text.js';
+import { View } from '../common/views.js';
 
 export function DownloadProgress({ fraction }) {
   const { t } = useLocale();

@@ -1,10 +1,10 @@
-import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
 import { openUnlockSheet } from '../../store/abstracts/sheet.js';
 import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
+import { View } from '../common/views.js';
 
 export function LockPanel() {
   const { t } = useLocale();

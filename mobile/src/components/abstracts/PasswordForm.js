@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useIsCramped } from '../../hooks/useIsCramped.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -15,6 +14,7 @@ import { IconButton } from '../common/IconButton.js';
 import { Message } from '../common/Message.js';
 import { Text } from '../common/Text.js';
 import { TextField } from '../common/TextField.js';
+import { View } from '../common/views.js';
 
 // These are about what was typed, and stand beside the field. The others are about the way to the server.
 const FIELD_PROBLEMS = ['incorrect', 'empty'];

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -6,6 +5,7 @@ import { changeTextSize, selectTextSize, TEXT_SCALES } from '../../store/abstrac
 import { Slider } from '../common/Slider.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
+import { View } from '../common/views.js';
 
 const SIZES = Object.keys(TEXT_SCALES);
 // Each label stands under its stop.

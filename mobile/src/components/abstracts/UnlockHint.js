@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
@@ -9,6 +8,7 @@ import { Icon } from '../common/Icon.js';
 import { IconButton } from '../common/IconButton.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
+import { View } from '../common/views.js';
 
 // Holds a congress id, so that the next congress gets its hint.
 const DISMISSED = 'unlockHintDismissedFor';

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Text } from './Text.js';
+import { View } from './views.js';
 
 const GROUNDS = { warning: 'bg-warning-tint', danger: 'bg-danger-tint', soft: 'bg-sunken' };
 

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import {
   ActivityIndicator as PaperActivityIndicator,
   TouchableRipple as PaperTouchableRipple,
@@ -7,6 +6,7 @@ import { useColors } from '../../hooks/useColors.js';
 import { radii } from '../../styles/spacing.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
+import { View } from './views.js';
 
 const KINDS = {
   primary: { ground: 'brand', tone: 'on-brand' },

@@ -1,5 +1,5 @@
 import { Children } from 'react';
-import { View } from 'react-native';
+import { View } from './views.js';
 
 /** Buttons side by side, wrapping as needed, that fill each line. */
 export function ButtonRow({ children }) {

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { cardShadow } from '../../styles/spacing.js';
 import { Touchable } from './Touchable.js';
+import { View } from './views.js';
 
 /** A white card. `flush` leaves out the padding, for rows that bring their own. */
 export function Card({ flush = false, className = '', ...props }) {

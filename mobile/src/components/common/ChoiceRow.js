@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { Choice } from './Choice.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
+import { View } from './views.js';
 
 const ICONS = { radio: ['radio-button-off', 'radio-button-on'], checkbox: ['square-outline', 'checkbox'] };
 

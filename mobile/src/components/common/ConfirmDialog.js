@@ -1,8 +1,8 @@
-import { ScrollView, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { Button } from './Button.js';
 import { Overlay } from './Overlay.js';
 import { Text } from './Text.js';
+import { ScrollView, View } from './views.js';
 
 /** A question. `actions` are Buttons' props, and Cancel comes after them. Every answer closes it. */
 export function ConfirmDialog({ title, message, actions, onClose }) {

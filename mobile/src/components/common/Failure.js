@@ -1,7 +1,7 @@
-import { ScrollView } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { EmptyState } from './EmptyState.js';
 import { Pill } from './Pill.js';
+import { ScrollView } from './views.js';
 
 /** Takes the place of a screen that cannot be shown. `reason` names its texts in locales/shell.js. */
 export function Failure({ reason = 'failed', onRetry }) {

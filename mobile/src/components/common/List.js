@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { View } from './views.js';
 
 const FREE_POSITION = { disabled: true };
 

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
+import { View } from './views.js';
 
 const LOOKS = {
   info: { ground: 'bg-brand-tint', tone: 'brand', icon: 'information-circle' },

@@ -1,10 +1,10 @@
 import { MINUTE } from '@congress/core/time/clock.js';
-import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
+import { View } from './views.js';
 
 function describeAge(t, minutes) {
   if (minutes < 60) return t('shell.age.minutes', { count: Math.max(1, minutes) });

@@ -1,5 +1,6 @@
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useInsets } from '../../platform/safeArea.js';
+import { View } from './views.js';
 
 /** The dimmed layer under a sheet or a dialog. Tapping it, Escape and Android's Back all close it. */
 export function Overlay({ title, centered, onClose, children }) {

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+import { View } from './views.js';
 
 /** A checkbox when `selected` is given, else a button. The touch target is taller than the pill. */
 export function Pill({

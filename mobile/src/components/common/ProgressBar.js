@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { ProgressBar as PaperProgressBar } from 'react-native-paper';
 import { radii } from '../../styles/spacing.js';
+import { View } from './views.js';
 
 // Otherwise a bar in a list would fill anew each time it is scrolled into view.
 const STILL = { animation: { scale: 0 } };

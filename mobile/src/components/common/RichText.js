@@ -1,8 +1,9 @@
 import { markRuns, parseMarkup } from '@congress/core/text/markup.js';
-import { Platform, Text as NativeText } from 'react-native';
+import { Platform } from 'react-native';
 import { useColors } from '../../hooks/useColors.js';
 import { textSizes } from '../../styles/type.js';
 import { Text } from './Text.js';
+import { BareText } from './views.js';
 
 const RAISED = { from: '0123456789+-=(),n', to: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁼⁽⁾˒ⁿ' };
 
@@ -33,7 +34,7 @@ export function RichText({ source, ranges, runs = parseMarkup(source), ...props 
         isPlain(run) ? (
           run.text
         ) : (
-          <NativeText
+          <BareText
             key={index}
             testID={run.hit ? 'hit' : undefined}
             style={[
@@ -45,7 +46,7 @@ export function RichText({ source, ranges, runs = parseMarkup(source), ...props 
             ]}
           >
             {run.sup && Platform.OS !== 'web' ? raise(run.text) : run.text}
-          </NativeText>
+          </BareText>
         ),
       )}
     </Text>

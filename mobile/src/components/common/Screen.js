@@ -1,6 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -10,6 +9,7 @@ import { selectIsOffline } from '../../store/connection.js';
 import { IconButton } from './IconButton.js';
 import { OfflineBanner } from './OfflineBanner.js';
 import { Text } from './Text.js';
+import { View } from './views.js';
 
 /** Every screen's frame. A tab has no `back`. `pageTitle` names the browser's tab, where it differs from `title`. */
 export function Screen({ title, pageTitle = title, subtitle, actions, back = true, children }) {

@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View } from './views.js';
 
 /** A scrolling column no wider than is good to read. */
 export function ScrollPage({ children, ...props }) {

@@ -1,9 +1,9 @@
 import { useImperativeHandle, useRef, useState } from 'react';
-import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
 import { Input } from './Input.js';
+import { View } from './views.js';
 
 /** A rounded Input with a button that clears it. `label` is also its placeholder. */
 export function SearchField({ label, onChangeText, ref, ...props }) {

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Text } from './Text.js';
+import { View } from './views.js';
 
 export function Section({ title, children }) {
   return (

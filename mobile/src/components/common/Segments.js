@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { useColors } from '../../hooks/useColors.js';
 import { radii } from '../../styles/spacing.js';
 import { Choice } from './Choice.js';
 import { Text } from './Text.js';
+import { View } from './views.js';
 
 /** One choice out of a few, side by side. They wrap when the text is large, where Paper's SegmentedButtons cut it. */
 export function Segments({ label, options, value, onChange }) {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, ScrollView, View, useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { Divider as PaperDivider } from 'react-native-paper';
 import { useIsCramped } from '../../hooks/useIsCramped.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -10,6 +10,7 @@ import { ButtonRow } from './ButtonRow.js';
 import { IconButton } from './IconButton.js';
 import { Overlay } from './Overlay.js';
 import { Text } from './Text.js';
+import { ScrollView, View } from './views.js';
 
 /** Asked in the footer, since a dialog over a sheet would hide what it is about. */
 function DiscardQuestion({ onDiscard, onCancel }) {

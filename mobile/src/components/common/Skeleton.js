@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
+import { View } from './views.js';
 
 /** Grey bars where text is on its way. */
 export function Skeleton() {

@@ -1,6 +1,6 @@
 import { Children, createContext, isValidElement, useContext } from 'react';
-import { Text as NativeText } from 'react-native';
 import { fontFor } from '../../styles/fonts.js';
+import { BareText } from './views.js';
 
 // Tailwind finds only class names that are written out whole.
 const SIZES = {
@@ -48,13 +48,13 @@ export function Text({ size, weight, tone, heading, className = '', style, child
   const inPieces = typeof children === 'object' && !nested;
   if (heading) Object.assign(props, { role: 'heading', 'aria-level': heading === true ? 2 : heading });
   return (
-    <NativeText
+    <BareText
       key={inPieces ? outlineOf(children) : undefined}
       className={`${look} ${className}`}
       style={font ? [font, style] : style}
       {...props}
     >
       {inPieces ? <InsideText value={true}>{children}</InsideText> : children}
-    </NativeText>
+    </BareText>
   );
 }

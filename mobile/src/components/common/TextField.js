@@ -1,8 +1,8 @@
 import { lengthOf } from '@congress/core/folder/records.js';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Input } from './Input.js';
 import { Text } from './Text.js';
+import { View } from './views.js';
 
 /** A labelled Input with its error or hint. `limit` shows a counter, and never cuts what is typed. */
 export function TextField({ label, error, hint, limit, trailing, onChangeText, ...props }) {

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Snackbar as PaperSnackbar } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -9,6 +9,7 @@ import { dialogWidth, spacing } from '../../styles/spacing.js';
 import { Button } from './Button.js';
 import { IconButton } from './IconButton.js';
 import { Message } from './Message.js';
+import { View } from './views.js';
 
 const styles = StyleSheet.create({
   place: { maxWidth: dialogWidth, alignSelf: 'center', paddingHorizontal: spacing[1] },

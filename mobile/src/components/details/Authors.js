@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { Text } from '../common/Text.js';
+import { View } from '../common/views.js';
 import { talkAffiliation } from './affiliations.js';
 import { PersonLink } from './PersonLink.js';
 

@@ -1,7 +1,6 @@
 import { formatSpan, clockOf } from '@congress/core/time/clock.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { useStarred } from '../../hooks/useStarred.js';
@@ -10,6 +9,7 @@ import { Icon } from '../common/Icon.js';
 import { RichText } from '../common/RichText.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
+import { View } from '../common/views.js';
 import { authorAffiliations } from './affiliations.js';
 import { PersonLink } from './PersonLink.js';
 

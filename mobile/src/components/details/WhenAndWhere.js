@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
+import { View } from '../common/views.js';
 
 const ROW = 'flex-row items-center gap-2';
 

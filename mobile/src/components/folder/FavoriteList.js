@@ -1,6 +1,5 @@
 import { groupByDay, groupByTag } from '@congress/core/folder/views.js';
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useIsCramped } from '../../hooks/useIsCramped.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -11,6 +10,7 @@ import { EmptyState } from '../common/EmptyState.js';
 import { List } from '../common/List.js';
 import { Pill } from '../common/Pill.js';
 import { Text } from '../common/Text.js';
+import { View } from '../common/views.js';
 import { FavoriteRow } from './FavoriteRow.js';
 import { TagName } from './TagName.js';
 

@@ -1,6 +1,5 @@
 import { isUpdated } from '@congress/core/folder/targets.js';
 import { resolveTarget } from '@congress/core/program/lookups.js';
-import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
@@ -8,6 +7,7 @@ import { unstar } from '../../store/folder/favorites.js';
 import { Badge } from '../common/Badge.js';
 import { Card } from '../common/Card.js';
 import { IconButton } from '../common/IconButton.js';
+import { View } from '../common/views.js';
 import { TargetRow } from '../program/TargetRow.js';
 import { TagName } from './TagName.js';
 import { TargetSummary } from './TargetSummary.js';

@@ -1,6 +1,5 @@
 import { MAX_NOTE_LENGTH } from '@congress/core/folder/records.js';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useNoteDraft } from '../../hooks/useNoteDraft.js';
 import { Button } from '../common/Button.js';
@@ -9,6 +8,7 @@ import { IconButton } from '../common/IconButton.js';
 import { Input } from '../common/Input.js';
 import { Message } from '../common/Message.js';
 import { Text } from '../common/Text.js';
+import { ScrollView, View } from '../common/views.js';
 import { TargetLink } from './TargetLink.js';
 
 /** `note` needs only `id`, `targetType` and `targetId`: a new note is stored once it has text. */

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useOpenNote } from '../../hooks/useOpenNote.js';
@@ -6,6 +5,7 @@ import { selectNotes } from '../../store/folder/selectors.js';
 import { Button } from '../common/Button.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { List } from '../common/List.js';
+import { View } from '../common/views.js';
 import { NoteCard } from './NoteCard.js';
 
 const renderNote = ({ item }) => (

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -10,6 +9,7 @@ import { Button } from '../common/Button.js';
 import { ChoiceRow } from '../common/ChoiceRow.js';
 import { Sheet } from '../common/Sheet.js';
 import { TextField } from '../common/TextField.js';
+import { View } from '../common/views.js';
 
 /** Renames and recolors `tag`, or without one creates a tag. */
 export function TagEditor({ tag, onClose }) {

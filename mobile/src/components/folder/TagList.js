@@ -1,6 +1,5 @@
 import { MAX_TAGS } from '@congress/core/folder/records.js';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
 import { selectTags } from '../../store/folder/selectors.js';
@@ -12,6 +11,7 @@ import { EmptyState } from '../common/EmptyState.js';
 import { IconButton } from '../common/IconButton.js';
 import { ScrollPage } from '../common/ScrollPage.js';
 import { Text } from '../common/Text.js';
+import { View } from '../common/views.js';
 import { TagEditor } from './TagEditor.js';
 import { TagName } from './TagName.js';
 

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { Text } from '../common/Text.js';
+import { View } from '../common/views.js';
 
 /** A tag's dot and name. Other props go to the text. */
 export function TagName({ tag, ...textProps }) {

@@ -1,6 +1,5 @@
 import { liveTagIds } from '@congress/core/folder/records.js';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useTagForm } from '../../hooks/useTagForm.js';
@@ -13,6 +12,7 @@ import { IconButton } from '../common/IconButton.js';
 import { Sheet } from '../common/Sheet.js';
 import { Text } from '../common/Text.js';
 import { TextField } from '../common/TextField.js';
+import { View } from '../common/views.js';
 
 /** Each choice is stored at once. Only a name that is still being typed can be lost by closing. */
 export function TagPicker({ favorite, onClose }) {

@@ -2,7 +2,6 @@ import { favoriteId } from '@congress/core/folder/edits.js';
 import { isUpdated } from '@congress/core/folder/targets.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useOpenNote } from '../../hooks/useOpenNote.js';
@@ -16,6 +15,7 @@ import { Badge } from '../common/Badge.js';
 import { Button } from '../common/Button.js';
 import { ButtonRow } from '../common/ButtonRow.js';
 import { Text } from '../common/Text.js';
+import { View } from '../common/views.js';
 import { NoteCard } from './NoteCard.js';
 import { TagPicker } from './TagPicker.js';
 

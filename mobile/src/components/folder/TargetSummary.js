@@ -1,10 +1,10 @@
 import { presentTarget } from '@congress/core/folder/targets.js';
-import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { Badge } from '../common/Badge.js';
 import { RichText } from '../common/RichText.js';
 import { Text } from '../common/Text.js';
+import { View } from '../common/views.js';
 
 /** The title and time of the session or talk that a favorite or a note points at, greyed if the program has lost it. */
 export function TargetSummary({ record }) {

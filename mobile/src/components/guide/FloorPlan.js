@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { useImageSource } from '../../hooks/useImageSource.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
+import { View } from '../common/views.js';
 import { Hotspots } from './Hotspots.js';
 import { LateMap } from './LateMap.js';
 import { stageFor } from './mapView.js';

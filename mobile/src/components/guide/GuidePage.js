@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { useImageSource } from '../../hooks/useImageSource.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { Card } from '../common/Card.js';
 import { Text } from '../common/Text.js';
+import { View } from '../common/views.js';
 import { ProgramImage } from './ProgramImage.js';
 
 // Guide text is plain. Japanese notices mark a heading with these brackets, on a line of its own.

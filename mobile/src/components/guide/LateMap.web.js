@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
 import { afterPaint } from '../../platform/afterPaint.js';
+import { View } from '../common/views.js';
 import { WHOLE_MAP, transformOf, viewOf } from './mapView.js';
 import { MapWindow, PANE } from './MapWindow.js';
 

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View as NativeView } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { IconButton } from '../common/IconButton.js';
+import { View } from '../common/views.js';
 import { ZOOM_STEP } from './mapView.js';
 
 // The buttons have a strip of their own, so that they never cover a room.
@@ -17,9 +18,9 @@ export function MapWindow({ ref, frame, label, controls, children }) {
   );
   return (
     <View style={StyleSheet.absoluteFill}>
-      <View ref={ref} accessible role="img" aria-label={label} tabIndex={0} style={frame}>
+      <NativeView ref={ref} accessible role="img" aria-label={label} tabIndex={0} style={frame}>
         {children}
-      </View>
+      </NativeView>
       <View className="flex-1 flex-row items-center justify-center gap-4">
         {button('remove', 'program.zoomOut', () => controls.zoom(1 / ZOOM_STEP))}
         {button('scan-outline', 'guide.showAll', () => controls.reset())}

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { Image, Platform, View } from 'react-native';
+import { Image, Platform } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { Message } from '../common/Message.js';
+import { View } from '../common/views.js';
 
 const FILL = { width: '100%', height: '100%' };
 

@@ -1,10 +1,10 @@
-import { ScrollView, View } from 'react-native';
 import { useIsCramped } from '../../hooks/useIsCramped.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { Button } from '../common/Button.js';
 import { IconButton } from '../common/IconButton.js';
 import { Pill } from '../common/Pill.js';
 import { Text } from '../common/Text.js';
+import { ScrollView, View } from '../common/views.js';
 
 /** A floor's rooms under its map. Where height is short they take one line, and leave the rest to the map. */
 export function RoomPicker({ rooms, selected, onSelect, onOpenSessions }) {

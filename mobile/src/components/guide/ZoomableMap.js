@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { View } from 'react-native';
+import { View as NativeView } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { MapWindow, PANE } from './MapWindow.js';
@@ -19,11 +19,11 @@ export function ZoomableMap({ stage, label, rooms, selected, onSelect, children 
     <GestureHandlerRootView>
       <MapWindow ref={frameRef} frame={stage.frame} label={label} controls={controls}>
         <GestureDetector gesture={gesture}>
-          <View collapsable={false} style={PANE}>
+          <NativeView collapsable={false} style={PANE}>
             <Animated.View testID="map" style={[stage.map, style]}>
               {children}
             </Animated.View>
-          </View>
+          </NativeView>
         </GestureDetector>
       </MapWindow>
     </GestureHandlerRootView>

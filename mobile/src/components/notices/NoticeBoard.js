@@ -1,7 +1,6 @@
 import { mayPost } from '@congress/core/notices/notices.js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useBusy } from '../../hooks/useBusy.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -12,6 +11,7 @@ import { EmptyState } from '../common/EmptyState.js';
 import { IconButton } from '../common/IconButton.js';
 import { List } from '../common/List.js';
 import { Screen } from '../common/Screen.js';
+import { View } from '../common/views.js';
 import { NoticeCard } from './NoticeCard.js';
 
 const renderNotice = ({ item }) => (

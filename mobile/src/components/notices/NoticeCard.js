@@ -1,7 +1,6 @@
 import { mayEdit, mayWithdraw } from '@congress/core/notices/notices.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useEventTime } from '../../hooks/useEventTime.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -14,6 +13,7 @@ import { Card } from '../common/Card.js';
 import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
+import { View } from '../common/views.js';
 import { WithdrawButton } from './WithdrawButton.js';
 
 /** Tapping a notice shows all of it and marks it read. */

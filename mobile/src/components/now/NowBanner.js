@@ -1,13 +1,13 @@
 import { whatsOn } from '@congress/core/now/whatsOn.js';
 import { clockOf, congressTime, dayOf } from '@congress/core/time/clock.js';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
+import { View } from '../common/views.js';
 
 function message(program, now, t) {
   const { phase, running, next } = whatsOn(program, now);

@@ -2,7 +2,6 @@ import { talksAt } from '@congress/core/now/whatsOn.js';
 import { resolveTarget } from '@congress/core/program/lookups.js';
 import { clockOf } from '@congress/core/time/clock.js';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { Icon } from '../common/Icon.js';
@@ -10,6 +9,7 @@ import { ProgressBar } from '../common/ProgressBar.js';
 import { RichText } from '../common/RichText.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
+import { View } from '../common/views.js';
 import { TargetRow } from '../program/TargetRow.js';
 import { lengthUntil } from './lengthUntil.js';
 

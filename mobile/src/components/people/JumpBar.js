@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useFontScale } from '../../hooks/useFontScale.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { readingWidth, spacing } from '../../styles/spacing.js';
@@ -7,6 +7,7 @@ import { Pill } from '../common/Pill.js';
 import { Sheet } from '../common/Sheet.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
+import { View } from '../common/views.js';
 import { groupLabels } from './groupLabels.js';
 
 const TOUCH_TARGET = spacing[11];

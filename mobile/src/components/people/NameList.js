@@ -1,12 +1,12 @@
 import { nameGroups, nameRows } from '@congress/core/people/nameIndex.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useLayoutEffect, useMemo, useRef } from 'react';
-import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { List } from '../common/List.js';
 import { Text } from '../common/Text.js';
+import { View } from '../common/views.js';
 import { groupLabels } from './groupLabels.js';
 import { JumpBar } from './JumpBar.js';
 import { NameRow } from './NameRow.js';

@@ -1,8 +1,8 @@
 import { resultCard } from '@congress/core/search/cards.js';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { RichText } from '../common/RichText.js';
 import { Touchable } from '../common/Touchable.js';
+import { View } from '../common/views.js';
 
 export const NameRow = memo(function NameRow({ id, context, onOpen }) {
   const { title, alias, byline, excerpts } = resultCard('person', id, context);

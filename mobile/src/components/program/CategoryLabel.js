@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { useColors } from '../../hooks/useColors.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { categoryColors } from '../../styles/categoryColors.js';
 import { Text } from '../common/Text.js';
+import { View } from '../common/views.js';
 
 export function CategoryLabel({ category }) {
   const { text } = useLocale();

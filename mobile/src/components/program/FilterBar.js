@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { ScrollView, View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { Pill } from '../common/Pill.js';
+import { ScrollView, View } from '../common/views.js';
 
 /** A row shows this many pills and the chosen ones. The sheet behind its first pill holds them all. */
 const PILLS_IN_ROW = 12;

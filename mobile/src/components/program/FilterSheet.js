@@ -1,7 +1,6 @@
 import { fold } from '@congress/core/text/fold.js';
 import { queryWords } from '@congress/core/text/match.js';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { Button } from '../common/Button.js';
 import { ChoiceRow } from '../common/ChoiceRow.js';
@@ -9,6 +8,7 @@ import { EmptyState } from '../common/EmptyState.js';
 import { List } from '../common/List.js';
 import { SearchField } from '../common/SearchField.js';
 import { Sheet } from '../common/Sheet.js';
+import { View } from '../common/views.js';
 
 const FEW = 12;
 

@@ -3,7 +3,6 @@ import { plainText } from '@congress/core/text/markup.js';
 import { clockOf, formatSpan } from '@congress/core/time/clock.js';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { useStarred } from '../../hooks/useStarred.js';
@@ -12,6 +11,7 @@ import { Icon } from '../common/Icon.js';
 import { List } from '../common/List.js';
 import { RichText } from '../common/RichText.js';
 import { Text } from '../common/Text.js';
+import { View } from '../common/views.js';
 import { CategoryLabel } from './CategoryLabel.js';
 
 const TimeHeading = memo(function TimeHeading({ start }) {

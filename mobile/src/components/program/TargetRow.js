@@ -1,6 +1,5 @@
 import { plainText } from '@congress/core/text/markup.js';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { useStarred } from '../../hooks/useStarred.js';
@@ -8,6 +7,7 @@ import { Card } from '../common/Card.js';
 import { Icon } from '../common/Icon.js';
 import { RichText } from '../common/RichText.js';
 import { Text } from '../common/Text.js';
+import { View } from '../common/views.js';
 import { CategoryLabel } from './CategoryLabel.js';
 
 /**

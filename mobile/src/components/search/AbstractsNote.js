@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
 import { openUnlockSheet } from '../../store/abstracts/sheet.js';
 import { Button } from '../common/Button.js';
 import { Message } from '../common/Message.js';
+import { View } from '../common/views.js';
 
 /** Says that abstracts were not searched, and why: `gap` is from useSearch. */
 export const AbstractsNote = memo(function AbstractsNote({ gap }) {

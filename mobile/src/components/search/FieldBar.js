@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { SearchField } from '../common/SearchField.js';
+import { View } from '../common/views.js';
 
 /** A search field that stays above a list. */
 export function FieldBar(props) {

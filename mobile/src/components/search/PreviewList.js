@@ -1,5 +1,6 @@
 import { Fragment, startTransition, useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import { ScrollView, View } from '../common/views.js';
 
 // With the header, the field and the tabs taken off, one row for this much window about fills the screen.
 const ROW_HEIGHT = 100;

@@ -1,11 +1,12 @@
 import { resultRows } from '@congress/core/search/rows.js';
 import { memo, useCallback, useMemo, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { List } from '../common/List.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
+import { View } from '../common/views.js';
 import { PreviewList } from './PreviewList.js';
 import { ResultCard } from './ResultCard.js';
 

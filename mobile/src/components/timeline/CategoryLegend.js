@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { Pill } from '../common/Pill.js';
 import { Sheet } from '../common/Sheet.js';
+import { View } from '../common/views.js';
 
 /** The colors of one day's blocks. Each leads to its category's sessions. */
 export function CategoryLegend({ program, day, onOpen, onClose }) {

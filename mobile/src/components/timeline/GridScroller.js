@@ -1,5 +1,6 @@
 import { createContext, useContext, useImperativeHandle, useMemo, useRef, useState } from 'react';
-import { Animated, View } from 'react-native';
+import { Animated } from 'react-native';
+import { View } from '../common/views.js';
 
 const Offsets = createContext(null);
 

@@ -1,8 +1,8 @@
 import { clockOf } from '@congress/core/time/clock.js';
-import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { useColors } from '../../hooks/useColors.js';
 import { useLocale } from '../../hooks/useLocale.js';
+import { View } from '../common/views.js';
 
 const THICKNESS = 2;
 // At full strength it would strike out the titles of the very sessions that are running.

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { Text } from '../common/Text.js';
+import { View } from '../common/views.js';
 import { Pinned } from './GridScroller.js';
 import { SessionBlock } from './SessionBlock.js';
 

@@ -1,7 +1,6 @@
 import { plainText } from '@congress/core/text/markup.js';
 import { formatSpan } from '@congress/core/time/clock.js';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useColors } from '../../hooks/useColors.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useStarred } from '../../hooks/useStarred.js';
@@ -11,6 +10,7 @@ import { Icon } from '../common/Icon.js';
 import { RichText } from '../common/RichText.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
+import { View } from '../common/views.js';
 import { Pinned } from './GridScroller.js';
 
 // Each pinned title adds work to every scrolled frame. So a block keeps its title in view only if it can fill the

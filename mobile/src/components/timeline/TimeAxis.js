@@ -1,8 +1,8 @@
 import { ROW_MINUTES } from '@congress/core/timeline/layout.js';
 import { MINUTE, clockOf, congressTime } from '@congress/core/time/clock.js';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { Text } from '../common/Text.js';
+import { View } from '../common/views.js';
 
 /** The day's rows of `step` minutes. */
 function rowsOf(layout, step) {

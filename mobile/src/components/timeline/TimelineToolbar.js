@@ -1,10 +1,10 @@
 import { MAX_ZOOM } from '@congress/core/timeline/scale.js';
 import { useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
 import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { IconButton } from '../common/IconButton.js';
 import { Pill } from '../common/Pill.js';
+import { ScrollView, View } from '../common/views.js';
 import { NowButton } from '../now/NowButton.js';
 
 export const dayLabel = (t, day, index) =>

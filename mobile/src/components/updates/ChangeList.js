@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { List } from '../common/List.js';
 import { Text } from '../common/Text.js';
+import { View } from '../common/views.js';
 import { ChangeCard, RenamedRoomCard } from './ChangeCard.js';
 import { changeRows } from './changeRows.js';
 import { UpdateSummary } from './UpdateSummary.js';

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { Icon } from '../common/Icon.js';
 import { RichText } from '../common/RichText.js';
 import { Text } from '../common/Text.js';
+import { View } from '../common/views.js';
 
 /** A value as it is `now`, with what it `was` under it if it changed. `label` names one that its icon cannot. */
 export function Fact({ icon, label, now, was }) {

@@ -1,7 +1,6 @@
 import { MINUTE } from '@congress/core/time/clock.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useDispatch, useStore } from 'react-redux';
 import { useBusy } from '../../hooks/useBusy.js';
 import { useEventTime } from '../../hooks/useEventTime.js';
@@ -16,6 +15,7 @@ import { Card } from '../common/Card.js';
 import { Message } from '../common/Message.js';
 import { Section } from '../common/Section.js';
 import { Text } from '../common/Text.js';
+import { View } from '../common/views.js';
 
 const TONES = { updated: 'success', current: 'success', offline: 'warning' };
 

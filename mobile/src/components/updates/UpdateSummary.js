@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { useEventTime } from '../../hooks/useEventTime.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { Text } from '../common/Text.js';
+import { View } from '../common/views.js';
 
 export function UpdateSummary({ update: { from, to }, counts }) {
   const { t } = useLocale();

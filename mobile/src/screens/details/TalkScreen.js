@@ -1,6 +1,5 @@
 import { resolveTarget } from '@congress/core/program/lookups.js';
 import { plainText } from '@congress/core/text/markup.js';
-import { View } from 'react-native';
 import { AbstractPanel } from '../../components/abstracts/AbstractPanel.js';
 import { Card } from '../../components/common/Card.js';
 import { IconButton } from '../../components/common/IconButton.js';
@@ -9,6 +8,7 @@ import { Message } from '../../components/common/Message.js';
 import { Screen } from '../../components/common/Screen.js';
 import { ScrollPage } from '../../components/common/ScrollPage.js';
 import { Text } from '../../components/common/Text.js';
+import { View } from '../../components/common/views.js';
 import { Authors } from '../../components/details/Authors.js';
 import { ShareButton } from '../../components/details/ShareButton.js';
 import { Title } from '../../components/details/Title.js';

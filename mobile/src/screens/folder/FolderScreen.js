@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Screen } from '../../components/common/Screen.js';
 import { Segments } from '../../components/common/Segments.js';
+import { View } from '../../components/common/views.js';
 import { FavoriteList } from '../../components/folder/FavoriteList.js';
 import { NoteList } from '../../components/folder/NoteList.js';
 import { TagList } from '../../components/folder/TagList.js';

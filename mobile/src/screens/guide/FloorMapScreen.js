@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import { ScrollView, View } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { Pill } from '../../components/common/Pill.js';
 import { Screen } from '../../components/common/Screen.js';
+import { ScrollView, View } from '../../components/common/views.js';
 import { FloorPlan } from '../../components/guide/FloorPlan.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';

@@ -1,11 +1,11 @@
 import { whatsOn } from '@congress/core/now/whatsOn.js';
 import { resolveTarget } from '@congress/core/program/lookups.js';
 import { clockOf } from '@congress/core/time/clock.js';
-import { View } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { List } from '../../components/common/List.js';
 import { Screen } from '../../components/common/Screen.js';
 import { Text } from '../../components/common/Text.js';
+import { View } from '../../components/common/views.js';
 import { lengthUntil } from '../../components/now/lengthUntil.js';
 import { RunningSession } from '../../components/now/RunningSession.js';
 import { TargetRow } from '../../components/program/TargetRow.js';

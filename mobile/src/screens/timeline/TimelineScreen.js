@@ -1,10 +1,11 @@
 import { DEFAULT_ZOOM } from '@congress/core/timeline/scale.js';
 import { currentDay } from '@congress/core/timeline/today.js';
 import { useCallback, useState } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { UnlockHint } from '../../components/abstracts/UnlockHint.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Screen } from '../../components/common/Screen.js';
+import { View } from '../../components/common/views.js';
 import { NowBanner } from '../../components/now/NowBanner.js';
 import { DayGrid } from '../../components/timeline/DayGrid.js';
 import { HomeScreenHint } from '../../components/timeline/HomeScreenHint.js';

@@ -1,0 +1,1 @@
+export { Text as BareText, ScrollView, View } from 'react-native';
