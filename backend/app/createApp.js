@@ -1,6 +1,7 @@
 import Fastify from 'fastify';
 import { apiRoutes } from '../routes/api.js';
 import { webRoutes } from '../routes/web.js';
+import { warnOfUntrustedProxy } from './middleware/caller.js';
 import { refusal, replyWithError } from './middleware/errorReplies.js';
 import { loggingOptions } from './middleware/requestLog.js';
 import { sweepCounters } from './services/counters.js';
@@ -27,11 +28,14 @@ export async function createApp({ db, settings }) {
   });
   app.decorate('db', db);
   app.decorate('settings', settings);
-  app.decorate('currentProgram', watchProgram(db));
+  const program = watchProgram(db);
+  app.addHook('onClose', async () => program.stop());
+  app.decorate('currentProgram', program.current);
   app.decorate('unlocking', createUnlocking(db));
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((request, reply) => replyWithError(refusal(404), request, reply));
   sweepWhileOpen(app);
+  if (!settings.trustProxy) warnOfUntrustedProxy(app);
 
   await app.register(apiRoutes);
   await app.register(webRoutes);

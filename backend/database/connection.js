@@ -1,6 +1,7 @@
 import { AppError } from '../app/errors.js';
 import { Kysely, sql } from './kysely.js';
 import { migrate } from './migrate.js';
+import { DatabaseOutage } from './outage.js';
 
 /** Where the data is, without the password that DATABASE_URL may hold. */
 export function describeDatabase({ databaseUrl, dataDir }) {
@@ -10,14 +11,15 @@ export function describeDatabase({ databaseUrl, dataDir }) {
   return `PostgreSQL at ${host}${pathname}`;
 }
 
-async function connect(settings) {
+async function connect(settings, waitMs) {
   const { createDialect } = await (settings.databaseUrl ? import('./postgres.js') : import('./sqlite.js'));
   let db;
   try {
-    db = new Kysely({ dialect: await createDialect(settings) });
+    db = new Kysely({ dialect: await createDialect(settings, waitMs) });
     await sql`select 1`.execute(db);
     return db;
-  } catch (cause) {
+  } catch (error) {
+    const cause = error instanceof DatabaseOutage ? error.cause : error;
     await db?.destroy();
     const setting = settings.databaseUrl ? 'DATABASE_URL, and that PostgreSQL is running' : 'CONGRESS_DATA_DIR';
     const reason = cause.message || cause.code;
@@ -26,9 +28,12 @@ async function connect(settings) {
   }
 }
 
-/** A Kysely instance on the current schema. The caller ends it with `destroy()`. */
-export async function openDatabase(settings) {
-  const db = await connect(settings);
+/**
+ * A Kysely instance on the current schema. A statement that is locked out or unanswered for `waitMs` fails with a
+ * DatabaseOutage. The caller ends it with `destroy()`.
+ */
+export async function openDatabase(settings, { waitMs = 120_000 } = {}) {
+  const db = await connect(settings, waitMs);
   try {
     await migrate(db);
     return db;
@@ -36,4 +41,11 @@ export async function openDatabase(settings) {
     await db.destroy();
     throw error;
   }
+}
+
+/** An empty database of the same schema, in this process's memory. */
+export async function openMemoryDatabase() {
+  const db = new Kysely({ dialect: (await import('./sqlite.js')).createMemoryDialect() });
+  await migrate(db);
+  return db;
 }

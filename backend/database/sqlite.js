@@ -3,14 +3,51 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteDialect, SqliteDriver } from './kysely.js';
+import { DatabaseOutage } from './outage.js';
 
-const WAIT_FOR_WRITER_MS = 30_000;
+const OUTAGE_CODES = /^SQLITE_(BUSY|FULL|IOERR|READONLY|CANTOPEN|CORRUPT|NOTADB)/;
+const RETRY_MS = 5;
 const MAX_KEPT_STATEMENTS = 200;
 
-// A plain BEGIN that reads and then writes fails at once if another process wrote in between. IMMEDIATE waits its turn.
+/** SQLite's own wait for another process's write would stop this whole process, so the driver waits instead. */
 class WaitingDriver extends SqliteDriver {
+  constructor(database, waitMs) {
+    super({ database });
+    Object.assign(this, { database, waitMs });
+  }
+
+  async acquireConnection() {
+    const connection = await super.acquireConnection();
+    return {
+      executeQuery: (query) => this.#execute(connection, query),
+      streamQuery: (query) => connection.streamQuery(query),
+    };
+  }
+
+  async #execute(connection, query) {
+    for (const deadline = performance.now() + this.waitMs; ;) {
+      try {
+        return await connection.executeQuery(query);
+      } catch (error) {
+        if (!OUTAGE_CODES.test(error.code)) throw error;
+        const mayWait = error.code.startsWith('SQLITE_BUSY') && !this.database.inTransaction;
+        if (!mayWait || performance.now() > deadline) throw new DatabaseOutage(error);
+      }
+      // Readers have the one connection meanwhile.
+      await super.releaseConnection();
+      await sleep(RETRY_MS);
+      await super.acquireConnection();
+    }
+  }
+
+  // A plain BEGIN that reads and then writes fails at once if another process wrote in between. IMMEDIATE waits its turn.
   async beginTransaction(connection, { accessMode }) {
     await connection.executeQuery(CompiledQuery.raw(accessMode === 'read only' ? 'begin' : 'begin immediate'));
+  }
+
+  // On a full disk, SQLite has rolled back already.
+  async rollbackTransaction(connection) {
+    if (this.database.inTransaction) await super.rollbackTransaction(connection);
   }
 }
 
@@ -49,11 +86,14 @@ function privateFile(dataDir) {
   return path;
 }
 
-export async function createDialect({ dataDir }) {
-  const database = new Database(privateFile(dataDir), { timeout: WAIT_FOR_WRITER_MS });
+export async function createDialect({ dataDir }, waitMs) {
+  const database = new Database(privateFile(dataDir), { timeout: waitMs });
   await switchToWal(database);
   database.pragma('synchronous = full');
   database.pragma('foreign_keys = on');
+  database.pragma('busy_timeout = 0');
   reuseStatements(database);
-  return Object.assign(new SqliteDialect({ database }), { createDriver: () => new WaitingDriver({ database }) });
+  return Object.assign(new SqliteDialect({ database }), { createDriver: () => new WaitingDriver(database, waitMs) });
 }
+
+export const createMemoryDialect = () => new SqliteDialect({ database: new Database(':memory:') });

@@ -1,9 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isPostgres, MIGRATIONS_TABLE } from './dialects.js';
 import { sql } from './kysely.js';
+import { DatabaseOutage } from './outage.js';
 
 const WRITER_LOCK = 20270717;
-const lastWrite = new WeakMap();
+const queues = new WeakMap();
 
 /**
  * Runs `work(trx)` as the only write transaction of any process, on either database, so it may read and then write
@@ -13,16 +14,28 @@ const lastWrite = new WeakMap();
  */
 export function writeTransaction(db, work) {
   if (db.isTransaction) return work(db);
-  const run = () =>
-    db.transaction().execute(async (trx) => {
-      if (isPostgres(trx)) await sql`select pg_advisory_xact_lock(${sql.lit(WRITER_LOCK)})`.execute(trx);
-      return work(trx);
-    });
+  if (!queues.has(db)) queues.set(db, { last: Promise.resolve() });
+  const queue = queues.get(db);
+  const earlierOutage = queue.outage;
+
+  async function run() {
+    // Writers that queued behind an outage share it. Each waiting it out in turn, the last would wait for minutes.
+    if (queue.outage !== earlierOutage) throw queue.outage;
+    try {
+      return await db.transaction().execute(async (trx) => {
+        if (isPostgres(trx)) await sql`select pg_advisory_xact_lock(${sql.lit(WRITER_LOCK)})`.execute(trx);
+        return work(trx);
+      });
+    } catch (error) {
+      if (error instanceof DatabaseOutage) queue.outage = error;
+      throw error;
+    }
+  }
   // Writers queue here and not at the lock, where they would take every pooled connection from readers.
-  const result = (lastWrite.get(db) ?? Promise.resolve()).then(run);
+  const result = queue.last.then(run);
   // SQLite never waits, so without a pause a long queue would keep the process from answering anything else.
   const pause = () => nextTurn();
-  lastWrite.set(db, result.then(pause, pause));
+  queue.last = result.then(pause, pause);
   return result;
 }
 

@@ -1,4 +1,4 @@
-import { showHealth } from '../app/controllers/healthController.js';
+import { createHealthCheck } from '../app/controllers/healthController.js';
 import { showImage, showSnapshot, showVersion } from '../app/controllers/programController.js';
 import { showAbstracts, unlock } from '../app/controllers/unlockController.js';
 import { accountRoutes } from './accounts.js';
@@ -27,7 +27,7 @@ export async function apiRoutes(app) {
   app.decorateRequest('account', null);
   allowEmptyJson(app);
 
-  app.get('/health', showHealth);
+  app.get('/health', createHealthCheck(app));
   app.get('/program/version', showVersion);
   app.get('/program/snapshot', showSnapshot);
   app.get('/images/:name', showImage);

@@ -9,15 +9,17 @@ import { readEpoch } from '../app/services/epoch.js';
 import { saveDraft } from '../app/services/program/drafts.js';
 import { listTables } from '../database/dialects.js';
 import { readTransaction } from '../database/transactions.js';
-import { mailedCode, plainNote, STAFF, tokenFor } from './support/accounts.js';
+import { plainNote, STAFF, tokenFor } from './support/accounts.js';
 import { DATABASE_KINDS } from './support/databases.js';
 import { buildProgram, PASSWORD, range, tryPassword } from './support/programs.js';
 import { createTestApp } from './support/testApp.js';
 
-/** Every table but the epoch, which a restore replaces on purpose. */
+// A restore replaces the first two on purpose, and adds to the third.
+const NOT_RESTORED = ['epoch', 'signInCodes', 'accessChanges'];
+
 async function contentsOf(db) {
   const contents = {};
-  for (const table of (await listTables(db)).filter((name) => name !== 'epoch')) {
+  for (const table of (await listTables(db)).filter((name) => !NOT_RESTORED.includes(name))) {
     contents[table] = (await db.selectFrom(table).selectAll().execute()).map((row) => JSON.stringify(row)).sort();
   }
   return contents;
@@ -32,7 +34,6 @@ async function fill(api) {
   const token = await tokenFor(api, 'staff@example.org', STAFF);
   await api.call('POST', '/sync', { token, body: { changes: { notes: [plainNote('n', 'メモ')] } } });
   await api.call('POST', '/notices', { token, body: { title: 'お知らせ', body: '本文' } });
-  await mailedCode(api, 'hana@example.org');
   for (const i of range(250)) await countEvent(api.db, `key ${i}`, { windowMs: 600_000 });
 }
 

@@ -85,13 +85,13 @@ describe.each(DATABASE_KINDS)('publishing (%s)', (kind) => {
     expect(await get('/program/snapshot')).toEqual({ ...before, version: 2, publishedAt: edition.publishedAt });
   });
 
-  test('the first publish makes a password, and no publish replaces one', async () => {
+  test('the first publish makes a password, and later ones keep it', async () => {
     const { password } = await api.publish(...buildProgram());
     expect(password).toMatch(/^[^01ilo]{10}$/i);
     expect((await api.publish(...buildProgram())).password).toBeUndefined();
 
     await draft({ congressId: 'next-year' });
-    await api.setPassword(PASSWORD);
+    await api.setPassword(PASSWORD, 'next-year');
     expect([(await tryPassword(api, password)).status, (await tryPassword(api, PASSWORD)).status]).toEqual([200, 401]);
     expect((await publish(api.db, { confirmed: (await previewPublish(api.db)).basis })).password).toBeUndefined();
     expect([(await tryPassword(api, password)).status, (await tryPassword(api, PASSWORD)).status]).toEqual([401, 200]);

@@ -63,7 +63,7 @@ describe.each(DATABASE_KINDS)('unlock limits (%s)', (kind) => {
     const now = holdClock();
     for (let i = 0; i < 4; i++) await atVenue('wrong', 'patient');
     await inOneWrite(300, (trx) => countEvent(trx, `unlock address ${VENUE}`, { windowMs: 60_000 }));
-    await bookTurn(api.db, `unlock pace ${VENUE}`, { everyMs: 6000, maxWaitMs: 0 });
+    await bookTurn(api.db, `unlock address ${VENUE} pace`, { everyMs: 6000, maxWaitMs: 0 });
     expect(tally([await atVenue(PASSWORD, 'patient')])).toEqual({ busy: 1 });
     now.mockReturnValue(Date.now() + 6000);
     expect(tally([await atVenue(PASSWORD, 'patient')])).toEqual({ ok: 1 });

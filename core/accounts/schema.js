@@ -1,12 +1,14 @@
 import * as z from 'zod';
-import { CODE_LENGTH, readCode, readEmail } from './signIn.js';
+import { LONG_CODE_LENGTH, readCode, readEmail, SHORT_CODE_LENGTH } from './signIn.js';
 
 const readWith = (read, message) => z.string().max(1000).transform(read).refine(Boolean, message);
 
 const email = readWith(readEmail, 'This is not an email address.');
-const code = readWith(readCode, `A code has ${CODE_LENGTH} digits.`);
+const code = readWith(readCode, `A code has ${SHORT_CODE_LENGTH} or ${LONG_CODE_LENGTH} digits.`);
 
 export const codeRequestSchema = z.object({ email, language: z.enum(['ja', 'en']).optional().catch(undefined) });
+
+export const codeSentSchema = z.object({ digits: z.number() });
 
 export const codeCheckSchema = z.object({ email, code });
 

@@ -17,4 +17,6 @@ export const previewSchema = z.object({
   basis: z.string(),
 });
 
+export const publishRequestSchema = z.object({ basis: z.string().nullish(), requestId: z.uuidv4().optional() });
+
 export const publishedSchema = z.object({ version: z.number(), password: z.string().optional() });

@@ -6,6 +6,9 @@ import { withDatabase } from './withDatabase.js';
 
 const MAX_BOOTH_NAME = 80;
 
+// Standard output is the list or the code alone, for scripts to read.
+const FOR_SCRIPTS = { print: console.error };
+
 const accounts = () => import('../services/accounts/accounts.js');
 
 function emailArgument(text) {
@@ -34,7 +37,7 @@ async function add(email, { role, booth }) {
 }
 
 async function list() {
-  const found = await withDatabase((await accounts()).listRoles);
+  const found = await withDatabase((await accounts()).listRoles, FOR_SCRIPTS);
   console.log(found.map(describe).join('\n') || 'There are no staff or exhibitor accounts.');
 }
 
@@ -46,7 +49,7 @@ async function remove(email) {
 
 async function printCode(email) {
   const { issueStaffCode } = await import('../services/accounts/codes.js');
-  console.log(await withDatabase((db) => issueStaffCode(db, email)));
+  console.log(await withDatabase((db) => issueStaffCode(db, email), FOR_SCRIPTS));
   console.error(`It works once, for ${CODE_MINUTES} minutes. In the app: enter the email, then "I have a code".`);
 }
 

@@ -1,20 +1,40 @@
-import { withDatabase } from './withDatabase.js';
+import { say } from './language.js';
+import { describeEdition, withDatabase } from './withDatabase.js';
 
 const loadBackups = () => import('../services/backup/backups.js');
-const describe = (edition) =>
-  edition ? `version ${edition.version} of ${edition.congressId}` : 'no published program';
 
 async function backUpTo(db, file) {
-  const { edition } = await (await loadBackups()).backUp(db, file);
-  console.log(`Backed up the database, with ${describe(edition)}, to ${file}.`);
-  console.log("It holds the abstracts and attendees' notes, so keep it private.");
+  const held = describeEdition((await (await loadBackups()).backUp(db, file)).edition);
+  console.log(
+    say({
+      en: `Backed up the database, with ${held}, to ${file}.\nIt holds the abstracts and attendees' notes, so keep it private.`,
+      ja: `データベース（${held}）を ${file} に保存しました。\n抄録と参加者のメモを含むため、取り扱いにご注意ください。`,
+    }),
+  );
 }
 
 async function restoreFrom(db, file, settings) {
-  const { createdAt, edition, replacedPath } = await (await loadBackups()).restore(db, file, settings);
-  console.log(`Restored the backup of ${createdAt}, with ${describe(edition)}.`);
-  console.log('The password, unlock tokens and accounts are as they were then. Devices will send their folders again.');
-  console.log(`What it replaced is saved in ${replacedPath}.`);
+  const { createdAt, edition, replacedPath, repeated } = await (await loadBackups()).restore(db, file, settings);
+  const { password, tokenKey, signOut, role, accountDeleted } = repeated;
+  const lines = say({
+    en: [
+      `Restored the backup of ${createdAt}, with ${describeEdition(edition)}.`,
+      'Back to that moment: the program, the draft, notices and synced folders. Devices will send their folders again, and keep a later program until you publish.',
+      'Accounts made, sign-ins and roles given since then are gone. Check "congress account list".',
+      `Still in force, as the replaced database knew them: withdrawn notices, passwords set (${password}), revokes (${tokenKey}), sign-outs (${signOut}), removed roles (of ${role} role changes) and deleted accounts (${accountDeleted}).`,
+      'Any that it did not know, as on a new server, are undone: repeat them.',
+      `What it replaced is saved in ${replacedPath}.`,
+    ],
+    ja: [
+      `${createdAt} のバックアップ（${describeEdition(edition)}）を復元しました。`,
+      'プログラム、下書き、お知らせ、同期済みのフォルダはその時点に戻りました。端末はフォルダを送り直します。より新しいプログラムは、次の公開まで端末に残ります。',
+      'その後に作られたアカウント、サインイン、付与した権限はなくなりました。"congress account list" で確認してください。',
+      `置き換え前のデータベースに記録があった次の操作は有効なままです: お知らせの取り下げ、パスワード設定（${password}件）、解除の無効化（${tokenKey}件）、サインアウト（${signOut}件）、権限の削除（権限の変更${role}件のうち）、アカウント削除（${accountDeleted}件）`,
+      '新しいサーバーなどで記録がなかった操作は元に戻っています。やり直してください。',
+      `置き換え前の内容は ${replacedPath} に保存しました。`,
+    ],
+  });
+  console.log(lines.join('\n'));
 }
 
 export function addBackupCommands(program) {

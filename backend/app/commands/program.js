@@ -1,7 +1,7 @@
 import { SAMPLE_CONGRESS_ID } from '@congress/core/program/edition.js';
 import { BUNDLED_PROGRAM_DIR, IS_CHECKOUT } from '../../config/paths.js';
 import { AppError } from '../errors.js';
-import { LANGUAGE } from './language.js';
+import { LANGUAGE, say } from './language.js';
 import { printNewPassword } from './password.js';
 import { ask } from './prompt.js';
 import { formatPreview } from './previewText.js';
@@ -29,12 +29,16 @@ async function importWorkbook(path) {
 }
 
 async function confirm(preview) {
-  const reasons = preview.concerns.map((concern) => concern.message).join('\n');
-  const hint = 'Nothing was published. If this is what you mean, run "congress publish --yes".';
+  const reasons = preview.concerns.map((concern) => say(concern.texts)).join('\n');
+  const hint = say({
+    en: 'Nothing was published. If this is what you mean, run "congress publish --yes".',
+    ja: '公開はしていません。この内容でよければ "congress publish --yes" を実行してください。',
+  });
   if (!process.stdin.isTTY) throw new AppError('needs_confirmation', `${reasons}\n${hint}`);
   console.log(formatPreview(preview));
-  const answer = (await ask('Publish anyway? [y/N] ')).normalize('NFKC');
-  if (!/^\s*y(es)?\s*$/i.test(answer)) throw new AppError('cancelled', 'Nothing was published.');
+  const answer = await ask(say({ en: 'Publish anyway? [y/N] ', ja: 'このまま公開しますか？ [y/N] ' }));
+  if (/^\s*y(es)?\s*$/i.test(answer.normalize('NFKC'))) return;
+  throw new AppError('cancelled', { en: 'Nothing was published.', ja: '公開はしていません。' });
 }
 
 async function publishDraft(db, { yes }) {
@@ -42,9 +46,14 @@ async function publishDraft(db, { yes }) {
   const { publish } = await import('../services/program/publishing.js');
   const preview = await previewPublish(db);
   if (preview.concerns.length > 0 && !yes) await confirm(preview);
-  const { edition, password } = await publish(db, { confirmed: preview.basis });
-  console.log(`Published version ${edition.version} of ${preview.congressName} (${edition.congressId}).`);
-  if (password) printNewPassword(password);
+  const { edition } = await publish(db, { confirmed: preview.basis, showPassword: printNewPassword });
+  const congress = `${preview.congressName} (${edition.congressId})`;
+  console.log(
+    say({
+      en: `Published version ${edition.version} of ${congress}.`,
+      ja: `完了: ${congress} の第${edition.version}版を公開しました。`,
+    }),
+  );
 }
 
 async function bundle() {
@@ -73,7 +82,7 @@ export function addProgramCommands(program) {
   program
     .command('publish')
     .description('publish the draft as the next version')
-    .option('-y, --yes', 'do not ask, even if it replaces the congress or removes much of it')
+    .option('-y, --yes', 'do not ask, even if it replaces or moves the congress, or removes much of it')
     .action((options) => withDatabase((db) => publishDraft(db, options)));
   program.command('bundle').description("write the published program into the app's assets").action(bundle);
 }

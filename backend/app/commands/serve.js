@@ -2,12 +2,14 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { isSample } from '@congress/core/program/edition.js';
 import { AppError } from '../errors.js';
-import { withDatabase } from './withDatabase.js';
+import { withOpenDatabase } from './withDatabase.js';
 
 // Long enough for a paced unlock to be answered, and shorter than the ten seconds that Docker allows.
 const STOP_GRACE_MS = 8000;
 // Everyone opens the app when the same session ends.
 const BACKLOG = 4096;
+// The app waits 15 seconds, and should hear of a stalled database before that.
+const DATABASE_WAIT_MS = 5000;
 
 const LISTEN_FAULTS = {
   EADDRINUSE: ({ port }) => `Port ${port} is already in use. Stop the program that has it, or set PORT to another.`,
@@ -52,13 +54,14 @@ async function stop(app) {
 
 async function serve(db, settings) {
   const { createApp } = await import('../createApp.js');
-  const { loadSampleIfEmpty } = await import('../services/program/sample.js');
-  await loadSampleIfEmpty(db);
   const notes = await describeStart(db, settings);
   const app = await createApp({ db, settings });
+  // A log that cannot be written, as on a full disk, must not end the server.
+  process.stdout.on('error', () => {});
   // Under npm, Ctrl+C arrives twice: from the terminal, and passed on. So the listeners stay after the first.
   const stopping = new Promise((resolve) => ['SIGTERM', 'SIGINT'].forEach((signal) => process.on(signal, resolve)));
   try {
+    await app.currentProgram();
     const url = await listen(app, settings);
     console.log([...notes, `Ready at ${url}`].join('\n'));
     app.log.info({ signal: await stopping }, 'stopping');
@@ -71,5 +74,9 @@ export function addServeCommand(program) {
   program
     .command('serve')
     .description('serve the API and the web app')
-    .action(() => withDatabase(serve));
+    .action(async () => {
+      // Migrations and the sample may take longer than a request is allowed to.
+      await withOpenDatabase((await import('../services/program/sample.js')).loadSampleIfEmpty);
+      await withOpenDatabase(serve, { waitMs: DATABASE_WAIT_MS });
+    });
 }

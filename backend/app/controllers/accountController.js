@@ -1,7 +1,7 @@
 import { codeCheckSchema, codeRequestSchema } from '@congress/core/accounts/schema.js';
 import { CODE_MINUTES } from '@congress/core/accounts/signIn.js';
 import { parseInput } from '../errors.js';
-import { bearerToken, networkAddress } from '../middleware/caller.js';
+import { bearerToken, callerOf } from '../middleware/caller.js';
 import { eraseAccount } from '../services/accounts/accounts.js';
 import { redeemCode, requestCode } from '../services/accounts/codes.js';
 import { revokeToken } from '../services/accounts/tokens.js';
@@ -11,14 +11,14 @@ import { signInMail } from '../services/mail/signInMail.js';
 const browserLanguage = (request) => (/^(ja|\*|$)/i.test(request.headers['accept-language'] ?? '') ? 'ja' : 'en');
 
 /** Made when the server starts, so that a malformed SMTP_URL stops it there. */
-export function createCodeSender({ db, settings, log }) {
-  const send = createMailer(settings, log);
+export function createCodeSender(app) {
+  const mailer = createMailer(app.settings, app.log);
+  app.addHook('onClose', async () => mailer.close());
   return async (request) => {
     const { email, language = browserLanguage(request) } = parseInput(codeRequestSchema, request.body);
-    await requestCode(db, { email, address: networkAddress(request) }, (code) =>
-      send(signInMail(email, code, language)),
-    );
-    return { expiresInSeconds: CODE_MINUTES * 60 };
+    const deliver = (code) => mailer.send(signInMail(email, code, language));
+    const digits = await requestCode(app.db, email, callerOf(request), deliver);
+    return { expiresInSeconds: CODE_MINUTES * 60, digits };
   };
 }
 

@@ -1,11 +1,6 @@
-import { AppError } from '../errors.js';
-import { readEpoch } from '../services/epoch.js';
+import { createWriteCheck } from '../services/health.js';
 
-export async function showHealth(request) {
-  try {
-    await readEpoch(request.server.db);
-  } catch (cause) {
-    throw new AppError('database_unreachable', 'The database cannot be reached.', { status: 503, cause });
-  }
-  return { status: 'ok' };
+export function createHealthCheck({ db }) {
+  const checkWriting = createWriteCheck(db);
+  return () => checkWriting().then(() => ({ status: 'ok' }));
 }

@@ -1,5 +1,5 @@
 import { AppError } from '../errors.js';
-import { bearerToken, networkAddress } from '../middleware/caller.js';
+import { bearerToken, callerOf } from '../middleware/caller.js';
 import { sendPrivate } from '../middleware/preparedReplies.js';
 
 export async function unlock(request, reply) {
@@ -7,8 +7,7 @@ export async function unlock(request, reply) {
   if (typeof password !== 'string') throw new AppError('invalid_request', 'Send {"password": "..."} as JSON.');
   const { currentProgram, unlocking } = request.server;
   const program = await currentProgram();
-  const caller = { installId: request.headers['x-install-id'], address: networkAddress(request) };
-  const token = await unlocking.exchangePassword(program.edition.congressId, password, caller);
+  const token = await unlocking.exchangePassword(program, password, callerOf(request));
 
   if (!/\breturn=minimal\b/i.test(request.headers.prefer ?? '')) {
     return sendPrivate(request, reply, program.abstractsWithToken(token));
@@ -20,6 +19,6 @@ export async function unlock(request, reply) {
 export async function showAbstracts(request, reply) {
   const { currentProgram, unlocking } = request.server;
   const program = await currentProgram();
-  await unlocking.requireToken(program.edition.congressId, bearerToken(request));
+  unlocking.requireToken(program, bearerToken(request));
   return sendPrivate(request, reply, program.abstracts);
 }

@@ -4,7 +4,7 @@ import { isIPv6 } from 'node:net';
 export const bearerToken = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 
 /** The address to count a request against. On IPv6 that is its /64, all of which one subscriber can use. */
-export function networkAddress(request) {
+function networkAddress(request) {
   const address = (request.ip ?? '').replace(/^::ffff:(?=\d+\.)/i, '');
   // Some proxies add the client's port, which changes with each connection.
   if (!isIPv6(address)) return address.replace(/:\d+$/, '');
@@ -12,4 +12,19 @@ export function networkAddress(request) {
   const groups = [...head, ...Array(8 - head.length - tail.length).fill('0'), ...tail];
   const prefix = groups.slice(0, 4).map((group) => parseInt(group, 16).toString(16));
   return `${prefix.join(':')}::/64`;
+}
+
+/** Whom a limit counts: `{installId, address}`. The app makes up the id, and other clients may send none. */
+export const callerOf = (request) => ({ installId: request.headers['x-install-id'], address: networkAddress(request) });
+
+/** Logs once that requests come through a proxy whose word the server does not take. */
+export function warnOfUntrustedProxy(app) {
+  let warned = false;
+  app.addHook('onRequest', ({ headers }, _reply, done) => {
+    if (!warned && (headers['x-forwarded-for'] || headers.forwarded || headers['x-real-ip'])) {
+      warned = true;
+      app.log.warn("A forwarded request arrived, and TRUST_PROXY is not set: everyone counts as the proxy's address.");
+    }
+    done();
+  });
 }

@@ -11,6 +11,7 @@ const REFUSALS = {
 export const refusal = (status) => new AppError(...(REFUSALS[status] ?? REFUSALS[400]), { status });
 
 function asAppError(error, request) {
+  if (error.code === 'database_unreachable') request.log.error({ code: error.cause.code }, 'database outage');
   if (error instanceof AppError) return error;
   if (error.statusCode >= 400 && error.statusCode < 500) return refusal(error.statusCode);
   // A database error's other fields can hold the values of a row.

@@ -14,7 +14,7 @@ class RequestLog extends LogController {
 }
 
 export const loggingOptions = ({ logLevel }) => ({
-  logger: logLevel === 'silent' ? false : { level: logLevel },
+  logger: logLevel === 'silent' ? false : { level: logLevel, stream: process.stdout },
   logController: new RequestLog(),
   childLoggerFactory: (logger) => logger,
 });

@@ -5,6 +5,7 @@ import * as program from './002-program.js';
 import * as accounts from './003-accounts.js';
 import * as plan from './004-plan.js';
 import * as dropPlan from './005-drop-plan.js';
+import * as access from './006-access.js';
 
 export const MIGRATIONS = {
   '001-foundation': foundation,
@@ -12,4 +13,5 @@ export const MIGRATIONS = {
   '003-accounts': accounts,
   '004-plan': plan,
   '005-drop-plan': dropPlan,
+  '006-access': access,
 };

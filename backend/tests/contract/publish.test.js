@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { saveDraft } from '../../app/services/program/drafts.js';
 import { refusal, STAFF, tokenFor } from '../support/accounts.js';
 import { describeContract } from '../support/contract.js';
@@ -36,6 +37,17 @@ describeContract('publishing over the API', (api) => {
     expect((await publish({ basis })).body.version).toBe(2);
     expect(await publish({ basis })).toMatchObject(refusal(409, 'changed_meanwhile'));
     expect((await served()).sessions).toHaveLength(6);
+  });
+
+  test('sent again under its request id, it gives the same reply and publishes nothing more', async () => {
+    await draft(6);
+    for (const basis of [(await preview()).basis, undefined]) {
+      const body = { basis, requestId: randomUUID() };
+      const replies = [...(await Promise.all([publish(body), publish(body)])), await publish(body)];
+      const { version } = await served();
+      expect(version).toBe(basis ? 2 : 3);
+      expect(replies.map((reply) => reply.body.version)).toEqual([version, version, version]);
+    }
   });
 
   test('it refuses where the command would ask', async () => {

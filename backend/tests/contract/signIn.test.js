@@ -1,5 +1,5 @@
 import { jest } from '@jest/globals';
-import { CODE_REQUESTS_PER_HOUR, FAILURES_PER_DAY } from '@congress/core/accounts/signIn.js';
+import { CODE_REQUESTS_PER_HOUR, FAILURES_PER_HOUR } from '@congress/core/accounts/signIn.js';
 import { booth, mailedCode, plainNote, refusal, STAFF, tokenFor, verify, wrongCode } from '../support/accounts.js';
 import { describeContract } from '../support/contract.js';
 import { buildProgram, range, tally } from '../support/programs.js';
@@ -31,6 +31,11 @@ describeContract('sign-in', (api) => {
     });
   });
 
+  test("a Japanese keyboard's ー and 。 are a hyphen and a dot", async () => {
+    const code = await mailedCode(api, 'hanaーs＠exampleｰu。ac｡jp', 'hana-s@example-u.ac.jp');
+    expect((await verify(api, 'hana-s@example-u.ac.jp', `${code.slice(0, 3)}ー${code.slice(3)}`)).status).toBe(200);
+  });
+
   test('replies do not tell who has an account', async () => {
     await tokenFor(api, EMAIL, STAFF);
     const outcome = async (email) =>
@@ -56,12 +61,15 @@ describeContract('sign-in', (api) => {
     expect((await verify(api, EMAIL, code)).status).toBe(status);
   });
 
-  test('new codes do not reset the daily cap on failures', async () => {
-    for (let failures = 0; failures < FAILURES_PER_DAY - 4; failures += 4) await guess(await mailedCode(api, EMAIL), 4);
+  test('new codes do not reset the cap on failures', async () => {
+    for (let failures = 0; failures < FAILURES_PER_HOUR - 4; failures += 4)
+      await guess(await mailedCode(api, EMAIL), 4);
     const code = await mailedCode(api, EMAIL);
     await guess(code, 4);
     expect(await verify(api, EMAIL, code)).toMatchObject(refusal(429, 'too_many_failures'));
-    expect(await request(EMAIL)).toMatchObject(refusal(429, 'too_many_failures'));
+    const refused = await request(EMAIL);
+    expect(refused).toMatchObject(refusal(429, 'too_many_failures'));
+    expect(Number(refused.headers['retry-after'])).toBeLessThanOrEqual(3600);
     expect((await request('other@example.org')).status).toBe(200);
   });
 

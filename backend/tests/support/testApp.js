@@ -48,7 +48,7 @@ export async function createTestApp({ kind = 'sqlite', env } = {}) {
       const { basis } = await saveDraft(db, { content, abstracts, images });
       return publish(db, { confirmed: basis });
     },
-    setPassword: async (password) => setPassword(db, (await findPasswordOwner(db)).congressId, password),
+    setPassword: async (password, id) => setPassword(db, (await findPasswordOwner(db, id)).congressId, password),
     revokeTokens: () => revokeTokens(db),
   };
 }

@@ -24,6 +24,7 @@ function createSync(state, epoch) {
 
 function createPublishing(state) {
   let draft;
+  const receipts = new Map();
   const basis = () => `${Boolean(draft)} ${state.snapshot.version}`;
   const whenPublished = (handler) => (request) => (state.snapshot ? handler(request) : refuse(404, 'no_program'));
   return {
@@ -41,6 +42,7 @@ function createPublishing(state) {
       });
     }),
     publish: whenPublished(({ body }) => {
+      if (receipts.has(body?.requestId)) return ok(receipts.get(body.requestId));
       if (draft?.concerns.length > 0) return refuse(409, 'needs_confirmation');
       if (body?.basis && body.basis !== basis()) return refuse(409, 'changed_meanwhile');
       const { version, publishedAt } = state.snapshot;
@@ -51,6 +53,7 @@ function createPublishing(state) {
         publishedAt: time.toISOString(),
       };
       draft = undefined;
+      if (body?.requestId) receipts.set(body.requestId, editionOf(state.snapshot));
       return ok(editionOf(state.snapshot));
     }),
   };

@@ -1,6 +1,6 @@
 import { v4 as randomId } from 'uuid';
 import { codeCheckSchema, codeRequestSchema } from '../../accounts/schema.js';
-import { CODE_MINUTES, CODE_REQUESTS_PER_HOUR, FAILURES_PER_DAY, TRIES_PER_CODE } from '../../accounts/signIn.js';
+import { CODE_MINUTES, CODE_REQUESTS_PER_HOUR, FAILURES_PER_HOUR, TRIES_PER_CODE } from '../../accounts/signIn.js';
 import { ok, refuse } from './replies.js';
 
 /** A handler that gets `input`, the body as `schema` reads it. */
@@ -35,16 +35,16 @@ export function createSignIn({ onErase }) {
 
   function requestCode({ input: { email } }) {
     const box = mailboxes.get(email) ?? { requests: 0, failures: 0 };
-    if (box.failures >= FAILURES_PER_DAY) return refuse(429, 'too_many_failures', { 'retry-after': '86400' });
+    if (box.failures >= FAILURES_PER_HOUR) return refuse(429, 'too_many_failures', { 'retry-after': '3600' });
     if (++box.requests > CODE_REQUESTS_PER_HOUR) return refuse(429, 'too_many_requests', { 'retry-after': '3600' });
     const code = String(135790 + ++codesSent);
     mailboxes.set(email, { ...box, code, tries: 0, expiresAt: Date.now() + CODE_MINUTES * 60_000 });
-    return ok({ expiresInSeconds: CODE_MINUTES * 60 });
+    return ok({ expiresInSeconds: CODE_MINUTES * 60, digits: code.length });
   }
 
   function checkCode({ input: { email, code } }) {
     const box = mailboxes.get(email);
-    if (box?.failures >= FAILURES_PER_DAY) return refuse(429, 'too_many_failures', { 'retry-after': '86400' });
+    if (box?.failures >= FAILURES_PER_HOUR) return refuse(429, 'too_many_failures', { 'retry-after': '3600' });
     const open = box && box.tries++ < TRIES_PER_CODE && box.expiresAt > Date.now();
     if (!open || code !== box.code) {
       if (open) box.failures++;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { writeTransaction } from '../../../database/transactions.js';
 import { AppError } from '../../errors.js';
+import { noteAccessChange } from '../accessChanges.js';
 import { withdrawBoothNotices } from '../notices/notices.js';
 
 export const ACCOUNT_COLUMNS = ['id', 'email', 'role', 'booth'];
@@ -16,19 +17,24 @@ export const ensureAccount = (db, email, fields = {}) =>
     .returning(ACCOUNT_COLUMNS)
     .executeTakeFirstOrThrow();
 
-export const grantRole = (db, email, { role, booth = '' }) => ensureAccount(db, email, { role, booth });
+export const grantRole = (db, email, { role, booth = '' }) =>
+  writeTransaction(db, async (trx) => {
+    const account = await ensureAccount(trx, email, { role, booth });
+    await noteAccessChange(trx, 'role', account.id, { role, booth });
+    return account;
+  });
 
 /** The person stays an attendee: taking their role must not take their notes. */
-export async function revokeRole(db, email) {
-  const account = await db
-    .updateTable('accounts')
-    .set(ATTENDEE)
-    .where('email', '=', email)
-    .where('role', '!=', ATTENDEE.role)
-    .returning('id')
-    .executeTakeFirst();
-  if (!account) throw new AppError('not_found', `${email} is neither staff nor an exhibitor.`, { status: 404 });
-}
+export const revokeRole = (db, email) =>
+  writeTransaction(db, async (trx) => {
+    const account = await trx.selectFrom('accounts').select('role').where('email', '=', email).executeTakeFirst();
+    if (account && account.role !== ATTENDEE.role) return grantRole(trx, email, ATTENDEE);
+    const texts = {
+      en: `${email} is neither staff nor an exhibitor.`,
+      ja: `${email} は事務局でも出展者でもありません。`,
+    };
+    throw new AppError('not_found', texts, { status: 404 });
+  });
 
 export const listRoles = (db) =>
   db
@@ -39,10 +45,17 @@ export const listRoles = (db) =>
     .orderBy('email')
     .execute();
 
-/** Erases the account with its folders, tokens and codes, and withdraws what it posted for a booth. */
+/** Removes the account with its folders and tokens, and withdraws what it posted for a booth. */
+export async function removeAccount(trx, id) {
+  await withdrawBoothNotices(trx, id);
+  await trx.deleteFrom('accounts').where('id', '=', id).execute();
+  await trx.deleteFrom('accessChanges').where('kind', '=', 'role').where('subject', '=', id).execute();
+}
+
+/** All that stays of it is its random id. */
 export const eraseAccount = (db, { id, email }) =>
   writeTransaction(db, async (trx) => {
-    await withdrawBoothNotices(trx, id);
+    await removeAccount(trx, id);
     await trx.deleteFrom('signInCodes').where('email', '=', email).execute();
-    await trx.deleteFrom('accounts').where('id', '=', id).execute();
+    await noteAccessChange(trx, 'accountDeleted', id);
   });

@@ -1,27 +1,31 @@
 import { createHmac, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
 import {
-  CODE_LENGTH,
   CODE_MINUTES,
   CODE_REQUESTS_PER_HOUR,
-  FAILURES_PER_DAY,
+  FAILURES_PER_HOUR,
+  LONG_CODE_LENGTH,
+  SHORT_CODE_LENGTH,
   TRIES_PER_CODE,
 } from '@congress/core/accounts/signIn.js';
 import { MINUTE } from '@congress/core/time/clock.js';
 import { writeTransaction } from '../../../database/transactions.js';
 import { AppError } from '../../errors.js';
 import { clearCounter, countEvent, readCounter, uncountEvent } from '../counters.js';
+import { admitPaced, countAtAddress } from '../pacing.js';
 import { ensureAccount } from './accounts.js';
 import { issueToken } from './tokens.js';
 
-// Loose, because a whole venue shares one address.
-export const CODE_REQUESTS_PER_ADDRESS = { limit: 1000, windowMs: 10 * MINUTE };
-const CODE_REQUESTS_PER_EMAIL = { limit: CODE_REQUESTS_PER_HOUR, windowMs: 60 * MINUTE };
+const HOUR = 60 * MINUTE;
+const REQUESTS_PER_INSTALL = 30;
+// A stranger's wrong codes lock an email for an hour at most, which allows 480 guesses a day. Past a few, codes are
+// therefore longer, so that a whole day of guessing wins about once in 70,000.
+const FAILURES_A_DAY_FOR_LONG_CODES = 5;
 
-const requestsKey = (email) => `code-requests:${email}`;
-const failuresKey = (email) => `code-failures:${email}`;
+const hourFailuresKey = (email) => `code-failures-hour:${email}`;
+const dayFailuresKey = (email) => `code-failures:${email}`;
 const hashOf = (code, salt) => createHmac('sha256', salt).update(code).digest('hex');
 
-const makeCode = () => String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+const makeCode = (length) => String(randomInt(10 ** length)).padStart(length, '0');
 
 /** An email has one code from each source, so that nobody's request can void the code that staff handed out. */
 async function storeCode(trx, email, source, code) {
@@ -37,14 +41,14 @@ async function storeCode(trx, email, source, code) {
 }
 
 async function refuseIfCapped(trx, email) {
-  const { count, retryAfter } = await readCounter(trx, failuresKey(email));
-  if (count < FAILURES_PER_DAY) return;
-  const message = 'Too many wrong codes today. Ask the organizer for a code, or try again tomorrow.';
+  const { count, retryAfter } = await readCounter(trx, hourFailuresKey(email));
+  if (count < FAILURES_PER_HOUR) return;
+  const message = 'Too many wrong codes. Ask the organizer for a code, or try again within an hour.';
   throw new AppError('too_many_failures', message, { status: 429, retryAfter });
 }
 
-async function countRequest(trx, key, { limit, windowMs }) {
-  const { count, retryAfter } = await countEvent(trx, key, { windowMs });
+async function countRequest(trx, { key, limit }) {
+  const { count, retryAfter } = await countEvent(trx, key, { windowMs: HOUR });
   if (count <= limit) return;
   throw new AppError('too_many_requests', 'Too many codes were asked for. Try again later.', {
     status: 429,
@@ -52,29 +56,44 @@ async function countRequest(trx, key, { limit, windowMs }) {
   });
 }
 
-/** Makes a code and hands it to `deliver`. It never looks at the accounts, so it cannot reveal who has one. */
-export async function requestCode(db, { email, address }, deliver) {
-  const code = makeCode();
-  await writeTransaction(db, async (trx) => {
+const requestLimits = (email, installId) => [
+  { key: `code-requests:${email}`, limit: CODE_REQUESTS_PER_HOUR },
+  ...(installId ? [{ key: `code-requests-by:${installId}`, limit: REQUESTS_PER_INSTALL }] : []),
+];
+
+/**
+ * Makes a code, hands it to `deliver`, and gives its length. `caller` is `{installId, address}`.
+ * It never looks at the accounts, so it cannot reveal who has one.
+ */
+export async function requestCode(db, email, { installId, address }, deliver) {
+  const limits = requestLimits(email, installId);
+  const addressKey = `code address ${address}`;
+  const failures = await admitPaced(db, addressKey, async (trx) => {
     await refuseIfCapped(trx, email);
-    await countRequest(trx, `code-requests-from:${address}`, CODE_REQUESTS_PER_ADDRESS);
-    await countRequest(trx, requestsKey(email), CODE_REQUESTS_PER_EMAIL);
-    await storeCode(trx, email, 'mail', code);
+    for (const limit of limits) await countRequest(trx, limit);
+    await countAtAddress(trx, addressKey);
+    return (await readCounter(trx, dayFailuresKey(email))).count;
   });
+  const code = makeCode(failures < FAILURES_A_DAY_FOR_LONG_CODES ? SHORT_CODE_LENGTH : LONG_CODE_LENGTH);
   try {
     await deliver(code);
   } catch (error) {
-    // An outage of the mail server must not use up the user's requests.
-    await uncountEvent(db, requestsKey(email));
+    // Only a refused address uses up a request. The mail server's troubles are not the user's.
+    if (error.code !== 'mail_failed') {
+      await writeTransaction(db, (trx) => Promise.all(limits.map(({ key }) => uncountEvent(trx, key))));
+    }
     throw error;
   }
+  // Only now, so that a failed resend leaves the delivered code valid.
+  await writeTransaction(db, (trx) => storeCode(trx, email, 'mail', code));
+  return code.length;
 }
 
-/** A code for staff to pass on in person. It also lifts the email's daily cap. */
+/** A code for staff to pass on in person. It also lifts the email's cap on wrong codes. */
 export async function issueStaffCode(db, email) {
-  const code = makeCode();
+  const code = makeCode(SHORT_CODE_LENGTH);
   await writeTransaction(db, async (trx) => {
-    await clearCounter(trx, failuresKey(email));
+    await clearCounter(trx, hourFailuresKey(email));
     await storeCode(trx, email, 'staff', code);
   });
   return code;
@@ -95,10 +114,13 @@ export async function redeemCode(db, { email, code }) {
       .where('expiresAt', '>', Date.now())
       .returning(['salt', 'hash'])
       .execute();
-    if (!open.some((row) => matches(code, row))) {
-      if (open.length > 0) await countEvent(trx, failuresKey(email), { windowMs: 24 * 60 * MINUTE });
-      return undefined;
-    }
+    if (open.length === 0) return undefined;
+    // Counted before it is checked, so that where a count cannot be stored, a right code fails as a wrong one does.
+    await countEvent(trx, hourFailuresKey(email), { windowMs: HOUR });
+    await countEvent(trx, dayFailuresKey(email), { windowMs: 24 * HOUR });
+    if (!open.some((row) => matches(code, row))) return undefined;
+    await uncountEvent(trx, hourFailuresKey(email));
+    await uncountEvent(trx, dayFailuresKey(email));
     await trx.deleteFrom('signInCodes').where('email', '=', email).execute();
     const account = await ensureAccount(trx, email);
     return { token: await issueToken(trx, account.id), account };

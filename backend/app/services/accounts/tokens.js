@@ -1,5 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { writeTransaction } from '../../../database/transactions.js';
 import { AppError } from '../../errors.js';
+import { noteAccessChange } from '../accessChanges.js';
 import { ACCOUNT_COLUMNS } from './accounts.js';
 
 const LIFETIME_MS = 365 * 86_400_000;
@@ -31,4 +33,8 @@ export const accountOfToken = (db, token) =>
     .where('expiresAt', '>', Date.now())
     .executeTakeFirstOrThrow(notSignedIn);
 
-export const revokeToken = (db, token) => db.deleteFrom('signInTokens').where('hash', '=', hashOf(token)).execute();
+export const revokeToken = (db, token) =>
+  writeTransaction(db, async (trx) => {
+    await trx.deleteFrom('signInTokens').where('hash', '=', hashOf(token)).execute();
+    await noteAccessChange(trx, 'signOut', hashOf(token));
+  });

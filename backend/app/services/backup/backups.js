@@ -9,6 +9,7 @@ import { startNewEpoch } from '../epoch.js';
 import { readEdition } from '../program/editions.js';
 import { waitForServers } from '../program/servedProgram.js';
 import { readBackupFile, readBackupHeader, writeBackupFile } from './backupFile.js';
+import { readEndings, repeatEndings } from './carryOver.js';
 
 const ROWS_PER_INSERT = 200;
 
@@ -59,6 +60,7 @@ async function insertRows(trx, entries) {
 
 /** Builds the schema as it was at the backup, fills it, and brings it up to date, so old backups stay good. */
 async function replaceAll(trx, path) {
+  const endings = await readEndings(trx);
   const entries = readBackupFile(path);
   const { value: header } = await entries.next();
   try {
@@ -71,20 +73,24 @@ async function replaceAll(trx, path) {
   }
   await migrate(trx);
   await startNewEpoch(trx);
+  return repeatEndings(trx, endings);
 }
 
-/** Replaces the whole database, or on any failure nothing. What it replaces is first backed up in `dataDir`. */
+/**
+ * Replaces the whole database, or on any failure nothing. What it replaces is first backed up in `dataDir`.
+ * Gives the backup's header with `replacedPath`, and in `repeated` the counts of later access changes that still hold.
+ */
 export async function restore(db, path, { dataDir }) {
   const header = await readBackupHeader(path);
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   const replacedPath = join(dataDir, `before-restore-${new Date().toISOString().replaceAll(':', '')}.backup`);
-  await writeTransaction(db, async (trx) => {
+  const repeated = await writeTransaction(db, async (trx) => {
     await backUp(trx, replacedPath);
-    await replaceAll(trx, path).catch(async (error) => {
+    return replaceAll(trx, path).catch(async (error) => {
       await rm(replacedPath);
       throw error;
     });
   });
   await waitForServers();
-  return { ...header, replacedPath };
+  return { ...header, replacedPath, repeated };
 }

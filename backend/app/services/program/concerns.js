@@ -1,4 +1,5 @@
 import { SAMPLE_CONGRESS_ID } from '@congress/core/program/edition.js';
+import { FAR_DAYS, isFar, middleDay } from '@congress/core/publishing/move.js';
 
 const MOST_REMOVED_UNASKED = 1 / 5;
 
@@ -18,19 +19,47 @@ export function countRecords(before, after) {
   return Object.fromEntries(Object.entries(KINDS).map(([kind, list]) => [kind, count(list)]));
 }
 
-/** Signs that the wrong workbook was imported, each `{code, message}`. With any, publishing needs a person's yes. */
-export function findConcerns(before, after) {
-  if (!before || before.congress.id === SAMPLE_CONGRESS_ID) return [];
-  if (before.congress.id !== after.congress.id) {
-    const message =
-      `This replaces congress "${before.congress.id}" with "${after.congress.id}". ` +
-      "Attendees' folders and unlocked abstracts do not carry over.";
-    return [{ code: 'replaces_congress', message }];
-  }
-  return Object.entries(countRecords(before, after))
+const concern = (code, en, ja) => ({ code, message: en, texts: { en, ja } });
+
+const JAPANESE = { sessions: 'セッション', talks: '演題', abstracts: '抄録' };
+
+const replacement = (was, is) =>
+  concern(
+    'replaces_congress',
+    `This replaces congress "${was}" with "${is}". Attendees' folders and unlocked abstracts do not carry over.`,
+    `大会「${was}」が「${is}」に置き換わります。参加者のフォルダと抄録の解除は引き継がれません。`,
+  );
+
+const move = (id, from, to) =>
+  concern(
+    'moves_congress',
+    `This moves congress "${id}" by over ${FAR_DAYS} days, from ${from} to ${to}. Publishing it makes a new password ` +
+      "and ends every unlock. If it is the next congress, give it a new id instead, or attendees' old favorites and " +
+      'notes will show on its sessions.',
+    `大会「${id}」の会期が ${from} から ${to} へ、${FAR_DAYS}日を超えて動きます。公開するとパスワードが作り直され、` +
+      'これまでの解除は無効になります。次の大会であれば、大会 ID を新しくしてください。同じ ID のままでは、' +
+      '参加者の以前のお気に入りとメモが新しいセッションに表示されます。',
+  );
+
+const removals = (before, after) =>
+  Object.entries(countRecords(before, after))
     .filter(([, count]) => count.removed > count.before * MOST_REMOVED_UNASKED)
-    .map(([kind, count]) => ({
-      code: `removes_${kind}`,
-      message: `This removes ${count.removed} of the ${count.before} published ${kind}.`,
-    }));
+    .map(([kind, { removed, before: all }]) =>
+      concern(
+        `removes_${kind}`,
+        `This removes ${removed} of the ${all} published ${kind}.`,
+        `公開中の${JAPANESE[kind]}${all}件のうち${removed}件が削除されます。`,
+      ),
+    );
+
+/**
+ * Signs that the wrong workbook was imported, each `{code, message, texts}`. With any, publishing needs a person's yes.
+ * `lastDay` is the middle day that the draft's congress had, if it was published once and then replaced.
+ */
+export function findConcerns(before, after, lastDay) {
+  const [was, is] = [before?.congress.id, after.congress.id];
+  const [from, to] = [was === is ? middleDay(before) : lastDay, middleDay(after)];
+  const moves = is !== SAMPLE_CONGRESS_ID && isFar(from, to) ? [move(is, from, to)] : [];
+  if (!before || was === SAMPLE_CONGRESS_ID) return moves;
+  return [...moves, ...(was === is ? removals(before, after) : [replacement(was, is)])];
 }

@@ -2,8 +2,9 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { writeTransaction } from '../../../database/transactions.js';
-import { addPasswordIfMissing, prepareFirstPassword } from '../unlock/passwords.js';
+import { preparePassword, storePassword } from '../unlock/passwords.js';
 import { readEdition } from './editions.js';
+import { waitForServers } from './servedProgram.js';
 
 /** The sample congress, through the importer that any workbook goes through. */
 export async function readSample() {
@@ -24,7 +25,7 @@ export async function loadSampleIfEmpty(db) {
   const { programRow, storeImages } = await import('./drafts.js');
   const sample = await readSample();
   const row = programRow(sample);
-  const first = await prepareFirstPassword(db, row.congressId);
+  const { hash } = await preparePassword(row.congressId);
   await writeTransaction(db, async (trx) => {
     if (await readEdition(trx)) return;
     await trx
@@ -32,6 +33,7 @@ export async function loadSampleIfEmpty(db) {
       .values({ version: 1, publishedAt: new Date().toISOString(), ...row })
       .execute();
     await storeImages(trx, sample.images, { published: true });
-    if (first) await addPasswordIfMissing(trx, row.congressId, first.hash);
+    await storePassword(trx, row.congressId, hash);
   });
+  await waitForServers();
 }

@@ -1,6 +1,6 @@
 import { createHmac, randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
-import { AppError } from '../../errors.js';
+import { createLanes } from '../pacing.js';
 
 const COST = 2 ** 14;
 // Node has four worker threads, and compression and file reads need the others.
@@ -12,37 +12,16 @@ const derive = (password, salt, cost) => promisify(scrypt)(password, salt, 32, {
 /** A Japanese keyboard types full-width letters and spaces. Case is kept. */
 export const normalizePassword = (typed) => typed.normalize('NFKC').trim();
 
-export const busy = () =>
-  new AppError('busy', 'Many people are unlocking at once. Try again in a moment.', { status: 429, retryAfter: 1 });
-
 export async function hashPassword(password) {
   const salt = randomBytes(16).toString('base64url');
   const key = await derive(normalizePassword(password), salt, COST);
   return ['scrypt', COST, salt, key.toString('base64url')].join('$');
 }
 
-function createLanes() {
-  const waiting = [];
-  let running = 0;
-  return {
-    isFull: () => waiting.length >= MAX_WAITING,
-    async run(job) {
-      if (running < MAX_RUNNING) running++;
-      else await new Promise((resolve) => waiting.push(resolve));
-      try {
-        return await job();
-      } finally {
-        if (waiting.length > 0) waiting.shift()();
-        else running--;
-      }
-    },
-  };
-}
-
 /** Checks guesses against a hash. Once one is right, its HMAC under a key held in memory decides the rest at once. */
 export function createVerifier() {
   const secret = randomBytes(32);
-  const lanes = createLanes();
+  const lanes = createLanes(MAX_RUNNING);
   let known;
 
   function guess(typed, hash) {
@@ -61,5 +40,5 @@ export function createVerifier() {
     };
   }
 
-  return { guess, isBusy: lanes.isFull };
+  return { guess, isBusy: () => lanes.waiting() >= MAX_WAITING };
 }

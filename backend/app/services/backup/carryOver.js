@@ -1,0 +1,45 @@
+// What a restore does not take back: whatever has been ended since the backup stays ended.
+import { adoptAccessChanges, readAccessChanges } from '../accessChanges.js';
+import { removeAccount } from '../accounts/accounts.js';
+import { withdrawNotice } from '../notices/notices.js';
+
+const updatePassword = (column) => (trx, congressId, value) =>
+  trx.updateTable('passwords').set(column, value).where('congressId', '=', congressId).execute();
+
+const REPEAT = {
+  password: updatePassword('hash'),
+  tokenKey: updatePassword('tokenKey'),
+  signOut: (trx, hash) => trx.deleteFrom('signInTokens').where('hash', '=', hash).execute(),
+  // A role is taken or lowered again, but none is given.
+  role: (trx, id, fields) =>
+    fields.role !== 'staff' &&
+    trx.updateTable('accounts').set(fields).where('id', '=', id).where('role', '!=', 'attendee').execute(),
+  accountDeleted: removeAccount,
+};
+
+async function withdrawnIds(trx) {
+  const rows = await trx.selectFrom('notices').select(['id', 'notice']).execute();
+  return rows.filter(({ notice }) => JSON.parse(notice).status === 'withdrawn').map(({ id }) => id);
+}
+
+/** Call it before the tables are replaced. */
+export const readEndings = async (trx) => ({
+  changes: await readAccessChanges(trx),
+  withdrawn: await withdrawnIds(trx),
+});
+
+/** Call it afterwards. Gives how many changes of each kind were made again. */
+export async function repeatEndings(trx, { changes, withdrawn }) {
+  const later = await adoptAccessChanges(trx, changes);
+  const counts = {};
+  for (const [kind, repeat] of Object.entries(REPEAT)) {
+    const ofKind = later.filter((change) => change.kind === kind);
+    for (const { subject, value } of ofKind) await repeat(trx, subject, value);
+    counts[kind] = ofKind.length;
+  }
+  const restored = new Set((await trx.selectFrom('notices').select('id').execute()).map(({ id }) => id));
+  for (const id of withdrawn) if (restored.has(id)) await withdrawNotice(trx, { role: 'staff' }, id);
+  // The backup's codes may have been used since.
+  await trx.deleteFrom('signInCodes').execute();
+  return counts;
+}
