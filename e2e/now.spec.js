@@ -76,7 +76,10 @@ test('the now line is in view at launch until the end of the day, and on a timel
 test('the program list opens above every running session, and comes back to now', async ({ page, sample }) => {
   const { sessions } = await (await fetch(`${sample.url}/program/snapshot`)).json();
   const firstRunning = (time) => {
-    const running = sessions.filter(({ start, end }) => new Date(start) <= time && time < new Date(end));
+    // The exhibition is open all day.
+    const running = sessions.filter(
+      ({ id, start, end }) => !id.startsWith('EX') && new Date(start) <= time && time < new Date(end),
+    );
     const { start } = running.sort((a, b) => a.start.localeCompare(b.start))[0];
     return page.getByRole('heading', { name: new RegExp(`Jul ${start.slice(8, 10)}\\s+${start.slice(11, 16)}`) });
   };
