@@ -10,8 +10,7 @@ import { NowButton } from '../now/NowButton.js';
 export const dayLabel = (t, day, index) =>
   `${t('program.day', { number: index + 1 })} · ${Number(day.slice(5, 7))}/${Number(day.slice(8))}`;
 
-/** Without `onNow`, as outside the congress, there is no Now button. */
-export function TimelineToolbar({ days, day, onDay, onNow, zoom, onZoom }) {
+function DayPills({ days, day, onDay }) {
   const { t } = useLocale();
   const narrow = useIsNarrow();
   const row = useRef(null);
@@ -19,21 +18,29 @@ export function TimelineToolbar({ days, day, onDay, onNow, zoom, onZoom }) {
   // On a later day of a long congress, the day that opens may lie beyond the edge.
   const reveal = ({ nativeEvent }) => row.current?.scrollTo({ x: nativeEvent.layout.x - 40, animated: false });
   return (
+    <ScrollView ref={row} horizontal showsHorizontalScrollIndicator={false}>
+      <View role="radiogroup" aria-label={t('program.days')} className="flex-row gap-2 pl-3 pr-1">
+        {days.map((option, index) => (
+          <View key={option} onLayout={option === firstDay && index > 0 ? reveal : undefined}>
+            <Pill
+              role="radio"
+              label={narrow ? t('program.day', { number: index + 1 }) : dayLabel(t, option, index)}
+              selected={option === day}
+              onPress={() => onDay(option)}
+            />
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+/** Without `onNow`, as outside the congress, there is no Now button. Each `visit` brings its day into view. */
+export function TimelineToolbar({ days, day, visit, onDay, onNow, zoom, onZoom }) {
+  const { t } = useLocale();
+  return (
     <View className="flex-row items-center border-b border-line bg-surface pr-1">
-      <ScrollView ref={row} horizontal showsHorizontalScrollIndicator={false}>
-        <View role="radiogroup" aria-label={t('program.days')} className="flex-row gap-2 pl-3 pr-1">
-          {days.map((option, index) => (
-            <View key={option} onLayout={option === firstDay && index > 0 ? reveal : undefined}>
-              <Pill
-                role="radio"
-                label={narrow ? t('program.day', { number: index + 1 }) : dayLabel(t, option, index)}
-                selected={option === day}
-                onPress={() => onDay(option)}
-              />
-            </View>
-          ))}
-        </View>
-      </ScrollView>
+      <DayPills key={visit} days={days} day={day} onDay={onDay} />
       {onNow && <NowButton onPress={onNow} />}
       <IconButton
         icon="remove-circle-outline"

@@ -75,6 +75,7 @@ export function TimelineScreen({ navigation }) {
       <TimelineToolbar
         days={program.days}
         day={day}
+        visit={visit}
         onDay={(next) => setChoice({ day: next, madeOn: today, visit })}
         onNow={today && goToNow}
         zoom={zoom}
