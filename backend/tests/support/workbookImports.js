@@ -34,8 +34,8 @@ export const workbook = (sheets) => ({
 
 export const importCsv = async (sheets, options) => readWorkbook(await writeCsvWorkbook(scratch(), sheets, options));
 
-export const importXlsx = async (sheets, adjust) =>
-  readWorkbook(await writeXlsxWorkbook(scratch('.xlsx'), sheets, adjust));
+export const importXlsx = async (sheets, adjust, options) =>
+  readWorkbook(await writeXlsxWorkbook(scratch('.xlsx'), sheets, adjust), options);
 
 export const FORMATS = [
   ['CSV', importCsv],
@@ -54,9 +54,12 @@ export function expectRefusal(result, place, cause) {
   expect(result).toMatchObject({ content: null, abstracts: [], images: [] });
 }
 
-/** The start of a PNG file of the given size, which is as far as the importer reads. */
+/** The start and the end of a PNG file of the given size, which are all that the importer reads. */
 export function pngBytes(width, height) {
-  const bytes = Buffer.from('89504e470d0a1a0a0000000d4948445200000000000000000806000000', 'hex');
+  const bytes = Buffer.from(
+    '89504e470d0a1a0a0000000d494844520000000000000000080600000000000000' + '0000000049454e44ae426082',
+    'hex',
+  );
   bytes.writeUInt32BE(width, 16);
   bytes.writeUInt32BE(height, 20);
   return bytes;

@@ -73,7 +73,7 @@ describe.each(FORMATS)('in %s', (_format, importSheets) => {
   test.each([
     ['date', '7/8/27', 'ambiguous'],
     ['date', '7/8/2027', 'ambiguous'],
-    ['date', '7月17日', 'no year'],
+    ['date', '7/8', 'month could come first'],
     ['date', '2027/2/30', 'not in the calendar'],
     ['date', '2027年7月17日(日)', 'is a Saturday'],
     ['date', 46585, 'plain number'],

@@ -1,8 +1,9 @@
 // The sheets and columns of a workbook. Each has a list of other names; the first is the one that the template uses.
 
+const inLanguage = (name, words) => words.flatMap((word) => [`${name}（${word}）`, `${word}${name}`]);
 const inBothLanguages = (field, names) => ({
-  [`${field}Ja`]: [...names.flatMap((name) => [name, `${name}（日本語）`, `${name}（和文）`, `和文${name}`]), field],
-  [`${field}En`]: names.flatMap((name) => [`${name}（英語）`, `${name}（英文）`, `英文${name}`, `英語${name}`]),
+  [`${field}Ja`]: [...names, field].flatMap((name) => [name, ...inLanguage(name, ['日本語', '和文', 'Japanese'])]),
+  [`${field}En`]: [...names, field].flatMap((name) => inLanguage(name, ['英語', '英文', 'English'])),
 });
 
 const inEnglish = (field, names) => ({ [`${field}En`]: inBothLanguages(field, names)[`${field}En`] });
@@ -30,7 +31,7 @@ export const SHEETS = {
     required: [['id'], ['titleJa', 'titleEn'], ['category'], ['room'], ['date'], ['start'], ['end']],
     columns: {
       id: ['セッションID', 'sessionId'],
-      ...inBothLanguages('title', ['セッション名', 'タイトル', '題名', 'セッションタイトル']),
+      ...inBothLanguages('title', ['セッション名', 'タイトル', '題名', 'セッションタイトル', 'sessionTitle']),
       category: ['カテゴリ', 'カテゴリー', '区分', '種別', '分類', 'セッション種別'],
       room: ['会場', '会場名', '部屋', 'rooms'],
       date: ['日付', '開催日', '日程', '年月日'],
@@ -47,7 +48,7 @@ export const SHEETS = {
       id: ['演題ID', 'talkId'],
       sessionId: ['セッションID', 'セッション'],
       number: ['演題番号', '番号'],
-      ...inBothLanguages('title', ['演題名', 'タイトル', '題名', '演題タイトル']),
+      ...inBothLanguages('title', ['演題名', 'タイトル', '題名', '演題タイトル', 'talkTitle']),
       ...TIMES,
       authors: [...AUTHORS, 'author'],
       affiliations: [...AFFILIATIONS, 'affiliation'],
@@ -115,7 +116,8 @@ export const SHEETS = {
 
 export const REQUIRED_SHEETS = ['congress', 'sessions'];
 
-const headingKey = (text) =>
+/** A heading without its width, case, spaces and marks. */
+export const headingKey = (text) =>
   text
     .normalize('NFKC')
     .toLowerCase()
@@ -128,12 +130,10 @@ const SHEET_NAMES = indexNames(Object.entries(SHEETS).map(([kind, { names }]) =>
 const COLUMN_NAMES = new Map(
   Object.entries(SHEETS).map(([kind, { columns }]) => [kind, indexNames(Object.entries(columns))]),
 );
-const LONGEST_HEADING = 60;
 
 export const sheetKind = (name) => SHEET_NAMES.get(headingKey(name));
 
-export const columnField = (kind, cell) =>
-  typeof cell === 'string' && cell.length <= LONGEST_HEADING ? COLUMN_NAMES.get(kind).get(headingKey(cell)) : undefined;
+export const columnField = (kind, heading) => COLUMN_NAMES.get(kind).get(headingKey(heading));
 
 export const sheetLabel = (kind) => `${kind} (${SHEETS[kind].names[0]})`;
 

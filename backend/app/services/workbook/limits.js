@@ -3,6 +3,9 @@ const MB = 1024 * 1024;
 export const LIMITS = {
   fileBytes: 64 * MB,
   unpackedBytes: 128 * MB,
+  // A .zip of a workbook with its images, packed and unpacked.
+  uploadBytes: 164 * MB,
+  archiveEntries: 5_000,
   rows: 100_000,
   columns: 500,
   cells: 5_000_000,

@@ -2,12 +2,12 @@ import { createHash } from 'node:crypto';
 import { plainText } from '@congress/core/text/markup.js';
 import { decodeHTMLStrict } from 'entities/decode';
 import { Refusal } from '../report.js';
+import { isGarbled } from './garbled.js';
 
 // A cell is a string, number, boolean or Date, or `{text, marked}`: Excel's formatted text, without and with tags.
 
 const EXCEL_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!|#{2,})$/;
-const GARBLED = /[\x80-\x84\x86-\x9f\ufffd]/;
-const LINE_BREAK = /\r\n?|[\v\f\x85\u2028\u2029]/g;
+const LINE_BREAK = /\r\n?|[\v\f\u2028\u2029]/g;
 const CONTROL = /[\0-\x08\x0e-\x1f\x7f\ufeff]/g;
 const REFERENCE = /&(#\d{1,7}|#x[\da-f]{1,6}|[a-z][a-z\d]{1,31});/gi;
 
@@ -24,7 +24,7 @@ export function cleanCell(cell) {
   if (cell.marked) return cleanCell(cell.text) && { text: tidy(cell.text), marked: tidy(cell.marked) };
   if (typeof cell !== 'string' || cell === '') return cell;
   if (cell.includes('\0')) throw new Refusal('cell_nul');
-  if (GARBLED.test(cell)) {
+  if (isGarbled(cell)) {
     throw new Refusal('text_garbled');
   }
   const text = tidy(cell);

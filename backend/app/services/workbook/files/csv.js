@@ -1,14 +1,13 @@
 import Papa from 'papaparse';
-import { grouped, LIMITS } from '../limits.js';
+import { LIMITS } from '../limits.js';
 import { Refusal } from '../report.js';
 import { decodeText } from './decode.js';
-import { checkExtent, findHeader, isBlank } from './grid.js';
+import { checkExtent, fieldsFor, findHeader, isBlank } from './grid.js';
 
 const DELIMITERS = [',', '\t', ';'];
 const PREVIEW_LENGTH = 100_000;
 const EXCEL_ROWS = 1_048_576;
 const UTF16_MARKS = ['fffe', 'feff'];
-const LINE_FEED = 0x0a;
 // The parser splits a whole line before its cells can be counted.
 const OVERLONG_LINE = new RegExp(`^.{${LIMITS.lineLength + 1}}`, 'm');
 
@@ -17,32 +16,29 @@ function chooseDelimiter(kind, text) {
   const known = DELIMITERS.map((delimiter) => {
     const { data } = Papa.parse(text.slice(0, PREVIEW_LENGTH), { delimiter, newline: '\n', skipEmptyLines: 'greedy' });
     return findHeader(
-      kind,
       data.map((cells) => ({ cells })),
+      fieldsFor(kind),
     ).known;
   });
   const most = Math.max(...known);
   return { delimiter: DELIMITERS[known.indexOf(most)], hasHeading: most > 0 };
 }
 
-// One stray NUL byte makes a whole file pass for UTF-16, and then not even its header is legible.
-function refuseStrayNul(bytes) {
-  const at = bytes.indexOf(0);
-  if (at < 0 || UTF16_MARKS.includes(bytes.toString('hex', 0, 2))) return;
-  const line = bytes.subarray(0, at).reduce((count, byte) => count + (byte === LINE_FEED), 1);
-  throw new Refusal(
-    `Line ${line} of the file holds a NUL byte, so the file is damaged or is not CSV text. Save the sheet again as "CSV UTF-8", or the workbook as .xlsx.`,
-  );
+/** One stray control byte makes a whole file pass for UTF-16, or for no text at all. Its line is the cause to name. */
+function refuseControlCharacter(text) {
+  const at = text.search(/[\0-\x07]/);
+  if (at < 0) return;
+  const line = text.slice(0, at).split('\n').length;
+  throw new Refusal('csv_control_character', { line, isNul: text[at] === '\0' });
 }
 
 export function readCsv(kind, bytes) {
   const text = decodeText(bytes).replace(/\r\n?/g, '\n');
   const { delimiter, hasHeading } = chooseDelimiter(kind, text);
-  if (!hasHeading) refuseStrayNul(bytes);
+  if (hasHeading) refuseControlCharacter(text);
+  else if (!UTF16_MARKS.includes(bytes.toString('hex', 0, 2))) refuseControlCharacter(bytes.toString('latin1'));
   if (OVERLONG_LINE.test(text)) {
-    throw new Refusal(
-      `A line of the file has more than ${grouped(LIMITS.lineLength)} characters. Save the sheet again as CSV.`,
-    );
+    throw new Refusal('csv_line_too_long');
   }
   const lines = [];
   let number = 0;
@@ -55,9 +51,7 @@ export function readCsv(kind, bytes) {
     step({ data: cells, errors }) {
       number += 1;
       if (errors.length > 0) {
-        throw new Refusal(
-          `In row ${number}, a cell that opens with a quotation mark does not end with one, so the rows from there on cannot be told apart. Put the whole cell in "...", and write each " inside it twice.`,
-        );
+        throw new Refusal('csv_open_quote', { row: number });
       }
       const used = cells.findLastIndex((cell) => !isBlank(cell)) + 1;
       // Excel may write empty rows down to its own last one.

@@ -1,6 +1,6 @@
 // What one cell holds: its text, a code or a choice.
 import { grouped, LIMITS } from '../limits.js';
-import { kagi, quote } from './wording.js';
+import { HARM, kagi, quote } from './wording.js';
 
 const AS_TEXT = {
   en: 'Format the column as Text (文字列) and type the value again.',
@@ -60,6 +60,28 @@ export default {
   text_garbled: {
     en: 'The text has garbled characters. Type them again, or save the file as .xlsx or "CSV UTF-8".',
     ja: '文字化けしています。入力し直すか、ファイルを .xlsx か「CSV UTF-8」で保存し直してください。',
+  },
+  character_lost: {
+    harm: HARM.wrong,
+    en: ({ word }) =>
+      `The ? in ${quote(word)} looks like a character that was lost in saving. Type it again and save as .xlsx or "CSV UTF-8". If it is a question mark, put a space after it.`,
+    ja: ({ word }) =>
+      `${kagi(word)}の ? は、保存時に失われた文字のようです。入力し直して、.xlsx か「CSV UTF-8」で保存してください。本来の疑問符なら、後ろに空白を入れてください。`,
+  },
+  font_character: {
+    harm: HARM.wrong,
+    en: ({ near }) =>
+      `The □ in ${quote(near)} is a character of a font such as Symbol or Wingdings, which phones cannot show. Type it again in an ordinary font.`,
+    ja: ({ near }) =>
+      `${kagi(near)}の □ は Symbol や Wingdings などのフォントの文字で、スマートフォンでは表示できません。通常のフォントで入力し直してください。`,
+  },
+  prose_in_public_cell: {
+    en: 'The cell reads like an abstract, and everyone can see this column without the password. Move the text to the abstract column (抄録), and check that the cells beside it are in their own columns.',
+    ja: '抄録のような文章が入っています。この列はパスワードなしで誰でも読めます。文章を「抄録」列に移し、隣のセルもずれていないか確認してください。',
+  },
+  cell_zero: {
+    en: 'The cell holds only 0, which is what a formula gives for an empty cell. Clear it, or enter the text.',
+    ja: 'セルが 0 だけになっています。数式が空のセルを参照すると 0 になります。消すか、正しい内容を入力してください。',
   },
   formula_uncalculated: {
     en: 'The formula has no result in the file. Open the file in Excel and save it again.',

@@ -54,6 +54,19 @@ export default {
     en: `The cell holds a time alone, or a date in the wrong century. ${DATE.en}`,
     ja: `セルに時刻だけが入っているか、年が大きくずれています。${DATE.ja}`,
   },
+  year_assumed: {
+    harm: HARM.wrong,
+    en: ({ year }) =>
+      `Dates without a year were read as in ${year}, the year that the workbook gives elsewhere. If that is wrong, write their year.`,
+    ja: ({ year }) =>
+      `年のない日付は、ブックのほかの箇所に合わせて${year}年として読みました。違う場合は、年から入力してください。`,
+  },
+  hidden_year_differs: {
+    en: ({ day, year }) =>
+      `The cell shows no year but holds ${day}, and the congress is named for ${year}. Excel adds the year in which a date is typed. Type it again with its year or, if it is right, choose a format that shows the year.`,
+    ja: ({ day, year }) =>
+      `年が表示されていませんが、セルの中身は ${day} で、大会名・大会IDの${year}年と合いません。Excel は入力した時点の年を補います。年から入力し直してください。正しい場合は、年の見える表示形式にしてください。`,
+  },
   days_far_apart: {
     harm: HARM.wrong,
     en: ({ day, gap, earlier, earlierRow }) =>

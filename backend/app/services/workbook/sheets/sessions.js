@@ -1,5 +1,4 @@
 import { dayOf, MINUTE } from '@congress/core/time/clock.js';
-import { toDay } from '../cells/dates.js';
 import { toChairs } from '../cells/names.js';
 import { isNothing, oneLine, toLine, toMarkup, toPlain } from '../cells/text.js';
 import { DAY_MINUTES, toClock } from '../cells/times.js';
@@ -31,7 +30,7 @@ function readChairs(row, people) {
 }
 
 /** Each session as `{row, session, day, from, to}`: its record, and its date and clock readings as they were written. */
-export function readSessions(rows, { rooms, categories, people, timeAt }) {
+export function readSessions(rows, { rooms, categories, people, readDay, timeAt }) {
   const readId = createIdReader('sessions');
   return rows.map((row) => {
     const id = readId(row);
@@ -40,7 +39,7 @@ export function readSessions(rows, { rooms, categories, people, timeAt }) {
     const categoryId = category && categories.find(category, row, 'category')?.id;
     const names = row.read('room', toRoomNames) ?? [];
     const roomIds = [...new Set(names.flatMap((name) => rooms.find(name, row, 'room')?.id ?? []))];
-    const day = row.require('date', toDay);
+    const day = readDay(row);
     const from = row.require('start', (cell) => toClock(cell, day));
     const to = row.require('end', (cell) => toClock(cell, day));
     if (from?.dated && from.minutes >= DAY_MINUTES) row.error('start', 'time_on_other_day', { day });

@@ -1,19 +1,25 @@
-import { cleanCell, toPlain, unformatted } from './cells/text.js';
-import { columnLabel, columnLetter } from './layout.js';
-import { LIMITS } from './limits.js';
-import { Refusal } from './report.js';
+import { checkText } from '../cells/checkText.js';
+import { cleanCell, toPlain, unformatted } from '../cells/text.js';
+import { columnLabel, columnLetter } from '../layout.js';
+import { LIMITS } from '../limits.js';
+import { Refusal } from '../report.js';
 
 /** One row of a table. It hands out only the cells of known columns, and reports problems at their place. */
 export class Row {
   #table;
   #cells;
+  #numbers;
   #shifted;
 
-  /** The cells of a `shifted` row may have moved out of a private column, so only its id is read. */
-  constructor(table, { number, cells }, { shifted = false } = {}) {
+  /**
+   * The cells of a `shifted` row may have moved out of a private column, so only its id is read. A row put together
+   * from several has the `numbers` of the rows that its cells came from.
+   */
+  constructor(table, { number, cells, numbers, shifted }) {
     this.#shifted = shifted;
     this.#table = table;
     this.#cells = cells;
+    this.#numbers = numbers;
     this.number = number;
   }
 
@@ -34,9 +40,21 @@ export class Row {
       if (unformatted(cell).length > LIMITS.cellLength) {
         throw new Refusal('cell_too_long');
       }
-      return parse(cleanCell(cell));
+      const clean = cleanCell(cell);
+      checkText(unformatted(clean), field, (code, params) => this.warn(field, code, params));
+      return parse(clean);
     } catch (error) {
       return this.refuse(field, error);
+    }
+  }
+
+  /** As `read`, but reporting nothing: for a look at a cell that is read in its own turn. */
+  peek(field, parse) {
+    try {
+      return parse(cleanCell(this.raw(field)));
+    } catch (error) {
+      if (error instanceof Refusal) return undefined;
+      throw error;
     }
   }
 
@@ -63,12 +81,8 @@ export class Row {
     const { name, kind, columns } = this.#table;
     const column = columns.get(field);
     if (!column) return { sheet: name, row: this.number, column: columnLabel(kind, field) };
-    return {
-      sheet: name,
-      row: this.number,
-      column: column.heading,
-      cell: `${columnLetter(column.index)}${this.number}`,
-    };
+    const row = this.#numbers?.[column.index] ?? this.number;
+    return { sheet: name, row, column: column.heading, cell: `${columnLetter(column.index)}${row}` };
   }
 
   error(field, code, params) {

@@ -1,6 +1,6 @@
-import { unformatted } from './cells/text.js';
-import { SHEETS } from './layout.js';
-import { EXAMPLE, EXAMPLES } from './templateRows.js';
+import { unformatted } from '../cells/text.js';
+import { SHEETS } from '../layout.js';
+import { EXAMPLE, EXAMPLES } from '../templateRows.js';
 
 const textOf = (row, field) => String(unformatted(row.raw(field))).trim();
 
@@ -24,7 +24,7 @@ const isUntouched = (kind, row, fields) =>
  * Keeps the template's examples out of a real program: an untouched row is left out, and one that is partly filled in
  * is an error. Only a template with nothing of the user's in it is read as it is, so that the commands can be tried.
  */
-export function withoutExamples(tables, sheets, report) {
+export function withoutExamples(tables, report) {
   const own = { ...tables };
   const leftOut = [];
   for (const [kind, rows] of Object.entries(tables).filter(([, rows]) => rows)) {
@@ -32,7 +32,7 @@ export function withoutExamples(tables, sheets, report) {
     own[kind] = rows.filter((row) => {
       const marked = fields.filter((field) => isMarked(kind, row, field));
       if (marked.length > 0 && isUntouched(kind, row, fields)) {
-        leftOut.push({ sheet: sheets[kind].name, row: row.number });
+        leftOut.push({ sheet: row.place(marked[0]).sheet, row: row.number });
         return false;
       }
       for (const field of marked) row.error(field, 'example_in_cell');

@@ -1,0 +1,43 @@
+import { createTimekeeper } from './cells/times.js';
+import { readCategories, withColors } from './sheets/categories.js';
+import { checkBookings } from './sheets/clashes.js';
+import { readCongress } from './sheets/congress.js';
+import { createPeople } from './sheets/people.js';
+import { listDays, readSessions } from './sheets/sessions.js';
+import { readTalks } from './sheets/talks.js';
+import { readFloors, readGuide, readRooms } from './sheets/venue.js';
+
+/**
+ * From rows to `{content, abstracts}`. Reading goes on after an error, with undefined for the refused value, so that
+ * one report lists them all.
+ */
+export async function readProgram(tables, { images, readDay }) {
+  const rows = (kind) => tables[kind] ?? [];
+  const { congress, eventTimeZone } = readCongress(rows('congress'));
+  const timeAt = createTimekeeper(eventTimeZone ?? 'UTC');
+  const floors = await readFloors(rows('floors'), images);
+  const rooms = readRooms(rows('rooms'), floors);
+  const categories = readCategories(rows('categories'));
+  const directory = createPeople(rows('people'));
+  const sessions = readSessions(rows('sessions'), { rooms, categories, people: directory, readDay, timeAt });
+  const talks = readTalks(rows('talks'), { sessions: tables.sessions && sessions, people: directory, timeAt });
+  const people = directory.finish();
+  if (tables.sessions) for (const catalog of [rooms, categories]) catalog.warnOfUnused();
+  checkBookings({ sessions, talks, rooms: rooms.records, categories: categories.records, people });
+  return {
+    content: {
+      congress,
+      eventTimeZone,
+      days: listDays(sessions),
+      categories: withColors(categories.records),
+      rooms: rooms.records.map((room, order) => ({ ...room, order })),
+      sessions: sessions.map(({ session }) => session),
+      talks: talks.map(({ talk }) => talk),
+      people,
+      floorMaps: [...floors.values()],
+      guidePages: await readGuide(rows('guide'), images),
+      imageSizes: images.sizes,
+    },
+    abstracts: talks.map(({ abstract }) => abstract).filter(Boolean),
+  };
+}
