@@ -39,7 +39,7 @@ test('Google Calendar: consent, a failed add and its retry, renewed consent, and
   await expect(button(page, 'Disconnect')).toBeVisible();
 
   await page.goto(`${sample.url}/sessions/SY1`);
-  google.refuse(403, 'forbidden');
+  google.refuse(403, 'forbidden', 'POST');
   await button(page, 'Add to calendar').click();
   await button(page, 'Google Calendar').click();
   await expect(page.getByText('Google Calendar could not be updated').first()).toBeVisible();
@@ -57,14 +57,13 @@ test('Google Calendar: consent, a failed add and its retry, renewed consent, and
   await button(page, 'Add to calendar').click();
   await button(page, 'Google Calendar').click();
   await connect(page, 'Allow');
-  await expect(page.getByText('Added to your calendar').first()).toBeVisible();
-  await expect.poll(() => google.requests).toEqual(['POST 403', 'POST 200', 'POST 401', 'POST 409', 'PATCH 200']);
+  await expect(page.getByText('Already in your calendar').first()).toBeVisible();
+  expect(google.requests).toEqual(['GET 200', 'POST 403', 'GET 200', 'POST 200', 'GET 401', 'GET 200']);
 
   await page.goto(`${sample.url}/more/settings`);
   expect(await storedText(page)).toContain('token-');
   await button(page, 'Disconnect').click();
   await expect(button(page, 'Connect')).toBeVisible();
-  await expect.poll(() => google.accessTokens.size).toBe(0);
   expect(await storedText(page)).not.toContain('token-');
   expect(google.liveEvents()).toMatchObject([event]);
 });

@@ -24,7 +24,8 @@ export const test = base.extend({
     const google = await startGoogleServer();
     const { origin } = new URL(google.apiUrl);
     const relay = async (route) => {
-      const response = await route.fetch({ url: origin + new URL(route.request().url()).pathname });
+      const { pathname, search } = new URL(route.request().url());
+      const response = await route.fetch({ url: origin + pathname + search });
       await route.fulfill({ response, headers: { 'access-control-allow-origin': '*' } });
     };
 

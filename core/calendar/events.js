@@ -1,6 +1,9 @@
 import { idFromName } from '../folder/edits.js';
+import { resolveTarget } from '../program/lookups.js';
 import { localized } from '../text/localized.js';
 import { plainText } from '../text/markup.js';
+
+const DAY = 86_400_000;
 
 const hexOf = (name) => idFromName(name).replace(/-/g, '');
 
@@ -14,7 +17,7 @@ export const plainTitle = (record, language) =>
   plainText(localized(record, 'title', language)).replace(/\s*\n\s*/g, ' ');
 
 /** The calendar event for what resolveTarget gives. It is made from the public program alone, and all of it is plain text. */
-export function eventFor(program, { type, id, session, talk, start, end, rooms }, language) {
+function eventFor(program, { type, id, session, talk, start, end, rooms }, language) {
   const talkLine = talk && `${talk.number} ${plainTitle(talk, language)}`.trim();
   return {
     key: eventKey(program.congress.id, type, id),
@@ -26,3 +29,19 @@ export function eventFor(program, { type, id, session, talk, start, end, rooms }
     timeZone: program.eventTimeZone,
   };
 }
+
+/** Which events should exist: a Map from a favorite's id to its event. Every calendar follows this alone. */
+export function wantedEvents(program, favorites, language) {
+  const events = new Map();
+  for (const { id, deleted, targetType, targetId } of favorites) {
+    const target = !deleted && resolveTarget(program, targetType, targetId);
+    if (target && !target.record.withdrawn) events.set(id, eventFor(program, target, language));
+  }
+  return events;
+}
+
+/** `[from, to]`, in which to look for a congress's events whatever the zone, and past its last midnight. */
+export const spanOf = ({ days }) => [
+  new Date(Date.parse(days[0]) - DAY),
+  new Date(Date.parse(days[days.length - 1]) + 3 * DAY),
+];

@@ -1,36 +1,38 @@
 // A plan is a list of steps for one calendar:
 //
-//   {action: 'save', favoriteId, event, eventId, unchanged}   create the event, or rewrite it unless it is unchanged
-//   {action: 'remove', favoriteId, event, eventId}
+//   {action: 'save', favoriteId, event, eventId, mayAdd, unchanged, written}
+//   {action: 'remove', favoriteId, event, eventId, unstarredAt}
 //
-// A favorite remembers its event in each calendar in fields that stay on the device. A tombstone keeps them until the
-// event is gone, so a removal that failed, or that another device asked for, is made up at the next sync.
-import { resolveTarget } from '../program/lookups.js';
-import { digestOf, eventFor, eventKey, plainTitle } from './events.js';
+// `eventId`, `unchanged` and `written` are what the ledger remembers. A step is planned even where it remembers nothing,
+// since a reply may have been lost, or another device may have made the event.
+//
+// Each planner takes the favorites, tombstones included, and `{program, language, destination, ledger, owner}`.
+import { digestOf, eventKey, plainTitle, wantedEvents } from './events.js';
+import { entryOf } from './ledger.js';
 
-const FIELDS = {
-  device: { id: 'calendarEventId', digest: 'calendarDigest' },
-  google: { id: 'googleEventId', digest: 'googleDigest' },
-};
-
-export const hasEvent = (favorite, destination) => Boolean(favorite[FIELDS[destination].id]);
-
-/** The fields to spread over a favorite once its step is done. */
-export function eventFields(destination, step, eventId) {
-  const { id, digest } = FIELDS[destination];
-  return step.action === 'save' ? { [id]: eventId, [digest]: digestOf(step.event) } : { [id]: null, [digest]: null };
+/** Brings the favorites' events up to date. With `mayAdd`, those that the calendar lacks are made. */
+export function planSaves(favorites, context, { mayAdd }) {
+  const wanted = wantedEvents(context.program, favorites, context.language);
+  return favorites.flatMap((favorite) => {
+    const event = wanted.get(favorite.id);
+    if (!event) return [];
+    const { eventId, digest, written } = entryOf(favorite, context);
+    const unchanged = digest === digestOf(event);
+    return { action: 'save', favoriteId: favorite.id, event, eventId, mayAdd, unchanged, written };
+  });
 }
 
-function saveStep(favorite, { program, language, destination }) {
-  const target = !favorite.deleted && resolveTarget(program, favorite.targetType, favorite.targetId);
-  if (!target || target.record.withdrawn) return undefined;
-  const { id, digest } = FIELDS[destination];
-  const event = eventFor(program, target, language);
-  const unchanged = favorite[digest] === digestOf(event);
-  return { action: 'save', favoriteId: favorite.id, event, eventId: favorite[id] ?? null, unchanged };
+/**
+ * Two people may use one device, and what one un-starred says nothing of the other's event. But a folder also passes
+ * between an account and nobody with its stars, so there an un-starring counts if it came after the event.
+ */
+function isAnothersEvent(tombstone, entry, owner) {
+  if (!entry.eventId || entry.owner === owner) return false;
+  return Boolean(entry.owner && owner) || Date.parse(tombstone.updatedAt) < entry.savedAt;
 }
 
-function removeStep(favorite, { program, language, destination }) {
+function removeStep(favorite, context) {
+  const { program, language } = context;
   const { targetType, targetId, target } = favorite;
   const event = {
     key: eventKey(program.congress.id, targetType, targetId),
@@ -38,15 +40,22 @@ function removeStep(favorite, { program, language, destination }) {
     start: target?.start ?? program.sessions[0].start,
     end: target?.end ?? program.sessions[0].start,
   };
-  return { action: 'remove', favoriteId: favorite.id, event, eventId: favorite[FIELDS[destination].id] };
+  const unstarredAt = favorite.deleted ? favorite.updatedAt : undefined;
+  return { action: 'remove', favoriteId: favorite.id, event, eventId: entryOf(favorite, context).eventId, unstarredAt };
 }
 
-/** Gives each favorite an event. Those that have one are listed too, since the user may have deleted it by hand. */
-export const planExport = (favorites, context) => favorites.flatMap((favorite) => saveStep(favorite, context) ?? []);
+/** Removes the events of un-starred, withdrawn and removed items. An item that the folder does not name is none of these. */
+export function planRemovals(favorites, context) {
+  const wanted = wantedEvents(context.program, favorites, context.language);
+  return favorites
+    .filter((favorite) => !wanted.has(favorite.id))
+    .filter((favorite) => !favorite.deleted || !isAnothersEvent(favorite, entryOf(favorite, context), context.owner))
+    .map((favorite) => removeStep(favorite, context));
+}
 
-/** Rewrites the events that changed and removes those no longer wanted. It adds none for other favorites. */
-export const planSync = (favorites, context) =>
-  favorites
-    .filter((favorite) => hasEvent(favorite, context.destination))
-    .map((favorite) => saveStep(favorite, context) ?? removeStep(favorite, context))
-    .filter((step) => !step.unchanged);
+/** The removals for un-starrings that have yet to be carried out. */
+export const planUnstarred = (favorites, context) =>
+  planRemovals(
+    favorites.filter((favorite) => favorite.deleted && entryOf(favorite, context).settled !== favorite.updatedAt),
+    context,
+  );

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { deleteRecord, saveFavorite } from '../folder/edits.js';
 import { openProgram } from '../program/lookups.js';
 import { at, buildRoom, buildSession, buildSnapshot, buildTalk } from '../testing/snapshots.js';
-import { eventKey } from './events.js';
-import { eventFields, planExport, planSync } from './plan.js';
+import { digestOf, eventKey } from './events.js';
+import { entryAfter } from './ledger.js';
+import { planRemovals, planSaves, planUnstarred } from './plan.js';
 
 const programWith = ({ session, talk, ...fields } = {}) =>
   openProgram(
@@ -19,15 +20,21 @@ const programWith = ({ session, talk, ...fields } = {}) =>
   );
 
 const star = (targetType, targetId) => saveFavorite(undefined, { targetType, targetId });
-const context = (program, fields) => ({ program, language: 'ja', destination: 'device', ...fields });
+const context = (program, fields) => ({
+  program,
+  language: 'ja',
+  destination: 'device',
+  ledger: {},
+  owner: null,
+  ...fields,
+});
+const planExport = (favorites, within) => planSaves(favorites, within, { mayAdd: true });
 
-/** The favorites after the steps are done, in a calendar that uses keys for ids. */
-const after = (favorites, steps) =>
-  favorites.map((favorite) => {
-    const step = steps.find(({ favoriteId }) => favoriteId === favorite.id);
-    return step ? { ...favorite, ...eventFields('device', step, step.event.key) } : favorite;
-  });
-const exported = (favorites) => after(favorites, planExport(favorites, context(programWith())));
+/** The ledger after the steps are done, in a calendar that uses keys for ids. */
+const ledgerAfter = (steps, owner = null, now = Date.now()) =>
+  Object.fromEntries(
+    steps.map((step) => [step.favoriteId, entryAfter(step, step.action === 'save' && step.event.key, owner, now)]),
+  );
 
 test('an event has the session title, the rooms as location and the talk in its notes', () => {
   const program = programWith({ session: { roomIds: ['hall', 'annex'] } });
@@ -59,33 +66,53 @@ test('exporting leaves out removed favorites, withdrawn talks and items no longe
   expect(steps.map((step) => step.favoriteId)).toEqual([favorites[3].id]);
 });
 
-test('syncing touches only the events that changed, and then has nothing left to do', () => {
-  const favorites = [...exported([star('session', 's1'), star('talk', 't1')]), star('talk', 't2')];
-  expect(planSync(favorites, context(programWith()))).toEqual([]);
-
-  const moved = context(programWith({ talk: { start: at('09:30'), end: at('09:40') } }));
-  const steps = planSync(favorites, moved);
-  expect(steps).toMatchObject([
-    { action: 'save', favoriteId: favorites[1].id, eventId: favorites[1].calendarEventId, unchanged: false },
+test('every favorite gets a step, which says whether its event changed since it was saved', () => {
+  const favorites = [star('session', 's1'), star('talk', 't1'), star('talk', 't2')];
+  const ledger = ledgerAfter(planExport(favorites.slice(0, 2), context(programWith())));
+  const moved = programWith({ talk: { start: at('09:30'), end: at('09:40') } });
+  expect(planExport(favorites, context(moved, { ledger }))).toMatchObject([
+    { unchanged: true },
+    { unchanged: false, eventId: eventKey('test-congress', 'talk', 't1'), written: { location: '第1会場' } },
+    { unchanged: false, eventId: undefined },
   ]);
-  expect(planSync(after(favorites, steps), moved)).toEqual([]);
 });
 
 test.each([
   ['un-starred', (favorite) => deleteRecord(favorite), {}],
   ['withdrawn', (favorite) => favorite, { talk: { withdrawn: true } }],
   ['removed from the program', (favorite) => favorite, { talks: [] }],
-])('syncing removes the event of a talk that was %s, once', (_name, change, edits) => {
-  const favorites = exported([star('talk', 't1')]).map(change);
-  const steps = planSync(favorites, context(programWith(edits)));
-  expect(steps).toMatchObject([{ action: 'remove', eventId: eventKey('test-congress', 'talk', 't1') }]);
-  expect(planSync(after(favorites, steps), context(programWith(edits)))).toEqual([]);
+])('the event of a talk that was %s is removed, remembered or not', (_name, change, edits) => {
+  const steps = planRemovals([change(star('talk', 't1')), star('session', 's1')], context(programWith(edits)));
+  expect(steps).toMatchObject([{ action: 'remove', event: { key: eventKey('test-congress', 'talk', 't1') } }]);
 });
 
-test('each calendar has its own account of what it holds', () => {
-  const favorites = exported([star('talk', 't1')]);
-  const google = context(programWith(), { destination: 'google' });
-  expect(planExport(favorites, context(programWith()))).toMatchObject([{ unchanged: true }]);
-  expect(planExport(favorites, google)).toMatchObject([{ unchanged: false, eventId: null }]);
-  expect(planSync(favorites.map(deleteRecord), google)).toEqual([]);
+test('an un-starring is due until it is carried out, and so is the next one', () => {
+  const tombstone = deleteRecord(star('talk', 't1'));
+  const done = context(programWith(), { ledger: ledgerAfter(planUnstarred([tombstone], context(programWith()))) });
+  expect(planUnstarred([tombstone], done)).toEqual([]);
+  expect(planUnstarred([deleteRecord(saveFavorite(tombstone, tombstone))], done)).toHaveLength(1);
+});
+
+test.each([
+  ['A', 'A', 'before', 1],
+  ['A', 'B', 'after', 0],
+  ['A', null, 'before', 0],
+  ['A', null, 'after', 1],
+  [null, 'A', 'before', 0],
+  [null, 'A', 'after', 1],
+])('an event saved for %s, un-starred by %s %s that, gives %i removals', (savedFor, owner, when, count) => {
+  const favorite = star('talk', 't1');
+  const tombstone = deleteRecord(favorite);
+  const savedAt = Date.parse(tombstone.updatedAt) + (when === 'before' ? 1000 : -1000);
+  const ledger = ledgerAfter(planExport([favorite], context(programWith())), savedFor, savedAt);
+  expect(planRemovals([tombstone], context(programWith(), { ledger, owner }))).toHaveLength(count);
+});
+
+test('what release 1.2.1 stored in a favorite counts, for its own calendar, until the ledger knows better', () => {
+  const [{ event }] = planExport([star('talk', 't1')], context(programWith()));
+  const favorite = { ...star('talk', 't1'), calendarEventId: '17', calendarDigest: digestOf(event) };
+  const stepIn = (fields) => planExport([favorite], context(programWith(), fields))[0];
+  expect(stepIn({})).toMatchObject({ eventId: '17', unchanged: true });
+  expect(stepIn({ destination: 'google' })).toMatchObject({ eventId: undefined, unchanged: false });
+  expect(stepIn({ ledger: { [favorite.id]: {} } }).eventId).toBeUndefined();
 });

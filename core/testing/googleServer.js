@@ -4,6 +4,7 @@ import { createServer, request } from 'node:http';
 import { text } from 'node:stream/consumers';
 
 const EVENTS = '/calendar/v3/calendars/primary/events';
+const timeOf = ({ dateTime }) => Date.parse(dateTime);
 const refusal = (status, reason) => [status, { error: { code: status, errors: [{ reason }] } }];
 
 /** Under Jest, Expo's fetch has no network behind it. This one has, as far as the given server and no further. */
@@ -31,7 +32,10 @@ export async function startGoogleServer() {
   const consents = new Map();
   const planned = [];
   const requests = [];
+  const exchanges = [];
   let count = 0;
+
+  const liveEvents = () => [...events.values()].filter((event) => event.status === 'confirmed');
 
   function issue(tokens) {
     tokens.add(`token-${(count += 1)}`);
@@ -52,37 +56,58 @@ export async function startGoogleServer() {
     return [400, { error: 'invalid_grant' }];
   }
 
-  function changeEvent(method, id, resource) {
-    const event = events.get(id);
-    if (method === 'POST') {
-      if (!/^[0-9a-v]{5,1024}$/.test(resource.id)) return refusal(400, 'invalid');
-      if (events.has(resource.id)) return refusal(409, 'duplicate');
-      events.set(resource.id, { status: 'confirmed', ...resource });
-      return [200, events.get(resource.id)];
-    }
+  /** Two to a page, which Google may do whatever `maxResults` says. */
+  function list(query) {
+    const during = liveEvents().filter(
+      ({ start, end }) =>
+        timeOf(end) > Date.parse(query.get('timeMin')) && timeOf(start) < Date.parse(query.get('timeMax')),
+    );
+    const from = Number(query.get('pageToken'));
+    const items = during.slice(from, from + 2).map(({ id, extendedProperties }) => ({ id, extendedProperties }));
+    return [200, { items, ...(from + 2 < during.length && { nextPageToken: String(from + 2) }) }];
+  }
+
+  function insert(resource) {
+    if (!/^[0-9a-v]{5,1024}$/.test(resource.id)) return refusal(400, 'invalid');
+    if (!resource.start || !resource.end) return refusal(400, 'required');
+    if (events.has(resource.id)) return refusal(409, 'duplicate');
+    events.set(resource.id, { status: 'confirmed', ...resource });
+    return [200, events.get(resource.id)];
+  }
+
+  function answerFor(event, method, resource) {
     if (!event) return refusal(404, 'notFound');
+    if (method === 'GET') return [200, event];
     if (method === 'PATCH') return [200, Object.assign(event, resource)];
     if (event.status === 'cancelled') return refusal(410, 'deleted');
     event.status = 'cancelled';
     return [204];
   }
 
+  function answerCalendar(method, url, resource) {
+    const { pathname, searchParams } = new URL(url, origin);
+    if (pathname === EVENTS) return method === 'GET' ? list(searchParams) : insert(resource);
+    if (!pathname.startsWith(`${EVENTS}/`)) return refusal(404, 'notFound');
+    return answerFor(events.get(pathname.slice(EVENTS.length + 1)), method, resource);
+  }
+
   function answer({ method, url, headers }, body) {
     if (url === '/token') return grant(new URLSearchParams(body));
-    if (url === '/revoke') {
-      const token = new URLSearchParams(body).get('token');
-      return [refreshTokens.delete(token) || accessTokens.delete(token) ? 200 : 400, {}];
-    }
-    if (planned.length > 0) return planned.shift();
+    const index = planned.findIndex((plan) => !plan.method || plan.method === method);
+    const plan = index < 0 ? {} : planned.splice(index, 1)[0];
+    if (plan.reply) return plan.reply;
     if (!accessTokens.has(headers.authorization?.replace('Bearer ', ''))) return refusal(401, 'authError');
-    if (!url.startsWith(EVENTS)) return refusal(404, 'notFound');
-    return changeEvent(method, url.slice(EVENTS.length + 1), body && JSON.parse(body));
+    const resource = body ? JSON.parse(body) : undefined;
+    const [status, reply] = answerCalendar(method, url, resource);
+    exchanges.push(JSON.parse(JSON.stringify({ method, url, resource, status, reply })));
+    return plan.isLost ? [] : [status, reply];
   }
 
   const server = createServer(async (incoming, response) => {
     const [status, reply] = answer(incoming, await text(incoming));
-    requests.push(`${incoming.method} ${status}`);
-    response.writeHead(status).end(typeof reply === 'object' ? JSON.stringify(reply) : reply);
+    requests.push(`${incoming.method} ${status ?? 'lost'}`);
+    if (!status) response.destroy();
+    else response.writeHead(status).end(typeof reply === 'object' ? JSON.stringify(reply) : reply);
   });
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
   const origin = `http://127.0.0.1:${server.address().port}`;
@@ -92,17 +117,21 @@ export async function startGoogleServer() {
     endpoints: {
       authorizationEndpoint: `${origin}/auth`,
       tokenEndpoint: `${origin}/token`,
-      revocationEndpoint: `${origin}/revoke`,
     },
     fetch: fetchFrom(origin),
     requests,
     accessTokens,
     refreshTokens,
-    liveEvents: () => [...events.values()].filter((event) => event.status === 'confirmed'),
-    /** The next calendar request is refused. */
-    refuse: (status, reason) => planned.push(refusal(status, reason)),
-    /** The next calendar request gets a web page, as from a captive portal. */
-    intercept: (status) => planned.push([status, '<html>Sign in to the Wi-Fi</html>']),
+    /** Every calendar request that was carried out, with its reply. */
+    exchanges,
+    events,
+    liveEvents,
+    /** The next calendar request, or the next of that method, is refused. */
+    refuse: (status, reason, method) => planned.push({ method, reply: refusal(status, reason) }),
+    /** The next request of that method gets a web page, as from a captive portal. */
+    intercept: (status, method) => planned.push({ method, reply: [status, '<html>Sign in to the Wi-Fi</html>'] }),
+    /** The next request of that method is carried out, and its reply never arrives. */
+    loseReply: (method) => planned.push({ method, isLost: true }),
     /** The user agrees on the consent page at this URL. Gives the URL that the browser is sent back to. */
     consent(url) {
       const query = new URL(url).searchParams;

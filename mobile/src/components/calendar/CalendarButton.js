@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useBusy } from '../../hooks/useBusy.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { selectGoogleConnected } from '../../store/folder/calendar.js';
+import { selectGoogleConnected } from '../../store/calendar/google.js';
 import { Button } from '../common/Button.js';
 import { ConfirmDialog } from '../common/ConfirmDialog.js';
 

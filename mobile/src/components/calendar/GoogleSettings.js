@@ -4,7 +4,12 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useBusy } from '../../hooks/useBusy.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { googleClientId, loadGoogle } from '../../platform/calendars/calendars.js';
-import { connectGoogle, disconnectGoogle, selectGoogleConnected } from '../../store/folder/calendar.js';
+import {
+  connectGoogle,
+  disconnectGoogle,
+  selectGoogleConnected,
+  selectGoogleExpired,
+} from '../../store/calendar/google.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
 import { Section } from '../common/Section.js';
@@ -14,6 +19,7 @@ function Connection() {
   const { t } = useLocale();
   const dispatch = useDispatch();
   const connected = useSelector(selectGoogleConnected);
+  const expired = useSelector(selectGoogleExpired);
   const [busy, whileBusy] = useBusy();
 
   // A browser blocks a popup that opens long after the tap, so the code must be here before it.
@@ -21,15 +27,20 @@ function Connection() {
     loadGoogle().catch(() => {});
   }, []);
 
+  const button = (name, thunk) => (
+    <Button
+      kind="secondary"
+      label={t(`calendar.${name}`)}
+      busy={busy}
+      onPress={() => whileBusy(() => dispatch(thunk()))}
+    />
+  );
+  const status = expired ? 'signInAgain' : connected ? 'connected' : 'notConnected';
   return (
     <>
-      <Text tone="soft">{t(connected ? 'calendar.connected' : 'calendar.notConnected')}</Text>
-      <Button
-        kind="secondary"
-        label={t(connected ? 'calendar.disconnect' : 'calendar.connect')}
-        busy={busy}
-        onPress={() => whileBusy(() => dispatch(connected ? disconnectGoogle() : connectGoogle()))}
-      />
+      <Text tone="soft">{t(`calendar.${status}`)}</Text>
+      {status !== 'connected' && button('connect', connectGoogle)}
+      {connected && button('disconnect', disconnectGoogle)}
     </>
   );
 }

@@ -1,8 +1,8 @@
+import { spanOf } from '@congress/core/calendar/events.js';
+import { rewriteTexts } from '@congress/core/calendar/rewrite.js';
 import * as Calendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 import { CalendarError } from './CalendarError.js';
-
-const DAY = 86_400_000;
 
 // Event ids are the system's own. After a restore onto another phone ours may name somebody's dentist appointment,
 // so an event counts as ours only while its notes carry this mark.
@@ -30,20 +30,8 @@ async function chooseCalendar(writable) {
   );
 }
 
-const eventsDuring = ({ days }, calendars) =>
-  Calendar.getEventsAsync(
-    calendars.map((calendar) => calendar.id),
-    new Date(Date.parse(days[0]) - DAY),
-    new Date(Date.parse(days[days.length - 1]) + 3 * DAY),
-  );
-
-/** What the user has added to the notes, below our mark. */
-const additionsTo = ({ notes }, event) => notes.slice(notes.indexOf(markOf(event)) + markOf(event).length);
-
-const detailsOf = (event, additions = '') => ({
-  title: event.title,
-  location: event.location,
-  notes: `${event.notes}\n\n${markOf(event)}${additions}`,
+const detailsOf = (event, texts) => ({
+  ...texts,
   startDate: new Date(event.start),
   endDate: new Date(event.end),
   timeZone: event.timeZone,
@@ -60,13 +48,19 @@ const userSettingsOf = ({ alarms, availability }) => ({
 export const deviceCalendar = {
   isFile: false,
 
-  async open(program) {
-    const { granted } = await Calendar.requestCalendarPermissionsAsync();
+  async open(program, { mayAsk }) {
+    const { granted } = await (mayAsk
+      ? Calendar.requestCalendarPermissionsAsync()
+      : Calendar.getCalendarPermissionsAsync());
     if (!granted) throw new CalendarError('denied');
     const all = await Calendar.getCalendarsAsync(Calendar.EntityTypes.EVENT);
     const writable = all.filter((calendar) => calendar.allowsModifications);
     if (writable.length === 0) throw new CalendarError('noCalendar');
-    const [calendar, nearby] = await Promise.all([chooseCalendar(writable), eventsDuring(program, writable)]);
+    const ids = writable.map((calendar) => calendar.id);
+    const [calendar, nearby] = await Promise.all([
+      chooseCalendar(writable),
+      Calendar.getEventsAsync(ids, ...spanOf(program)),
+    ]);
 
     // Looking by mark as well finds an event that an earlier install made, or a tablet that shares the calendar.
     async function find({ event, eventId }) {
@@ -74,17 +68,27 @@ export const deviceCalendar = {
       return isOurs(remembered, event) ? remembered : nearby.find((found) => isOurs(found, event));
     }
 
+    function create(event) {
+      const texts = { title: event.title, location: event.location, notes: `${event.notes}\n\n${markOf(event)}` };
+      return Calendar.createEventAsync(calendar.id, detailsOf(event, texts));
+    }
+
+    function rewrite(found, { event, written }) {
+      const details = detailsOf(event, rewriteTexts(found, written, event));
+      return Calendar.updateEventAsync(found.id, { ...details, ...userSettingsOf(found) });
+    }
+
     return {
       async save(step) {
         const found = await find(step);
-        if (!found) return Calendar.createEventAsync(calendar.id, detailsOf(step.event));
-        if (step.unchanged) return found.id;
-        const details = detailsOf(step.event, additionsTo(found, step.event));
-        return Calendar.updateEventAsync(found.id, { ...details, ...userSettingsOf(found) });
+        if (!found) return step.mayAdd ? { outcome: 'added', eventId: await create(step.event) } : {};
+        return step.unchanged ? { eventId: found.id } : { outcome: 'rewritten', eventId: await rewrite(found, step) };
       },
       async remove(step) {
         const found = await find(step);
-        if (found) await Calendar.deleteEventAsync(found.id);
+        if (!found) return {};
+        await Calendar.deleteEventAsync(found.id);
+        return { outcome: 'removed' };
       },
       async close() {},
     };

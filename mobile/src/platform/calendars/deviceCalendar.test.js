@@ -17,8 +17,8 @@ const event = {
 };
 const moved = { ...event, start: '2027-07-17T09:30:00+09:00' };
 
-const open = () => deviceCalendar.open({ days: ['2027-07-17', '2027-07-18'] });
-const save = async (step) => (await open()).save(step);
+const open = () => deviceCalendar.open({ days: ['2027-07-17', '2027-07-18'] }, { mayAsk: true });
+const save = async (step) => (await (await open()).save({ mayAdd: true, ...step })).eventId;
 const remove = async (step) => (await open()).remove(step);
 
 beforeEach(phone.reset);
@@ -49,11 +49,18 @@ test("a rewrite keeps the event's other fields and the reminder that the user se
   ]);
 });
 
-test('a rewrite keeps what the user added to the notes', async () => {
+test('a rewrite keeps what the user added to the title, the place and the notes', async () => {
   const eventId = await save({ event });
-  phone.events[0].notes += '\nMeet Dr. Sato at the door';
-  await save({ event: { ...moved, notes: 'O-2 心不全' }, eventId });
-  expect(phone.events[0].notes).toBe('O-2 心不全\n\nref:abc123\nMeet Dr. Sato at the door');
+  const [held] = phone.events;
+  Object.assign(held, {
+    title: `★ ${held.title}`,
+    location: `${held.location} 前列`,
+    notes: `Ask\n${held.notes}\nDr. Sato`,
+  });
+  await save({ event: { ...moved, location: '第2会場', notes: 'O-2 心不全' }, eventId, written: event });
+  expect(phone.events).toMatchObject([
+    { title: '★ シンポジウム1', location: '第2会場 前列', notes: 'Ask\nO-2 心不全\n\nref:abc123\nDr. Sato' },
+  ]);
 });
 
 test('an unchanged event keeps what the user wrote in it', async () => {

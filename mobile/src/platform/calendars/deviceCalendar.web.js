@@ -1,4 +1,9 @@
+import { readValue, writeValue } from '../keyValue.js';
+import { opensCalendarFiles } from './fileSupport.js';
+
 const KEEP_URL_MS = 60_000;
+const SEQUENCE_KEY = 'calendar/sequence';
+const SEQUENCE_EPOCH = Date.UTC(2020, 0);
 
 function download(name, text) {
   const link = document.createElement('a');
@@ -8,21 +13,35 @@ function download(name, text) {
   setTimeout(() => URL.revokeObjectURL(link.href), KEEP_URL_MS);
 }
 
-/** A browser cannot reach the device's calendar, so each run becomes one .ics file. */
+/** Rises with every file. Counting minutes also puts it above that of an earlier file from another browser. */
+async function nextSequence() {
+  const minutes = Math.floor((Date.now() - SEQUENCE_EPOCH) / 60_000);
+  const sequence = Math.max(minutes, ((await readValue(SEQUENCE_KEY)) ?? 0) + 1);
+  await writeValue(SEQUENCE_KEY, sequence);
+  return sequence;
+}
+
+/**
+ * A browser cannot reach the device's calendar, so each run becomes one .ics file. Nothing tells whether an earlier
+ * file was opened, so an event is never known to be there or gone, and a cancellation is repeated in every sync.
+ */
 export const deviceCalendar = {
   isFile: true,
 
   async open(program) {
     const { writeIcs } = await import('./icsFile.js');
     const steps = [];
-    const collect = async (step) => {
+    function offer(step) {
       steps.push(step);
-      return step.event.key;
-    };
+      return { outcome: opensCalendarFiles(navigator) ? 'downloaded' : 'mayNotOpen', eventId: step.event.key };
+    }
     return {
-      save: collect,
-      remove: collect,
-      close: async () => download(`${program.congress.id}.ics`, writeIcs(steps, program.version)),
+      save: async (step) =>
+        step.mayAdd || (step.eventId && !step.unchanged) ? offer(step) : { eventId: step.eventId },
+      remove: async (step) => (step.eventId ? offer(step) : {}),
+      async close() {
+        if (steps.length > 0) download(`${program.congress.id}.ics`, writeIcs(steps, await nextSequence()));
+      },
     };
   },
 };

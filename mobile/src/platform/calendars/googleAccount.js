@@ -1,4 +1,4 @@
-import { AuthRequest, exchangeCodeAsync, refreshAsync, ResponseType, revokeAsync } from 'expo-auth-session';
+import { AuthRequest, exchangeCodeAsync, refreshAsync, ResponseType } from 'expo-auth-session';
 import { CalendarError } from './CalendarError.js';
 
 const SCOPE = 'https://www.googleapis.com/auth/calendar.events.owned';
@@ -18,7 +18,7 @@ function inTime(request) {
 }
 
 /**
- * The user's consent to write to their Google calendar. `vault` is `{read, write, erase}` for the tokens.
+ * The user's consent to write to their Google calendar. `vault` is `{read, write}` for the tokens.
  * A phone trades a code for a refresh token, with PKCE. A browser cannot do that without a client secret, so with
  * `tokenOnly` it gets an access token alone, and asks again when that runs out.
  */
@@ -56,19 +56,14 @@ export function createGoogleAccount({ clientId, redirectUri, endpoints, vault, t
       return true;
     },
 
-    /** Works offline too: telling Google is a courtesy, and forgetting the tokens is what counts. */
-    async disconnect() {
-      const tokens = await vault.read();
-      await vault.erase();
-      if (tokens) revokeAsync({ token: tokens.refreshToken ?? tokens.accessToken }, endpoints).catch(() => {});
-    },
-
     accessToken: async () => (await storedTokens()).accessToken,
 
     async renewToken() {
       const { refreshToken } = await storedTokens();
       if (!refreshToken) throw new CalendarError('signIn');
       const renewed = await inTime(refreshAsync({ clientId, refreshToken }, endpoints));
+      // The user may have disconnected while Google answered.
+      if ((await storedTokens()).refreshToken !== refreshToken) throw new CalendarError('signIn');
       await vault.write({ accessToken: renewed.accessToken, refreshToken: renewed.refreshToken ?? refreshToken });
       return renewed.accessToken;
     },

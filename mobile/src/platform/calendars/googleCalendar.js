@@ -1,82 +1,77 @@
-import { CalendarError } from './CalendarError.js';
+import { digestOf, spanOf } from '@congress/core/calendar/events.js';
+import { marksOf, resourceFor } from './googleResource.js';
 
-const TIMEOUT_MS = 15_000;
-const BACKOFF_MS = [1000, 2000, 4000];
-const RATE_LIMITS = ['rateLimitExceeded', 'userRateLimitExceeded'];
 const GONE = [404, 410];
 
-const sleep = (milliseconds) => new Promise((resolve) => setTimeout(resolve, milliseconds));
+// An event's key is its id, so no device can add it twice. An id stays taken after its event is deleted, and Google may
+// refuse to bring that event back: then the key with the next of these endings serves.
+const ID_ENDINGS = ['', '1', '2', '3'];
+const OUR_ID = /^([0-9a-f]{32})\d?$/;
 
-// Google reads a description as HTML.
-const asHtml = (text) => text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;').replace(/\n/g, '<br>');
-
-const resourceOf = ({ title, location, notes, start, end, timeZone }) => ({
-  summary: title,
-  location,
-  description: asHtml(notes),
-  start: { dateTime: start, timeZone },
-  end: { dateTime: end, timeZone },
-});
-
-async function send(url, method, token, body) {
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
-  try {
-    const response = await fetch(url, {
-      method,
-      headers: { Authorization: `Bearer ${token}`, ...(body && { 'Content-Type': 'application/json' }) },
-      body: body && JSON.stringify(body),
-      signal: timeout.signal,
-    });
-    // Every reply of Google's but that to a deletion is JSON. Any other comes from something in between.
-    const reply = response.status === 204 ? {} : await response.json().catch(() => null);
-    if (!reply && response.status < 500) throw new Error(`A reply of status ${response.status} was not JSON`);
-    return { status: response.status, reason: reply?.error?.errors?.[0]?.reason };
-  } catch (error) {
-    throw new CalendarError('unavailable', error);
-  } finally {
-    clearTimeout(timer);
+/** The user's primary Google calendar. `call` is of createGoogleApi. */
+export function createGoogleCalendar(call) {
+  /** Our events during the congress, by key. No text or time of the user's other events is asked for. */
+  async function listOurs(program) {
+    const [timeMin, timeMax] = spanOf(program).map((date) => date.toISOString());
+    const query = { timeMin, timeMax, maxResults: 2500, fields: 'items(id,extendedProperties/private),nextPageToken' };
+    const ours = new Map();
+    let pageToken;
+    do {
+      const { body } = await call('GET', `?${new URLSearchParams({ ...query, ...(pageToken && { pageToken }) })}`);
+      for (const item of body.items ?? []) if (OUR_ID.test(item.id)) ours.set(OUR_ID.exec(item.id)[1], item);
+      pageToken = body.nextPageToken;
+    } while (pageToken);
+    return ours;
   }
-}
 
-const isBusy = ({ status, reason }) =>
-  status === 429 || status >= 500 || (status === 403 && RATE_LIMITS.includes(reason));
+  async function read(id) {
+    const { ok, body } = await call('GET', `/${id}`, { expected: GONE });
+    return ok ? body : { id, status: 'cancelled' };
+  }
 
-/** The user's primary Google calendar. An event's key is its id there, so no device can add it twice. */
-export function createGoogleCalendar({ apiUrl, account, wait = sleep }) {
-  /** Gives the status if it is a success or one of `expected`. */
-  async function call(method, path, body, expected = []) {
-    const url = `${apiUrl}/calendars/primary/events${path}`;
-    const attempt = async (token) => {
-      let reply = await send(url, method, token, body);
-      for (const pause of BACKOFF_MS) {
-        if (!isBusy(reply)) break;
-        await wait(pause * (1 + Math.random() / 2));
-        reply = await send(url, method, token, body);
-      }
-      return reply;
+  /** False if the event was deleted and Google will not bring it back. */
+  async function rewrite(step, current) {
+    const expected = current.status === 'cancelled' ? [403, ...GONE] : [];
+    return (await call('PATCH', `/${current.id}`, { body: resourceFor(step, current), expected })).ok;
+  }
+
+  async function create(step) {
+    for (const id of ID_ENDINGS.map((ending) => step.event.key + ending)) {
+      const { ok } = await call('POST', '', { body: { id, ...resourceFor(step) }, expected: [409] });
+      if (ok || (await rewrite(step, await read(id)))) return id;
+    }
+    throw new Error('Google refused every id of this event');
+  }
+
+  async function open(program) {
+    const listed = await listOurs(program);
+
+    // An event that has been moved off the congress's days is not in the list.
+    async function find({ event, eventId }) {
+      const found = listed.get(event.key) ?? (eventId && (await read(eventId)));
+      return found && found.status !== 'cancelled' ? found : undefined;
+    }
+
+    return {
+      async save(step) {
+        const found = await find(step);
+        if (found) {
+          const { digest } = marksOf(found);
+          if (digest ? digest === digestOf(step.event) : step.unchanged) return { eventId: found.id };
+          if (await rewrite(step, await read(found.id))) return { outcome: 'rewritten', eventId: found.id };
+        }
+        return step.mayAdd ? { outcome: 'added', eventId: await create(step) } : {};
+      },
+      async remove(step) {
+        const found = await find(step);
+        // Another device that saved the event after this un-starring has a star that this one has not heard of.
+        if (!found || (!step.eventId && marksOf(found).savedAt > step.unstarredAt)) return {};
+        await call('DELETE', `/${found.id}`, { expected: GONE });
+        return { outcome: 'removed' };
+      },
+      async close() {},
     };
-
-    let reply = await attempt(await account.accessToken());
-    if (reply.status === 401) reply = await attempt(await account.renewToken());
-    if (reply.status < 300 || expected.includes(reply.status)) return reply.status;
-    const needsConsent = reply.status === 401 || reply.reason === 'insufficientPermissions';
-    throw new CalendarError(needsConsent ? 'signIn' : 'unavailable');
   }
 
-  const writer = {
-    async save({ event, unchanged }) {
-      const resource = resourceOf(event);
-      // An id stays taken after its event is deleted. Confirming the event brings it back.
-      if ((await call('POST', '', { id: event.key, ...resource }, [409])) === 409) {
-        await call('PATCH', `/${event.key}`, { status: 'confirmed', ...(!unchanged && resource) });
-      }
-      return event.key;
-    },
-    async remove({ event }) {
-      await call('DELETE', `/${event.key}`, undefined, GONE);
-    },
-    async close() {},
-  };
-  return { isFile: false, open: async () => writer };
+  return { isFile: false, open };
 }

@@ -1,134 +1,96 @@
-// A destination is 'device' or 'google'. Each thunk here tells the user how it went, and none rejects.
-import { eventFields, hasEvent, planExport, planSync } from '@congress/core/calendar/plan.js';
-import { i18n } from '../../locales/i18n.js';
-import { loadCalendar, loadGoogle, openAppSettings } from '../../platform/calendars/calendars.js';
-import { selectProgram } from '../program/slice.js';
+// What a user does with the folder's calendar events. Each thunk here tells how it went, and none rejects.
+import { planRemovals, planSaves, planUnstarred } from '@congress/core/calendar/plan.js';
+import { loadCalendar, openAppSettings } from '../../platform/calendars/calendars.js';
+import { connectGoogle } from '../calendar/google.js';
+import { complain, say } from '../calendar/messages.js';
+import { makePlan, runPlan, selectDestinations } from '../calendar/run.js';
 import { changeSetting, selectSetting } from '../settings.js';
-import { showToast } from '../toasts.js';
-import { selectFolder } from './folderSlice.js';
-import { loadWholeFolder, updateFolder } from './folderThunks.js';
-import { createTurns } from '../../utils/inTurn.js';
 
-const STEPS_PER_WRITE = 20;
+const FILE_OUTCOMES = ['downloaded', 'mayNotOpen'];
 
-// Each run plans from what the one before it did, so a double tap adds nothing twice.
-const inTurn = createTurns();
-
-export const selectGoogleConnected = (state) => selectSetting(state, 'googleConnected') === true;
-
-const destinationsOf = (state) => (selectGoogleConnected(state) ? ['device', 'google'] : ['device']);
-
-const text = (key, values) => i18n.t(`calendar.${key}`, values);
-
-const say = (key, tone, values) => showToast({ text: text(key, values), tone });
-
-const complain = (key, actionKey, run) =>
-  showToast({ text: text(key), tone: 'danger', action: { label: text(actionKey), run } });
-
-const reportFailure = (error, destination, retry) => (dispatch) => {
-  const again = () => dispatch(retry());
-  const reconnect = async () => (await dispatch(connectGoogle())) && again();
-  const byReason = {
-    denied: complain('denied', 'openSettings', openAppSettings),
-    noCalendar: complain('noCalendar', 'retry', again),
-    signIn: complain('signInAgain', 'connect', reconnect),
+const reportFailure =
+  ({ destination, error, steps, left }, retry) =>
+  (dispatch) => {
+    const again = () => dispatch(retry());
+    const reconnect = async () => (await dispatch(connectGoogle())) && again();
+    const byReason = {
+      denied: complain('denied', 'openSettings', openAppSettings),
+      noCalendar: complain('noCalendar', 'retry', again),
+      signIn: complain('signInAgain', 'connect', reconnect),
+    };
+    const key = left > 0 && left < steps.length ? 'partlyDone' : `${destination}Failed`;
+    dispatch(byReason[error.reason] ?? complain(key, 'retry', again, { number: left }));
   };
-  dispatch(byReason[error.reason] ?? complain(`${destination}Failed`, 'retry', again));
-};
 
-const remember = (congressId, done) =>
-  updateFolder(congressId, ({ favorites }) => ({
-    favorites: done.flatMap(({ id, fields }) => (favorites[id] ? { ...favorites[id], ...fields } : [])),
-  }));
+/** A file is no success yet: nothing tells whether it gets opened. */
+function sayFile(runs) {
+  const outcome = FILE_OUTCOMES.find((name) => runs.some((run) => run.outcomes.has(name)));
+  return outcome && say(outcome, outcome === 'downloaded' ? 'info' : 'danger');
+}
 
-/** Carries out a plan for one favorite, or for all. What was done before a failure is remembered. */
-const runPlan = (destination, plan, favoriteId) => (dispatch, getState) =>
-  inTurn(async () => {
-    await dispatch(loadWholeFolder());
-    const program = selectProgram(getState());
-    const favorites = Object.values(selectFolder(getState()).favorites);
-    const chosen = favorites.filter(({ id }) => !favoriteId || id === favoriteId);
-    const steps = plan(chosen, { program, language: i18n.language, destination });
-    if (steps.length === 0) return { count: 0 };
+/** For one favorite, or without an id for all. */
+const narrowed = (favoriteId, plan) => (favorites, context) =>
+  plan(favoriteId ? favorites.filter(({ id }) => id === favoriteId) : favorites, context);
 
-    const calendar = await loadCalendar(destination);
-    const writer = await calendar.open(program);
-    const done = [];
-    const flush = () => dispatch(remember(program.congress.id, done.splice(0)));
-    try {
-      for (const step of steps) {
-        const eventId = await writer[step.action](step);
-        done.push({ id: step.favoriteId, fields: eventFields(destination, step, eventId) });
-        if (done.length === STEPS_PER_WRITE) await flush();
-      }
-      await writer.close();
-    } finally {
-      await flush();
-    }
-    return { count: steps.length, isFile: calendar.isFile };
-  });
+const planAdding = (favorites, context) => planSaves(favorites, context, { mayAdd: true });
 
 /** Gives one favorite an event, or every favorite. */
 export const exportToCalendar = (destination, favoriteId) => async (dispatch) => {
-  try {
-    const { count, isFile } = await dispatch(runPlan(destination, planExport, favoriteId));
-    if (count === 0) dispatch(say('nothingToExport', 'info'));
-    else dispatch(say(isFile ? 'downloaded' : favoriteId ? 'added' : 'exported', 'success', { number: count }));
-  } catch (error) {
-    dispatch(reportFailure(error, destination, () => exportToCalendar(destination, favoriteId)));
-  }
+  await dispatch(changeSetting('calendarChoice', destination));
+  const run = await dispatch(runPlan(destination, narrowed(favoriteId, planAdding)));
+  if (run.error) return dispatch(reportFailure(run, () => exportToCalendar(destination, favoriteId)));
+  if (run.steps.length === 0) return dispatch(say('nothingToExport', 'info'));
+  const ofOne = run.outcomes.has('added') ? 'added' : run.outcomes.has('rewritten') ? 'synced' : 'alreadyThere';
+  return dispatch(sayFile([run]) ?? say(favoriteId ? ofOne : 'exported', 'success', { number: run.steps.length }));
 };
 
-/** One calendar's failure does not keep the other from its turn. Gives the runs, or null after a failure. */
-const syncEach = (destinations, favoriteId, retry) => async (dispatch) => {
-  const runs = [];
-  for (const destination of destinations) {
-    try {
-      runs.push(await dispatch(runPlan(destination, planSync, favoriteId)));
-    } catch (error) {
-      dispatch(reportFailure(error, destination, retry));
-    }
-  }
-  return runs.length === destinations.length ? runs : null;
+/** Whether the device remembers an event for any step of a plan. */
+const knowsEvent = (destination, plan) => (dispatch) =>
+  dispatch(makePlan(destination, plan)).then(
+    ({ steps }) => steps.some((step) => step.eventId),
+    () => false,
+  );
+
+/**
+ * The calendar that a sync adds to: the one chosen last, or else the one in use. Adding to both would show each event
+ * twice on a phone whose own calendar is that Google account's.
+ */
+const findMainCalendar = () => async (dispatch, getState) => {
+  const destinations = selectDestinations(getState());
+  const choice = selectSetting(getState(), 'calendarChoice');
+  if (destinations.includes(choice)) return choice;
+  for (const destination of destinations) if (await dispatch(knowsEvent(destination, planAdding))) return destination;
+  return destinations[0];
 };
 
+/** Adds what is missing, and in every calendar rewrites what changed and removes what is no longer wanted. */
 export const syncCalendars = () => async (dispatch, getState) => {
-  const destinations = destinationsOf(getState());
-  const runs = await dispatch(syncEach(destinations, undefined, syncCalendars));
-  if (!runs) return;
-  const favorites = Object.values(selectFolder(getState()).favorites);
-  const inUse = favorites.some((favorite) => destinations.some((destination) => hasEvent(favorite, destination)));
-  if (runs.some((run) => run.isFile)) dispatch(say('downloaded', 'success'));
-  else if (runs.some((run) => run.count > 0)) dispatch(say('synced', 'success'));
-  else dispatch(say(inUse ? 'upToDate' : 'nothingToSync', 'info'));
+  const main = await dispatch(findMainCalendar());
+  const plan = (favorites, context) => [
+    ...planRemovals(favorites, context),
+    ...planSaves(favorites, context, { mayAdd: context.destination === main }),
+  ];
+  const runs = await Promise.all(
+    selectDestinations(getState()).map((destination) => dispatch(runPlan(destination, plan))),
+  );
+
+  // Google may hold events that only another device knows of.
+  const failed = runs.find((run) => run.error && (run.matters || run.destination === 'google'));
+  if (failed) return dispatch(reportFailure(failed, syncCalendars));
+  if (runs.some((run) => run.outcomes.size > 0)) return dispatch(sayFile(runs) ?? say('synced', 'success'));
+  return dispatch(say(runs.some((run) => run.matters) ? 'upToDate' : 'nothingToExport', 'info'));
 };
 
 /** After un-starring. A browser downloads no file unasked: its event is cancelled by the next sync. */
 export const removeEventsOf = (favoriteId) => async (dispatch, getState) => {
-  const { isFile } = await loadCalendar('device');
-  const destinations = destinationsOf(getState()).filter((destination) => destination === 'google' || !isFile);
-  const favorite = selectFolder(getState()).favorites[favoriteId];
-  if (isFile && favorite && hasEvent(favorite, 'device')) dispatch(say('syncToRemove', 'info'));
-  await dispatch(syncEach(destinations, favoriteId, () => removeEventsOf(favoriteId)));
-};
-
-export const connectGoogle = () => async (dispatch) => {
-  try {
-    const connected = await (await loadGoogle()).account.connect();
-    if (connected) await dispatch(changeSetting('googleConnected', true));
-    return connected;
-  } catch {
-    dispatch(complain('connectFailed', 'retry', () => dispatch(connectGoogle())));
-    return false;
+  const plan = narrowed(favoriteId, planUnstarred);
+  async function removeFrom(destination) {
+    if (destination === 'device' && (await loadCalendar(destination)).isFile) {
+      if (await dispatch(knowsEvent(destination, plan))) dispatch(say('syncToRemove', 'info'));
+      return;
+    }
+    const run = await dispatch(runPlan(destination, plan));
+    if (run.error && run.matters) dispatch(reportFailure(run, () => removeEventsOf(favoriteId)));
   }
-};
-
-/** The events stay in the calendar. */
-export const disconnectGoogle = () => async (dispatch) => {
-  try {
-    await (await loadGoogle()).account.disconnect();
-    await dispatch(changeSetting('googleConnected', false));
-  } catch (error) {
-    dispatch(reportFailure(error, 'google', disconnectGoogle));
-  }
+  await Promise.all(selectDestinations(getState()).map(removeFrom));
 };

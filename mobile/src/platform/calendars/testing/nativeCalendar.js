@@ -44,8 +44,10 @@ const ExpoCalendar = {
       phone.prompts += 1;
       phone.permission = phone.answer;
     }
-    return { status: phone.permission, granted: phone.permission === 'granted' };
+    return ExpoCalendar.getCalendarPermissionsAsync();
   },
+
+  getCalendarPermissionsAsync: async () => ({ status: phone.permission, granted: phone.permission === 'granted' }),
 
   getCalendarsAsync: guarded((type) => {
     // Without a type iOS also wants the Reminders permission, which the app never has.
