@@ -16,6 +16,13 @@ jest.mock(
 );
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-crypto', () => require('../src/platform/calendars/testing/crypto.js'));
+// Jest cannot run the import() that loads Google's code on first use.
+jest.mock('../src/platform/calendars/calendars.js', () => {
+  const actual = jest.requireActual('../src/platform/calendars/calendars.js');
+  const loadGoogle = async () => require('../src/platform/calendars/google.js').createGoogle('test-client');
+  const loadCalendar = async (name) => (name === 'google' ? (await loadGoogle()).calendar : actual.loadCalendar(name));
+  return { ...actual, googleClientId: () => 'test-client', loadGoogle, loadCalendar };
+});
 
 const IDS = ['s1', 's2', 's3'];
 const edition = (version, times) =>
@@ -88,8 +95,6 @@ describe('with Google connected', () => {
   }
 
   beforeEach(async () => {
-    process.env.EXPO_PUBLIC_GOOGLE_CLIENT_ID_IOS = 'test-client';
-    process.env.EXPO_PUBLIC_GOOGLE_CLIENT_ID_ANDROID = 'test-client';
     google = await startGoogleServer();
     const toStandIn = (url) => url.replace(/^https:\/\/\w+\.googleapis\.com/, new URL(google.apiUrl).origin);
     jest.spyOn(globalThis, 'fetch').mockImplementation((url, options) => google.fetch(toStandIn(url), options));

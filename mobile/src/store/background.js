@@ -1,5 +1,6 @@
 import { startAbstracts } from './abstracts/start.js';
 import { startAccount } from './account/start.js';
+import { startCalendars } from './calendar/start.js';
 import { startFolder } from './folder/start.js';
 import { startNotices } from './notices/start.js';
 import { startOfflineCopy } from './offlineCopy/start.js';
@@ -16,6 +17,7 @@ export const startBackgroundWork = () => (dispatch) => {
     startProgramUpdates,
     startNotices,
     startAccount,
+    startCalendars,
     startSearch,
     startOfflineCopy,
   ];

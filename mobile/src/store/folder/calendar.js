@@ -1,10 +1,13 @@
 // What a user does with the folder's calendar events. Each thunk here tells how it went, and none rejects.
 import { planRemovals, planSaves, planUnstarred } from '@congress/core/calendar/plan.js';
+import { i18n } from '../../locales/i18n.js';
 import { loadCalendar, openAppSettings } from '../../platform/calendars/calendars.js';
 import { connectGoogle } from '../calendar/google.js';
 import { complain, say } from '../calendar/messages.js';
 import { makePlan, runPlan, selectDestinations } from '../calendar/run.js';
+import { problemText } from '../problems.js';
 import { changeSetting, selectSetting } from '../settings.js';
+import { showToast } from '../toasts.js';
 
 const FILE_OUTCOMES = ['downloaded', 'mayNotOpen'];
 
@@ -18,8 +21,9 @@ const reportFailure =
       noCalendar: complain('noCalendar', 'retry', again),
       signIn: complain('signInAgain', 'connect', reconnect),
     };
+    if (error.name === 'StorageError') return dispatch(showToast({ text: i18n.t(problemText(error)), tone: 'danger' }));
     const key = left > 0 && left < steps.length ? 'partlyDone' : `${destination}Failed`;
-    dispatch(byReason[error.reason] ?? complain(key, 'retry', again, { number: left }));
+    return dispatch(byReason[error.reason] ?? complain(key, 'retry', again, { number: left }));
   };
 
 /** A file is no success yet: nothing tells whether it gets opened. */
