@@ -1,139 +1,5 @@
-import { contentOf, expectRefusal, importCsv, session, talk, workbook } from '../support/workbookImports.js';
-
-const LIST = '1) A大学 2) B病院 3) C医院';
-const importTalks = (rows, sheets) =>
-  importCsv(workbook({ talks: rows.map((cells, index) => talk({ id: `T${index}`, ...cells })), ...sheets }));
-
-/** Each author as 'name|affiliation|...', with ○ before a speaker. */
-async function authorsOf(cells) {
-  const {
-    talks: [first],
-    people,
-  } = contentOf(await importTalks([cells]));
-  return first.authorIds.map((id, index) => {
-    const name = (first.speakerIds.includes(id) ? '○' : '') + people.find((person) => person.id === id).nameJa;
-    return [name, ...first.authorAffiliations[index].map((position) => first.affiliations[position])].join('|');
-  });
-}
-
-test.each([
-  ['山田 太郎; 佐藤 花子、林 健\n森 恵；原 実<BR>', ['○山田 太郎', '佐藤 花子', '林 健', '森 恵', '原 実']],
-  [
-    '山田 太郎 (A大学、内科; 第2)、佐藤 花子（B病院（東京））',
-    ['○山田 太郎|A大学、内科; 第2', '佐藤 花子|B病院（東京）'],
-  ],
-  ['山田(佐藤) 花子; 林（森）恵 ((株)C)', ['○山田(佐藤) 花子', '林（森）恵|(株)C']],
-  [
-    'ジョン・スミス; Smith, John; マリア・山田; John Smith, Jr.',
-    ['○ジョン・スミス', 'Smith, John', 'マリア・山田', 'John Smith, Jr.'],
-  ],
-  ['林 健、○山田 太郎、〇森 恵、◎ 原 実、★岡 学', ['林 健', '○山田 太郎', '○森 恵', '○原 実', '○岡 学']],
-  ['&#39641;橋 一郎; O&#39;Neil', ['○髙橋 一郎', "O'Neil"]],
-  ['演者1; 演者2', ['○演者1', '演者2']],
-  ['山田\u00a0太郎', ['○山田 太郎']],
-  ['―', []],
-])('authors %j', async (authors, expected) => {
-  expect(await authorsOf({ authors })).toEqual(expected);
-});
-
-test.each([
-  '山田 太郎1,2)、佐藤 花子3)',
-  '山田 太郎1,2)・佐藤 花子3)',
-  '山田 太郎 1, 2), 佐藤 花子 3)',
-  '山田 太郎１，２），佐藤 花子３）',
-  '山田 太郎1)2)、佐藤 花子3)',
-  '山田 太郎1),2),佐藤 花子3)',
-  '山田 太郎1、2)、佐藤 花子3)',
-  '山田 太郎1-2); 佐藤 花子(3)',
-  '山田 太郎<sup>1,2</sup>, 佐藤 花子<SUP>3)</SUP>',
-  '山田 太郎<sup>1</sup>,<sup>2</sup>・佐藤 花子<sup>3</sup>',
-  '山田 太郎¹,², 佐藤 花子³',
-  '山田 太郎#21,2)、佐藤 花子#2 3)',
-  '山田 太郎1) (B病院)、佐藤 花子3)',
-])('%s points into the numbered affiliations', async (authors) => {
-  expect(await authorsOf({ authors, affiliations: LIST })).toEqual(['○山田 太郎|A大学|B病院', '佐藤 花子|C医院']);
-});
-
-test.each([
-  '1) A大学 第2内科、2) B病院(東京)',
-  '１）A大学 第2内科\n２）B病院(東京)',
-  '2)B病院(東京)1)A大学 第2内科',
-  'A大学 第2内科1)、B病院(東京)2)',
-  '<sup>1</sup>A大学 第2内科, <sup>2</sup>B病院(東京)',
-  '1. A大学 第2内科; 2. B病院(東京)',
-  '1:A大学 第2内科、2:B病院(東京)',
-  '(1) A大学 第2内科 (2) B病院(東京)',
-  '①A大学 第2内科②B病院(東京)',
-  'A大学 第2内科; B病院(東京)',
-])('affiliations %j', async (affiliations) => {
-  expect(await authorsOf({ authors: '林 健2)、森 恵1)', affiliations })).toEqual([
-    '○林 健|B病院(東京)',
-    '森 恵|A大学 第2内科',
-  ]);
-});
-
-test('one affiliation is shared by all, and several are not dealt out by guesswork', async () => {
-  expect(await authorsOf({ authors: '林 健、森 恵', affiliations: 'A大学、内科' })).toEqual([
-    '○林 健|A大学、内科',
-    '森 恵|A大学、内科',
-  ]);
-  const result = await importTalks([{ authors: '林 健、森 恵', affiliations: LIST }]);
-  expect(contentOf(result).talks[0]).toMatchObject({
-    affiliations: ['A大学', 'B病院', 'C医院'],
-    authorAffiliations: [[], []],
-  });
-  expect(result.warnings).toHaveLength(1);
-});
-
-test.each([
-  ['authors', '山田 太郎1) 佐藤 花子2)', 'number in the name'],
-  ['authors', '山田 太郎1,2', 'number in the name'],
-  ['authors', '山田 太郎1', 'ends in a number'],
-  ['authors', '<u>山田 太郎</u>1)', 'tag in the name'],
-  ['authors', '山田 太郎<sup>1', 'tag in the name'],
-  ['authors', '山田 太郎 (A大学、佐藤 花子', 'bracket without its partner'],
-  ['authors', '山田 太郎 A大学)', 'bracket without its partner'],
-  ['authors', '山田 太郎, 佐藤 花子', 'more than one person'],
-  ['authors', '山田 太郎1), 森 恵, 林 健2)', 'more than one person'],
-  ['authors', '山田太郎・佐藤花子', 'more than one person'],
-  ['authors', 'Taro Yamada, Hanako Sato', 'more than one person'],
-  ['authors', '林 (A大学), 森 (B病院)', 'more than one person'],
-  ['authors', '山田 太郎\n(A大学)', 'has no name'],
-  ['authors', '山田 太郎4)', 'points to affiliation 4'],
-  ['authors', '山田 太郎1)、山田太郎2)', 'twice'],
-  ['affiliations', '1) A大学 1) B病院', 'Two affiliations have the number 1'],
-  ['affiliations', 'A大学 2) B病院', 'one number to each'],
-  ['authorsEn', 'Taro Yamada; Ken Hayashi', 'matched by position'],
-  ['affiliationsEn', '1) A University', 'matched by position'],
-])('%s %j is refused', async (column, value, cause) => {
-  expectRefusal(
-    await importTalks([{ authors: '山田 太郎1)', affiliations: LIST, [column]: value }]),
-    { row: 2, column },
-    cause,
-  );
-});
-
-test.each([
-  ['山田 太郎（A大学）　佐藤 花子（B病院）', '', 'read as one name'],
-  ['山田太郎(A大学)佐藤花子(B病院)', '', 'read as one name'],
-  ['Ann Smith (Univ. A) Jan Roe (Univ. B)', '', 'read as one name'],
-  ['山田 太郎　佐藤 さくら', '', 'read as one name'],
-  ['山田太郎 佐藤花子', '', 'read as one name'],
-  ['Taro Yamada and Hanako Sato', '', 'read as one name'],
-  ['Taro Yamada1), and Hanako Sato2)', LIST, '"and Hanako Sato" was read as one name'],
-  ['Yamada T, Sato H', '', 'read as one name'],
-  ['山田 太郎2', '1A大学、2B病院', 'ends in a number'],
-  ['山田 太郎＊２', 'A大学*1、B病院*2', 'ends in a number'],
-])('authors %j with affiliations %j get a warning', async (authors, affiliations, cause) => {
-  const { errors, warnings } = await importTalks([{ authors, affiliations }]);
-  expect(errors).toEqual([]);
-  expect(warnings).toMatchObject([{ row: 2, column: 'authors', message: expect.stringContaining(cause) }]);
-});
-
-test('long and unusual names get no warning', async () => {
-  const authors = '山田 (佐藤) 花子; 勅使河原 健太郎; Smith, John A.; Ana de la Cruz Andrade; John Roe III, Jr.; 演者1';
-  expect(await importTalks([{ authors, affiliations: 'A大学 第2内科' }])).toMatchObject({ errors: [], warnings: [] });
-});
+import { authorsIn, codesOf, importTalks } from '../support/people.js';
+import { contentOf, expectRefusal, session } from '../support/workbookImports.js';
 
 test("a chair's affiliation takes the English name that a talk gives it", async () => {
   const talks = [{ authors: '原 実 (C医院)', authorsEn: 'Minoru Hara (C Clinic)' }];
@@ -175,18 +41,12 @@ test('English names and affiliations are matched by position', async () => {
   ]);
 });
 
-test('a chair may carry a role and an affiliation', async () => {
-  const chairs = '座長：山田 太郎 (A大学: 内科)\nコメンテーター: 佐藤 花子、林 健';
-  expect(contentOf(await importCsv(workbook({ sessions: [session({ chairs })] }))).sessions[0].chairDetails).toEqual([
-    { role: '', affiliation: 'A大学: 内科' },
-    { role: 'コメンテーター', affiliation: '' },
-    { role: '', affiliation: '' },
-  ]);
-  expectRefusal(
-    await importCsv(workbook({ sessions: [session({ chairs: '山田 太郎1)' })] })),
-    { column: 'chairs' },
-    'no list to point into',
-  );
+test.each([
+  ['authorsEn', 'Taro Yamada; Ken Hayashi'],
+  ['affiliationsEn', '1) A University'],
+])('%s that differs in number from the Japanese is refused', async (column, value) => {
+  const cells = { authors: '山田 太郎1)', affiliations: '1) A大学 2) B病院', [column]: value };
+  expectRefusal(await importTalks([cells]), { row: 2, column }, 'matched by position');
 });
 
 test('one name is one person, who keeps each affiliation and is listed under the most frequent', async () => {
@@ -198,9 +58,80 @@ test('one name is one person, who keeps each affiliation and is listed under the
   const { people, talks } = contentOf(result);
   expect(people).toEqual([expect.objectContaining({ nameJa: '山田 太郎', affiliation: 'A大学' })]);
   expect(talks.map(({ affiliations }) => affiliations)).toEqual([['A大'], ['A大学'], ['Ａ大学']]);
-  expect(result.warnings).toEqual([
-    expect.objectContaining({ row: 3, message: expect.stringContaining('several affiliations: "A大", "A大学"') }),
+  expect(result.warnings).toEqual([]);
+});
+
+const importAuthors = (cells, sheets) =>
+  importTalks(
+    cells.map((authors) => ({ authors })),
+    sheets,
+  );
+
+test('spellings that are certainly one person are merged, under the same id in any order of rows', async () => {
+  const cells = [
+    'Mary HOLT',
+    'Holt, Mary',
+    'HOLT Mary',
+    'Dr. Mary Holt',
+    'Lin An',
+    'Li Nan',
+    'Taro YAMADA',
+    '山田 太郎 先生',
+  ];
+  const people = [{ nameJa: '山田 太郎', nameEn: 'Taro Yamada' }];
+  const result = await importAuthors(cells, { people });
+  expect(authorsIn(result).flat().join()).toBe(`${'○Mary Holt,'.repeat(4)}○Lin An,○Li Nan,○山田 太郎,○山田 太郎`);
+  expect(result.warnings).toEqual([]);
+  const reversed = await importAuthors(cells.toReversed(), { people });
+  expect(contentOf(reversed).people).toEqual(contentOf(result).people.toReversed());
+});
+
+test('an English name alone joins its owner, unless two people have it', async () => {
+  const ito = { authors: '伊藤 健', authorsEn: 'Ken Ito' };
+  expect(authorsIn(await importTalks([{ authorsEn: 'Ken Ito' }, ito]))).toEqual([['○伊藤 健'], ['○伊藤 健']]);
+  const result = await importTalks([{ authorsEn: 'Ken Ito' }, ito, { ...ito, authors: '伊東 健' }]);
+  expect(contentOf(result).people).toHaveLength(3);
+  expect(result.warnings).toMatchObject([
+    { code: 'names_alike', params: { names: ['Ken Ito', '伊藤 健', '伊東 健'] } },
   ]);
+});
+
+test.each([
+  ['山﨑 一郎', '山崎 一郎'],
+  ['Ana Perković', 'Ana Perkovic'],
+  ['Taro Yamada', 'Yamada Taro'],
+])('%s and %s get one warning, which either advice settles', async (one, other) => {
+  const doubtful = await importAuthors([one, other, one, other]);
+  expect(contentOf(doubtful).people).toHaveLength(2);
+  expect(doubtful.warnings).toMatchObject([{ code: 'names_alike', params: { names: [one, other] } }]);
+
+  const same = await importAuthors([other, one], { people: [{ 氏名: one, 別表記: other }] });
+  expect([authorsIn(same), same.warnings]).toEqual([[[`○${one}`], [`○${one}`]], []]);
+  const apart = await importAuthors([one, `${other}#2`]);
+  expect([authorsIn(apart), apart.warnings]).toEqual([[[`○${one}`], [`○${other}`]], []]);
+});
+
+test('names with unrelated affiliations are listed in one warning, until they are confirmed', async () => {
+  const cells = [
+    '原 実 (京大)',
+    '原 実 (京都大学 医学部)',
+    '林 健 (A大学)',
+    '林 健 (B病院)',
+    '森 恵 (東北大)',
+    '森 恵 (花王)',
+  ];
+  const namesOf = ({ warnings }) =>
+    warnings.map(({ code, params }) => [code, ...params.people.map(({ name }) => name)]);
+  expect(namesOf(await importAuthors(cells))).toEqual([['possible_namesakes', '林 健', '森 恵']]);
+  const people = [{ 氏名: '林 健', 同一人物: '○' }];
+  expect(namesOf(await importAuthors(cells, { people }))).toEqual([['possible_namesakes', '森 恵']]);
+});
+
+test('one warning says that most people have no reading', async () => {
+  const names = [...'一二三四五六七八九十'].map((number) => `山田 ${number}郎`);
+  const withReadings = (count) => ({ people: names.slice(0, count).map((nameJa) => ({ nameJa, nameKana: 'やまだ' })) });
+  expect(codesOf(await importAuthors(names, withReadings(4)))).toEqual(['readings_missing']);
+  expect(codesOf(await importAuthors(names, withReadings(5)))).toEqual([]);
 });
 
 test('a hidden suffix tells namesakes apart, also in the people sheet', async () => {

@@ -69,7 +69,7 @@ function toSheets(program, style) {
   const author = ({ name, places, speaker }) =>
     (speaker ? '○' : '') +
     name +
-    (places.length > 0 ? style.numbers(places.map((place) => PLACES.indexOf(place) + 1)) : '');
+    (places.length > 0 ? style.numbers(places.map((place) => PLACES.indexOf(place) + 1)) : ' ()');
   const sheets = workbook({
     sessions: program.map((item, index) => ({
       id: `${index}-1`,

@@ -1,6 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import ExcelJS from 'exceljs';
 import { SHEETS } from '../../app/services/workbook/layout.js';
+import { HELP } from '../../app/services/workbook/templateRows.js';
 import { readWorkbook } from '../../app/services/workbook/readWorkbook.js';
 import { writeTemplate } from '../../app/services/workbook/template.js';
 import { contentOf, expectRefusal, importCsv, scratch } from '../support/workbookImports.js';
@@ -36,9 +37,9 @@ test('every column has a Japanese heading and a line of help, and every sheet an
     'フロア',
     '案内',
   ]);
-  Object.values(SHEETS).forEach(({ columns }, index) => {
+  Object.keys(SHEETS).forEach((kind, index) => {
     const cells = (row) => book.worksheets[index].getRow(row).values.slice(1);
-    const each = (pattern) => Object.keys(columns).map(() => expect.stringMatching(pattern));
+    const each = (pattern) => Object.keys(HELP[kind]).map(() => expect.stringMatching(pattern));
     expect(cells(1)).toEqual(each(/[ぁ-鿿]/));
     expect(cells(2)).toEqual(each(/^※ .*[ぁ-鿿]/));
     expect(cells(3).join()).toContain('（例）');

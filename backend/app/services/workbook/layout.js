@@ -1,4 +1,5 @@
 // The sheets and columns of a workbook. Each has a list of other names; the first is the one that the template uses.
+import { AUTHOR_COLUMNS, CHAIR_COLUMNS, PERSON_COLUMNS } from './people/columns.js';
 
 const inLanguage = (name, words) => words.flatMap((word) => [`${name}（${word}）`, `${word}${name}`]);
 const inBothLanguages = (field, names) => ({
@@ -6,10 +7,6 @@ const inBothLanguages = (field, names) => ({
   [`${field}En`]: [...names, field].flatMap((name) => inLanguage(name, ['英語', '英文', 'English'])),
 });
 
-const inEnglish = (field, names) => ({ [`${field}En`]: inBothLanguages(field, names)[`${field}En`] });
-
-const AUTHORS = ['著者', '演者', '著者名', '演者名', '発表者'];
-const AFFILIATIONS = ['所属', '所属機関', '所属先'];
 const TIMES = {
   start: ['開始', '開始時刻', '開始時間', 'startTime'],
   end: ['終了', '終了時刻', '終了時間', 'endTime'],
@@ -36,7 +33,7 @@ export const SHEETS = {
       room: ['会場', '会場名', '部屋', 'rooms'],
       date: ['日付', '開催日', '日程', '年月日'],
       ...TIMES,
-      chairs: ['座長', '座長名', '司会', 'chair'],
+      ...CHAIR_COLUMNS,
       // 備考 is no name for the note: secretariats keep private remarks under it, and the note is public.
       ...inBothLanguages('note', ['公開注記', '注記', '共催']),
     },
@@ -50,10 +47,7 @@ export const SHEETS = {
       number: ['演題番号', '番号'],
       ...inBothLanguages('title', ['演題名', 'タイトル', '題名', '演題タイトル', 'talkTitle']),
       ...TIMES,
-      authors: [...AUTHORS, 'author'],
-      affiliations: [...AFFILIATIONS, 'affiliation'],
-      ...inEnglish('authors', AUTHORS),
-      ...inEnglish('affiliations', AFFILIATIONS),
+      ...AUTHOR_COLUMNS,
       ...inBothLanguages('abstract', ['抄録', '抄録本文', '要旨']),
       withdrawn: ['取り下げ', '取下げ', '取下', '演題取り下げ'],
     },
@@ -95,6 +89,7 @@ export const SHEETS = {
         '氏名かな',
         '氏名カナ',
       ],
+      ...PERSON_COLUMNS,
     },
   },
   floors: {

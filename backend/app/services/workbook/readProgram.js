@@ -1,8 +1,8 @@
 import { createTimekeeper } from './cells/times.js';
+import { readPeople } from './people/readPeople.js';
 import { readCategories, withColors } from './sheets/categories.js';
 import { checkBookings } from './sheets/clashes.js';
 import { readCongress } from './sheets/congress.js';
-import { createPeople } from './sheets/people.js';
 import { listDays, readSessions } from './sheets/sessions.js';
 import { readTalks } from './sheets/talks.js';
 import { readFloors, readGuide, readRooms } from './sheets/venue.js';
@@ -18,12 +18,11 @@ export async function readProgram(tables, { images, readDay }) {
   const floors = await readFloors(rows('floors'), images);
   const rooms = readRooms(rows('rooms'), floors);
   const categories = readCategories(rows('categories'));
-  const directory = createPeople(rows('people'));
-  const sessions = readSessions(rows('sessions'), { rooms, categories, people: directory, readDay, timeAt });
-  const talks = readTalks(rows('talks'), { sessions: tables.sessions && sessions, people: directory, timeAt });
-  const people = directory.finish();
+  const cast = readPeople({ listed: rows('people'), sessions: rows('sessions'), talks: rows('talks') });
+  const sessions = readSessions(rows('sessions'), { rooms, categories, cast, readDay, timeAt });
+  const talks = readTalks(rows('talks'), { sessions: tables.sessions && sessions, cast, timeAt });
   if (tables.sessions) for (const catalog of [rooms, categories]) catalog.warnOfUnused();
-  checkBookings({ sessions, talks, rooms: rooms.records, categories: categories.records, people });
+  checkBookings({ sessions, talks, rooms: rooms.records, categories: categories.records, cast });
   return {
     content: {
       congress,
@@ -33,7 +32,7 @@ export async function readProgram(tables, { images, readDay }) {
       rooms: rooms.records.map((room, order) => ({ ...room, order })),
       sessions: sessions.map(({ session }) => session),
       talks: talks.map(({ talk }) => talk),
-      people,
+      people: cast.people,
       floorMaps: [...floors.values()],
       guidePages: await readGuide(rows('guide'), images),
       imageSizes: images.sizes,

@@ -35,7 +35,8 @@ const WRITE_FAULTS = {
 };
 
 function buildSheet([kind, { names, columns }]) {
-  const fields = Object.keys(columns);
+  // A column without a line of help is another way to write one that the template has.
+  const fields = Object.keys(columns).filter((field) => HELP[kind][field]);
   return {
     sheet: names[0],
     stickyRowsCount: FIRST_DATA_ROW - 1,

@@ -35,23 +35,32 @@ function warnOfClashes(bookings, holders, code) {
 }
 
 /** Warns of a room, a chair or a speaker that is in two sessions at once. Poster sessions may share their hall. */
-export function checkBookings({ sessions, talks, rooms, categories, people }) {
+export function checkBookings({ sessions, talks, rooms, categories, cast }) {
   const categoryNames = new Map(categories.map(({ id, nameJa, nameEn }) => [id, `${nameJa} ${nameEn}`]));
   const isPoster = ({ categoryId, titleJa, titleEn }) =>
     POSTER.test(`${categoryNames.get(categoryId)} ${titleJa} ${titleEn}`.normalize('NFKC'));
-  const ofSessions = (list, field, useOf = (session) => session) =>
+  const ofSessions = (list, fieldOf, useOf = (session) => session) =>
     sessions.flatMap(({ row, session }) => {
-      const booking = { row, field, use: useOf(session), start: session.start, end: session.end };
-      return session[list].map((holder) => ({ holder, ...booking }));
+      const booking = { row, use: useOf(session), start: session.start, end: session.end };
+      return session[list].map((holder) => ({ holder, field: fieldOf(row, holder), ...booking }));
     });
-  const inRooms = ofSessions('roomIds', 'room', (session) => (isPoster(session) ? 'posters' : session));
+  const inRooms = ofSessions(
+    'roomIds',
+    () => 'room',
+    (session) => (isPoster(session) ? 'posters' : session),
+  );
   const speakers = talks
     .filter(({ talk, session }) => session && !talk.withdrawn)
     .flatMap(({ row, talk, session }) => {
       const times = { start: talk.start ?? session.start, end: talk.end ?? session.end };
-      const field = row.has('authors') ? 'authors' : 'authorsEn';
-      return talk.speakerIds.map((holder) => ({ holder, row, field, use: session, ...times }));
+      return talk.speakerIds.map((holder) => ({
+        holder,
+        row,
+        field: cast.fieldOf(row, holder),
+        use: session,
+        ...times,
+      }));
     });
   warnOfClashes(inRooms, rooms, 'room_booked_twice');
-  warnOfClashes([...ofSessions('chairIds', 'chairs'), ...speakers], people, 'person_booked_twice');
+  warnOfClashes([...ofSessions('chairIds', cast.fieldOf), ...speakers], cast.people, 'person_booked_twice');
 }

@@ -1,10 +1,8 @@
 import { dayOf, MINUTE } from '@congress/core/time/clock.js';
-import { toChairs } from '../cells/names.js';
 import { isNothing, oneLine, toLine, toMarkup, toPlain } from '../cells/text.js';
 import { DAY_MINUTES, toClock } from '../cells/times.js';
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../report.js';
-import { checkDistinct } from './people.js';
 import { createIdReader, placeInTime } from './schedule.js';
 
 const LONGEST_GAP_DAYS = 14;
@@ -18,19 +16,8 @@ function toRoomNames(cell) {
   throw new Refusal('too_many_rooms');
 }
 
-function readChairs(row, people) {
-  const chairs = row.read('chairs', toChairs) ?? [];
-  checkDistinct(chairs, row, 'chairs');
-  return {
-    chairIds: chairs.map((chair) =>
-      people.add(chair, chair.affiliation ? [{ name: chair.affiliation }] : [], row, 'chairs'),
-    ),
-    chairDetails: chairs.map(({ role, affiliation }) => ({ role, affiliation })),
-  };
-}
-
 /** Each session as `{row, session, day, from, to}`: its record, and its date and clock readings as they were written. */
-export function readSessions(rows, { rooms, categories, people, readDay, timeAt }) {
+export function readSessions(rows, { rooms, categories, cast, readDay, timeAt }) {
   const readId = createIdReader('sessions');
   return rows.map((row) => {
     const id = readId(row);
@@ -50,7 +37,7 @@ export function readSessions(rows, { rooms, categories, people, readDay, timeAt 
       roomId: roomIds[0] ?? null,
       roomIds,
       ...placeInTime(row, day, from, to, timeAt),
-      ...readChairs(row, people),
+      ...cast.chairsOf(row),
       talkIds: [],
       ...row.inBothLanguages('note', toPlain),
     };

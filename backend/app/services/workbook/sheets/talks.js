@@ -2,7 +2,6 @@ import { formatSpan } from '@congress/core/time/clock.js';
 import { oneLine, toMarkup } from '../cells/text.js';
 import { DAY_MINUTES, toClock } from '../cells/times.js';
 import { toCode, toId, toWithdrawn } from '../cells/values.js';
-import { readAuthors } from './authors.js';
 import { createIdReader, idKey, placeInTime } from './schedule.js';
 
 /** In a session from 23:30 to 25:00, a talk at 0:15 is on the next day. */
@@ -42,7 +41,7 @@ function readTimes(row, parent, timeAt) {
  * Each talk as `{row, talk, session, abstract}`, and each session's `talkIds` filled in. `sessions` is null when their
  * sheet could not be read, and then no talk is blamed for a missing one.
  */
-export function readTalks(rows, { sessions, people, timeAt }) {
+export function readTalks(rows, { sessions, cast, timeAt }) {
   const parents = new Map(
     sessions?.filter(({ session }) => session.id).map((entry) => [idKey(entry.session.id), entry]),
   );
@@ -65,7 +64,7 @@ export function readTalks(rows, { sessions, people, timeAt }) {
       number: row.read('number', (cell) => oneLine(toCode(cell))),
       ...row.inBothLanguages('title', toMarkup, { required: true }),
       ...readTimes(row, parent, timeAt),
-      ...readAuthors(row, people),
+      ...cast.authorsOf(row),
       hasAbstract,
       withdrawn,
     };

@@ -1,0 +1,189 @@
+// Reads the pieces of one cell as people:
+//
+//   line   = { [role ":"] [affiliation] person { separator person } }
+//   person = [sign] name [title] [marks] { bracket } [separator affiliation]
+import { narrow } from '../cells/text.js';
+import { Refusal } from '../report.js';
+import { resolveDittos } from './affiliations.js';
+import { join, toNames } from './commas.js';
+import { isSealed, tidy, unseal } from './listText.js';
+import { toName } from './names.js';
+import { readNote } from './notes.js';
+import { isBare } from './pieces.js';
+import { createRoles } from './roles.js';
+import * as words from './vocabulary.js';
+
+const SPEAKER_SIGNS = '○〇◯◎★●*';
+const SOFT_GAPS = ',・/& ';
+const TOWNS = /^(New|San|Santa|Los|Las|St\.?|United|South|North|Hong|Republic) /;
+
+const isSoft = (piece) => SOFT_GAPS.includes(piece.gap);
+
+/** Drops titles and "et al.", leaving their marks and brackets to the name before, and joins "Brigham and X Hospital". */
+function withoutFillers(all) {
+  const pieces = [];
+  let inPlace = false;
+  for (const piece of all) {
+    const last = pieces.at(-1);
+    inPlace = piece.kind === 'place' || (inPlace && piece.gap === ',' && !piece.whole);
+    if (piece.kind === 'title' && last?.kind === 'name') {
+      const isInitials = !last.whole && piece.gap === ',' && /^[A-Z]\.? ?[A-Z]\.?$/.test(piece.even) && !last.titled;
+      const isGivenName =
+        last.gap === ',' && /^\p{Lu}\p{Ll}+$/u.test(pieces.at(-2)?.even ?? '') && !pieces.at(-2).titled;
+      if (inPlace || (isInitials && !isGivenName && !words.isJapanese(last.even))) {
+        pieces.push({ ...piece, kind: 'name' });
+      } else {
+        pieces[pieces.length - 1] = Object.assign(last, { titled: true });
+        last.labels.push(...piece.labels);
+        last.notes.push(...piece.notes);
+      }
+    } else if (piece.kind === 'place' && piece.gap === '&' && pieces.length > 1 && !last.whole && isBare(last)) {
+      pieces.push(join(pieces.pop(), piece));
+    } else if (piece.kind !== 'title' && piece.kind !== 'nobody') {
+      pieces.push(piece);
+    }
+  }
+  return pieces;
+}
+
+/**
+ * `{people, doubts}`. A person is `{name, key, suffix, exact, gap, speaker, role, labels, signs, places, reading?,
+ * nameEn?, unaffiliated?}`, and a doubt is the code of a warning. `style` is that of the column, from `surveyPieces`.
+ */
+export function toLine(all, { style, chairs, hasList }) {
+  const pieces = withoutFillers(all);
+  const people = [];
+  const doubts = new Set();
+  const doubt = (code) => code && doubts.add(code);
+  const roles = createRoles(pieces, { chairs, style, doubt });
+  const context = { style, hasList, pieces, cell: {} };
+  // Affiliations written before their people, once the cell has begun with one.
+  let leading = null;
+  let leadingUsed = false;
+  // The affiliation being written after a name, outside brackets.
+  let inTail = false;
+
+  function lead(place, joint) {
+    if (leadingUsed || !leading) [leading, leadingUsed] = [[], false];
+    if (joint && leading.length > 0) leading.push(tidy(leading.pop() + joint + place));
+    else leading.push(place);
+  }
+
+  function addNotes(person, piece, next) {
+    for (const note of piece.notes) {
+      const { place, role, doubt: code, ...details } = readNote(note, person?.name ?? '', context);
+      doubt(code);
+      const opensNext = next?.kind === 'name' && (!person || (next.gap === ' ' && (leading || !piece.text)));
+      const headsNext = next?.kind === 'name' && roles.hasStarted() && (next.gap === ' ' || !piece.text);
+      if (role && (opensNext || headsNext || !person)) roles.start(role);
+      else if (role) Object.assign(person, roles.describe(role));
+      else if (place && (!person || (leading && opensNext))) lead(place);
+      else if (place) person.places.push(place);
+      else if (person) Object.assign(person, details);
+    }
+  }
+
+  function addPerson(piece, next) {
+    const signs = piece.signs.filter((sign) => !SPEAKER_SIGNS.includes(sign)).concat(piece.signsAfter ?? []);
+    const speaks = (sign) => sign !== '*' && SPEAKER_SIGNS.includes(sign);
+    const { role, speaker } = roles.of(piece);
+    const person = {
+      ...toName(piece.text),
+      gap: piece.gap,
+      role,
+      speaker: speaker || piece.signs.some((sign) => SPEAKER_SIGNS.includes(sign)) || signs.some(speaks),
+      labelled: speaker,
+      labels: piece.labels,
+      signs: signs.filter((sign) => !speaks(sign)),
+      places: [...(leading ?? [])],
+    };
+    doubt(piece.doubt);
+    if (!person.exact && words.isGroup(piece.even)) doubt('name_doubtful');
+    if (!person.exact && piece.whole && /\d$/.test(narrow(person.name))) doubt('name_doubtful');
+    people.push(person);
+    [leadingUsed, inTail] = [true, false];
+    addNotes(person, piece, next);
+  }
+
+  function addTail(piece) {
+    const { places } = people.at(-1);
+    if (piece.labels.length > 0) throw new Refusal('affiliation_as_person', { written: unseal(piece.text) });
+    const notes = piece.notes.filter((note) => readNote(note, '', context).place);
+    addNotes(people.at(-1), { notes: piece.notes.filter((note) => !notes.includes(note)) });
+    const text =
+      piece.text + notes.map(({ written }) => (words.isJapanese(piece.text) ? written : ` ${written}`)).join('');
+    const isAnother = !isSoft(piece) && words.isInstitution(text) && words.isInstitution(places.at(-1) ?? '');
+    if (text.includes('。')) throw new Refusal('name_too_long', { written: unseal(text) });
+    if (inTail && !isAnother) places.push(places.pop() + (piece.joint.includes('\n') ? ' ' : piece.joint) + text);
+    else places.push(text);
+    doubt(piece.doubt);
+    inTail = piece.notes.length === 0;
+  }
+
+  /** Whether a piece that holds no institution's word is an affiliation all the same. */
+  function continuesAsPlace(at) {
+    const [before, piece, next] = [pieces[at - 1], pieces[at], pieces[at + 1]];
+    if (people.length === 0 || leading || piece.signs.length > 0 || piece.labels.length > 0) return false;
+    const isFollowed = next?.kind === 'place' || piece.notes.length > 0;
+    if (inTail && isSoft(piece)) {
+      const mayBeName = piece.whole && !TOWNS.test(piece.even);
+      const isName = mayBeName && (isFollowed || words.isJapanese(piece.even));
+      if (mayBeName && !(isName && (piece.gap !== ',' || words.isJapanese(piece.even)))) doubt('affiliation_doubtful');
+      return !isName;
+    }
+    if (before?.kind !== 'name' || inTail || roles.isLabel(at - 1)) return false;
+    const byStyle = style.leadsToPlace(piece.gap) && before.notes.length === 0 && !(piece.whole && isFollowed);
+    if (piece.gap !== ':' && !byStyle) return false;
+    if (!byStyle || (piece.gap !== ':' && / /.test(piece.even))) doubt('affiliation_doubtful');
+    return true;
+  }
+
+  /** The end of the run of names that starts at `from` and may hold the parts of one name. */
+  function endOfRun(from) {
+    let at = from + 1;
+    for (; at < pieces.length; at += 1) {
+      const [before, piece] = [pieces[at - 1], pieces[at]];
+      const continues = piece.kind === 'name' && isSoft(piece) && isBare(before) && piece.signs.length === 0;
+      if (!continues || before.signsAfter || isSealed(before.text) || isSealed(piece.text)) break;
+      if (roles.isLabel(at) || (style.leadsToPlace(piece.gap) && (before.whole || at > from + 1))) break;
+    }
+    return at;
+  }
+
+  for (let at = 0; at < pieces.length; at += 1) {
+    const [before, piece, next] = [pieces[at - 1], pieces[at], pieces[at + 1]];
+    if (roles.isLabel(at)) {
+      if (roles.followsName(at) && people.length > 0) Object.assign(people.at(-1), roles.describe(piece.text));
+      else roles.start(piece.text);
+      inTail = false;
+      addNotes(roles.followsName(at) ? people.at(-1) : undefined, piece, next);
+    } else if (piece.kind === 'bracket') {
+      addNotes(people.at(-1), piece, next);
+      if (piece.signs.length > 0) next?.signs.push(...piece.signs);
+    } else if (piece.kind === 'place' && (people.length === 0 || leading)) {
+      lead(
+        tidy(piece.text + piece.notes.map(({ written }) => written).join('')),
+        before?.kind === 'place' && piece.joint,
+      );
+      if (next?.kind === 'name' && !next.whole) doubt('affiliation_doubtful');
+    } else if (piece.kind === 'place') {
+      const afterName = !inTail && (before.notes.length > 0 || before.labels.length > 0 || hasList);
+      const usual = ':/, \n'.includes(piece.gap) || style.leadsToPlace(piece.gap) || (inTail && piece.gap !== ';');
+      if (afterName || !usual) doubt('affiliation_doubtful');
+      addTail(piece);
+    } else if (continuesAsPlace(at)) {
+      addTail(piece);
+    } else {
+      const end = endOfRun(at);
+      const names = toNames(pieces.slice(at, end), context);
+      names.forEach((name, index) => addPerson(name, names[index + 1] ?? pieces[end]));
+      at = end - 1;
+    }
+  }
+  if (leading && !leadingUsed) throw new Refusal('affiliation_as_person', { written: unseal(leading[0]) });
+
+  const places = resolveDittos(people.flatMap((person) => person.places.map(tidy)));
+  let taken = 0;
+  for (const person of people) person.places = places.slice(taken, (taken += person.places.length));
+  return { people, doubts };
+}

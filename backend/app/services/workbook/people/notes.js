@@ -1,0 +1,46 @@
+// What a bracket after a name holds.
+import { narrow } from '../cells/text.js';
+import { isSealed, splitOutside, tidy } from './listText.js';
+import * as words from './vocabulary.js';
+
+const HIRAGANA = /^[\p{sc=Hiragana}ー ]+$/u;
+const KATAKANA = /^[\p{sc=Katakana}ﾞﾟ ]+$/u;
+const ROMAJI_WORD = "(?:(?:[kgnhbpmr]y?|sh?|ch|ts?|[zjdfwy])?[aiueoāīūēō]|[nmh']|[kstp](?=[kstcp])){2,12}";
+const ROMAJI_NAME = new RegExp(`^${ROMAJI_WORD},? ${ROMAJI_WORD}$`, 'i');
+
+function isKana(even, name) {
+  return (HIRAGANA.test(even) || KATAKANA.test(even)) && /\p{sc=Han}/u.test(name) && !words.isPlace(even);
+}
+
+/** やまだ たろう, in two words as no company is. */
+export const isSpacedReading = (text, name) => /^\S+\s+\S+$/.test(text) && isKana(narrow(text), name);
+
+/** A病院 for "PT、A病院". In English, MD and PT may be a state or a country. */
+function withoutProfessions(text) {
+  if (!/[,，、・/／]/.test(text) || !words.isJapanese(text)) return text;
+  const parts = splitOutside(text, /[,、・/]/g);
+  const kept = parts.filter((part) => !words.isTitle(narrow(part)));
+  return kept.length === 1 ? kept[0] : text;
+}
+
+/**
+ * One of `{place}`, `{role}`, `{reading}`, `{nameEn}`, `{unaffiliated}` or, for a profession, `{}`; with `doubt` where
+ * it could be another. `hasList` says that the row gives its affiliations elsewhere.
+ */
+export function readNote({ text }, name, { style, hasList }) {
+  const even = narrow(text);
+  if (isSealed(text)) return { place: text };
+  if (!even || words.isNobody(even)) return { unaffiliated: true };
+  if (words.isTitle(even) || words.isOthers(even)) return {};
+  if (words.isRoleWord(even)) return { role: text };
+  if (isSpacedReading(text, name)) return { reading: tidy(text) };
+  if (isKana(even, name) && even.length >= name.replace(/ /g, '').length) {
+    // やまだたろう is a reading and トヨタ a company, but the reverse is possible.
+    if (style.readings) return { reading: text };
+    if (HIRAGANA.test(even) || hasList) return { reading: text, doubt: 'bracket_doubtful' };
+  }
+  if (words.isJapanese(name) && ROMAJI_NAME.test(even) && !words.isPlace(even)) {
+    return { nameEn: tidy(text), doubt: 'bracket_doubtful' };
+  }
+  return { place: withoutProfessions(tidy(text)) };
+}
