@@ -18,8 +18,11 @@ const NATIVE = [
   'idb-keyval',
 ];
 const BACKEND = ['**/backend/**', '@congress/backend/**'];
-const SCREENS = ['**/screens/**', '**/navigation/**'];
-const VIEWS = [...SCREENS, '**/components/**', '**/hooks/**'];
+const SHELL = ['**/launch/**', '**/navigation/**'];
+const SCREENS = [...SHELL, '**/screens/**'];
+const COMPONENTS = [...SCREENS, '**/components/**'];
+const VIEWS = [...COMPONENTS, '**/hooks/**'];
+const BEHIND_THE_STORE = [...NATIVE, ...BACKEND, '**/api/**'];
 const HTTP = ['**/routes/**', '**/controllers/**', '**/middleware/**', '**/commands/**'];
 
 const slowOnHermes = {
@@ -96,16 +99,18 @@ export default [
   },
 
   layer(['core/**'], 'core has no React and no I/O.', ['react*', 'expo*', 'node:*', '**/mobile/**', ...BACKEND]),
-  layer(['mobile/src/{screens,navigation}/**'], 'Screens go through the store, hooks and src/platform.', [
-    ...NATIVE,
-    ...BACKEND,
-    '**/api/**',
+  layer(['mobile/src/{launch,navigation}/**'], 'Views go through the store and src/platform.', BEHIND_THE_STORE),
+  layer(['mobile/src/screens/**'], 'Screens sit below navigation, and go through the store and src/platform.', [
+    ...SHELL,
+    ...BEHIND_THE_STORE,
   ]),
-  layer(['mobile/src/{components,hooks}/**'], 'Components and hooks sit below screens.', [
-    ...NATIVE,
-    ...BACKEND,
+  layer(['mobile/src/components/**'], 'Components sit below screens, and go through the store and src/platform.', [
     ...SCREENS,
-    '**/api/**',
+    ...BEHIND_THE_STORE,
+  ]),
+  layer(['mobile/src/hooks/**'], 'Hooks sit below components, and go through the store and src/platform.', [
+    ...COMPONENTS,
+    ...BEHIND_THE_STORE,
   ]),
   layer(['mobile/src/store/**'], 'The store sits below the views.', [...NATIVE, ...BACKEND, ...VIEWS]),
   layer(['mobile/src/api/**'], 'The API sits below the store.', [...NATIVE, ...BACKEND, ...VIEWS, '**/store/**']),

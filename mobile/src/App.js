@@ -7,8 +7,8 @@ import { ErrorBoundary } from './components/common/ErrorBoundary.js';
 import { View } from './components/common/views.js';
 import { PaletteContext } from './hooks/useColors.js';
 import { LocaleContext, createLocale } from './hooks/useLocale.js';
+import { Launched } from './launch/Launched.js';
 import { i18n } from './locales/i18n.js';
-import { Navigator } from './navigation/Navigator.js';
 import { InsetsProvider } from './platform/safeArea.js';
 import { hideSplash } from './platform/system.js';
 import { FirstVisitScreen } from './screens/FirstVisitScreen.js';
@@ -21,7 +21,7 @@ function Stage() {
     if (stage !== 'reading') hideSplash();
   }, [stage]);
   if (stage === 'reading') return <View className="flex-1 bg-splash" />;
-  return stage === 'done' ? <Navigator /> : <FirstVisitScreen failed={stage === 'failed'} />;
+  return stage === 'done' ? <Launched /> : <FirstVisitScreen failed={stage === 'failed'} />;
 }
 
 export function App({ store }) {

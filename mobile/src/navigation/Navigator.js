@@ -4,23 +4,23 @@ import {
   StackActions,
   getFocusedRouteNameFromRoute,
 } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { memo, useCallback, useEffect, useMemo, useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { AboveKeyboard } from '../components/common/AboveKeyboard.js';
 import { ErrorBoundary } from '../components/common/ErrorBoundary.js';
+import { latePart, lateScreen } from '../components/common/latePart.js';
 import { View } from '../components/common/views.js';
 import { useColors } from '../hooks/useColors.js';
-import { afterPaint } from '../platform/afterPaint.js';
-import { loadFonts } from '../platform/appCache.js';
 import { linkSource } from '../platform/system.js';
 import { TimelineScreen } from '../screens/timeline/TimelineScreen.js';
-import { latePart, lateScreen, startLoadingLateParts } from './late.js';
+import { listen } from '../store/listen.js';
+import { changesRequested } from '../store/program/changesSlice.js';
 import { createBottomTabNavigator, createStackNavigator } from './navigators.js';
 import { PAGES, TABS, linkConfig, stateFromPath } from './routes.js';
 import { TabBar } from './TabBar.js';
 
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
-const Background = latePart('Background');
 const ToastHost = latePart('ToastHost');
 const UnlockSheet = latePart('UnlockSheet');
 
@@ -44,13 +44,9 @@ function Tabs() {
   );
 }
 
-function loadTheRest() {
-  startLoadingLateParts();
-  loadFonts();
-}
-
 function Frame({ state, navigation, children }) {
-  useEffect(() => afterPaint(loadTheRest), []);
+  const dispatch = useDispatch();
+  useEffect(() => dispatch(listen([changesRequested], () => navigation.navigate('Changes'))), [dispatch, navigation]);
   const showTab = useCallback(
     (screen) => navigation.dispatch(StackActions.popTo('Tabs', { screen, merge: true })),
     [navigation],
@@ -65,14 +61,13 @@ function Frame({ state, navigation, children }) {
       </AboveKeyboard>
       <TabBar current={getFocusedRouteNameFromRoute(state.routes[0]) ?? 'Timeline'} onSelect={showTab} />
       <UnlockSheet />
-      <Background navigation={navigation} />
     </View>
   );
 }
 
 const framed = (props) => <Frame {...props} />;
 
-export function Navigator() {
+export const Navigator = memo(function Navigator({ onReady }) {
   const colors = useColors();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }),
@@ -80,7 +75,7 @@ export function Navigator() {
   );
   const [linking] = useState(() => ({ ...linkSource(), config: linkConfig, getStateFromPath: stateFromPath }));
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={NO_DOCUMENT_TITLE}>
+    <NavigationContainer linking={linking} theme={theme} documentTitle={NO_DOCUMENT_TITLE} onReady={onReady}>
       <Stack.Navigator layout={framed} screenLayout={guarded} screenOptions={OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.keys(PAGES).map((name) => (
@@ -89,4 +84,4 @@ export function Navigator() {
       </Stack.Navigator>
     </NavigationContainer>
   );
-}
+});

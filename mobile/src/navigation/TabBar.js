@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Icon } from '../components/common/Icon.js';
+import { latePart } from '../components/common/latePart.js';
 import { Touchable } from '../components/common/Touchable.js';
 import { BareText, View } from '../components/common/views.js';
 import { useColors } from '../hooks/useColors.js';
@@ -9,7 +10,6 @@ import { useInsets } from '../platform/safeArea.js';
 import { fontFor } from '../styles/fonts.js';
 import { narrowWidth } from '../styles/spacing.js';
 import { textSizes } from '../styles/type.js';
-import { latePart } from './late.js';
 import { TABS } from './routes.js';
 
 const UnreadBadge = latePart('UnreadBadge');

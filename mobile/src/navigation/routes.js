@@ -1,6 +1,6 @@
 import { getStateFromPath } from '@react-navigation/native';
 
-// Every screen by its address. All but Timeline are drawn by the part of the same name in lateParts.js.
+// Every screen by its address. All but Timeline are drawn by the part of the same name in launch/lateParts.js.
 
 export const TABS = {
   Timeline: { path: 'timeline', icon: 'calendar' },

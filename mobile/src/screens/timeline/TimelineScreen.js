@@ -4,6 +4,7 @@ import { useCallback, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { UnlockHint } from '../../components/abstracts/UnlockHint.js';
 import { IconButton } from '../../components/common/IconButton.js';
+import { latePart } from '../../components/common/latePart.js';
 import { Screen } from '../../components/common/Screen.js';
 import { View } from '../../components/common/views.js';
 import { NowBanner } from '../../components/now/NowBanner.js';
@@ -15,7 +16,6 @@ import { useLocale } from '../../hooks/useLocale.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { useVisit } from '../../hooks/useVisit.js';
-import { latePart } from '../../navigation/late.js';
 
 const CategoryLegend = latePart('CategoryLegend');
 const NowLine = latePart('NowLine');

@@ -1,10 +1,9 @@
 import { NO_CHANGES, diffAbstracts, diffPrograms, hasChanges, withAllGroups } from '@congress/core/program/diff.js';
 import { editionOf, supersedes } from '@congress/core/program/edition.js';
-import { createAction } from '@reduxjs/toolkit';
 import { i18n } from '../../locales/i18n.js';
 import { readDocument, replaceDocument } from '../../platform/documents.js';
 import { showToast } from '../toasts.js';
-import { selectUpdates, updatesLoaded } from './changesSlice.js';
+import { changesRequested, selectUpdates, updatesLoaded } from './changesSlice.js';
 import { selectProgram, selectSnapshot } from './slice.js';
 
 // Several updates are kept, since a second one can arrive before anyone has looked at the first.
@@ -12,7 +11,6 @@ const KEPT_UPDATES = 10;
 const DOCUMENT = 'changes';
 
 /** The user asks to see "What changed". The store cannot navigate, so the app listens for this. */
-export const changesRequested = createAction('program/changesRequested');
 
 async function readUpdates(edition) {
   try {

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
 
 export const changesSlice = createSlice({
   name: 'changes',
@@ -6,6 +6,9 @@ export const changesSlice = createSlice({
   initialState: null,
   reducers: { updatesLoaded: (_, { payload }) => Object.freeze(payload) },
 });
+
+/** The user asked to see what changed. Navigation answers it. */
+export const changesRequested = createAction('program/changesRequested');
 
 export const { updatesLoaded } = changesSlice.actions;
 export const selectUpdates = changesSlice.selectSlice;

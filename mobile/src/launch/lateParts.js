@@ -4,6 +4,7 @@ import { UnlockSheet } from '../components/abstracts/UnlockSheet.js';
 import { ToastHost } from '../components/common/ToastHost.js';
 import { CategoryLegend } from '../components/timeline/CategoryLegend.js';
 import { NowLine } from '../components/timeline/NowLine.js';
+import { UnreadBadge } from '../navigation/UnreadBadge.js';
 import { PublishProgramScreen } from '../screens/account/PublishProgramScreen.js';
 import { SignInScreen } from '../screens/account/SignInScreen.js';
 import { PersonScreen } from '../screens/details/PersonScreen.js';
@@ -26,8 +27,6 @@ import { CategoryScreen, RoomScreen } from '../screens/program/SelectionScreens.
 import { AffiliationScreen } from '../screens/search/AffiliationScreen.js';
 import { SearchScreen } from '../screens/search/SearchScreen.js';
 import { ChangesScreen } from '../screens/updates/ChangesScreen.js';
-import { Background } from './Background.js';
-import { UnreadBadge } from './UnreadBadge.js';
 
 export const parts = {
   Program: () => ProgramScreen,
@@ -53,7 +52,6 @@ export const parts = {
   PublishProgram: () => PublishProgramScreen,
   Changes: () => ChangesScreen,
   NotFound: () => NotFoundScreen,
-  Background: () => Background,
   CategoryLegend: () => CategoryLegend,
   NowLine: () => NowLine,
   ToastHost: () => ToastHost,
@@ -62,3 +60,4 @@ export const parts = {
 };
 
 export { Themed } from '../components/common/Themed.js';
+export { startBackgroundWork } from '../store/background.js';

@@ -1,0 +1,27 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { LatePartsContext } from '../components/common/latePart.js';
+import { Navigator } from '../navigation/Navigator.js';
+import { afterPaint } from '../platform/afterPaint.js';
+import { loadFonts } from '../platform/appCache.js';
+import { loadLateParts } from './loadLateParts.js';
+
+/** The app once it has a program: its first screen, then the late parts and the fonts, then the background work. */
+export function Launched() {
+  const dispatch = useDispatch();
+  const [module, setModule] = useState(null);
+  const [failed, setFailed] = useState(false);
+  const load = useCallback(() => loadLateParts().then(setModule, () => setFailed(true)), []);
+  const loadTheRest = useCallback(() => {
+    afterPaint(load);
+    afterPaint(loadFonts);
+  }, [load]);
+  useEffect(() => (module ? dispatch(module.startBackgroundWork()) : undefined), [dispatch, module]);
+
+  const late = useMemo(() => ({ load, module, failed }), [load, module, failed]);
+  return (
+    <LatePartsContext value={late}>
+      <Navigator onReady={loadTheRest} />
+    </LatePartsContext>
+  );
+}
