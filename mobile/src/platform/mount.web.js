@@ -1,6 +1,9 @@
 // Expo's loader of later scripts, without the rest of Expo.
 import 'expo/src/Expo.fx';
 import { createRoot } from 'react-dom/client';
+import { finishGoogleConsent } from './calendars/finishConsent.js';
 
-/** Not through AppRegistry, which starts react-native-web's style and gesture systems before anything needs them. */
-export const mount = (app) => createRoot(document.getElementById('root')).render(app);
+export function mount(createApp) {
+  finishGoogleConsent();
+  createRoot(document.getElementById('root')).render(createApp());
+}

@@ -1,15 +1,18 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Snackbar as PaperSnackbar } from 'react-native-paper';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
-import { NoInsets } from '../../platform/NoInsets.js';
 import { selectToast, toastDismissed } from '../../store/toasts.js';
 import { dialogWidth, spacing } from '../../styles/spacing.js';
 import { Button } from './Button.js';
 import { IconButton } from './IconButton.js';
 import { Message } from './Message.js';
 import { View } from './views.js';
+
+// Paper's bar pads itself by the safe area, which the tab bar keeps clear already.
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 const styles = StyleSheet.create({
   place: { maxWidth: dialogWidth, alignSelf: 'center', paddingHorizontal: spacing[1] },
@@ -42,7 +45,7 @@ export function ToastHost() {
     </View>
   );
   return (
-    <NoInsets>
+    <SafeAreaInsetsContext value={NO_INSETS}>
       <PaperSnackbar
         key={toast.id}
         visible
@@ -59,6 +62,6 @@ export function ToastHost() {
           {toast.text}
         </Message>
       </PaperSnackbar>
-    </NoInsets>
+    </SafeAreaInsetsContext>
   );
 }

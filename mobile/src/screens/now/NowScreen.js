@@ -9,10 +9,10 @@ import { View } from '../../components/common/views.js';
 import { lengthUntil } from '../../components/now/lengthUntil.js';
 import { RunningSession } from '../../components/now/RunningSession.js';
 import { TargetRow } from '../../components/program/TargetRow.js';
+import { useZoneTime } from '../../hooks/useEventTime.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useProgram } from '../../hooks/useProgram.js';
-import { useZoneTime } from '../../hooks/useZoneTime.js';
 
 const ICONS = { before: 'calendar-outline', break: 'cafe-outline', night: 'moon-outline', over: 'flag-outline' };
 // Further off than this, a countdown says less than the day and time do.

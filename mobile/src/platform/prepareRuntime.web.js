@@ -1,3 +1,0 @@
-import { finishGoogleConsent } from './calendars/finishConsent.js';
-
-finishGoogleConsent();
