@@ -11,6 +11,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { isApiPath } from '../backend/config/paths.js';
 import { readSettings } from '../backend/config/settings.js';
 import { freePort, installPackages, main, ROOT } from './shell.js';
+import { addFonts } from './web/page.js';
 
 const BACKEND_READY = /^Ready at /;
 const EXPO_READY = /^Waiting on /;
@@ -57,10 +58,26 @@ async function untilListening({ host, port }) {
   }
 }
 
+/** The font files by URL, which a build would have put beside the page. */
+function readFonts() {
+  const files = new Map();
+  addFonts((name, content) => {
+    files.set(`/fonts/${name}`, content);
+    return `/fonts/${name}`;
+  });
+  return files;
+}
+
 async function createFront({ backend, expo }) {
   const { createProxyServer } = await import('httpxy');
   const proxy = createProxyServer();
+  const fonts = readFonts();
   async function pass(request, response) {
+    if (fonts.has(request.url)) {
+      const type = request.url.endsWith('.css') ? 'text/css' : 'application/octet-stream';
+      response.writeHead(200, { 'content-type': type }).end(fonts.get(request.url));
+      return;
+    }
     const target = isApiPath(request.url) ? backend : expo;
     if (target === backend) await untilListening(backend);
     await proxy.web(request, response, { target });

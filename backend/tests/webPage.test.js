@@ -4,10 +4,12 @@ import { join } from 'node:path';
 import { finishPage } from '../../scripts/web/page.js';
 
 const SCRIPTS = '/_expo/static/js/web';
-// What Expo's export writes and the build rewrites.
+// What the build rewrites in Expo's export.
 const TAGS = {
   preload: '<link rel="preload" href="/app.css" as="style">',
   stylesheet: '<link rel="stylesheet" href="/app.css">',
+  text: '<link rel="fonts" href="/fonts/text.css">',
+  Ionicons: '<style>@font-face{src:url(/fonts/Ionicons.ttf)}</style>',
   head: '</head>',
   __common: `<script src="${SCRIPTS}/__common-1.js" defer></script>`,
 };

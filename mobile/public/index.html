@@ -12,7 +12,14 @@
     <link rel="icon" href="/favicon.png" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
+    <!-- The app makes this a style sheet after its first paint. scripts/web/page.js supplies the fonts. -->
+    <link rel="fonts" href="/fonts/text.css" />
     <style>
+      @font-face {
+        font-family: Ionicons;
+        src: url(/fonts/Ionicons.ttf);
+        font-display: block;
+      }
       /* Android finds a system font by its PostScript name, and not by its family's. */
       @font-face {
         font-family: 'Android Japanese';

@@ -23,15 +23,16 @@ function addAsset(folder, name, content) {
   return url;
 }
 
-function addTextFonts(folder) {
+/** Hands every font file to `add(name, content)`, which gives its URL. Gives those of the two that the page links. */
+export function addFonts(add) {
   const sheets = TEXT_FONTS.map((name) => resolve(name)).map((sheet) =>
     rewrite(
       readFileSync(sheet, 'utf8'),
       /url\((.+?)\)/g,
-      (_, path) => `url(${addAsset(folder, basename(path), readFileSync(join(dirname(sheet), path)))})`,
+      (_, path) => `url(${add(basename(path), readFileSync(join(dirname(sheet), path)))})`,
     ),
   );
-  return addAsset(folder, 'fonts.css', sheets.join('\n'));
+  return { text: add('text.css', sheets.join('\n')), icons: add('Ionicons.ttf', readFileSync(resolve(ICON_FONT))) };
 }
 
 /** Names the scripts that the page does not load itself, for platform/scripts.web.js. */
@@ -52,19 +53,19 @@ function compileEagerly(folder) {
 /** Adds the fonts to an exported page, and moves its small style sheet inline, where it blocks nothing. */
 export function finishPage(folder) {
   const page = join(folder, 'index.html');
-  const icons = addAsset(folder, 'Ionicons.ttf', readFileSync(resolve(ICON_FONT)));
-  // The app turns the "fonts" link into a style sheet after its first paint.
-  const fonts = `<style>@font-face{font-family:Ionicons;src:url(${icons});font-display:block}</style><link rel="fonts" href="${addTextFonts(folder)}">`;
+  const fonts = addFonts((name, content) => addAsset(folder, name, content));
   const inline = (_, url) => {
     const css = readFileSync(join(folder, url), 'utf8');
     rmSync(join(folder, url));
     return `<style>${css}</style>`;
   };
   let html = readFileSync(page, 'utf8');
+  html = rewrite(html, /\/fonts\/text\.css/, fonts.text);
+  html = rewrite(html, /\/fonts\/Ionicons\.ttf/, fonts.icons);
   html = rewrite(html, /<link rel="preload"[^>]*as="style"[^>]*>/g, '');
   html = rewrite(html, /<link rel="stylesheet" href="([^"]+)"[^>]*>/g, inline);
   html = rewrite(html, /<script src="[^"]*\/__common-[^>]*><\/script>/, '');
-  html = rewrite(html, /<\/head>/, (end) => fonts + lateScripts(folder, html) + end);
+  html = rewrite(html, /<\/head>/, (end) => lateScripts(folder, html) + end);
   writeFileSync(page, html);
   compileEagerly(folder);
 }
