@@ -23,7 +23,7 @@ async function downloadFirstProgram(dispatch) {
   await dispatch(checkForUpdate());
 }
 
-/** Only what the first timeline needs. Everything else starts after it is drawn: see background.js. */
+/** Only what the first timeline needs. Everything else starts after it is drawn: see launch/Launched.js. */
 export const launch = () => async (dispatch, getState) => {
   const [snapshot] = await Promise.all([readDeviceSnapshot(), dispatch(loadSettings())]);
   if (snapshot) {
