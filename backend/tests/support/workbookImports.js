@@ -1,6 +1,8 @@
 import { mkdtempSync, rmSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { readWorkbook } from '../../app/services/workbook/readWorkbook.js';
 import { writeCsvWorkbook, writeXlsxWorkbook } from './workbooks.js';
 
@@ -32,10 +34,27 @@ export const workbook = (sheets) => ({
   ...sheets,
 });
 
+export const withTalk = (cells) => workbook({ talks: [talk(cells)] });
+
+/** A cell of several runs, each a text or `{text, font}`. */
+export const rich = (...runs) => ({ richText: runs.map((run) => (typeof run === 'string' ? { text: run } : run)) });
+export const raised = (text) => ({ text, font: { vertAlign: 'superscript' } });
+
 export const importCsv = async (sheets, options) => readWorkbook(await writeCsvWorkbook(scratch(), sheets, options));
 
 export const importXlsx = async (sheets, adjust, options) =>
   readWorkbook(await writeXlsxWorkbook(scratch('.xlsx'), sheets, adjust), options);
+
+/** Imports a workbook after `change(xml)` on each of its parts, for what ExcelJS cannot write. */
+export async function importEdited(sheets, change) {
+  const path = await writeXlsxWorkbook(scratch('.xlsx'), sheets);
+  const parts = Object.entries(unzipSync(await readFile(path)));
+  await writeFile(
+    path,
+    zipSync(Object.fromEntries(parts.map(([name, bytes]) => [name, strToU8(change(strFromU8(bytes)))]))),
+  );
+  return readWorkbook(path);
+}
 
 export const FORMATS = [
   ['CSV', importCsv],

@@ -1,32 +1,20 @@
-import { readFile, writeFile } from 'node:fs/promises';
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { writeFile } from 'node:fs/promises';
+import { strToU8, zipSync } from 'fflate';
 import { readWorkbook } from '../../app/services/workbook/readWorkbook.js';
 import {
   contentOf,
   expectRefusal,
   importCsv,
+  importEdited,
   importXlsx,
+  raised,
+  rich,
   scratch,
   session,
   talk,
+  withTalk,
   workbook,
 } from '../support/workbookImports.js';
-import { writeXlsxWorkbook } from '../support/workbooks.js';
-
-const withTalk = (cells) => workbook({ talks: [talk(cells)] });
-const rich = (...runs) => ({ richText: runs.map((run) => (typeof run === 'string' ? { text: run } : run)) });
-const raised = (text) => ({ text, font: { vertAlign: 'superscript' } });
-
-/** Imports a workbook after `change(xml)` on each of its parts, for what ExcelJS cannot write. */
-async function importEdited(sheets, change) {
-  const path = await writeXlsxWorkbook(scratch('.xlsx'), sheets);
-  const parts = Object.entries(unzipSync(await readFile(path)));
-  await writeFile(
-    path,
-    zipSync(Object.fromEntries(parts.map(([name, bytes]) => [name, strToU8(change(strFromU8(bytes)))]))),
-  );
-  return readWorkbook(path);
-}
 
 describe('codes that Excel has rewritten', () => {
   test.each([
@@ -146,6 +134,7 @@ test.each([
   ['an old or locked workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'password'],
   ['text', 'id,nameJa', 'not an .xlsx workbook'],
   ['nothing', '', 'not an .xlsx workbook'],
+  ['an OpenDocument spreadsheet', zipSync({ 'content.xml': strToU8('<a/>') }), 'OpenDocument (.ods)'],
   ['another archive', zipSync({ 'a.xml': strToU8('<a/>') }), 'not an .xlsx workbook'],
 ])('a file that is %s is refused', async (_kind, bytes, cause) => {
   const path = scratch('.xlsx');

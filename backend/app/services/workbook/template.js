@@ -1,4 +1,4 @@
-import { writeFile } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import { extname } from 'node:path';
 import writeXlsxFile from 'write-excel-file/node';
 import { AppError } from '../../errors.js';
@@ -29,9 +29,18 @@ const HELP_STYLE = {
 };
 const FIRST_DATA_ROW = 3;
 const WRITE_FAULTS = {
-  EEXIST: 'already exists. Choose a new file name, such as program-2.xlsx',
-  EISDIR: 'names a folder. Give a file name, such as program.xlsx',
-  ENOENT: 'is in a folder that does not exist. Make the folder first',
+  EEXIST: {
+    en: 'already exists. Choose a new file name, such as program-2.xlsx',
+    ja: 'はすでにあります。program-2.xlsx など、別の名前を指定してください',
+  },
+  EISDIR: {
+    en: 'names a folder. Give a file name, such as program.xlsx',
+    ja: 'はフォルダーです。program.xlsx のようなファイル名を指定してください',
+  },
+  ENOENT: {
+    en: 'is in a folder that does not exist. Make the folder first',
+    ja: 'のフォルダーがありません。先にフォルダーを作ってください',
+  },
 };
 
 function buildSheet([kind, { names, columns }]) {
@@ -62,17 +71,23 @@ const COLUMN_STYLES = { files: { transform: { 'xl/worksheets/sheet{id}.xml': { t
 /** Writes an .xlsx workbook for staff to fill in. It never replaces a file, which may be filled in already. */
 export async function writeTemplate(path) {
   if (!/^(\.xlsx)?$/i.test(extname(path))) {
-    throw new AppError(
-      'invalid_path',
-      'The template is an Excel workbook. Give it a name that ends in .xlsx, such as program.xlsx.',
-    );
+    throw new AppError('invalid_path', {
+      en: 'The template is an Excel workbook. Give it a name that ends in .xlsx, such as program.xlsx.',
+      ja: 'ひな形は Excel のブックです。program.xlsx のように、.xlsx で終わる名前を指定してください。',
+    });
   }
   const options = { fontFamily: 'Yu Gothic', fontSize: 11, features: [COLUMN_STYLES] };
   const bytes = await writeXlsxFile(Object.entries(SHEETS).map(buildSheet), options).toBuffer();
   try {
     await writeFile(path, bytes, { flag: 'wx' });
   } catch (error) {
-    if (!WRITE_FAULTS[error.code]) throw error;
-    throw new AppError('invalid_path', `Nothing was written: "${path}" ${WRITE_FAULTS[error.code]}.`);
+    // Half a file would stand in the way of the next try.
+    if (error.syscall === 'write') await rm(path, { force: true });
+    const fault = WRITE_FAULTS[error.code];
+    if (!fault) throw error;
+    throw new AppError('invalid_path', {
+      en: `Nothing was written: "${path}" ${fault.en}.`,
+      ja: `何も書き出していません。「${path}」${fault.ja}。`,
+    });
   }
 }

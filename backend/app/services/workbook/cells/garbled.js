@@ -16,7 +16,7 @@ const ALWAYS = new RegExp(
   [
     String.raw`[\x80-\x9f\ufffd]`,
     `[ÂÃÎ]${LATER_BYTE}|[â-éï]${LATER_BYTE}{2}|[À-ÿ]{5}`,
-    `[縺繧繝][^ぁ-ん繝]|${FROM_UTF8}(?:[ｦ-ﾟ]|.?${FROM_UTF8}.?${FROM_UTF8})`,
+    `[縺繧繝][^ぁ-ん繝]|${FROM_UTF8}(?:.{0,3}[ｦ-ﾟ]|.?${FROM_UTF8}.?${FROM_UTF8})`,
   ].join('|'),
 );
 

@@ -11,6 +11,7 @@ const JAPANESE_SENTENCE =
   /(?:[っしれきえめりいみせじべげん][ただ]|[あすれいえなきめ]る|[ないしよ]い|[まで]す|[行なろ]う)[。．.]/g;
 const ENGLISH_SENTENCE = /[a-z\d)%][.!?](?:\s+[A-Z]|$)/g;
 const ENGLISH_VERB = /\b(?:[Ww]e|was|were|is|are|has|have|been|can|that|which)\b/g;
+const LOWER_CASE_PHRASE = /(?: [a-z]{1,20}){5}/g;
 const SHORTEST = 8;
 const LONG_TITLE = { ja: 100, en: 250 };
 
@@ -21,7 +22,9 @@ export function isProse(text, { isTitle }) {
   if (text.length < SHORTEST) return false;
   const [headings, sentences] = [count(text, HEADING), count(text, JAPANESE_SENTENCE)];
   const inEnglish = (length) =>
-    text.length > length && count(text, ENGLISH_VERB) >= 2 && count(text, ENGLISH_SENTENCE) >= 2;
+    text.length > length &&
+    count(text, ENGLISH_SENTENCE) >= 2 &&
+    (count(text, ENGLISH_VERB) >= 2 || count(text, LOWER_CASE_PHRASE) >= 5);
   if (!isTitle) return headings > 0 || (sentences > 0 && text.length > 30) || inEnglish(100);
   const long = text.length > LONG_TITLE.ja;
   return headings > 1 || (sentences > 0 && (headings > 0 || long)) || sentences > 2 || inEnglish(LONG_TITLE.en);

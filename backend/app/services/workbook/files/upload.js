@@ -2,7 +2,6 @@ import { posix } from 'node:path';
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../report.js';
 import { isArchive, openArchive } from './archive.js';
-import { decodeText } from './decode.js';
 import { sheetKindOfFile } from './readSheets.js';
 import { EXCEL_FILE, isLitter, readBounded, TEXT_FILE } from './sourceFiles.js';
 import { isDocument } from './xlsx/openXlsx.js';
@@ -18,16 +17,13 @@ function orDamaged(read) {
   }
 }
 
-/** Japanese Windows writes names in Shift_JIS and does not say so, and they then arrive with a character for each byte. */
-const entryPath = (name) => (/[^\0-\xff]/.test(name) ? name : decodeText(Buffer.from(name, 'latin1')));
-
 /** A lone file may come without a name, so its bytes tell a .zip from a workbook. */
 function unpack(file) {
   const bytes = readBounded(file, LIMITS.uploadBytes);
   const archive = isArchive(bytes) && orDamaged(() => openArchive(bytes, LIMITS.uploadBytes));
   if (!archive || isDocument(archive.names)) return undefined;
   return archive.names.map((name) => ({
-    name: entryPath(name).replaceAll('\\', '/'),
+    name: name.replaceAll('\\', '/'),
     size: archive.sizeOf(name),
     read: () => orDamaged(() => archive.read(name)),
   }));
