@@ -49,3 +49,14 @@ test.each([15, 60, 100, 150])('a list that opens at row %d starts there, and scr
   expect(Math.abs(tops[0])).toBeLessThan(heightOf(row));
   expect(tops).toEqual(tops.map((_, step) => expect.closeTo(tops[0] + 100 * step)));
 });
+
+test("a row's layout event that arrives after the list has shrunk does no harm", async () => {
+  const listOf = (data) => <List data={data} keyExtractor={String} renderItem={({ item }) => <Text>{item}</Text>} />;
+  render(listOf(rows));
+  await settle();
+  const { onLayout } = screen.root.find(({ type, props }) => type === 'View' && props.index === 5).props;
+  screen.rerender(listOf([0]));
+  await settle();
+  expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 120 } } })).not.toThrow();
+  expect(screen.getByText('0')).toBeOnTheScreen();
+});

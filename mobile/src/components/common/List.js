@@ -1,8 +1,24 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
+import { View as NativeView } from 'react-native';
 import { View } from './views.js';
 
 const FREE_POSITION = { disabled: true };
+
+/**
+ * A row's layout event can arrive after the list has shrunk and dropped that row. FlashList then throws, outside any
+ * render, where no error boundary would keep the app from closing.
+ */
+function Cell({ onLayout, ...props }) {
+  function report(event) {
+    try {
+      onLayout(event);
+    } catch (error) {
+      if (!error.message.includes('index out of bounds')) throw error;
+    }
+  }
+  return <NativeView {...props} onLayout={report} />;
+}
 
 /**
  * A virtualized list no wider than is good to read. Rows bring their own side padding. `rowHeight` is a typical row's,
@@ -18,6 +34,7 @@ export function List({ rowHeight: _, ...props }) {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={holdsRows ? undefined : FREE_POSITION}
         onScrollBeginDrag={props.initialScrollIndex ? () => setHoldsRows(true) : undefined}
+        CellRendererComponent={Cell}
         {...props}
       />
     </View>

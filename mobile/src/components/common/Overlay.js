@@ -2,11 +2,21 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native
 import { useInsets } from '../../platform/safeArea.js';
 import { View } from './views.js';
 
+// Without this, an iPhone shows a Modal upright however it is held.
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+
 /** The dimmed layer under a sheet or a dialog. Tapping it, Escape and Android's Back all close it. */
 export function Overlay({ title, centered, onClose, children }) {
   const insets = useInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={ORIENTATIONS}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
         <View
           className={`flex-1 items-center bg-scrim ${centered ? 'justify-center px-4 pb-4' : 'justify-end'}`}

@@ -27,7 +27,8 @@ export function FloorPlan({ floor, selected, onSelect, onOpenSessions }) {
   const program = useProgram();
   const rooms = useMemo(() => program.rooms.filter((room) => room.floorMapId === floor.id), [program, floor]);
   const source = useImageSource(floor.imageUrl);
-  const [stage, onLayout] = useStage(program.imageSizes[floor.imageUrl]);
+  const imageSize = program.imageSizes[floor.imageUrl];
+  const [stage, onLayout] = useStage(imageSize);
   const names = { floor: floor.floorLabel, room: selected && text(selected, 'name') };
 
   return (
@@ -41,7 +42,7 @@ export function FloorPlan({ floor, selected, onSelect, onOpenSessions }) {
             selected={selected}
             onSelect={onSelect}
           >
-            <ProgramImage source={source} />
+            <ProgramImage source={source} zoomSize={imageSize} />
             <Hotspots rooms={rooms} selected={selected} size={stage.map} />
           </LateMap>
         )}

@@ -6,8 +6,14 @@ import { View } from '../common/views.js';
 
 const FILL = { width: '100%', height: '100%' };
 
-/** A `source` of useImageSource, filling its parent. Without a `label` it is hidden from screen readers. */
-export function ProgramImage({ source, label }) {
+// Android closes an app that draws a bitmap of over 100 MB, at four bytes a pixel.
+const MAX_PIXELS = 25_000_000;
+
+/**
+ * A `source` of useImageSource, filling its parent. Without a `label` it is hidden from screen readers. One that can be
+ * zoomed gives its size in pixels as `zoomSize`, and keeps them all.
+ */
+export function ProgramImage({ source, label, zoomSize }) {
   const { t } = useLocale();
   // Kept by source, so that the image is tried again once the device has stored it.
   const [failed, setFailed] = useState();
@@ -27,8 +33,8 @@ export function ProgramImage({ source, label }) {
       accessible={Boolean(label)}
       accessibilityLabel={label}
       resizeMode="contain"
-      // Android would otherwise decode a map at its unzoomed size.
-      resizeMethod="scale"
+      // With any method but "none", Android shrinks an image to about 2,048 pixels.
+      resizeMethod={zoomSize && zoomSize.width * zoomSize.height <= MAX_PIXELS ? 'none' : 'scale'}
       style={FILL}
       onError={() => setFailed(source)}
     />
