@@ -2,6 +2,12 @@ const { palettes } = require('./src/styles/colors.js');
 
 const applicationId = process.env.CONGRESS_APP_ID ?? 'org.example.congress';
 
+// A store takes an upload only if its number is above every earlier one's. Minutes since 2020 are, with nothing to keep.
+const buildNumber = Number(process.env.CONGRESS_BUILD_NUMBER || Math.floor((Date.now() - Date.UTC(2020, 0)) / 60_000));
+if (!Number.isInteger(buildNumber) || buildNumber < 1 || buildNumber > 2_100_000_000) {
+  throw new Error('CONGRESS_BUILD_NUMBER must be a whole number from 1 to 2100000000.');
+}
+
 const fontFamily = (name, packageName, files) => ({
   fontFamily: name,
   fontDefinitions: files.map((file) => ({
@@ -39,17 +45,23 @@ module.exports = {
   locales: { ja: './assets/locales/ja.json' },
   ios: {
     bundleIdentifier: applicationId,
+    buildNumber: String(buildNumber),
     supportsTablet: true,
+    // The app encrypts nothing itself. Without this, App Store Connect holds every upload until it is asked.
+    config: { usesNonExemptEncryption: false },
     // Without this, a signed-out user's folder would not reach their next phone.
     infoPlist: { RCTAsyncStorageExcludeFromBackup: false, CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: applicationId,
+    versionCode: buildNumber,
     adaptiveIcon: { foregroundImage: './assets/icons/adaptive-icon.png', backgroundColor: palettes.light.bar },
     blockedPermissions: unusedPermissions,
   },
   web: { output: 'single' },
   plugins: [
+    // Built with Xcode 27, an app without the scene life cycle is stopped at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       { image: './assets/icons/splash-icon.png', imageWidth: 160, backgroundColor: palettes.light.splash },

@@ -18,6 +18,8 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   rootDir: __dirname,
   roots: ['<rootDir>/src', '<rootDir>/tests'],
+  // They take minutes, and have a config of their own.
+  testPathIgnorePatterns: ['/tests/builds/'],
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',

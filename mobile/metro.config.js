@@ -1,7 +1,9 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const { checkRelease } = require('./checkRelease.js');
 
+const ENTRY = path.join(__dirname, 'index.js');
 const SOURCE = path.join(__dirname, 'src');
 
 const config = getDefaultConfig(__dirname);
@@ -21,6 +23,7 @@ const from = (context, packageName) =>
   context.originModulePath.includes(`node_modules${path.sep}${packageName}${path.sep}`);
 
 config.resolver.resolveRequest = (context, name, platform) => {
+  if (!context.dev && platform !== 'web' && context.originModulePath === ENTRY) checkRelease();
   // Metro looks for a .web.js sibling only when an import has no extension.
   if (context.originModulePath.startsWith(__dirname + path.sep) && /^\..*\.js$/.test(name)) {
     return context.resolveRequest(context, name.slice(0, -3), platform);
