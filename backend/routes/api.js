@@ -1,6 +1,7 @@
 import { createHealthCheck } from '../app/controllers/healthController.js';
 import { showImage, showSnapshot, showVersion } from '../app/controllers/programController.js';
 import { showAbstracts, unlock } from '../app/controllers/unlockController.js';
+import { endWhenStalled } from '../app/middleware/stalledCalls.js';
 import { accountRoutes } from './accounts.js';
 import { adminRoutes } from './admin.js';
 import { noticeRoutes } from './notices.js';
@@ -24,6 +25,7 @@ function allowEmptyJson(app) {
 
 export async function apiRoutes(app) {
   app.addHook('onRequest', setApiHeaders);
+  app.addHook('onRequest', endWhenStalled);
   app.decorateRequest('account', null);
   allowEmptyJson(app);
 

@@ -2,7 +2,7 @@
 // What the app does by itself (refreshing `target`, noting a calendar event) must not come through here: a new stamp
 // would bring back a favorite that another device has removed. Spread such fields over the record instead.
 import { v4 as randomId, v5 as derivedId } from 'uuid';
-import { joinHistories } from './history.js';
+import { joinHistories, lastChange } from './history.js';
 
 const NAMESPACE = '6f1d0c52-8a47-4b0e-9c35-2e7b5d9a41c8';
 
@@ -29,6 +29,7 @@ export function editRecord(previous, fields, now = Date.now()) {
     updatedAt: new Date(stamp).toISOString(),
     history: joinHistories(previous.history ?? [], [[changeId, stamp]]),
     changeId,
+    ...(previous.text && changeId !== previous.changeId && { base: lastChange(previous) }),
     queued: true,
   };
 }

@@ -1,6 +1,6 @@
 import { idFromName } from './edits.js';
 import { accountsFor, joinHistories, lastChange } from './history.js';
-import { tagNameKey } from './records.js';
+import { MAX_TAG_IDS, tagNameKey } from './records.js';
 
 const stampOf = (record) => Date.parse(record.updatedAt);
 
@@ -11,17 +11,40 @@ const succeed = (stored, winner) => ({
   history: joinHistories(stored.history, winner.history),
 });
 
-/** The id depends on the change that lost, so that typing on in the same edit updates one copy and adds no other. */
+/** The loser goes next to last: cut from a full history, it would never leave its device's queue. */
+const withstand = (stored, loser) => ({
+  ...stored,
+  history: joinHistories(joinHistories(loser.history, stored.history), [loser, stored].map(lastChange)),
+});
+
+/** It depends on the change that lost, so that typing on in the same edit updates one copy and adds no other. */
+export const copyId = (noteId, [changeId]) => idFromName(['copy', noteId, changeId]);
+
 function copyOfLostText(loser, winner) {
   if (loser.deleted || !loser.text?.trim() || (!winner.deleted && winner.text === loser.text)) return undefined;
   const change = lastChange(loser);
   const { changeId, ...note } = loser;
-  return { ...note, id: idFromName(['copy', loser.id, change[0]]), copyOf: loser.id, history: [change] };
+  return { ...note, id: copyId(loser.id, change), copyOf: loser.id, history: [change] };
+}
+
+/** A tombstone for the copy of a text that its writer has gone on with, unless somebody has edited the copy. */
+export function retireCopy(copy, base) {
+  if (!copy || copy.deleted || !accountsFor({ history: [base] }, copy)) return undefined;
+  return succeed(copy, { ...copy, deleted: true, text: '', history: [['continued', stampOf(copy) + 1]] });
+}
+
+/** A version of its own, so that an edit made on the winner alone cannot drop the tags again. */
+function withTagsOfLoser(merged, loser) {
+  if (!merged.tagIds || merged.deleted || loser.deleted) return merged;
+  const tagIds = [...new Set([...merged.tagIds, ...loser.tagIds])].slice(0, MAX_TAG_IDS);
+  if (tagIds.every((id) => merged.tagIds.includes(id))) return merged;
+  const changeId = idFromName(['tags', lastChange(merged), lastChange(loser)]).slice(-12);
+  return succeed(merged, { ...merged, tagIds, history: [[changeId, stampOf(merged) + 1]] });
 }
 
 /**
- * The merge rule: a change is applied once, the latest `updatedAt` wins, and note text that loses to a change made
- * without seeing it is kept as a copy.
+ * The merge rule: a change is applied once, and the latest `updatedAt` wins. Of a version that loses to a change made
+ * without seeing it, a note's text is kept as a copy, and a favorite's tags join the winner's.
  *
  * Gives `{record, copy}`. `record` is `stored` itself when nothing changes. `copy`, if there is one, is a note to be
  * merged in its turn. A record that has no history of its own comes with `sawStored`, the caller's best knowledge.
@@ -35,10 +58,13 @@ export function mergeRecord(stored, incoming, { sawStored } = {}) {
   if (sawStored === undefined ? accountsFor(incoming, stored) : sawStored && later) {
     return { record: succeed(stored, incoming) };
   }
-  if (later) return { record: succeed(stored, incoming), copy: copyOfLostText(stored, incoming) };
-  // The loser goes next to last: cut from a full history, it would never leave its device's queue.
-  const history = joinHistories(joinHistories(incoming.history, stored.history), [incoming, stored].map(lastChange));
-  return { record: { ...stored, history }, copy: copyOfLostText(incoming, stored) };
+  const [winner, loser] = later ? [incoming, stored] : [stored, incoming];
+  const merged = later ? succeed(stored, incoming) : withstand(stored, incoming);
+  return {
+    // A client without histories may have meant to take a tag off.
+    record: sawStored === undefined ? withTagsOfLoser(merged, loser) : merged,
+    copy: copyOfLostText(loser, winner),
+  };
 }
 
 /** Tombstones for the tags that share a name with an older one. Each points at the tag that takes its place. */

@@ -1,5 +1,5 @@
 import { createNote, editRecord, idFromName } from './edits.js';
-import { MAX_NOTE_LENGTH } from './records.js';
+import { lengthOf, MAX_NOTE_LENGTH } from './records.js';
 
 /** Past this a draft is not stored at all: Android cannot read back a value of more than about 2 MB. */
 export const MAX_DRAFT_LENGTH = 100_000;
@@ -17,6 +17,21 @@ const newNote = (fields, whole, now) => {
   const { text, overflow } = split(whole);
   return { ...createNote({ ...fields, text }, now), overflow };
 };
+
+/** The note without its overflow, after a new note that holds it: for when the text that it continued has changed. */
+export function releaseOverflow(note, now = Date.now()) {
+  const id = idFromName(['overflow', note.id, note.overflow]);
+  return [
+    { ...newNote({ ...note, id }, note.overflow, now), copyOf: note.id },
+    { ...note, overflow: '' },
+  ];
+}
+
+/** The records to store so that no overflow stays on a note that is not full, where nothing would tell of it. */
+export const releaseStrayOverflow = (notes) =>
+  Object.values(notes).flatMap((note) =>
+    note.overflow && lengthOf(note.text) < MAX_NOTE_LENGTH ? releaseOverflow(note) : [],
+  );
 
 /**
  * The records that store an editor's draft `{id, targetType, targetId, target, text, baseText}`. `baseText` is what

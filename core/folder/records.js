@@ -1,8 +1,8 @@
 // A folder is `{tags, favorites, notes}`, each an object of records by id.
 //
 // Every record has `id`, `updatedAt` (ISO 8601, UTC), `deleted` and `history` (see history.js). A device adds `queued`
-// and `changeId` while the server has yet to confirm it, and to such a note `rivals`: the server's versions that it
-// was not made on.
+// and `changeId` while the server has yet to confirm it, and to such a note `base`, the change that it was made on,
+// and `rivals`, the server's versions that it was not made on.
 //
 //   tag       name, color, createdAt, mergedInto (on a deleted tag: the same-named tag that took its place)
 //   favorite  targetType 'session' | 'talk', targetId, tagIds, target
@@ -14,6 +14,8 @@
 export const KINDS = ['tags', 'favorites', 'notes'];
 
 export const MAX_TAGS = 30;
+/** On one favorite. Merging can give a folder more tags than a user may create. */
+export const MAX_TAG_IDS = 200;
 export const MAX_TAG_NAME = 20;
 export const MAX_NOTE_LENGTH = 5000;
 
@@ -56,7 +58,13 @@ function liveTagId(id, tags) {
 /** A favorite's tags as users see them. Deleting or merging a tag rewrites no favorite, so always read through this. */
 export const liveTagIds = (favorite, tags) => [...new Set(favorite.tagIds.flatMap((id) => liveTagId(id, tags)))];
 
-/** The start of the storage keys of one congress's folder. The number is the version of the stored format. */
-export const folderKeyPrefix = (congressId) => `folder/1/${encodeURIComponent(congressId)}/`;
+/** A device keeps each owner's folders on a shelf of their own. This is the one that it starts with. */
+export const FIRST_SHELF = '1';
 
-export const recordKey = (congressId, kind, id) => `${folderKeyPrefix(congressId)}${kind}/${id}`;
+export const shelfKeyPrefix = (shelf) => `folder/${shelf}/`;
+
+/** The start of the storage keys of one congress's folder. */
+export const folderKeyPrefix = (congressId, shelf = FIRST_SHELF) =>
+  `${shelfKeyPrefix(shelf)}${encodeURIComponent(congressId)}/`;
+
+export const recordKey = (congressId, kind, id, shelf) => `${folderKeyPrefix(congressId, shelf)}${kind}/${id}`;

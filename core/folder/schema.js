@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { MAX_HISTORY } from './history.js';
-import { byKind, lengthOf, MAX_NOTE_LENGTH, MAX_TAG_NAME } from './records.js';
+import { byKind, lengthOf, MAX_NOTE_LENGTH, MAX_TAG_IDS, MAX_TAG_NAME } from './records.js';
 
 const id = z.string().regex(/^[A-Za-z0-9][\w.:-]{0,63}$/, 'An id has up to 64 letters, digits and hyphens.');
 const instant = z.iso
@@ -24,15 +24,14 @@ const target = z
   .nullable()
   .catch(null);
 
+const change = z.tuple([id, z.number().int().min(0)]);
+
 const common = {
   id,
   updatedAt: instant,
-  history: z
-    .array(z.tuple([id, z.number().int().min(0)]))
-    .min(1)
-    .max(MAX_HISTORY)
-    .optional(),
+  history: z.array(change).min(1).max(MAX_HISTORY).optional(),
   changeId: id.optional(),
+  base: change.optional(),
 };
 
 const FIELDS = {
@@ -44,7 +43,7 @@ const FIELDS = {
   favorites: {
     targetType: z.enum(['session', 'talk']),
     targetId,
-    tagIds: z.array(id).max(200).default([]),
+    tagIds: z.array(id).max(MAX_TAG_IDS).default([]),
     target,
   },
   notes: {

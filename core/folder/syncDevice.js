@@ -1,5 +1,6 @@
 // The device's half of a sync. The queue is the folder itself: the records that are marked `queued`.
 import { accountsFor, lastChange } from './history.js';
+import { releaseOverflow } from './notes.js';
 import { byKind, KINDS, SYNCED_FIELDS } from './records.js';
 
 // Small enough to get through on a hall's Wi-Fi, and well inside the server's limits.
@@ -11,8 +12,11 @@ const recordsOf = (folder, kind) => Object.values(folder[kind]);
 export const countQueued = (folder) =>
   KINDS.reduce((sum, kind) => sum + recordsOf(folder, kind).filter((record) => record.queued).length, 0);
 
+/** Whether the server lacks any of this record: a change, or text past a note's limit. */
+export const isUnsent = (record) => Boolean(record.queued || record.overflow);
+
 function toWire(kind, record) {
-  const wire = { changeId: lastChange(record)[0] };
+  const wire = { changeId: lastChange(record)[0], ...(record.base && { base: record.base }) };
   for (const field of SYNCED_FIELDS[kind]) if (record[field] !== undefined) wire[field] = record[field];
   return wire;
 }
@@ -54,10 +58,11 @@ function adopt(kind, own, received) {
   if (own.queued && ![own, ...(own.rivals ?? [])].every(isSettled)) return keepRival(own, received);
   if (!own.queued && received.updatedAt <= own.updatedAt) return undefined;
 
-  const { queued, changeId, rivals, ...deviceFields } = own;
+  const { queued, changeId, base, rivals, ...deviceFields } = own;
   for (const field of SYNCED_FIELDS[kind]) delete deviceFields[field];
   // Each device refreshes `target` from its own program, and takes another's only when it has none.
-  return { ...deviceFields, ...received, ...(own.target && !own.deleted && { target: own.target }) };
+  const adopted = { ...deviceFields, ...received, ...(own.target && !own.deleted && { target: own.target }) };
+  return own.overflow && received.text !== own.text ? releaseOverflow(adopted) : adopted;
 }
 
 export const adoptChanges = (folder, changes) =>
@@ -92,7 +97,9 @@ export async function runSync({ cursor, saveCursor, read, update, send }) {
     // Only now: a cursor ahead of the stored records would skip them for good.
     since = reply.cursor;
     await saveCursor(since);
-    rejected.push(...reply.rejected);
-    if (!batch.more && !reply.more && !reply.reset) return rejected;
+    const deferred = reply.rejected.filter(({ code }) => code === 'send_again');
+    for (const { kind, id } of deferred) sent.delete(`${kind}/${id}`);
+    rejected.push(...reply.rejected.filter((entry) => !deferred.includes(entry)));
+    if (!batch.more && !reply.more && !reply.reset && deferred.length === 0) return rejected;
   }
 }

@@ -53,6 +53,10 @@ export function editedNotice(notice, account, { title, body }, now) {
   return { ...notice, ...senderOf(account), title, body, updatedAt: nextStamp(notice, now) };
 }
 
+/** Whether an edit was made on an older version, `basedOn`, and would undo what has been written since. */
+export const undoesAnotherEdit = (notice, { basedOn }) =>
+  basedOn !== undefined && (basedOn ?? notice.publishedAt) !== notice.updatedAt;
+
 /** The text is erased, not hidden, so nothing can send it again. */
 export const withdrawnNotice = (notice, now) => ({
   ...notice,

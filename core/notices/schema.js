@@ -7,7 +7,12 @@ const noticeField = (field) =>
     .trim()
     .refine((text) => !checkNoticeField(field, text), `Write 1 to ${NOTICE_LIMITS[field]} characters.`);
 
-export const noticeEditSchema = z.object({ title: noticeField('title'), body: noticeField('body') });
+/** `basedOn` is the `updatedAt` of the version that was edited, or null for a notice that the sender takes to be new. */
+export const noticeEditSchema = z.object({
+  title: noticeField('title'),
+  body: noticeField('body'),
+  basedOn: z.string().max(40).nullable().optional(),
+});
 
 /** With an `id` of the sender's choosing, a retry finds the notice that the first try made. */
 export const newNoticeSchema = noticeEditSchema.extend({ id: z.guid().toLowerCase().optional() });

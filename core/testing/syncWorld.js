@@ -9,19 +9,16 @@ const overTheWire = (value) => JSON.parse(JSON.stringify(value));
 /** One account's server and any number of devices, on a clock that the test moves. */
 export function createSyncWorld() {
   let folders = createMemoryFolders();
-  let epoch = 1;
   const world = {
     now: Date.parse('2027-07-17T00:00:00Z'),
     async answer(request) {
-      const store = folders.open('congress', `epoch${epoch}`);
+      const store = folders.open('congress');
       return overTheWire(await answerSync(store, syncRequestSchema.parse(overTheWire(request)), world.now));
     },
     send: async (request) => syncReplySchema.parse(await world.answer(request)),
     backup: () => folders.backup(),
-    restore(backup) {
-      folders = createMemoryFolders(backup);
-      epoch += 1;
-    },
+    /** As when a data folder is copied back: nothing tells the server. */
+    restore: (backup) => void (folders = createMemoryFolders(backup)),
     addDevice: (skew) => createDevice(world, skew),
   };
   return world;

@@ -6,6 +6,7 @@ import * as accounts from './003-accounts.js';
 import * as plan from './004-plan.js';
 import * as dropPlan from './005-drop-plan.js';
 import * as access from './006-access.js';
+import * as folderBytes from './007-folder-bytes.js';
 
 export const MIGRATIONS = {
   '001-foundation': foundation,
@@ -14,4 +15,5 @@ export const MIGRATIONS = {
   '004-plan': plan,
   '005-drop-plan': dropPlan,
   '006-access': access,
+  '007-folder-bytes': folderBytes,
 };

@@ -77,6 +77,18 @@ describeContract('notices', (api) => {
     expect(await list('not-a-cursor')).toMatchObject({ notices: [edited], reset: true });
   });
 
+  test("an edit made on an older version is refused, and so is a late retry, but not one's own again", async () => {
+    const first = { id: randomUUID(), ...TEXT, basedOn: null };
+    const { id, updatedAt: basedOn } = (await publish(first)).body;
+    const theirs = { ...TEXT, body: 'At one', basedOn };
+    const { updatedAt } = (await edit(id, theirs)).body;
+    expect((await edit(id, theirs)).status).toBe(200);
+    expect(await edit(id, { ...TEXT, title: 'Mine', basedOn })).toMatchObject(refusal(409, 'edited_meanwhile'));
+    expect(await publish(first)).toMatchObject(refusal(409, 'edited_meanwhile'));
+    expect((await list()).notices).toMatchObject([{ title: 'Demo', body: 'At one' }]);
+    expect((await edit(id, { ...TEXT, title: 'Mine', basedOn: updatedAt })).status).toBe(200);
+  });
+
   test('a withdrawn notice is named, its text is never sent, and it stays withdrawn', async () => {
     const { id } = (await publish()).body;
     const { cursor } = await list();

@@ -1,4 +1,5 @@
 import { createNote } from '@congress/core/folder/edits.js';
+import { syncReplySchema } from '@congress/core/folder/schema.js';
 import { MAX_RECORDS_PER_REQUEST, RECORDS_PER_REPLY } from '@congress/core/folder/syncServer.js';
 import { createDevice } from '@congress/core/testing/syncWorld.js';
 import { plainNote, refusal, tokenFor } from '../support/accounts.js';
@@ -82,6 +83,13 @@ describeContract('sync', (api) => {
     expect(Date.parse((await push({ tags: [future] })).changes.tags[0].updatedAt)).toBeLessThanOrEqual(Date.now());
     await push({ tags: [{ ...tag, name: 'Renamed', updatedAt: new Date(Date.now() + 10).toISOString() }] });
     expect((await push({ tags: [future] })).changes.tags).toMatchObject([{ name: 'Renamed' }]);
+  });
+
+  test('no time in a record can keep devices from reading the account', async () => {
+    const last = '9999-12-31T23:59:59-09:00';
+    const dated = { ...tag, createdAt: last, updatedAt: last };
+    await push({ tags: [dated, { ...dated, id: 'gone', deleted: true }] });
+    expect(syncReplySchema.parse((await post({})).body).changes.tags).toHaveLength(2);
   });
 
   test('bad records are named, and the rest go through', async () => {

@@ -8,7 +8,7 @@ import { createNotices } from './notices.js';
 import { ok, refuse } from './replies.js';
 import { createSignIn, taking } from './signIn.js';
 
-function createSync(state, epoch) {
+function createSync(state) {
   const folders = new Map();
   let lastSync = Promise.resolve();
 
@@ -17,7 +17,7 @@ function createSync(state, epoch) {
     const congressId = input.congressId ?? state.snapshot?.congress.id;
     if (!congressId) return refuse(404, 'no_program');
     if (!folders.has(account.id)) folders.set(account.id, createMemoryFolders());
-    return ok(await answerSync(folders.get(account.id).open(congressId, epoch), input, Date.now()));
+    return ok(await answerSync(folders.get(account.id).open(congressId), input, Date.now()));
   }
   return taking(syncRequestSchema, (request) => (lastSync = lastSync.then(() => sync(request))));
 }
@@ -68,7 +68,7 @@ export function createAccounts(state) {
     routes: {
       ...routes,
       ...notices.routes,
-      'POST /sync': signedIn(createSync(state, epoch)),
+      'POST /sync': signedIn(createSync(state)),
       'GET /admin/program/preview': signedIn(preview, ['staff']),
       'POST /admin/program/bump': signedIn(publish, ['staff']),
     },

@@ -8,6 +8,7 @@ import {
   newNotice,
   noticeEpoch,
   POSTS_PER_HOUR,
+  undoesAnotherEdit,
   withdrawnNotice,
 } from '../../notices/notices.js';
 import { newNoticeSchema, noticeEditSchema } from '../../notices/schema.js';
@@ -34,7 +35,8 @@ export function createNotices({ signedIn, epoch, congressId }) {
     if (!mayEdit(account, notice)) return refuse(403, 'forbidden');
     if (notice.status === 'withdrawn') return refuse(409, 'withdrawn');
     const edited = editedNotice(notice, account, text, Date.now());
-    return edited === notice ? ok(notice) : post(account, edited);
+    if (edited === notice) return ok(notice);
+    return undoesAnotherEdit(notice, text) ? refuse(409, 'edited_meanwhile') : post(account, edited);
   }
 
   const publish = ({ account, input: { id = randomId(), ...text } }) =>
@@ -55,9 +57,9 @@ export function createNotices({ signedIn, epoch, congressId }) {
         .filter((notice) => notice.authorUserId === id && notice.senderType === 'exhibitor')
         .forEach(withdraw),
     routes: {
-      'GET /notices': ({ query }) => {
+      'GET /notices': async ({ query }) => {
         const sequence = noticeEpoch(epoch, congressId());
-        const { position, reset } = readCursor(query.since, sequence, log.length);
+        const { position, reset } = await readCursor(query.since, () => sequence, log.length);
         const changed = [...latest(log.slice(position)).values()]
           .filter((notice) => notice.congressId === congressId())
           .reverse();

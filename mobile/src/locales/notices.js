@@ -18,6 +18,8 @@ export default {
     },
     length: '1〜{{max}}文字で入力してください。',
     publish: '公開する',
+    newer: '現在公開されている内容',
+    replace: 'この内容を自分の文で置き換える',
     withdraw: {
       label: '取り下げる',
       question: 'このお知らせを取り下げますか？',
@@ -43,6 +45,8 @@ export default {
     },
     length: 'Enter 1 to {{max}} characters.',
     publish: 'Publish',
+    newer: 'Published since you began',
+    replace: 'Replace it with my text',
     withdraw: {
       label: 'Withdraw',
       question: 'Withdraw this notice?',

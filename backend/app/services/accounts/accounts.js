@@ -12,7 +12,7 @@ const ATTENDEE = { role: 'attendee', booth: '' };
 export const ensureAccount = (db, email, fields = {}) =>
   db
     .insertInto('accounts')
-    .values({ id: randomUUID(), email, ...ATTENDEE, folderPosition: 0, folderCount: 0, ...fields })
+    .values({ id: randomUUID(), email, ...ATTENDEE, folderPosition: 0, ...fields })
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ email, ...fields }))
     .returning(ACCOUNT_COLUMNS)
     .executeTakeFirstOrThrow();

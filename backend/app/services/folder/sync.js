@@ -2,13 +2,13 @@ import { answerSync, countRecords, MAX_RECORDS_PER_REQUEST } from '@congress/cor
 import { readTransaction, writeTransaction } from '../../../database/transactions.js';
 import { AppError } from '../../errors.js';
 import { notSignedIn } from '../accounts/tokens.js';
-import { readEpoch } from '../epoch.js';
 import { noProgram, readEdition } from '../program/editions.js';
+import { openSequence } from '../sequences.js';
 
 // Both databases limit the values of one statement.
 const ROWS_PER_INSERT = 500;
 
-async function writeRows(trx, folder, rows, folderCount) {
+async function writeRows(trx, folder, rows, folderBytes) {
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
     const values = rows.slice(start, start + ROWS_PER_INSERT).map(({ kind, record, position }) => ({
       ...folder,
@@ -29,33 +29,47 @@ async function writeRows(trx, folder, rows, folderCount) {
   }
   await trx
     .updateTable('accounts')
-    .set({ folderPosition: rows.at(-1).position, folderCount })
+    .set({ folderPosition: rows.at(-1).position, folderBytes })
     .where('id', '=', folder.accountId)
     .execute();
 }
 
+async function readRows(query) {
+  const rows = await query.select(['kind', 'position', 'record']).execute();
+  return rows.map((row) => ({ ...row, record: JSON.parse(row.record) }));
+}
+
+const readSizes = (query) => query.select(({ fn }) => ['id', fn('octet_length', ['record']).as('bytes')]).execute();
+
 /** The store that answerSync works on. */
 async function openFolder(trx, accountId, congressId) {
-  const { folderPosition, folderCount } = await trx
+  const { folderPosition, folderBytes } = await trx
     .selectFrom('accounts')
-    .select(['folderPosition', 'folderCount'])
+    .select(['folderPosition', 'folderBytes'])
     .where('id', '=', accountId)
     .executeTakeFirstOrThrow(notSignedIn);
   const records = trx
     .selectFrom('folderRecords')
-    .select(['kind', 'position', 'record'])
     .where('accountId', '=', accountId)
     .where('congressId', '=', congressId);
-  const read = async (query) => (await query.execute()).map((row) => ({ ...row, record: JSON.parse(row.record) }));
+  const among = (kind, ids) =>
+    records.where('kind', '=', kind).$if(Boolean(ids), (query) => query.where('id', 'in', ids));
+  const after = (position, limit) => records.where('position', '>', position).orderBy('position').limit(limit);
+  const sequence = openSequence(trx, accountId);
 
   return {
-    epoch: await readEpoch(trx),
     position: folderPosition,
-    count: folderCount,
-    find: (kind, ids) =>
-      read(records.where('kind', '=', kind).$if(Boolean(ids), (query) => query.where('id', 'in', ids))),
-    after: (position, limit) => read(records.where('position', '>', position).orderBy('position').limit(limit)),
-    write: (rows, count) => writeRows(trx, { accountId, congressId }, rows, count),
+    epochAt: sequence.epochAt,
+    bytes: folderBytes,
+    count: async () => Number((await records.select(({ fn }) => fn.countAll().as('count')).executeTakeFirst()).count),
+    find: (kind, ids) => readRows(among(kind, ids)),
+    after: (position, limit) => readRows(after(position, limit)),
+    sizesOf: async (kind, ids) => new Map((await readSizes(among(kind, ids))).map(({ id, bytes }) => [id, bytes])),
+    sizesAfter: async (position, limit) => (await readSizes(after(position, limit))).map(({ bytes }) => bytes),
+    async write(rows, bytes) {
+      await writeRows(trx, { accountId, congressId }, rows, bytes);
+      await sequence.mark(rows.at(-1).position);
+    },
   };
 }
 

@@ -6,14 +6,15 @@ import {
   newNotice,
   noticeEpoch,
   POSTS_PER_HOUR,
+  undoesAnotherEdit,
   withdrawnNotice,
 } from '@congress/core/notices/notices.js';
 import { readTransaction, writeTransaction } from '../../../database/transactions.js';
 import { AppError } from '../../errors.js';
 import { authorizeEdit, authorizeWithdrawal } from '../../policies/noticePolicy.js';
 import { countEvent } from '../counters.js';
-import { readEpoch } from '../epoch.js';
 import { readEdition } from '../program/editions.js';
+import { openSequence } from '../sequences.js';
 
 async function selectNotices(db, ...conditions) {
   const rows = await db
@@ -51,6 +52,7 @@ async function save(trx, notice) {
     .values({ id: notice.id, congressId: notice.congressId, authorUserId: notice.authorUserId, ...fields })
     .onConflict((conflict) => conflict.column('id').doUpdateSet(fields))
     .execute();
+  await openSequence(trx).mark(fields.position);
   return notice;
 }
 
@@ -67,18 +69,25 @@ async function revise(trx, account, notice, text) {
   authorizeEdit(account, notice);
   if (notice.status === 'withdrawn') throw new AppError('withdrawn', 'This notice was withdrawn.', { status: 409 });
   const edited = editedNotice(notice, account, text, Date.now());
-  return edited === notice ? notice : post(trx, account, edited);
+  if (edited === notice) return notice;
+  if (undoesAnotherEdit(notice, text)) {
+    throw new AppError('edited_meanwhile', 'This notice was edited after the version that you changed.', {
+      status: 409,
+    });
+  }
+  return post(trx, account, edited);
 }
 
 export const listNotices = (db, since) =>
   readTransaction(db, async (trx) => {
     const congressId = await publishedCongressId(trx);
-    const epoch = noticeEpoch(await readEpoch(trx), congressId);
+    const sequence = openSequence(trx);
+    const epochAt = async (position) => noticeEpoch(await sequence.epochAt(position), congressId);
     const last = await lastPosition(trx);
-    const { position, reset } = readCursor(since, epoch, last);
+    const { position, reset } = await readCursor(since, epochAt, last);
     const changed =
       position < last ? await selectNotices(trx, ['congressId', '=', congressId], ['position', '>', position]) : [];
-    return { ...listChanges(changed), cursor: writeCursor(epoch, last), reset };
+    return { ...listChanges(changed), cursor: writeCursor(await epochAt(last), last), reset };
   });
 
 /** Gives `{notice, created}`. An id that is taken makes this an edit, which is what a retry needs. */

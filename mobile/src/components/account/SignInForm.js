@@ -1,20 +1,17 @@
 import { readCode, readEmail } from '@congress/core/accounts/signIn.js';
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { sendCode, signIn } from '../../store/account/session.js';
+import { sendCode, signIn } from '../../store/account/joining.js';
 import { selectSession } from '../../store/account/slice.js';
-import { startSyncing } from '../../store/account/sync.js';
 import { Button } from '../common/Button.js';
 import { Message } from '../common/Message.js';
 import { Text } from '../common/Text.js';
 import { TextField } from '../common/TextField.js';
 
-/** Staff may share an account, so for them signing in does not start to sync a personal folder. */
 export function SignInForm({ forStaff, onDone }) {
   const { t } = useLocale();
-  const dispatch = useDispatch();
   const { attempt, busy, problem } = useAttempt();
   const [typedEmail, setTypedEmail] = useState(useSelector(selectSession).expired ?? '');
   const [typedCode, setTypedCode] = useState('');
@@ -28,12 +25,7 @@ export function SignInForm({ forStaff, onDone }) {
     if (value && !busy) run();
   };
   const send = ifValid(email, () => attempt(sendCode(email), () => setStep('mailed')));
-  const submit = ifValid(code, () =>
-    attempt(signIn(email, code), async (isOwn) => {
-      if (isOwn && !forStaff) await dispatch(startSyncing());
-      onDone();
-    }),
-  );
+  const submit = ifValid(code, () => attempt(signIn(email, code), onDone));
   const failure = problem && <Message tone="danger">{problem}</Message>;
 
   return step === 'email' ? (

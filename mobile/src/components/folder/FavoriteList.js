@@ -1,8 +1,9 @@
 import { groupByDay, groupByTag } from '@congress/core/folder/views.js';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useIsCramped } from '../../hooks/useIsCramped.js';
 import { useLocale } from '../../hooks/useLocale.js';
+import { unstar } from '../../store/folder/favorites.js';
 import { selectFavoriteEntries, selectTagRecords } from '../../store/folder/selectors.js';
 import { changeSetting, selectSetting } from '../../store/settings.js';
 import { FolderCalendarActions } from '../calendar/FolderCalendarActions.js';
@@ -13,6 +14,8 @@ import { Text } from '../common/Text.js';
 import { View } from '../common/views.js';
 import { FavoriteRow } from './FavoriteRow.js';
 import { TagName } from './TagName.js';
+
+const DOUBLE_TAP_MS = 700;
 
 const GROUPINGS = { byTag: groupByTag, byTime: groupByDay };
 
@@ -38,14 +41,16 @@ function GroupHeading({ group }) {
   );
 }
 
-const renderRow = ({ item: { group, entry } }) =>
-  group ? (
-    <GroupHeading group={group} />
-  ) : (
-    <View className="px-3 pb-2 roomy:px-4">
-      <FavoriteRow favorite={entry.favorite} tags={entry.tags} />
-    </View>
-  );
+/** The next row slides under the finger, so the second half of a double tap would remove that one too. */
+function useRemoval() {
+  const dispatch = useDispatch();
+  const last = useRef(-Infinity);
+  return ({ targetType, targetId }) => {
+    if (performance.now() - last.current < DOUBLE_TAP_MS) return;
+    last.current = performance.now();
+    dispatch(unstar(targetType, targetId, { withUndo: true }));
+  };
+}
 
 export function FavoriteList() {
   const { t } = useLocale();
@@ -54,6 +59,15 @@ export function FavoriteList() {
   const tags = useSelector(selectTagRecords);
   const grouping = useSelector((state) => selectSetting(state, 'folderGrouping')) ?? 'byTag';
   const rows = useMemo(() => rowsOf(GROUPINGS[grouping](entries, tags)), [grouping, entries, tags]);
+  const remove = useRemoval();
+  const renderRow = ({ item: { group, entry } }) =>
+    group ? (
+      <GroupHeading group={group} />
+    ) : (
+      <View className="px-3 pb-2 roomy:px-4">
+        <FavoriteRow favorite={entry.favorite} tags={entry.tags} onRemove={remove} />
+      </View>
+    );
 
   // Where the buttons would fill the first screen, or there is nothing to export, they come last.
   const actionsFirst = !useIsCramped() && rows.length > 0;

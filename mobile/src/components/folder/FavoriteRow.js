@@ -1,9 +1,7 @@
 import { isUpdated } from '@congress/core/folder/targets.js';
 import { resolveTarget } from '@congress/core/program/lookups.js';
-import { useDispatch } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
-import { unstar } from '../../store/folder/favorites.js';
 import { Badge } from '../common/Badge.js';
 import { Card } from '../common/Card.js';
 import { IconButton } from '../common/IconButton.js';
@@ -12,9 +10,8 @@ import { TargetRow } from '../program/TargetRow.js';
 import { TagName } from './TagName.js';
 import { TargetSummary } from './TargetSummary.js';
 
-export function FavoriteRow({ favorite, tags }) {
+export function FavoriteRow({ favorite, tags, onRemove }) {
   const { t } = useLocale();
-  const dispatch = useDispatch();
   const program = useProgram();
   const { targetType, targetId } = favorite;
   const target = resolveTarget(program, targetType, targetId);
@@ -24,11 +21,7 @@ export function FavoriteRow({ favorite, tags }) {
     return (
       <Card className="flex-row items-center justify-between">
         <TargetSummary record={favorite} />
-        <IconButton
-          icon="trash-outline"
-          label={t('folder.removeFavorite')}
-          onPress={() => dispatch(unstar(targetType, targetId))}
-        />
+        <IconButton icon="trash-outline" label={t('folder.removeFavorite')} onPress={() => onRemove(favorite)} />
       </Card>
     );
   }

@@ -28,6 +28,7 @@ export function NoteCard({ note, showTarget }) {
         {preview || t('folder.notes.blank')}
       </Text>
       {note.isDraft && <Badge tone="danger" label={t('folder.notes.notSaved')} />}
+      {Boolean(note.overflow) && <Badge tone="warning" label={t('folder.notes.overLimit')} />}
       {Boolean(note.copyOf) && <Badge tone="warning" label={t('folder.notes.copy')} />}
     </Card>
   );

@@ -35,6 +35,7 @@ export function NoteEditor({ note, onDeleted }) {
         </Text>
         <IconButton icon="trash-outline" label={t('folder.notes.delete')} onPress={() => setAsking(true)} />
       </View>
+      {draft.inCopy && <Message tone="warning">{t('folder.notes.inCopy')}</Message>}
       {over > 0 && <Message tone="danger">{t('folder.notes.tooLong', { over })}</Message>}
       {failed && <Message tone="danger">{t('folder.notes.failed')}</Message>}
       {failed && <Button kind="secondary" label={t('common.retry')} onPress={draft.save} />}

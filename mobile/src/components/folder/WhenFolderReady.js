@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
 import { selectFolder } from '../../store/folder/folderSlice.js';
@@ -12,7 +13,9 @@ export function WhenFolderReady({ children }) {
   const dispatch = useDispatch();
   const ready = useSelector((state) => selectFolder(state).ready);
   const unreadable = useSelector((state) => selectFolder(state).unreadable);
-  if (ready) return children;
+  const shelf = useSelector((state) => selectFolder(state).shelf);
+  // An open editor must not carry one owner's text into another's folder.
+  if (ready) return <Fragment key={shelf}>{children}</Fragment>;
   if (!unreadable) return <Skeleton />;
   return (
     <EmptyState icon="alert-circle-outline" title={t('folder.unreadable.title')} hint={t('folder.unreadable.hint')}>

@@ -1,13 +1,17 @@
-import { checkNoticeField, NOTICE_LIMITS } from '@congress/core/notices/notices.js';
+import { checkNoticeField, NOTICE_LIMITS, undoesAnotherEdit } from '@congress/core/notices/notices.js';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
 import { v4 as randomId } from 'uuid';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { useLocale } from '../../hooks/useLocale.js';
+import { selectVisibleNotices } from '../../store/notices/selectors.js';
 import { publishNotice } from '../../store/notices/thunks.js';
 import { Button } from '../common/Button.js';
+import { Card } from '../common/Card.js';
 import { ConfirmDialog } from '../common/ConfirmDialog.js';
 import { Message } from '../common/Message.js';
+import { Text } from '../common/Text.js';
 import { TextField } from '../common/TextField.js';
 import { WithdrawButton } from './WithdrawButton.js';
 
@@ -20,12 +24,15 @@ export function NoticeForm({ notice }) {
     id: notice?.id ?? randomId(),
     title: notice?.title ?? '',
     body: notice?.body ?? '',
+    basedOn: notice?.updatedAt ?? null,
   }));
   const [draft, setDraft] = useState(start);
   const [isChecked, setChecked] = useState(false);
   const [isDone, setDone] = useState(false);
   const [leaving, setLeaving] = useState(null);
   const flawOf = (field) => checkNoticeField(field, draft[field]);
+  const latest = useSelector(selectVisibleNotices).find(({ id }) => id === start.id);
+  const newer = latest && undoesAnotherEdit(latest, start) && !isDone && !busy ? latest : null;
 
   const isChanged = draft.title !== start.title || draft.body !== start.body;
   usePreventRemove(isChanged && !isDone, ({ data }) => setLeaving(data.action));
@@ -33,9 +40,10 @@ export function NoticeForm({ notice }) {
     if (isDone) navigation.popTo('OwnNotices');
   }, [isDone, navigation]);
 
-  function publish() {
+  function publish(basedOn) {
     setChecked(true);
-    if (!flawOf('title') && !flawOf('body')) attempt(publishNotice(draft, !notice), () => setDone(true));
+    if (!flawOf('title') && !flawOf('body'))
+      attempt(publishNotice({ ...draft, basedOn }, !notice), () => setDone(true));
   }
 
   return (
@@ -52,7 +60,15 @@ export function NoticeForm({ notice }) {
         />
       ))}
       {problem && <Message tone="danger">{problem}</Message>}
-      <Button label={t('notices.publish')} busy={busy} onPress={publish} />
+      <Button label={t('notices.publish')} busy={busy} onPress={() => publish(start.basedOn)} />
+      {newer && (
+        <Card className="gap-2">
+          <Message tone="warning">{t('notices.newer')}</Message>
+          <Text weight="semibold">{newer.title}</Text>
+          <Text>{newer.body}</Text>
+          <Button kind="danger" label={t('notices.replace')} onPress={() => publish(newer.updatedAt)} />
+        </Card>
+      )}
       {notice && <WithdrawButton id={notice.id} onDone={() => setDone(true)} />}
       {leaving && (
         <ConfirmDialog

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { FolderOffer } from '../../components/account/FolderOffer.js';
 import { Screen } from '../../components/common/Screen.js';
 import { Segments } from '../../components/common/Segments.js';
 import { View } from '../../components/common/views.js';
@@ -17,8 +18,9 @@ export function FolderScreen() {
   const Segment = SEGMENTS[segment];
   return (
     <Screen title={t('shell.tabs.Folder')} back={false}>
-      <View className="w-full max-w-reading self-center px-3 pt-3 roomy:px-4">
+      <View className="w-full max-w-reading gap-2 self-center px-3 pt-3 roomy:px-4">
         <Segments label={t('folder.show')} options={options} value={segment} onChange={setSegment} />
+        <FolderOffer />
       </View>
       <WhenFolderReady>
         <Segment />

@@ -8,6 +8,7 @@ const EXPLAINED = [
   'not_signed_in',
   'forbidden',
   'withdrawn',
+  'edited_meanwhile',
   'needs_confirmation',
   'changed_meanwhile',
 ];

@@ -1,40 +1,38 @@
-import { eraseAccount, fetchAccount, requestCode, revokeToken, verifyCode } from '../../api/account.js';
+import { fetchAccount } from '../../api/account.js';
 import { i18n } from '../../locales/i18n.js';
-import { readValue, writeValue } from '../../platform/keyValue.js';
-import { readSecret, removeSecret, writeSecret } from '../../platform/secrets.js';
-import { eraseFolder } from '../folder/folderThunks.js';
+import { writeValue } from '../../platform/keyValue.js';
+import { readSecret, removeSecret } from '../../platform/secrets.js';
 import { createTurns } from '../../utils/inTurn.js';
+import { folderSwitched, selectFolder } from '../folder/folderSlice.js';
 import { showToast } from '../toasts.js';
-import { accountChanged, NO_SESSION, selectAccount, selectSession, selectToken } from './slice.js';
+import { accountChanged, selectToken } from './slice.js';
+import { readSession, SESSION_KEY, shownShelf } from './stored.js';
 
-export const SESSION_KEY = 'account/session';
-const TOKEN = 'sign-in';
+export const TOKEN = 'sign-in';
 
 const inTurn = createTurns();
 
-async function read(dispatch) {
-  const [stored, token] = await Promise.all([readValue(SESSION_KEY), readSecret(TOKEN)]);
+/** The folder stays the account's, and stays in view. */
+const expire = ({ account }) => account && { account: null, expired: account.email };
+
+async function read(dispatch, getState) {
+  const [stored, token] = await Promise.all([readSession(), readSecret(TOKEN)]);
   // A phone restored from a backup has the session and not the token.
-  const session = stored?.account && !token ? { ...NO_SESSION, owner: stored.owner } : (stored ?? NO_SESSION);
+  const session = token ? stored : { ...stored, ...expire(stored) };
   dispatch(accountChanged({ session, token: session.account && token }));
+  if (shownShelf(session) !== selectFolder(getState()).shelf) dispatch(folderSwitched(shownShelf(session)));
   return session;
 }
 
-export const loadSession = () => (dispatch) => inTurn(() => read(dispatch));
+export const loadSession = () => (dispatch, getState) => inTurn(() => read(dispatch, getState));
 
 /** Stores what `change(session)` gives, over what is on disk, which another browser tab may have written. */
-export const changeSession = (change) => (dispatch) =>
+export const changeSession = (change) => (dispatch, getState) =>
   inTurn(async () => {
-    const session = await read(dispatch);
-    await writeValue(SESSION_KEY, { ...session, ...(await change(session)) });
-    await read(dispatch);
+    const session = await read(dispatch, getState);
+    await writeValue(SESSION_KEY, { ...session, ...change(session) });
+    return read(dispatch, getState);
   });
-
-const endSession = (fields) => async (dispatch) => {
-  await dispatch(changeSession(({ owner }) => ({ ...NO_SESSION, owner, ...fields })));
-  await removeSecret(TOKEN);
-  dispatch(accountChanged({ problem: null }));
-};
 
 /** Runs `call(token)`. A 401 ends the session and keeps the folder. */
 export const withToken = (call) => async (dispatch, getState) => {
@@ -42,46 +40,20 @@ export const withToken = (call) => async (dispatch, getState) => {
   try {
     return await call(token);
   } catch (error) {
-    if (error.status === 401 && token && token === selectToken(getState())) {
-      await dispatch(endSession({ expired: selectAccount(getState()).email }));
+    if (error.status !== 401 || !token) throw error;
+    // Somebody may have signed out or in meanwhile, in this tab or another.
+    await dispatch(loadSession());
+    if (token === selectToken(getState())) {
+      await dispatch(changeSession(expire));
+      await removeSecret(TOKEN);
       dispatch(showToast({ text: i18n.t('account.problems.not_signed_in') }));
     }
     throw error;
   }
 };
 
-export const sendCode = (email) => () => requestCode({ email, language: i18n.language });
-
-/** Says whether the folder may sync with the account unasked: it is that account's own, or nobody's yet. */
-export const signIn = (email, code) => async (dispatch, getState) => {
-  const { token, account } = await verifyCode({ email, code });
-  // Syncing stops before the token changes, so that no interruption can send this folder to the new account.
-  await dispatch(endSession());
-  await writeSecret(TOKEN, token);
-  await dispatch(changeSession(() => ({ account })));
-  return isOwnFolder(selectSession(getState()));
-};
-
-export const isOwnFolder = ({ owner, account }) => !owner || owner === account?.email;
-
 export const refreshRole = () => async (dispatch, getState) => {
   if (!selectToken(getState())) return;
   const account = await dispatch(withToken(fetchAccount));
-  await dispatch(changeSession((session) => (session.account?.id === account.id ? { account } : {})));
-};
-
-export const signOut =
-  ({ erase = false } = {}) =>
-  async (dispatch, getState) => {
-    revokeToken(selectToken(getState())).catch(() => {});
-    await dispatch(endSession());
-    if (!erase) return;
-    await dispatch(eraseFolder());
-    await dispatch(changeSession(() => ({ owner: null })));
-  };
-
-/** The folder on this device stays. */
-export const deleteAccount = () => async (dispatch) => {
-  await dispatch(withToken(eraseAccount));
-  await dispatch(endSession());
+  await dispatch(changeSession((session) => session.account?.id === account.id && { account }));
 };

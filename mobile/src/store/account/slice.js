@@ -1,13 +1,15 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
+import { NO_SESSION } from './stored.js';
 
-// `session` is stored: who is signed in, whether they chose to sync, and the cursor for each congress. Its `owner` is
-// the email of the account that the folder on this device was last synced with, and outlives a sign-out.
-export const NO_SESSION = { account: null, syncing: false, cursors: {}, lastSyncAt: null, owner: null, expired: null };
+/** The user signed out, deleted the account, or made way for another. A 401 is no sign-out. */
+export const signedOut = createAction('account/signedOut');
 
+// `problem` is the last sync's. `offer` counts what is in the folder that is nobody's, while an account's hides it.
 export const accountSlice = createSlice({
   name: 'account',
-  initialState: { session: NO_SESSION, token: null, problem: null },
+  initialState: { session: NO_SESSION, token: null, problem: null, offer: null },
   reducers: { accountChanged: (state, { payload }) => ({ ...state, ...payload }) },
+  extraReducers: (builder) => builder.addCase(signedOut, (state) => ({ ...state, problem: null, offer: null })),
 });
 
 export const { accountChanged } = accountSlice.actions;
@@ -15,3 +17,10 @@ export const selectSession = (state) => accountSlice.selectSlice(state).session;
 export const selectAccount = (state) => selectSession(state).account;
 export const selectToken = (state) => accountSlice.selectSlice(state).token;
 export const selectSyncProblem = (state) => accountSlice.selectSlice(state).problem;
+export const selectOffer = (state) => accountSlice.selectSlice(state).offer;
+
+/** The email of the account whose folder is shown, or null. */
+export const selectFolderOwner = (state) => selectSession(state).owner;
+
+/** Whether the folder that is shown is that of the account that is signed in. */
+export const selectIsSyncing = (state) => selectAccount(state)?.email === selectFolderOwner(state);

@@ -1,13 +1,13 @@
 import { KINDS } from '@congress/core/folder/records.js';
 import { runSync } from '@congress/core/folder/syncDevice.js';
 import { sendSync } from '../../api/account.js';
-import { selectFolder } from '../folder/folderSlice.js';
-import { eraseFolder, loadWholeFolder, rereadRecords, updateFolder } from '../folder/folderThunks.js';
 import { createTurns } from '../../utils/inTurn.js';
 import { perStore } from '../../utils/perStore.js';
+import { isSamePlace, placeOf, selectFolder } from '../folder/folderSlice.js';
+import { loadWholeFolder, rereadRecords, updateFolder } from '../folder/folderThunks.js';
 import { accountProblemText } from './problems.js';
 import { changeSession, loadSession, withToken } from './session.js';
-import { accountChanged, selectSession, selectToken } from './slice.js';
+import { accountChanged, selectIsSyncing, selectSession, selectToken } from './slice.js';
 
 const turnsOf = perStore(createTurns);
 
@@ -18,52 +18,50 @@ const queuedIn = (folder) =>
 
 async function exchange(dispatch, getState) {
   await dispatch(loadSession());
-  if (!selectSession(getState()).syncing) return [];
+  if (!selectIsSyncing(getState())) return [];
   const token = selectToken(getState());
-  await dispatch(loadWholeFolder());
-  const { congressId } = selectFolder(getState());
-  // A browser tab that slept may still hold the folder of an account that has since left. Only what is on disk is sent.
-  await dispatch(rereadRecords(congressId, queuedIn(selectFolder(getState()))));
+  const place = placeOf(selectFolder(getState()));
+  const { congressId } = place;
 
   // After a sign-out or a change of congress, nothing more may be sent or stored.
   function read() {
     const folder = selectFolder(getState());
-    if (selectToken(getState()) !== token || folder.congressId !== congressId) throw new Superseded();
+    if (selectToken(getState()) !== token || !isSamePlace(folder, place)) throw new Superseded();
     return folder;
   }
-  const advance = (cursor) => (session) =>
-    read() && { cursors: { ...session.cursors, [congressId]: cursor }, lastSyncAt: Date.now() };
+  const note = (change) => dispatch(changeSession((session) => read() && change(session)));
 
-  return runSync({
+  await dispatch(loadWholeFolder());
+  // A browser tab that slept may hold changes that another has since sent. Only what is on disk is sent.
+  await dispatch(rereadRecords(queuedIn(read())));
+  const rejected = await runSync({
     cursor: selectSession(getState()).cursors[congressId] ?? null,
     read,
     update: (change) => dispatch(updateFolder(congressId, () => change(read()))),
-    saveCursor: (cursor) => dispatch(changeSession(advance(cursor))),
+    saveCursor: (cursor) => note(({ cursors }) => ({ cursors: { ...cursors, [congressId]: cursor } })),
     async send(body) {
       const reply = await dispatch(withToken(() => sendSync(token, { ...body, congressId })));
-      // Another tab may have signed out and erased the folder while the reply was on its way.
+      // Another tab may have signed out while the reply was on its way.
       await dispatch(loadSession());
       return reply;
     },
   });
+  await note(() => ({ lastSyncAt: Date.now() }));
+  return rejected;
 }
 
-/** Never rejects. Gives the key of a text that says what went wrong, or null. */
-export const syncNow = () => (dispatch, getState) =>
-  turnsOf(getState)(async () => {
-    const problem = await exchange(dispatch, getState).then(
-      (rejected) => (rejected.length > 0 ? 'account.problems.rejected' : null),
-      (error) => (error instanceof Superseded ? null : accountProblemText(error)),
-    );
-    dispatch(accountChanged({ problem }));
-    return problem;
-  });
+/** Gives the records that the server refused. */
+export const syncOrThrow = () => (dispatch, getState) =>
+  turnsOf(getState)(() =>
+    exchange(dispatch, getState).catch((error) => (error instanceof Superseded ? [] : Promise.reject(error))),
+  );
 
-/** With `erase`, what another account left on this device goes first. */
-export const startSyncing =
-  ({ erase = false } = {}) =>
-  async (dispatch) => {
-    if (erase) await dispatch(eraseFolder());
-    await dispatch(changeSession(({ account }) => account && { syncing: true, cursors: {}, owner: account.email }));
-    dispatch(syncNow());
-  };
+/** Never rejects. Gives the key of a text that says what went wrong, or null. */
+export const syncNow = () => async (dispatch, getState) => {
+  const problem = await dispatch(syncOrThrow()).then(
+    (rejected) => (rejected.length > 0 ? 'account.problems.rejected' : null),
+    accountProblemText,
+  );
+  dispatch(accountChanged({ problem: selectIsSyncing(getState()) ? problem : null }));
+  return problem;
+};

@@ -1,6 +1,8 @@
 import { deleteRecord, editRecord, favoriteId, saveFavorite } from '@congress/core/folder/edits.js';
 import { liveTagIds } from '@congress/core/folder/records.js';
 import { isUpdated, markedSeen } from '@congress/core/folder/targets.js';
+import { i18n } from '../../locales/i18n.js';
+import { showToast } from '../toasts.js';
 import { removeEventsOf } from './calendar.js';
 import { currentTarget, editFolder } from './editFolder.js';
 
@@ -17,16 +19,21 @@ export const star = (targetType, targetId) =>
   changeFavorite(targetType, targetId, (previous, { tags }, program) => {
     if (isLive(previous)) return null;
     const tagIds = previous ? liveTagIds(previous, tags) : [];
-    const target = currentTarget(program, targetType, targetId);
+    const target = currentTarget(program, targetType, targetId) ?? previous?.target;
     return { ...saveFavorite(previous, { targetType, targetId, tagIds, target }), seen: null };
   });
 
-export const unstar = (targetType, targetId) => async (dispatch) => {
-  const done = await dispatch(
-    changeFavorite(targetType, targetId, (favorite) => isLive(favorite) && deleteRecord(favorite)),
-  );
-  if (done) await dispatch(removeEventsOf(favoriteId(targetType, targetId)));
-};
+/** `withUndo` is for an item that has no screen left on which to star it again. */
+export const unstar =
+  (targetType, targetId, { withUndo = false } = {}) =>
+  async (dispatch) => {
+    const done = await dispatch(
+      changeFavorite(targetType, targetId, (favorite) => isLive(favorite) && deleteRecord(favorite)),
+    );
+    const undo = { label: i18n.t('folder.undo'), run: () => dispatch(star(targetType, targetId)) };
+    if (done && withUndo) dispatch(showToast({ text: i18n.t('folder.unstarred'), action: undo }));
+    if (done) await dispatch(removeEventsOf(favoriteId(targetType, targetId)));
+  };
 
 export const setFavoriteTag = (targetType, targetId, tagId, isOn) =>
   changeFavorite(targetType, targetId, (favorite, { tags }) => {

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
 import { device } from '../../../tests/support/device.js';
 import { cameToForeground } from '../connection.js';
 import { programOpened } from '../program/slice.js';
@@ -6,7 +7,7 @@ import { createStore } from '../store.js';
 import { selectToast } from '../toasts.js';
 import { setFavoriteTag, star, unstar } from './favorites.js';
 import { selectFolder } from './folderSlice.js';
-import { eraseFolder, loadWholeFolder } from './folderThunks.js';
+import { loadWholeFolder, updateFolder } from './folderThunks.js';
 import { deleteNote, saveNote } from './notes.js';
 import { openNote } from './openNote.js';
 import { restoreStars, selectFavorite } from './stars.js';
@@ -39,7 +40,7 @@ test('launch reads the stars and no note', async () => {
   expect(reads.mock.calls.flat(2)).toEqual([expect.stringContaining('/favorites/')]);
 });
 
-test('each congress has its own folder, and erasing removes them all', async () => {
+test('each congress has its own folder', async () => {
   const store = await openStore();
   await store.dispatch(star('session', 's1'));
   store.dispatch(programOpened(nextYear));
@@ -49,8 +50,6 @@ test('each congress has its own folder, and erasing removes them all', async () 
   store.dispatch(programOpened(snapshotWith()));
   await store.dispatch(loadWholeFolder());
   expect([Boolean(starOf(store)), textsOf(store)]).toEqual([true, []]);
-  await store.dispatch(eraseFolder());
-  expect([starOf(store), await AsyncStorage.getAllKeys()]).toEqual([undefined, []]);
 });
 
 test("a tab that has not heard of another's changes does not overwrite them", async () => {
@@ -126,7 +125,7 @@ test('a page that Back restores no longer shows a folder that another tab has er
   const stop = restored.dispatch(startFolder());
   delete globalThis.addEventListener;
   await restored.dispatch(saveNote(draft('private')));
-  await (await openStore()).dispatch(eraseFolder());
+  device().values.clear();
 
   await listeners.pageshow({ persisted: true });
   expect(textsOf(restored)).toEqual([]);
@@ -163,4 +162,32 @@ test('deleting a note with unsaved text does not bring it back', async () => {
   await editor.remove();
   await editor.flush();
   expect(selectFolder(store.getState()).notes.n1).toMatchObject({ deleted: true, text: '' });
+});
+
+test('an editor whose text has lost to another device types on in its copy', async () => {
+  const store = await openStore();
+  const editor = openNote(store, identity, () => {});
+  store.subscribe(editor.follow);
+  editor.type('mine');
+  await editor.flush();
+  const lose = ({ notes: { n1 } }) => ({
+    notes: [
+      { ...n1, id: 'copy', copyOf: 'n1' },
+      { ...n1, text: 'theirs' },
+    ],
+  });
+  await store.dispatch(updateFolder(snapshotWith().congress.id, lose));
+  editor.type('mine, and more');
+  await editor.flush();
+  expect([editor.view().revision, textsOf(store)]).toEqual([0, ['theirs', 'mine, and more']]);
+});
+
+test('a tail that was left on a short note becomes a note of its own', async () => {
+  const store = await openStore();
+  await store.dispatch(saveNote(draft('short')));
+  const addTail = ({ notes }) => ({ notes: [{ ...notes.n1, overflow: 'tail' }] });
+  await store.dispatch(updateFolder(snapshotWith().congress.id, addTail));
+  const stop = store.dispatch(startFolder());
+  await waitFor(() => expect(textsOf(store)).toEqual(['short', 'tail']));
+  stop();
 });

@@ -1,5 +1,5 @@
 import { wholeText } from '@congress/core/folder/notes.js';
-import { selectFolder } from './folderSlice.js';
+import { isSamePlace, placeOf, selectFolder } from './folderSlice.js';
 import { deleteNote, saveNote } from './notes.js';
 
 const SAVE_EVERY_MS = 400;
@@ -7,13 +7,14 @@ const SAVE_EVERY_MS = 400;
 /**
  * One editor's hold on a note `{id, targetType, targetId}`. `onChange` gets `{text, initialText, revision, status}`:
  * `revision` rises when the text is replaced from elsewhere, and `status` is 'new', 'typing', 'saved', 'failed' or
- * 'deletedElsewhere'.
+ * 'deletedElsewhere'. `inCopy` says that the editor has gone on in a conflicting copy.
  */
 export function openNote({ dispatch, getState }, identity, onChange) {
-  const storedNote = () => selectFolder(getState()).notes[identity.id];
-  const { congressId, drafts } = selectFolder(getState());
-  const kept = drafts[identity.id];
-  const stored = storedNote();
+  const folder = () => selectFolder(getState());
+  const place = placeOf(folder());
+  let { id } = identity;
+  const kept = folder().drafts[id];
+  const stored = folder().notes[id];
 
   let baseText = kept?.baseText ?? (stored ? wholeText(stored) : '');
   const text = kept?.text ?? baseText;
@@ -21,6 +22,7 @@ export function openNote({ dispatch, getState }, identity, onChange) {
   let timer;
   let isSaving = false;
   let isRemoved = false;
+  let hasTyped = false;
 
   function show(fields) {
     view = { ...view, ...fields };
@@ -35,7 +37,7 @@ export function openNote({ dispatch, getState }, identity, onChange) {
     if (isSaving || isRemoved || !isUnsaved()) return;
     const sent = view.text;
     isSaving = true;
-    const saved = await dispatch(saveNote({ ...identity, text: sent, baseText }, congressId));
+    const saved = await dispatch(saveNote({ ...identity, id, text: sent, baseText, place }));
     isSaving = false;
     if (saved) baseText = sent;
     if (view.text !== sent) await flush();
@@ -47,14 +49,23 @@ export function openNote({ dispatch, getState }, identity, onChange) {
     flush,
 
     type(typed) {
+      hasTyped = true;
       show({ text: typed, status: view.status === 'failed' ? 'failed' : 'typing' });
       timer ??= setTimeout(flush, SAVE_EVERY_MS);
     },
 
-    /** Shows what another tab or device wrote, unless the user has typed something that is not stored yet. */
+    /** Shows what another tab or device wrote, unless that would take away what the user is typing. */
     follow() {
-      const latest = storedNote();
-      if (isRemoved || isUnsaved() || !latest || wholeText(latest) === baseText) return;
+      const latest = folder().notes[id];
+      if (isRemoved || isSaving || !isSamePlace(folder(), place) || !latest || wholeText(latest) === baseText) return;
+      // The user's text lost to another device's. Typing on in its copy ends the conflict, which would else recur.
+      const isOwnCopy = (note) => note.copyOf === id && !note.deleted && wholeText(note) === baseText;
+      const copy = hasTyped && Object.values(folder().notes).find(isOwnCopy);
+      if (copy) {
+        id = copy.id;
+        show({ inCopy: true });
+      }
+      if (copy || isUnsaved()) return;
       baseText = wholeText(latest);
       // The text of a note deleted elsewhere stays on screen, and typing on brings the note back.
       if (latest.deleted) show({ status: 'deletedElsewhere' });
@@ -64,7 +75,7 @@ export function openNote({ dispatch, getState }, identity, onChange) {
     async remove() {
       // Nothing may save the text again on the way out.
       isRemoved = true;
-      isRemoved = await dispatch(deleteNote(identity.id));
+      isRemoved = await dispatch(deleteNote(id));
       return isRemoved;
     },
   };

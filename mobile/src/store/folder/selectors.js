@@ -1,3 +1,5 @@
+import { KINDS } from '@congress/core/folder/records.js';
+import { isUnsent } from '@congress/core/folder/syncDevice.js';
 import { listFavorites, listNotes, listTags } from '@congress/core/folder/views.js';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectProgram } from '../program/slice.js';
@@ -19,3 +21,9 @@ export const selectNotes = createSelector([part('notes'), part('drafts')], (note
   ...Object.values(drafts).map((draft) => ({ ...notes[draft.id], ...draft, isDraft: true })),
   ...listNotes(notes).filter((note) => !drafts[note.id]),
 ]);
+
+/** The records of which the server lacks something, notes that could not be written among them. */
+export const selectUnsentCount = createSelector([selectFolder], (folder) => {
+  const unsent = KINDS.flatMap((kind) => Object.values(folder[kind]).filter(isUnsent));
+  return new Set([...unsent.map(({ id }) => id), ...Object.keys(folder.drafts)]).size;
+});

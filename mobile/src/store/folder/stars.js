@@ -1,14 +1,22 @@
 // All that the timeline needs of the folder, and all of it that runs at launch.
 import { createSelector } from '@reduxjs/toolkit';
-import { selectCongressId } from '../program/slice.js';
-import { folderRead, selectFolder } from './folderSlice.js';
+import { readSession, shownShelf } from '../account/stored.js';
+import { folderRead, folderSwitched, placeOf, selectFolder } from './folderSlice.js';
 import { readRecords } from './stored.js';
 
+/** Gives the place of the folder to show. The first call finds out whose that is. */
+export const findFolder = () => async (dispatch, getState) => {
+  if (!selectFolder(getState()).shelf) {
+    const shelf = shownShelf(await readSession());
+    if (!selectFolder(getState()).shelf) dispatch(folderSwitched(shelf));
+  }
+  return placeOf(selectFolder(getState()));
+};
+
 export const restoreStars = () => async (dispatch, getState) => {
-  const congressId = selectCongressId(getState());
-  const favorites = await readRecords(congressId, 'favorites');
-  const folder = selectFolder(getState());
-  if (!folder.ready && folder.congressId === congressId) dispatch(folderRead({ congressId, favorites }));
+  const place = await dispatch(findFolder());
+  const favorites = await readRecords(place, 'favorites');
+  if (!selectFolder(getState()).ready) dispatch(folderRead({ place, favorites }));
 };
 
 const selectByTarget = createSelector([(state) => selectFolder(state).favorites], (favorites) => {

@@ -51,9 +51,13 @@ export const markRead = (notice) => (dispatch, getState) => {
   return inMarkingTurn(async () => writeValue(READ_KEY, { ...(await readValue(READ_KEY)), ...mark })).catch(() => {});
 };
 
-/** `draft` is `{id, title, body}`. A retry has the same id, and so makes no second notice. */
+/** `draft` is `{id, title, body, basedOn}`. A retry has the same id, and so makes no second notice. */
 export const publishNotice = (draft, isNew) => async (dispatch, getState) => {
-  const notice = await dispatch(withToken((token) => sendNotice(token, draft, isNew)));
+  const notice = await dispatch(withToken((token) => sendNotice(token, draft, isNew))).catch(async (error) => {
+    // The form shows the other edit.
+    if (error.code === 'edited_meanwhile') await dispatch(refreshNotices());
+    throw error;
+  });
   await turnsOf(getState)(() => dispatch(take({ notices: [notice], withdrawnIds: [] })));
   await dispatch(markRead(notice));
 };
