@@ -2,6 +2,7 @@ import { at, buildRoom, buildSession, buildSnapshot, buildTalk } from '@congress
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { phone } from '../src/platform/calendars/testing/nativeCalendar.js';
+import { star } from '../src/store/folder/favorites.js';
 import { saveTag } from '../src/store/folder/tags.js';
 import { nextTagColor } from '../src/styles/tagColors.js';
 import { createStandIn, launchApp, settle } from './support/app.js';
@@ -120,6 +121,20 @@ test('a note of 5,001 characters gets a message, and keeps all of them across a 
   await launchApp({ path: '/sessions/s1' });
   await press(/心心心/);
   expect(await screen.findByLabelText('Note text')).toHaveDisplayValue(text);
+});
+
+test('a double tap on the trash of what is no longer in the program removes one favorite, which Undo brings back', async () => {
+  const store = await open('/folder');
+  for (const id of ['gone', 'also gone']) await act(() => store.dispatch(star('session', id)));
+  const trash = () => screen.getAllByRole('button', { name: 'Remove from favorites' });
+  // However slow the machine, both taps come at one moment.
+  const clock = jest.spyOn(performance, 'now').mockReturnValue(performance.now());
+  trash().forEach((button) => fireEvent.press(button));
+  clock.mockRestore();
+  await settle();
+  expect(trash()).toHaveLength(1);
+  await press('Undo');
+  expect(trash()).toHaveLength(2);
 });
 
 test('a note leads to its talk', async () => {
