@@ -105,7 +105,9 @@ async function work({ server, press, more, type, text, see }) {
   await type('account.code', code.trim());
   await see('code');
   await press('account.signIn');
-  await press('account.startSync');
+  await see('folder question', text('account.offer.decline'));
+  await press('account.offer.accept');
+  await see('folder added', text('account.offer.added'));
   await see('account', text('account.syncNow'));
   await press('account.signOut');
   await see('sign out');
