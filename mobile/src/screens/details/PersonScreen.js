@@ -1,3 +1,4 @@
+import { roleIn } from '@congress/core/people/roles.js';
 import { appearancesOf } from '@congress/core/program/appearances.js';
 import { useMemo } from 'react';
 import { Card } from '../../components/common/Card.js';
@@ -43,7 +44,7 @@ export function PersonScreen({ route }) {
           <TargetRow
             key={`${target.type} ${target.id}`}
             target={target}
-            eyebrow={target.title || t(`details.${target.role}`)}
+            eyebrow={roleIn(target.title ?? '', language) || t(`details.${target.role}`)}
           />
         ))}
       </ScrollPage>

@@ -1,3 +1,4 @@
+import { roleIn } from '@congress/core/people/roles.js';
 import { resolveTarget } from '@congress/core/program/lookups.js';
 import { plainText } from '@congress/core/text/markup.js';
 import { Card } from '../../components/common/Card.js';
@@ -60,7 +61,7 @@ export function SessionScreen({ route }) {
                   <PersonLink
                     key={id}
                     person={person}
-                    role={role}
+                    role={roleIn(role, language)}
                     detail={chairAffiliation(affiliation, person, language)}
                   />
                 );
