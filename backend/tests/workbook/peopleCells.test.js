@@ -109,7 +109,7 @@ test.each([
   ),
   ...each(
     [
-      'Mary Holt, John Smith and Ann Lee',
+      'Mary  Holt, John Smith and Ann Lee',
       'Mary Holt, John Smith, Ann Lee et al.',
       'Mary Holt, MD, John Smith, PhD, Ann Lee',
     ],
@@ -248,10 +248,10 @@ test.each([
   ['座長：山田 太郎', 'role_among_authors'],
   ['山田 太郎 taro@example.org', 'name_has_address'],
   ['運動療法は有効であった。', 'name_too_long'],
-  ['螻ｱ逕ｰ 螟ｪ驛', 'people_garbled'],
+
   ['Ana PerkoviÄ‡', 'people_garbled'],
-  ['Jose Garc僘', 'people_garbled'],
-  ['山田 太郎 // å±±ç”°', 'people_garbled'],
+  ['山田 太郎、Jose Garc僘', 'people_garbled'],
+
   [`山田 太郎4) // ${LIST}`, 'affiliation_not_listed'],
   [`山田 太郎1)、山田太郎2) // ${LIST}`, 'person_twice'],
   ['山田 太郎1) // 1) A大学 1) B病院', 'affiliation_number_twice'],
@@ -259,6 +259,12 @@ test.each([
   ['山田 太郎 // 同上', 'ditto_without_original'],
 ])('%j is refused as %s', async (line, code) => {
   expect((await importLine(line)).errors).toMatchObject([{ row: 2, code }]);
+});
+
+test('a cell holds up to 500 people', async () => {
+  const names = Array.from({ length: 501 }, (_, at) => `山田 ${String.fromCharCode(0x4e00 + at)}郎`);
+  expect(authorsIn(await importLine(names.slice(1).join('、')))[0]).toHaveLength(500);
+  expect((await importLine(names.join('、'))).errors).toMatchObject([{ code: 'too_many_people' }]);
 });
 
 test.each([
@@ -317,6 +323,8 @@ test.each([
   [{ chairs: '座長 山田 太郎 A大\n司会 佐藤 花子 B大' }, [CHAIRS[0], `司会:${CHAIRS[1]}`]],
   [{ chairs: 'Mary Holt: University of Northfield' }, ['Mary Holt|University of Northfield']],
   [{ chairs: '座長：未定' }, []],
+  [{ chairs: '症例提示/Case Presenter：林健' }, ['症例提示/Case Presenter:林健']],
+  [{ chairs: '山田太郎：日本光電' }, ['山田太郎:日本光電'], 'role_doubtful'],
   [{ 座長1: '山田 太郎', 座長1所属: 'A大', 座長２: '佐藤 花子（B大）' }, CHAIRS],
   [{ 座長: '山田 太郎、佐藤 花子', 座長所属: 'A大\nB大' }, CHAIRS],
   [{ chairs: 'コメンテーター: 山田 太郎; 佐藤 花子' }, ['コメンテーター:山田 太郎', '佐藤 花子'], 'role_doubtful'],

@@ -69,6 +69,12 @@ export default {
     'says "the same", but no affiliation stands before it in this cell. Write it in full.',
     'の「同」が指す所属が、このセルにありません。省略せずに書いてください。',
   ),
+  too_many_people: {
+    en: ({ most }) =>
+      `The cell has more than ${most} names and affiliations. List the main authors, and the rest as one group in { }.`,
+    ja: ({ most }) =>
+      `氏名と所属が${most}件を超えています。主な著者だけを書き、残りは団体名を { } で囲んで書いてください。`,
+  },
   affiliation_number_twice: {
     en: ({ label }) => `Two affiliations have the number ${label}. Number them 1), 2), 3) and so on.`,
     ja: ({ label }) => `番号 ${label} の所属が2つあります。1)、2)、3) の順に番号を付けてください。`,

@@ -4,14 +4,11 @@ import { Refusal } from '../report.js';
 import { NO_LIST, toList, withoutList } from './affiliations.js';
 import { toLine } from './line.js';
 import { toListText, unseal } from './listText.js';
-import { checkEncoding } from './names.js';
 import { toPieces } from './pieces.js';
 import { surveyPieces, surveySharing } from './style.js';
 
 const POINTS = /[\d０-９*＊†‡§]/;
 const WHOLE_NAME_AND_NUMBER = /(\p{L} \p{L}+|\p{sc=Han}{3}) ?\d/u;
-
-export const toText = (cell) => checkEncoding(toListText(cell));
 
 /** Runs `work` on a cell that was read before. If that refuses it, the error is reported and the result is undefined. */
 function attempt(row, field, work) {
@@ -27,10 +24,10 @@ function attempt(row, field, work) {
 function cutRow(row, layout, otherList) {
   const cells = layout.cells
     .filter(({ field }) => row.has(field))
-    .map(({ field, list }) => ({ field, listField: list, written: row.read(field, toText) }));
+    .map(({ field, list }) => ({ field, listField: list, written: row.read(field, toListText) }));
   const pointedAt = cells.some(({ written }) => POINTS.test(written ?? ''));
   const readList = (field) =>
-    field && row.has(field) ? row.read(field, (cell) => toList(toText(cell), pointedAt)) : NO_LIST;
+    field && row.has(field) ? row.read(field, (cell) => toList(toListText(cell), pointedAt)) : NO_LIST;
   const list = readList(layout.list);
   for (const cell of cells) {
     const beside = readList(cell.listField);

@@ -5,7 +5,8 @@
 import { narrow } from '../cells/text.js';
 import { Refusal } from '../report.js';
 import { resolveDittos } from './affiliations.js';
-import { join, toNames } from './commas.js';
+import { toNames } from './commas.js';
+import { withoutFillers } from './fillers.js';
 import { isSealed, tidy, unseal } from './listText.js';
 import { toName } from './names.js';
 import { readNote } from './notes.js';
@@ -18,33 +19,6 @@ const SOFT_GAPS = ',・/& ';
 const TOWNS = /^(New|San|Santa|Los|Las|St\.?|United|South|North|Hong|Republic) /;
 
 const isSoft = (piece) => SOFT_GAPS.includes(piece.gap);
-
-/** Drops titles and "et al.", leaving their marks and brackets to the name before, and joins "Brigham and X Hospital". */
-function withoutFillers(all) {
-  const pieces = [];
-  let inPlace = false;
-  for (const piece of all) {
-    const last = pieces.at(-1);
-    inPlace = piece.kind === 'place' || (inPlace && piece.gap === ',' && !piece.whole);
-    if (piece.kind === 'title' && last?.kind === 'name') {
-      const isInitials = !last.whole && piece.gap === ',' && /^[A-Z]\.? ?[A-Z]\.?$/.test(piece.even) && !last.titled;
-      const isGivenName =
-        last.gap === ',' && /^\p{Lu}\p{Ll}+$/u.test(pieces.at(-2)?.even ?? '') && !pieces.at(-2).titled;
-      if (inPlace || (isInitials && !isGivenName && !words.isJapanese(last.even))) {
-        pieces.push({ ...piece, kind: 'name' });
-      } else {
-        pieces[pieces.length - 1] = Object.assign(last, { titled: true });
-        last.labels.push(...piece.labels);
-        last.notes.push(...piece.notes);
-      }
-    } else if (piece.kind === 'place' && piece.gap === '&' && pieces.length > 1 && !last.whole && isBare(last)) {
-      pieces.push(join(pieces.pop(), piece));
-    } else if (piece.kind !== 'title' && piece.kind !== 'nobody') {
-      pieces.push(piece);
-    }
-  }
-  return pieces;
-}
 
 /**
  * `{people, doubts}`. A person is `{name, key, suffix, exact, gap, speaker, role, labels, signs, places, reading?,

@@ -1,12 +1,10 @@
 // The people sheet: readings, English names, and what staff have settled about who is one person.
 import { isNothing, narrow, spellingKey, toLine } from '../cells/text.js';
-import { toText } from './cells.js';
-import { splitOutside } from './listText.js';
-import { checkEncoding, identify } from './names.js';
+import { splitOutside, toListText } from './listText.js';
+import { identify } from './names.js';
 import { withoutTitles } from './vocabulary.js';
 
 const toPerson = (text) => identify(withoutTitles(text, narrow(text)));
-const toDetail = (cell) => checkEncoding(toLine(cell));
 const toYes = (cell) => !isNothing(toLine(cell)) && !/^(no|false|0|×|いいえ)$/i.test(narrow(toLine(cell)));
 
 /** `{listed, spelledAs}`: each row's person by key, and the person that each of their other spellings stands for. */
@@ -14,8 +12,8 @@ export function readListed(rows) {
   const listed = new Map();
   const spelledAs = new Map();
   for (const row of rows) {
-    const written = row.require('nameJa', toText);
-    const details = { nameKana: row.read('nameKana', toDetail), nameEn: row.read('nameEn', toDetail) };
+    const written = row.require('nameJa', toListText);
+    const details = { nameKana: row.read('nameKana', toLine), nameEn: row.read('nameEn', toLine) };
     if (!written) continue;
     const person = toPerson(written);
     if (!listed.has(person.key)) listed.set(person.key, { ...person, row });
@@ -27,7 +25,7 @@ export function readListed(rows) {
       }
     }
     if (row.has('onePerson')) first.onePerson ||= row.read('onePerson', toYes);
-    const spellings = row.has('spellings') ? (row.read('spellings', toText) ?? '') : '';
+    const spellings = row.has('spellings') ? (row.read('spellings', toListText) ?? '') : '';
     for (const { key, name } of spellings ? splitOutside(spellings, /[;、\n]/g).map(toPerson) : []) {
       const other = spelledAs.get(key);
       if (other && other !== first) row.error('spellings', 'spelling_claimed', { name, otherRow: other.row.number });

@@ -14,7 +14,7 @@ export const MARKS = [
 ].join('|');
 
 /** Numbers that were raised until the file was saved as CSV. They are marks only beside a list of affiliations. */
-export const BARE_MARKS = String.raw`(?<=[\p{L}.\x02] ?)\d{1,2}(?: ?[,、・–-] ?\d{1,2}){0,30}(?=$|[\s,;、､・･/(*†])`;
+export const BARE_MARKS = String.raw`(?<=[\p{L}.)\x02] ?)\d{1,2}(?: ?[,、・–-] ?\d{1,2}){0,30}(?=$|[\s,;、､・･/(*†])`;
 
 /** In 山田 太郎#21) the first digit is a namesake's suffix. */
 export const NAMESAKE = String.raw`#\d(?=${NUMBERS}\))|#\d+`;

@@ -1,29 +1,14 @@
 // The checks on a name once everything around it is gone, and the keys under which names are compared.
+import { isGarbled } from '../cells/garbled.js';
 import { narrow, oneLine, spellingKey } from '../cells/text.js';
 import { Refusal } from '../report.js';
 import { isSealed, maskBrackets, unseal } from './listText.js';
 import { holdsRole, isJapanese } from './vocabulary.js';
 
-const AFTER_LEAD_BYTE = '[\u0080-\u00bf€‚ƒ„…†‡ˆ‰Š‹ŒŽ‘’“”•–—˜™š›œžŸ]';
-// UTF-8 read as Windows-1252 (PerkoviÄ‡), and UTF-8 read as Shift_JIS (螻ｱ逕ｰ).
-const GARBLED = new RegExp(
-  `[ÂÃÄÅ]${AFTER_LEAD_BYTE}|[ã-é]${AFTER_LEAD_BYTE}{2}|[縺繧繝]|\\p{sc=Han}(?![ｹﾉﾂ])[｡-｣ｦ-ﾝ]\\p{sc=Han}|[A-Za-z][ﾃﾄ][｡-ｿ][a-z]`,
-  'u',
-);
-// Windows-1252 read as Shift_JIS swallows the letter after an accent: Garc僘.
-const KANJI_IN_LATIN = /[A-Za-z]\p{sc=Han}[a-z]|^[A-Za-z .'-]+[a-z]\p{sc=Han}(?: |$)/u;
+// UTF-8 read as Windows-1252: PerkoviÄ‡. Outside a name, Å before a sign may be the ångström.
+const GARBLED_LETTER = /[ÄÅ][¡-¿‚„…†‡ˆ‰‹“”•˜™›]/;
 const LONGEST_JAPANESE_NAME = 40;
 const MOST_WORDS = 12;
-
-export const isGarbled = (text) => GARBLED.test(text);
-
-/** Refuses a cell whose text was read in the wrong encoding on its way here. */
-export function checkEncoding(text) {
-  const garbled = GARBLED.exec(text);
-  if (garbled)
-    throw new Refusal('people_garbled', { written: unseal(text).substr(Math.max(0, garbled.index - 10), 40) });
-  return text;
-}
 
 /**
  * `{name, key, suffix, exact}`: a name without its hidden suffix, the key that it shares with spellings of another
@@ -39,7 +24,8 @@ function faultOf(even) {
   if (!/\p{L}/u.test(even)) return 'name_missing';
   if (/<\/?[a-z]+[^<>]*>/i.test(even)) return 'name_has_tag';
 
-  if (KANJI_IN_LATIN.test(even)) return 'people_garbled';
+  // The check on the whole cell lets a garbled Western name pass among Japanese ones.
+  if (isGarbled(even) || GARBLED_LETTER.test(even)) return 'people_garbled';
   if (holdsRole(even)) return 'name_has_role';
   if (/@\S+\.\p{L}|https?$/u.test(even)) return 'name_has_address';
   if (/[⁰¹²³⁴-⁹]/.test(maskBrackets(even))) return 'name_missing';

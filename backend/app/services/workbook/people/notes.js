@@ -5,7 +5,7 @@ import * as words from './vocabulary.js';
 
 const HIRAGANA = /^[\p{sc=Hiragana}ー ]+$/u;
 const KATAKANA = /^[\p{sc=Katakana}ﾞﾟ ]+$/u;
-const ROMAJI_WORD = "(?:(?:[kgnhbpmr]y?|sh?|ch|ts?|[zjdfwy])?[aiueoāīūēō]|[nmh']|[kstp](?=[kstcp])){2,12}";
+const ROMAJI_WORD = "(?:(?:[kgnhbpmr]y?|sh?|ch|ts?|[zjdfwy])?[aiueoāīūēō]|[nmh']|k(?=k)|s(?=s)|t(?=[tc])|p(?=p)){2,12}";
 const ROMAJI_NAME = new RegExp(`^${ROMAJI_WORD},? ${ROMAJI_WORD}$`, 'i');
 
 function isKana(even, name) {
@@ -39,7 +39,7 @@ export function readNote({ text }, name, { style, hasList }) {
     if (style.readings) return { reading: text };
     if (HIRAGANA.test(even) || hasList) return { reading: text, doubt: 'bracket_doubtful' };
   }
-  if (words.isJapanese(name) && ROMAJI_NAME.test(even) && !words.isPlace(even)) {
+  if (words.isJapanese(name) && ROMAJI_NAME.test(even) && !/japan|nippon|tokyo/i.test(even) && !words.isPlace(even)) {
     return { nameEn: tidy(text), doubt: 'bracket_doubtful' };
   }
   return { place: withoutProfessions(tidy(text)) };

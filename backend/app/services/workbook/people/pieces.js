@@ -12,7 +12,7 @@ const tokens = (marks) =>
       `(${NAMESAKE}|[○〇◯]{2,})`,
       String.raw`([(\[【〔]_*[)\]】〕])`,
       `(${marks})`,
-      String.raw`([○◯◎★●]|(?<![\p{L}])〇|[*†‡§]{1,4}|[☆△▲◇◆□■※])`,
+      String.raw`([○◯◎★●]|(?<![\p{L}])〇|(?<![ÄÅ])[*†‡§]{1,4}|[☆△▲◇◆□■※])`,
       String.raw`([;\n|、､,・･/:]|(?<=[ ,])(?:and|&)(?= )|(?<= )[-–—](?= ))`,
     ].join('|'),
     'gu',
@@ -25,6 +25,7 @@ const STRONGEST_FIRST = [':', '\n', ';', '、', '&', ',', '/', '・', ' '];
 const ABBREVIATION = /^([株有医独例同社財]|[公一][財社])$/;
 const UNCLOSED = /[([{【〔](?!_*[)\]}】〕])/;
 const LONGEST_PIECE = 500;
+const MOST_PIECES = 500;
 
 /** Nothing follows its text: no mark, bracket or title. */
 export const isBare = (piece) => piece.labels.length === 0 && piece.notes.length === 0 && !piece.titled;
@@ -38,6 +39,10 @@ function isInsideName(before, inside, after) {
   return !words.isWholeName(before) || !words.isWholeName(after);
 }
 
+function checkCount(count) {
+  if (count > MOST_PIECES) throw new Refusal('too_many_people', { most: MOST_PIECES });
+}
+
 function scan(text, bareMarks) {
   const even = narrow(text);
   const pieces = [];
@@ -49,7 +54,7 @@ function scan(text, bareMarks) {
   function start(from, to) {
     const joint = text.slice(pieces.at(-1)?.to ?? from, from);
     piece = { from, to, gap, joint, signs: ahead.signs, labels: ahead.labels, notes: [] };
-    pieces.push(piece);
+    checkCount(pieces.push(piece));
     [gap, ahead] = [' ', { signs: [], labels: [] }];
   }
 
@@ -90,7 +95,7 @@ function scan(text, bareMarks) {
     if (ABBREVIATION.test(inside) && inside !== '同') return addText(from, to);
     if (isOnlyNumbers(inside)) return addMarks(toLabels(inside));
     if (!piece) start(from, from);
-    piece.notes.push({ text: text.slice(from + 1, to - 1).trim(), written: text.slice(from, to) });
+    checkCount(piece.notes.push({ text: text.slice(from + 1, to - 1).trim(), written: text.slice(from, to) }));
   }
 
   function addSign(sign, end) {
@@ -144,7 +149,7 @@ function classify(piece) {
   if (name !== piece.text && kindOf(narrow(name)) === 'name') {
     Object.assign(piece, { kind: 'name', text: name, titled: !even.endsWith(narrow(name)) });
   }
-  piece.even = piece.text.length === even.length ? even : narrow(piece.text);
+  piece.even = (piece.text.length === even.length ? even : narrow(piece.text)).replace(/ {2,}/g, ' ');
   piece.whole = piece.kind === 'name' && (isSealed(even) || words.isWholeName(piece.even));
   return piece;
 }
@@ -164,6 +169,7 @@ export function toPieces(text, bareMarks) {
     if (!isBalanced(even)) throw new Refusal('bracket_unpaired', { written: unseal(written) });
     if (even && !words.isRoleWord(even)) placesLead ??= words.isPlace(even.split(' ', 1)[0]);
     const parts = cutAtSpaces(written, even, placesLead);
+    checkCount(pieces.length + parts.length);
     if (parts.length === 1) {
       piece.text = written;
       pieces.push(classify(piece));

@@ -5,6 +5,7 @@ import { Refusal } from '../report.js';
 import { isSealed, tidy, unseal } from './listText.js';
 import { isAuthorWord, isSpeakerWord } from './vocabulary.js';
 
+const ENDS_AS_ROLE = /^\S+[者長員役当会示言説行]$/;
 const NONE = { role: '', speaker: false };
 
 /** Follows the labels of one cell. Only `chairs` have roles; among authors a label says who speaks. */
@@ -26,18 +27,18 @@ export function createRoles(pieces, { chairs, style, doubt }) {
     if (piece.kind !== 'name' || next?.gap !== ':' || next.kind !== 'name' || piece.notes.length > 0) return false;
     if (isSealed(piece.text)) return chairs;
     if (!chairs) return !piece.whole && next.whole;
-    if (!piece.whole) return true;
-    if (style.leadsToPlace(':') || !next.whole) return false;
-    if (/^\S+ \S+$/.test(piece.even) && !piece.even.includes('/')) doubt('role_doubtful');
+    if (!piece.whole || ENDS_AS_ROLE.test(piece.even)) return true;
+    if (style.leadsToPlace(':') || (!next.whole && piece.even.includes(' '))) return false;
+    doubt('role_doubtful');
     return true;
   }
 
-  const isLabel = (at) => pieces[at].kind === 'role' || isOwnLabel(pieces[at], pieces[at + 1]);
-  const labelCount = pieces.filter((_, at) => isLabel(at)).length;
+  const labels = pieces.map((piece, at) => piece.kind === 'role' || isOwnLabel(piece, pieces[at + 1]));
+  const labelCount = labels.filter(Boolean).length;
 
   return {
     describe,
-    isLabel,
+    isLabel: (at) => labels[at],
     hasStarted: () => label !== '',
 
     /** 山田 太郎 座長 */

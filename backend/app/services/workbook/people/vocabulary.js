@@ -63,7 +63,7 @@ export const isJapanese = (text) => /[\p{sc=Han}\p{sc=Hiragana}]/u.test(text);
 export const isKatakana = (text) => /\p{sc=Katakana}/u.test(text) && !isJapanese(text);
 
 /** Has both a family and a given name, by its look. */
-export const isWholeName = (text) => /\S[ .]\S/.test(text) || (isJapanese(text) && text.length >= 4);
+export const isWholeName = (text) => /\S[ .]+\S/.test(text) || (isJapanese(text) && text.length >= 4);
 
 /** A name without Dr., 先生, PhD or et al. */
 export function withoutTitles(text, even) {
@@ -71,8 +71,8 @@ export function withoutTitles(text, even) {
   let name = even.slice(start).replace(OTHERS_AFTER, '');
   for (let before; before !== name;) {
     before = name;
-    name = name.replace(TITLE_AFTER, '');
-    const shorter = name.replace(TITLE_AFTER_WHOLE_NAME, '');
+    name = name.replace(TITLE_AFTER, '').trimEnd();
+    const shorter = name.replace(TITLE_AFTER_WHOLE_NAME, '').trimEnd();
     // 山田 正氏 keeps its last character, and 山田 正 氏 does not.
     const cutsGivenName = name[shorter.length] !== ' ' && / \S$/.test(shorter);
     if (isWholeName(shorter) && !cutsGivenName) name = shorter;

@@ -2,8 +2,8 @@
 import { derivedId, spellingKey } from '../cells/text.js';
 import { Refusal } from '../report.js';
 import { toList, withoutList } from './affiliations.js';
-import { toText } from './cells.js';
 import { toLine } from './line.js';
+import { toListText } from './listText.js';
 import { toPieces } from './pieces.js';
 import { isLatin } from './sameness.js';
 import { surveyPieces } from './style.js';
@@ -15,9 +15,11 @@ const asReference = (character) => `&#${character.charCodeAt(0)};`;
 const escape = (text) => text.replace(/&(?=#?\w+;)/g, asReference);
 const braced = (text) => `{${escape(text).replace(/[{}｛｝]/g, asReference)}}`;
 
-function readLine(text, options) {
-  const { people, doubts } = toLine(toPieces(withoutList(toText(text))[0], true), { style: NO_STYLE, ...options });
-  return doubts.size === 0 && people.length === 1 && people[0].signs.length === 0 ? people[0] : {};
+/** The last person of a cell that has `count` and leaves no doubt. */
+function readLast(text, count, chairs) {
+  const pieces = toPieces(withoutList(toListText(text))[0], true);
+  const { people, doubts } = toLine(pieces, { style: NO_STYLE, chairs });
+  return doubts.size === 0 && people.length === count && people.at(-1).signs.length === 0 ? people.at(-1) : {};
 }
 
 /** Writes a text as it is where `readsBack` says so, and otherwise in braces. */
@@ -25,7 +27,7 @@ function plainOrBraced(readsBack) {
   const written = new Map();
   function isPlain(text) {
     try {
-      return !/^[#※]|[{}｛｝]/.test(text) && readsBack(text);
+      return !/^[#※○〇◯]|[{}｛｝]/.test(text) && readsBack(text);
     } catch (error) {
       if (error instanceof Refusal) return false;
       throw error;
@@ -34,15 +36,17 @@ function plainOrBraced(readsBack) {
   return (text) => written.get(text) ?? written.set(text, isPlain(text) ? text : braced(text)).get(text);
 }
 
-const nameReadsBack = (name) => !/[\d０-９]/.test(name) && readLine(name).name === name;
+const nameReadsBack = (name) =>
+  !/[\d０-９]/.test(name) && readLast(name, 1).name === name && readLast(`林; ${name} ()`, 2).name === name;
 
-const roleReadsBack = (role) => readLine(`${role}: 林`, { chairs: true }).role === role;
+const roleReadsBack = (role) =>
+  readLast(`${role}: 森`, 1, true).role === role && readLast(`座長: 林; ${role}: 森`, 2, true).role === role;
 
-const bracketReadsBack = (place) => String(readLine(`林 (${place})`, { chairs: true }).places) === place;
+const bracketReadsBack = (place) => String(readLast(`林 (${place})`, 1, true).places) === place;
 
 const itemReadsBack = (place) =>
   [place, `1) ${place}\n2) ${place}`].every((text, index) => {
-    const { names } = toList(toText(text), true);
+    const { names } = toList(toListText(text), true);
     return names.length === index + 1 && names.every((name) => name === place);
   });
 

@@ -1,0 +1,43 @@
+// Tidies the pieces of a cell before they are read as people.
+import { join } from './commas.js';
+import { isBare } from './pieces.js';
+import * as words from './vocabulary.js';
+
+/** The second half of a role in both languages: 症例提示/Case Presenter: 山田 太郎. */
+const isRoleInEnglish = (before, piece, next) =>
+  piece.gap === '/' &&
+  next?.gap === ':' &&
+  next.kind === 'name' &&
+  /^[^!-~ ]+$/.test(before?.even ?? '') &&
+  before.gap !== ':' &&
+  isBare(before) &&
+  /^[ -~]+$/.test(piece.even);
+
+/** Drops titles and "et al.", leaving their marks and brackets to the name before, and joins "Brigham and X Hospital". */
+export function withoutFillers(all) {
+  const pieces = [];
+  let inPlace = false;
+  for (const [at, piece] of all.entries()) {
+    const last = pieces.at(-1);
+    inPlace = piece.kind === 'place' || (inPlace && piece.gap === ',' && !piece.whole);
+    if (piece.kind === 'title' && last?.kind === 'name') {
+      const isInitials = !last.whole && piece.gap === ',' && /^[A-Z]\.? ?[A-Z]\.?$/.test(piece.even) && !last.titled;
+      const isGivenName =
+        last.gap === ',' && /^\p{Lu}\p{Ll}+$/u.test(pieces.at(-2)?.even ?? '') && !pieces.at(-2).titled;
+      if (inPlace || (isInitials && !isGivenName && !words.isJapanese(last.even))) {
+        pieces.push({ ...piece, kind: 'name' });
+      } else {
+        last.titled = true;
+        last.labels.push(...piece.labels);
+        last.notes.push(...piece.notes);
+      }
+    } else if (piece.kind === 'place' && piece.gap === '&' && pieces.length > 1 && !last.whole && isBare(last)) {
+      pieces.push(join(pieces.pop(), piece));
+    } else if (isRoleInEnglish(last, piece, all[at + 1])) {
+      pieces.push({ ...join(pieces.pop(), piece), kind: 'role' });
+    } else if (piece.kind !== 'title' && piece.kind !== 'nobody') {
+      pieces.push(piece);
+    }
+  }
+  return pieces;
+}
