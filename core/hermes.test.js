@@ -3,8 +3,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import fc from 'fast-check';
+import { bruteForceSearch } from './testing/bruteForceSearch.js';
 import probe from './testing/engineProbe.js';
 import { bundleForHermes, compileForHermes, hermesRunsHere } from './testing/hermes.js';
+import { congress, queries } from './testing/searchArbitraries.js';
 import { at, buildPerson, buildSession, buildSnapshot, buildTalk } from './testing/snapshots.js';
 import { EQUIVALENTS } from './text/foldTables.js';
 import { MINUTE, writeTime } from './time/clock.js';
@@ -42,6 +44,7 @@ const input = {
   }),
   abstracts: fc.sample(phrase(60), 60).map((bodyJa, n) => ({ talkId: `t${n}`, bodyJa, bodyEn: '' })),
   queries: ['り', 'リハビリ', 'ct 頚部', 'vo2', 'muller', '吉', 'がん 高橋', 't7', '(', ' '],
+  congresses: fc.sample(fc.tuple(congress, queries), 25).map(([one, typed]) => ({ ...one, typed })),
   instants: Array.from({ length: 60 }, (_, n) => instant(n * 9 - 20)),
   // Latin, Greek, kana, enclosed and squared signs, full and half width, and every variant.
   characters: [
@@ -73,8 +76,15 @@ const title = runsHere
     onNode = JSON.parse(JSON.stringify(probe(input)));
   });
 
-  test.each(['folding', 'search', 'names', 'time', 'layout'])('%s', (part) => {
+  test.each(['folding', 'search', 'generated', 'names', 'time', 'layout'])('%s', (part) => {
     expect(onNode[part].length).toBeGreaterThan(1);
     expect(onHermes[part]).toEqual(onNode[part]);
+  });
+
+  test('search finds what a brute-force search finds', () => {
+    const expected = input.congresses.map(({ typed, snapshot, ...sources }) =>
+      typed.map(bruteForceSearch(snapshot, sources)),
+    );
+    expect(onHermes.generated.map((results) => results.map(({ found }) => [...found].sort()))).toEqual(expected);
   });
 });

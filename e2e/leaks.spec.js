@@ -1,7 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { fold } from '@congress/core/text/fold.js';
+import { loosen } from '@congress/core/text/loose.js';
 import { SAMPLE_PASSWORD } from '../backend/database/seeders/sample/index.js';
 import { findTexts } from '../backend/tests/support/leaks.js';
 import { lockAgain, MARKS, PASSWORD, storedText, test, unlock } from './support/abstracts.js';
@@ -10,7 +10,7 @@ import { expect, waitUntilReadyOffline } from './support/test.js';
 test.use({ serviceWorkers: 'allow' });
 
 // The search index holds folded text.
-const FOLDED = fold(MARKS[0]);
+const FOLDED = loosen(MARKS[0]).text;
 const SECRETS = [PASSWORD, ...MARKS, FOLDED];
 
 test('a marked abstract and password reach only an unlocked browser, and leave with Lock again', async ({

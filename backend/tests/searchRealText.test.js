@@ -2,7 +2,9 @@
 import { readFileSync } from 'node:fs';
 import { nameGroups } from '@congress/core/people/nameIndex.js';
 import { openProgram } from '@congress/core/program/lookups.js';
-import { bruteForceSearch, naiveFold } from '@congress/core/testing/bruteForceSearch.js';
+import { bruteForceSearch } from '@congress/core/testing/bruteForceSearch.js';
+import { naiveFold, naiveLetters } from '@congress/core/testing/naiveText.js';
+import { nameForms } from '@congress/core/testing/nameForms.js';
 import { searchable } from '@congress/core/testing/searchable.js';
 import { sharedData } from '@congress/core/testing/sharedData.js';
 import { buildSnapshot, buildTalk } from '@congress/core/testing/snapshots.js';
@@ -25,8 +27,9 @@ function expectExactSearch(snapshot, abstracts, texts) {
       const query = typed.map((word) => word.join('')).join(' ');
       expect(find(query).sort()).toEqual(expected(query));
 
-      for (const word of queryWords(query)) {
-        const marked = matchRanges(text, [word]).map((range) => naiveFold(text.slice(...range)));
+      for (const typedWord of queryWords(query).filter(({ spellings }) => spellings.length === 1)) {
+        const word = typedWord.spellings[0].text;
+        const marked = matchRanges(text, [typedWord]).map((range) => naiveLetters(text.slice(...range)).bare);
         expect(marked.length).toBeGreaterThan(0);
         // Neighbouring matches join, and a match may end inside a ligature or a sign such as ℃.
         for (const one of marked) expect(one.split(word).join('').length).toBeLessThan(Math.max(3, word.length));
@@ -36,7 +39,34 @@ function expectExactSearch(snapshot, abstracts, texts) {
   );
 }
 
-(MEETING ? test : test.skip)('a real meeting: search agrees with brute force, and nobody is left out', async () => {
+/** The forms of a name for which the first person or talk is not theirs, nor that of someone with the same form. */
+function misdirectedNames(snapshot, abstracts, step) {
+  const { ask } = searchable(snapshot, { abstracts });
+  const { talk } = openProgram(snapshot);
+  const authorIds = new Set(snapshot.talks.flatMap((one) => one.authorIds));
+  const forms = snapshot.people.flatMap((person) => nameForms(person).map((form) => ({ id: person.id, form })));
+  const owners = new Map();
+  for (const { id, form } of forms) owners.set(naiveFold(form), [...(owners.get(naiveFold(form)) ?? []), id]);
+  return forms.filter(({ id, form }, n) => {
+    if (n % step !== 0) return false;
+    const { groups } = ask(form);
+    const first = (type) => groups.find((group) => group.type === type)?.ids(1)[0];
+    const isTheirs = (other) => owners.get(naiveFold(form)).includes(other);
+    return !isTheirs(first('person')) || (authorIds.has(id) && !talk(first('talk'))?.authorIds.some(isTheirs));
+  });
+}
+
+// Each person has dozens of forms. NAME_STEP=1 tries them all.
+const NAME_STEP = Number(process.env.NAME_STEP ?? 17);
+
+test('the sample: any form of a name gives that person and their talk first', () => {
+  const snapshot = JSON.parse(
+    readFileSync(new URL('../../mobile/assets/program/snapshot.json', import.meta.url), 'utf8'),
+  );
+  expect(misdirectedNames(snapshot, undefined, NAME_STEP)).toEqual([]);
+});
+
+(MEETING ? test : test.skip)('a real meeting: search agrees with brute force, and finds everyone', async () => {
   const { content, abstracts } = await readWorkbook(MEETING);
   const texts = [
     ...abstracts.map((abstract) => abstract.bodyJa),
@@ -44,6 +74,7 @@ function expectExactSearch(snapshot, abstracts, texts) {
     ...content.people.map((person) => person.nameJa),
   ];
   expectExactSearch(content, abstracts, texts);
+  expect(misdirectedNames(content, abstracts, NAME_STEP)).toEqual([]);
   for (const language of ['ja', 'en']) {
     const listed = nameGroups(openProgram(content), language).flatMap((group) => group.people);
     expect(new Set(listed)).toEqual(new Set(content.people));

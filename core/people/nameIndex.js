@@ -1,5 +1,7 @@
 import { perProgram } from '../program/lookups.js';
-import { familyNameFirst, KANA_ROWS, kanaRowOf, sortKey } from './sortKeys.js';
+import { familyNameFirst } from './nameParts.js';
+import { readingOf } from './romaji.js';
+import { KANA_ROWS, kanaRowOf, sortKey } from './sortKeys.js';
 
 /** In Japanese, the group of names in Latin letters. */
 export const LATIN = 'latin';
@@ -9,8 +11,8 @@ export const OTHER = 'other';
 const LETTERS = Array.from('ABCDEFGHIJKLMNOPQRSTUVWXYZ');
 const JAPANESE = /[\u3040-\u30ff\u3400-\u9fff]/;
 
-function byReading(person) {
-  const key = sortKey(person.nameKana || person.nameJa);
+function byReading(reading) {
+  const key = sortKey(reading);
   const group = kanaRowOf(key);
   return group && { group, key };
 }
@@ -21,12 +23,21 @@ function bySpelling(name, group) {
   return /^[a-z]/.test(key) ? { group: group ?? key[0].toUpperCase(), key } : undefined;
 }
 
+/** A name in Japanese script that has no reading is read from its English form. */
+const byRomaji = ({ nameJa, nameEn }) =>
+  nameEn && JAPANESE.test(nameJa) ? byReading(readingOf(familyNameFirst(nameEn))) : undefined;
+
 const unplaced = (person) => ({ group: OTHER, key: sortKey(person.nameJa || person.nameEn) });
 
 const ORDERS = {
   ja: {
     groups: [...KANA_ROWS, LATIN, OTHER],
-    place: (person) => byReading(person) ?? bySpelling(person.nameJa || person.nameEn, LATIN) ?? unplaced(person),
+    place: (person) =>
+      byReading(person.nameKana || person.nameJa) ??
+      byRomaji(person) ??
+      bySpelling(person.nameJa, LATIN) ??
+      bySpelling(person.nameEn, LATIN) ??
+      unplaced(person),
   },
   en: {
     groups: [...LETTERS, OTHER],

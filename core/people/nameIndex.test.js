@@ -43,6 +43,42 @@ test('English goes by family name, however it is written, then names with no Eng
   ]);
 });
 
+test.each([
+  ['Robert Finch Jr.', 'F'],
+  ['Robert Finch, Jr.', 'F'],
+  ['Henry Cole III', 'C'],
+  ['JM Ortega', 'O'],
+  ['A.J. Ortega', 'O'],
+  ['Ortega JM', 'O'],
+  ['Paul Webb, MD', 'W'],
+  ['Dr. Paul Webb MD, PhD', 'W'],
+  ['Webb, Paul, M.D.', 'W'],
+  ['LI Wei', 'L'],
+  ['Minh Do', 'D'],
+])('%s is under %s', (name, letter) => {
+  expect(indexOf([[name]], 'en')).toEqual([[letter, name]]);
+});
+
+test('a Japanese name with no reading is ordered by its romaji', () => {
+  const names = [
+    ['山田 太郎', '', 'Taro Yamada'],
+    ['山本 一', 'やまもと はじめ'],
+    ['矢野 二', 'やの じ'],
+    ['千葉 三', '', 'TIBA San'],
+    ['本間 四', '', 'Homma, Yon'],
+    ['大野 五', '', 'Go Ōno'],
+    ['王 偉', '', 'Wei Wang'],
+    ['李 娜', '', 'Na Li'],
+  ];
+  expect(indexOf(names, 'ja')).toEqual([
+    ['あ', '大野 五'],
+    ['た', '千葉 三'],
+    ['は', '本間 四'],
+    ['や', '矢野 二', '山田 太郎', '山本 一'],
+    ['latin', '李 娜', '王 偉'],
+  ]);
+});
+
 test('readings are in dictionary order: family name first, marks last, a long mark as its vowel', () => {
   const ordered = [
     'かあた あ',

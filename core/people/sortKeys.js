@@ -49,17 +49,3 @@ export function sortKey(name) {
     .filter(Boolean);
   return words.map((word) => `${unmarked(word)}\t${word}`).join('\t');
 }
-
-const isCapitals = (word) => /[A-Z]{2}/.test(word) && word === word.toUpperCase();
-
-/**
- * A name in Latin letters with its family name first. That is the part before a comma, or else the word in capitals
- * (YAMADA Taro), or else the last word.
- */
-export function familyNameFirst(name) {
-  if (name.includes(',')) return name;
-  const words = name.trim().split(/\s+/);
-  const capitals = words.filter(isCapitals);
-  const family = capitals.length === 1 ? words.indexOf(capitals[0]) : words.length - 1;
-  return [words[family], ...words.filter((_, place) => place !== family)].join(' ');
-}

@@ -1,5 +1,6 @@
-// What is searched in each type of record. `titles` outrank `details`, and the first title can match exactly.
-import { affiliationsOfPerson } from '../people/affiliations.js';
+// What is searched in each type of record. `titles` outrank `details`. A record is also found through any form of the
+// name of one of its `personIds`, and comes first when the query is its `code`.
+import { affiliationNamed, affiliationsOfPerson } from '../people/affiliations.js';
 import { plainText } from '../text/markup.js';
 
 const namesOf = (record) => [record.nameJa, record.nameEn];
@@ -10,29 +11,37 @@ export const personNames = (person) => [person.nameJa, person.nameKana, person.n
 
 const peopleNames = (program, ids) => ids.flatMap((id) => personNames(program.person(id)));
 const spellingsOf = (affiliation) => [affiliation.nameJa, ...affiliation.spellingsEn];
+const withEnglish = (program, name) => [name, ...(affiliationNamed(program, name)?.spellingsEn ?? [])];
 const named = (record) => ({ titles: namesOf(record) });
 
 export const FIELDS = {
   session: (session, program) => ({
+    personIds: session.chairIds,
     titles: titlesOf(session),
     details: [
       ...peopleNames(program, session.chairIds),
-      ...session.chairDetails.map((chair) => chair.affiliation),
+      ...session.chairDetails.flatMap((chair) => withEnglish(program, chair.affiliation)),
       plainText(session.noteJa),
       plainText(session.noteEn),
       ...namesOf(program.category(session.categoryId)),
       ...session.roomIds.flatMap((id) => namesOf(program.room(id))),
     ],
   }),
-  talk: (talk, program) => ({
-    titles: [talk.number, ...titlesOf(talk)],
-    details: [
-      ...peopleNames(program, [...new Set([...talk.authorIds, ...talk.speakerIds])]),
-      ...talk.affiliations,
-      ...talk.affiliationsEn,
-    ],
-  }),
+  talk(talk, program) {
+    const personIds = [...new Set([...talk.authorIds, ...talk.speakerIds])];
+    return {
+      code: talk.number,
+      personIds,
+      titles: [talk.number, ...titlesOf(talk)],
+      details: [
+        ...peopleNames(program, personIds),
+        ...talk.affiliationsEn,
+        ...talk.affiliations.flatMap((name) => withEnglish(program, name)),
+      ],
+    };
+  },
   person: (person, program) => ({
+    personIds: [person.id],
     titles: personNames(person),
     details: affiliationsOfPerson(program, person.id).flatMap(spellingsOf),
   }),

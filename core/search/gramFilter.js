@@ -1,14 +1,12 @@
 // A table of bits, with a column for each text and rows for grams: characters, and pairs of neighbouring characters.
 // A word can only occur in the texts whose bit is set in the rows of all its grams, so most texts need not be read.
 //
-// Most grams share rows, by hash. The commonest have three rows to themselves, for "in the text", "in a title" and
-// "begins a title". That keeps the shared rows sparse, and answers the words with most results without any reading.
-// Texts with no titles, such as abstracts, need only the first row, so three times as many grams get one.
+// Most grams share rows, by hash. The commonest have rows to themselves, which also hold all that reading would tell
+// of the gram as a word. That keeps the shared rows sparse, and answers the words with most results without any reading.
+import { fit, NO_MATCH, spellingOf, WHOLE } from '../text/spelling.js';
 import { BLOCK, NONE } from './masks.js';
-import { countOf, textAt, titleEndAt } from './records.js';
+import { BREAK, countOf, firstMarkAt, textAt, titleEndAt } from './records.js';
 
-/** Ends each field of a text. Folding removes it from text and query alike, so no match can cross it. */
-export const BREAK = '\n';
 const BREAK_UNIT = BREAK.charCodeAt(0);
 
 const MIN_SHARED_ROWS = 512;
@@ -16,12 +14,16 @@ const SHARED_ROWS_PER_CHARACTER = 6;
 // More rows than this rule out next to nothing more.
 const ROWS_PER_WORD = 6;
 
-const MAX_COMMON_ROWS = 1200;
+// The rows of a common gram. Texts with no titles, such as abstracts, need only three, so more grams get them.
+const ROW = { occurs: 0, anywhere: 1, whole: 2, inTitle: 3, wholeInTitle: 4, leading: 5 };
+const rowsPerCommon = (hasTitles) => (hasTitles ? 6 : 3);
+const MAX_COMMON_ROWS = 2400;
 const SAMPLE_SIZE = 100;
 const MIN_SHARE = 0.08;
 
 // A gram as a number. A single character is paired with 0.
 const gramOf = (first, second) => first * 0x10000 + second;
+const textOfGram = (gram) => String.fromCharCode(...[gram >>> 16, gram & 0xffff].filter(Boolean));
 
 // Fibonacci hashing, which spreads runs of neighbouring characters evenly.
 const sharedRow = (gram, rows) => (((gram * 0.6180339887498949) % 1) * rows) | 0;
@@ -44,8 +46,6 @@ function* commonGrams(records, limit) {
     .map(([gram]) => (gram.length === 1 ? gram.charCodeAt(0) : gramOf(gram.charCodeAt(0), gram.charCodeAt(1))));
 }
 
-const rowsPerCommon = (hasTitles) => (hasTitles ? 3 : 1);
-
 /** A filter from its `bits`: `shared` rows and then those of the common `grams`, each row `blocks` long. */
 export function openFilter({ blocks, shared, hasTitles, grams }, bits) {
   const step = rowsPerCommon(hasTitles);
@@ -66,18 +66,27 @@ export function* buildFilter(records) {
   const rows = shared + rowsPerCommon(hasTitles) * grams.length;
   const filter = openFilter({ blocks, shared, hasTitles, grams }, new Int32Array(rows * blocks));
   const { common, bits } = filter;
+  const spellings = new Map(grams.map((gram) => [gram, spellingOf(textOfGram(gram))]));
 
   for (let place = 0; place < count; place += 1) {
     const text = textAt(records, place);
     const titleEnd = titleEndAt(records, place);
+    const firstMark = firstMarkAt(records, place);
     const block = Math.floor(place / BLOCK);
     const bit = 1 << (place % BLOCK);
     const set = (gram, at) => {
       const row = common.get(gram);
-      bits[(row ?? sharedRow(gram, shared)) * blocks + block] |= bit;
-      if (row === undefined || at >= titleEnd) return;
-      bits[(row + 1) * blocks + block] |= bit;
-      if (at === 0 || text[at - 1] === BREAK) bits[(row + 2) * blocks + block] |= bit;
+      const cell = (row ?? sharedRow(gram, shared)) * blocks + block;
+      bits[cell] |= bit;
+      if (row === undefined || (at >= titleEnd && bits[cell + ROW.whole * blocks] & bit)) return;
+      const grade = fit(spellings.get(gram), text, at, records.marks, firstMark);
+      if (grade === NO_MATCH) return;
+      bits[cell + ROW.anywhere * blocks] |= bit;
+      if (grade === WHOLE) bits[cell + ROW.whole * blocks] |= bit;
+      if (at >= titleEnd) return;
+      bits[cell + ROW.inTitle * blocks] |= bit;
+      if (grade === WHOLE) bits[cell + ROW.wholeInTitle * blocks] |= bit;
+      if (at === 0 || text[at - 1] === BREAK) bits[cell + ROW.leading * blocks] |= bit;
     };
     for (let i = 0, previous = BREAK_UNIT; i < text.length; i += 1) {
       const unit = text.charCodeAt(i);
@@ -113,24 +122,25 @@ function intersect({ blocks, bits }, rows, within) {
   return masks ?? NONE;
 }
 
-/** A `word` with its first `grams`, pairs before characters. It serves every filter. */
-export function termOf(word) {
+/** A `spelling` with its first `grams`, pairs before characters. It serves every filter. */
+export function probeOf(spelling) {
+  const { text } = spelling;
   const grams = [];
-  for (let i = 0; i < word.length && i < ROWS_PER_WORD; i += 1) {
-    grams.push(word.charCodeAt(i));
-    if (i > 0) grams.unshift(gramOf(word.charCodeAt(i - 1), word.charCodeAt(i)));
+  for (let i = 0; i < text.length && i < ROWS_PER_WORD; i += 1) {
+    grams.push(text.charCodeAt(i));
+    if (i > 0) grams.unshift(gramOf(text.charCodeAt(i - 1), text.charCodeAt(i)));
   }
-  return { word, grams };
+  return { spelling, grams, isGram: text.length <= 2 && spelling.isBare };
 }
 
-export const isCommon = (filter, { word, grams }) => word.length <= 2 && filter.common.has(grams[0]);
+export const isCommon = (filter, { isGram, grams }) => isGram && filter.common.has(grams[0]);
 
-/** The texts that may hold the term's word; for a common gram, exactly those that do. */
-export function candidates(filter, term, within) {
+/** The texts that may hold the probe's spelling; for a common gram, exactly those that do. */
+export function candidates(filter, probe, within) {
   const { blocks, shared, common } = filter;
-  const { grams } = term;
+  const { grams } = probe;
   if (blocks === 0) return NONE;
-  if (isCommon(filter, term)) return intersect(filter, [common.get(grams[0])], within);
+  if (isCommon(filter, probe)) return intersect(filter, [common.get(grams[0]) + ROW.anywhere], within);
   const rare = [];
   const frequent = [];
   for (let i = 0; i < grams.length && rare.length < ROWS_PER_WORD; i += 1) {
@@ -142,9 +152,14 @@ export function candidates(filter, term, within) {
   return intersect(filter, rare.concat(frequent), within);
 }
 
-/** Of the texts that hold a common gram `anywhere`, those that have it `inTitle`, and `leading` a title. */
-export function placesOfCommon(filter, { grams }, anywhere) {
-  const row = filter.common.get(grams[0]);
-  const inTitle = filter.hasTitles ? intersect(filter, [row + 1], anywhere) : NONE;
-  return { anywhere, inTitle, leading: intersect(filter, [row + 2], inTitle) };
+/** What `readCandidates` would give for a common gram, except that only `anywhere` keeps to the candidates. */
+export function placesOfCommon({ blocks, bits, common, hasTitles }, { spelling, grams }, anywhere) {
+  const first = common.get(grams[0]);
+  const row = (n) =>
+    new Int32Array(bits.buffer, bits.byteOffset + (first + n) * blocks * bits.BYTES_PER_ELEMENT, blocks);
+  const whole = spelling.canBePiece ? row(ROW.whole) : anywhere;
+  if (!hasTitles) return { anywhere, whole, inTitle: NONE, wholeInTitle: NONE, leading: NONE };
+  const inTitle = row(ROW.inTitle);
+  const wholeInTitle = spelling.canBePiece ? row(ROW.wholeInTitle) : inTitle;
+  return { anywhere, whole, inTitle, wholeInTitle, leading: row(ROW.leading) };
 }

@@ -36,6 +36,23 @@ export function either(masks, others) {
   return result;
 }
 
+export function without(masks, others) {
+  if (masks === NONE || others === NONE) return masks;
+  let result = NONE;
+  for (let block = 0, blocks = masks.length; block < blocks; block += 1) {
+    const mask = masks[block] & ~others[block];
+    if (mask !== 0) result = withBlock(result, blocks, block, mask);
+  }
+  return result;
+}
+
+/** For filling a set that starts as NONE. Gives the set, with the record at `place` in it. */
+export function withPlace(masks, blocks, place) {
+  const result = masks === NONE ? new Int32Array(blocks) : masks;
+  result[place >> 5] |= 1 << (place & 31);
+  return result;
+}
+
 export function sizeOf(masks) {
   let size = 0;
   for (let block = masks.length - 1; block >= 0; block -= 1) {
@@ -51,10 +68,10 @@ export function sizeOf(masks) {
   return size;
 }
 
-/** Calls `visit` with each place in the set, in order, until it returns true. Tells whether it did. */
-export function somePlace(masks, visit) {
+export function placesOf(masks) {
+  const places = [];
   for (let block = 0, blocks = masks.length; block < blocks; block += 1) {
-    for (let left = masks[block]; left !== 0; left &= left - 1) if (visit(lowestPlace(block, left))) return true;
+    for (let left = masks[block]; left !== 0; left &= left - 1) places.push(lowestPlace(block, left));
   }
-  return false;
+  return places;
 }

@@ -1,98 +1,115 @@
-import { BREAK, candidates, isCommon, placesOfCommon } from './gramFilter.js';
-import { both, either, lowestPlace, NONE, sizeOf, somePlace, withBlock } from './masks.js';
-import { beginsWith, idAt, PARTS } from './records.js';
+// Which records of one segment hold every word of a query, and what speaks for each of them.
+import { recordsCoded } from './codes.js';
+import { candidates } from './gramFilter.js';
+import { recordsOf } from './links.js';
+import { both, either, NONE } from './masks.js';
+import { NOWHERE, readCandidates } from './reading.js';
 
-/**
- * Reads the candidates, for those that hold the word `anywhere`, `inTitle`, and `leading` one of their titles. Those in
- * `known` may be left out. This is the hot loop, so it reads `bounds` itself: on Hermes every call counts.
- */
-function confirm(segment, term, possible, known = NONE) {
-  if (isCommon(segment.filter, term)) return placesOfCommon(segment.filter, term, possible);
+/** The records that may hold one of the probes, with the candidates of each probe in the segment and in its bodies. */
+function sift({ segment, bodies }, probes, within) {
+  const sifted = { possible: NONE, each: [] };
+  for (let n = 0; n < probes.length; n += 1) {
+    const own = candidates(segment.filter, probes[n], within);
+    const body = bodies ? candidates(bodies.filter, probes[n], within) : NONE;
+    if (own === NONE && body === NONE) continue;
+    sifted.each.push({ probe: probes[n], own, body });
+    sifted.possible = either(sifted.possible, either(own, body));
+  }
+  return sifted;
+}
 
-  const { text: whole, bounds } = segment;
-  const { word } = term;
-  const afterBreak = BREAK + word;
-  const found = { anywhere: NONE, inTitle: NONE, leading: NONE };
-  for (let block = 0, blocks = possible.length; block < blocks; block += 1) {
-    if (possible[block] === 0) continue;
-    let anywhere = 0;
-    let inTitle = 0;
-    let leading = 0;
-    for (let left = known === NONE ? possible[block] : possible[block] & ~known[block]; left !== 0; left &= left - 1) {
-      const part = PARTS * lowestPlace(block, left);
-      const start = bounds[part];
-      const text = whole.slice(start, bounds[part + 2]);
-      const at = text.indexOf(word);
-      if (at === -1) continue;
-      const bit = left & -left;
-      anywhere |= bit;
-      const titleEnd = bounds[part + 1] - start;
-      if (at >= titleEnd) continue;
-      inTitle |= bit;
-      const before = at === 0 ? 0 : text.indexOf(afterBreak, at - 1);
-      if (before !== -1 && before + 1 < titleEnd) leading |= bit;
-    }
-    if (anywhere !== 0) found.anywhere = withBlock(found.anywhere, blocks, block, anywhere);
-    if (inTitle !== 0) found.inTitle = withBlock(found.inTitle, blocks, block, inTitle);
-    if (leading !== 0) found.leading = withBlock(found.leading, blocks, block, leading);
+const NOT_FOUND = { ...NOWHERE, outsideBody: NONE };
+
+/** The sets of `readCandidates` for any of the sifted probes, and the records that have one `outsideBody`. */
+function read({ segment, bodies }, { each }, within) {
+  let found = NOT_FOUND;
+  for (let n = 0; n < each.length; n += 1) {
+    const { probe, own, body } = each[n];
+    const inOwn = readCandidates(segment, probe, both(within, own));
+    const inBody = readCandidates(bodies, probe, both(within, body), inOwn.whole);
+    const anywhere = either(found.anywhere, either(inOwn.anywhere, inBody.anywhere));
+    const isAllWhole = found.whole === found.anywhere && !probe.spelling.canBePiece;
+    found = {
+      anywhere,
+      whole: isAllWhole ? anywhere : either(found.whole, either(inOwn.whole, inBody.whole)),
+      inTitle: either(found.inTitle, inOwn.inTitle),
+      wholeInTitle: either(found.wholeInTitle, inOwn.wholeInTitle),
+      leading: either(found.leading, inOwn.leading),
+      outsideBody: either(found.outsideBody, inOwn.anywhere),
+    };
   }
   return found;
 }
 
-/** Nested sets, from the best matches to all of them, or undefined if no record holds every word. */
-function rankRecords(segment, bodies, terms) {
-  // The filters go first for every word, so that a rare word spares reading for a frequent one.
-  let all;
-  const possible = [];
-  for (let n = 0; n < terms.length; n += 1) {
-    const own = candidates(segment.filter, terms[n], all);
-    const body = bodies ? candidates(bodies.filter, terms[n], all) : NONE;
-    all = either(own, body);
-    if (all === NONE) return undefined;
-    possible.push({ own, body });
-  }
+const lookFor = (source, probes, within) =>
+  probes.length > 0 ? read(source, sift(source, probes, within)) : NOT_FOUND;
 
-  let leading, inTitle, withoutBodies;
-  for (let n = 0; n < terms.length; n += 1) {
-    // A lone word's candidates have nothing to be narrowed by.
-    const left = terms.length > 1 ? all : undefined;
-    const found = confirm(segment, terms[n], both(left, possible[n].own));
-    const inBody = bodies ? confirm(bodies, terms[n], both(left, possible[n].body), found.anywhere).anywhere : NONE;
-    all = either(found.anywhere, inBody);
-    if (all === NONE) return undefined;
-    withoutBodies = bodies ? both(withoutBodies, found.anywhere) : all;
-    inTitle = both(inTitle, found.inTitle);
-    leading = leading ? both(leading, inTitle) : found.leading;
-  }
-  return { leading, inTitle, withoutBodies, all };
+/** What one word found, from its `literal` spellings, its `equivalent` ones, and the keys of people and codes. */
+function meritsOfWord({ isPeople }, { literal, equivalent, called, begun, coded }) {
+  const keyed = either(called, coded);
+  const direct = either(literal.anywhere, either(keyed, begun));
+  const isAllWhole = literal.whole === literal.anywhere && begun === NONE;
+  const wholeInTitle = either(literal.wholeInTitle, isPeople ? called : coded);
+  const inTitle = literal.inTitle === literal.wholeInTitle ? wholeInTitle : either(literal.inTitle, wholeInTitle);
+  return {
+    any: either(direct, equivalent.anywhere),
+    direct,
+    whole: isAllWhole ? direct : either(literal.whole, keyed),
+    wholeInTitle,
+    called,
+    literal: literal.anywhere,
+    leading: literal.leading,
+    inTitle: either(inTitle, isPeople ? begun : NONE),
+    outsideBody: either(literal.outsideBody, either(keyed, begun)),
+    equivalentInTitle: equivalent.inTitle,
+  };
 }
 
 /**
- * The records of a segment that hold every word of `terms`, which are from `termOf`, or undefined if there are none.
- * `bodies`, if given, is a segment of more text for the same records in the same order. `exact`, if given, is a folded
- * first title that outranks the rest.
+ * Matches a `plan` of query.js in a `source`: a `segment`, whether it `isPeople`, and optionally its `bodies`, a segment
+ * of more text for the same records in the same order. `within`, if given, is the set to keep to.
  *
- * Gives their `count`, whether one `isExact`, whether one has every word `inTitle`, and `ids(limit)`, the best first.
+ * Gives undefined if nothing matches. Else `all` is the set of matches and `merits` has, by name, lists of sets: a
+ * record has a merit if it is in every set of the list.
  */
-export function matchRecords(segment, terms, { bodies, exact }) {
-  const ranks = rankRecords(segment, bodies, terms);
-  if (!ranks) return undefined;
-  const { leading, inTitle, withoutBodies, all } = ranks;
+export function matchRecords(source, plan, within) {
+  const { segment } = source;
+  const exact = recordsCoded(segment, plan.codeKeys, true);
 
-  const exactPlaces = [];
-  if (exact) {
-    somePlace(leading, (place) => {
-      if (beginsWith(segment, place, exact + BREAK)) exactPlaces.push(place);
-    });
+  // The filters go first for every word, so that a rare word spares reading for a frequent one.
+  let all = within;
+  const sifted = [];
+  for (const word of plan.words) {
+    const literal = sift(source, word.probes, all);
+    const equivalent = sift(source, word.equivalentProbes, all);
+    const called = recordsOf(segment, word.whole);
+    const begun = recordsOf(segment, word.begun);
+    const coded = either(exact, recordsCoded(segment, word.codeKeys, false));
+    const keyed = both(all, either(either(called, begun), coded));
+    all = either(either(literal.possible, equivalent.possible), keyed);
+    if (all === NONE) return undefined;
+    sifted.push({ literal, equivalent, called, begun, coded });
   }
-  const count = sizeOf(all);
 
-  function ids(limit = count) {
-    const wanted = Math.min(limit, count);
-    // Each rank holds those before it, and a Set keeps a record where it first came.
-    const places = new Set(exactPlaces);
-    [leading, inTitle, withoutBodies, all].some((set) => somePlace(set, (place) => places.add(place).size >= wanted));
-    return [...places].slice(0, wanted).map((place) => idAt(segment, place));
+  const words = [];
+  for (const word of sifted) {
+    // A lone word's candidates have nothing more to be narrowed by.
+    const left = sifted.length > 1 ? all : undefined;
+    const literal = read(source, word.literal, left);
+    const merits = meritsOfWord(source, { ...word, literal, equivalent: read(source, word.equivalent, left) });
+    all = both(left ?? within, merits.any);
+    if (all === NONE) return undefined;
+    words.push(merits);
   }
-  return { count, isExact: exactPlaces.length > 0, inTitle: inTitle !== NONE, ids };
+
+  const merits = { exact: [exact] };
+  for (const name in words[0]) merits[name] = words.map((word) => word[name]);
+  const phrase = lookFor(source, plan.phraseProbes, all);
+  merits.phrase = [phrase.anywhere];
+  merits.phraseInTitle = [phrase.inTitle];
+  const asTyped =
+    plan.strictProbes.length > 0 ? plan.strictProbes.map((probe) => lookFor(source, [probe], all)) : [NOT_FOUND];
+  merits.asTyped = asTyped.map((found) => found.anywhere);
+  merits.asTypedInTitle = asTyped.map((found) => found.inTitle);
+  return { all, merits };
 }

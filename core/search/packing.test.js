@@ -12,7 +12,7 @@ const { text, bytes } = packIndex(index);
 const contentsOf = (segments) =>
   Object.entries(segments).map(([name, segment]) => ({
     name,
-    filter: segment.filter,
+    arrays: [segment.filter.bits, segment.filter.common, segment.marks, segment.links, segment.names?.values],
     records: Array.from({ length: countOf(segment) }, (_, place) =>
       [idAt, textAt, titleEndAt].map((read) => read(segment, place)),
     ),

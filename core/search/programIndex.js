@@ -3,16 +3,18 @@
 import { affiliationsOf } from '../people/affiliations.js';
 import { nameGroups } from '../people/nameIndex.js';
 import { FIELDS } from './fields.js';
+import { buildNames } from './names.js';
 import { buildSegment } from './segment.js';
 
 /** Part of a stored index's key. Raise it with any change to folding, to the fields or to a segment's shape. */
-export const INDEX_FORMAT = 2;
+export const INDEX_FORMAT = 3;
 
 const NO_ABSTRACT = { bodyJa: '', bodyEn: '' };
 
 const talksInOrder = (program) => program.sessions.flatMap((session) => session.talkIds.map(program.talk));
 
-const RECORDS = {
+/** The records of each segment, in its order. */
+export const RECORDS = {
   session: (program) => program.sessions,
   talk: talksInOrder,
   person: (program) => nameGroups(program, 'ja').flatMap((group) => group.people),
@@ -22,12 +24,15 @@ const RECORDS = {
   guide: (program) => program.guidePages,
 };
 
-/** It has a segment for each type of record in the program. */
+/** It has a segment for each type of record in the program. That of people also has the table of their `names`. */
 export function* indexProgram(program) {
+  const people = RECORDS.person(program);
+  const personPlaces = new Map(people.map((person, place) => [person.id, place]));
   const index = {};
   for (const [type, recordsOf] of Object.entries(RECORDS)) {
-    index[type] = yield* buildSegment(recordsOf(program), (record) => FIELDS[type](record, program));
+    index[type] = yield* buildSegment(recordsOf(program), (record) => FIELDS[type](record, program), personPlaces);
   }
+  index.person.names = yield* buildNames(people);
   return index;
 }
 

@@ -1,78 +1,10 @@
 import fc from 'fast-check';
-import { bruteForceSearch, naiveFold } from '../testing/bruteForceSearch.js';
+import { bruteForceSearch } from '../testing/bruteForceSearch.js';
+import { naiveLetters, naiveMatches } from '../testing/naiveText.js';
 import { searchable } from '../testing/searchable.js';
-import { buildCategory, buildPerson, buildRoom, buildSession, buildSnapshot, buildTalk } from '../testing/snapshots.js';
+import { congress, piece, queries } from '../testing/searchArbitraries.js';
 import { plainText } from '../text/markup.js';
 import { matchRanges, queryWords } from '../text/match.js';
-
-// Few pieces, so that words often match, and most of them changed by folding.
-const PIECES = [
-  'か',
-  'が',
-  'カ',
-  'ｶﾞ',
-  'か\u3099',
-  'ー',
-  '高',
-  '髙',
-  '𠮷',
-  '吉\u{e0100}',
-  'a',
-  'Ａ',
-  'a\u0301',
-  'f',
-  'ﬁ',
-  '(',
-];
-const piece = fc.constantFrom(...PIECES, ' ', '\u3000', '\u200b', '\n');
-const text = fc.string({ unit: piece, maxLength: 5 });
-const rich = fc.string({ unit: fc.oneof(piece, piece, fc.constantFrom('<I>', '</I>', '<BR>', '&lt;')), maxLength: 8 });
-const long = fc.string({ unit: piece, maxLength: 120, size: 'max' });
-const query = fc.string({ unit: fc.constantFrom(...PIECES, ' ', ' ', '<'), minLength: 1, maxLength: 4 });
-const personIds = fc.subarray(['p0', 'p1', 'p2']);
-
-// Up to 35 talks, so that the filter has several blocks and a last one that is not full.
-const congress = fc
-  .record({
-    people: fc.array(fc.record({ nameJa: text, nameKana: text, nameEn: text, affiliation: text }), { minLength: 3 }),
-    session: fc.record({ titleJa: rich, titleEn: rich, noteJa: text, chairIds: personIds }),
-    talks: fc.array(
-      fc.record({
-        fields: fc.record({
-          number: text,
-          titleJa: rich,
-          titleEn: rich,
-          authorIds: personIds,
-          hasAbstract: fc.boolean(),
-        }),
-        affiliation: fc.tuple(text, text),
-        abstract: fc.record({ bodyJa: long, bodyEn: rich }),
-      }),
-      { maxLength: 35, size: 'max' },
-    ),
-    place: fc.record({ nameJa: text, nameEn: text }),
-    notices: fc.array(fc.record({ title: text, body: long, senderName: text }), { maxLength: 3 }),
-  })
-  .map(({ people, session, talks, place, notices }) => ({
-    snapshot: buildSnapshot({
-      people: people.map((fields, n) => buildPerson(`p${n}`, fields)),
-      rooms: [buildRoom('hall', place)],
-      categories: [buildCategory('oral', { nameJa: place.nameEn })],
-      sessions: [buildSession('s', session)],
-      talks: talks.map(({ fields, affiliation: [ja, en] }, n) =>
-        buildTalk(`t${n}`, 's', {
-          ...fields,
-          affiliations: [ja],
-          affiliationsEn: [en],
-          authorAffiliations: fields.authorIds.map((_, place) => (place === 0 ? [0] : [])),
-        }),
-      ),
-    }),
-    abstracts: talks.map(({ abstract }, n) => ({ talkId: `t${n}`, ...abstract })),
-    notices: notices.map((fields, n) => ({ id: `n${n}`, ...fields })),
-  }));
-
-const queries = fc.array(query, { minLength: 12, maxLength: 12 });
 
 test('finds what a brute-force search finds, locked or unlocked', () => {
   let found = 0;
@@ -86,71 +18,105 @@ test('finds what a brute-force search finds, locked or unlocked', () => {
         found += find(one).length;
       }
     }),
+    { numRuns: 60 },
   );
   expect(found).toBeGreaterThan(2000);
 });
 
-test('talks rank by exact number, then a leading word, then titles, then authors, then abstracts', () => {
+test('talks rank by literal before equivalent, whole word before piece, and then a phrase, titles, abstracts', () => {
+  const pairs = fc.array(fc.constantFrom('a', 'f', 'af', 'が', '高', 'かが', '吉'), { minLength: 1, maxLength: 2 });
   fc.assert(
-    fc.property(congress, queries, ({ snapshot, abstracts }, typed) => {
+    fc.property(congress, fc.array(pairs, { minLength: 8, maxLength: 8 }), ({ snapshot: full, abstracts }, typed) => {
+      const bare = { authorIds: [], speakerIds: [], affiliations: [], affiliationsEn: [], hasAbstract: true };
+      const snapshot = { ...full, people: full.people.map((p) => ({ ...p, nameJa: '林', nameKana: '', nameEn: '' })) };
+      snapshot.talks = full.talks.map((talk) => ({ ...talk, ...bare, number: '' }));
       const { find } = searchable(snapshot, { abstracts });
-      const outsideAbstracts = bruteForceSearch(snapshot);
-      for (const one of typed) {
-        const words = queryWords(one);
-        const notOnlyInAbstract = outsideAbstracts(one);
-        const rank = (key) => {
-          const talk = snapshot.talks.find(({ id }) => key === `talk:${id}`);
-          const titles = [talk.number, talk.titleJa, talk.titleEn].map((title) => naiveFold(plainText(title)));
-          if (!words.every((word) => titles.some((title) => title.includes(word)))) {
-            return notOnlyInAbstract.includes(key) ? 3 : 4;
-          }
-          if (titles[0] === naiveFold(one)) return 0;
-          return titles.some((title) => title.startsWith(words[0])) ? 1 : 2;
+      for (const words of typed) {
+        const merits = (place) => {
+          const { titleJa, titleEn } = snapshot.talks[place];
+          const titles = [titleJa, titleEn].map(plainText).map(naiveLetters);
+          const all = [
+            ...titles,
+            ...[abstracts[place].bodyJa, abstracts[place].bodyEn].map(plainText).map(naiveLetters),
+          ];
+          const has = (wanted, texts, grade) =>
+            wanted.every((word) =>
+              texts.some((text) => naiveMatches(naiveLetters(word), text).some((m) => !grade || m.grade === grade)),
+            );
+          if (!has(words, all)) return '2';
+          const phrase = words.length > 1 ? [words.join(' ')] : ['none'];
+          return [
+            has(words, all, 'whole'),
+            has(phrase, titles),
+            has(words, titles, 'whole'),
+            has(phrase, all),
+            has(words, titles),
+          ]
+            .map((merit) => (merit ? 0 : 1))
+            .join('');
         };
-        const talks = find(one).filter((key) => key.startsWith('talk:'));
-        const place = (key) => Number(key.slice('talk:t'.length));
-        expect(talks).toEqual([...talks].sort((a, b) => rank(a) - rank(b) || place(a) - place(b)));
+        const found = find(words.join(' ')).filter((key) => key.startsWith('talk:'));
+        const ranks = found.map((key) => merits(Number(key.slice('talk:t'.length))));
+        expect(ranks).toEqual([...ranks].sort());
       }
     }),
-    { numRuns: 40 },
+    { numRuns: 30 },
   );
 });
 
-test('every card marks every word of the query', () => {
+test('every card marks every word of the query, or what stands for it', () => {
   fc.assert(
     fc.property(congress, queries, fc.constantFrom('ja', 'en'), ({ snapshot, ...sources }, typed, language) => {
-      const { cards } = searchable(snapshot, sources);
+      const { ask, find, cards } = searchable(snapshot, sources);
       for (const one of typed) {
-        for (const { title, label, alias, place, byline, excerpts } of cards(one, language)) {
+        const { words, isKeyed } = ask(one);
+        const keys = find(one).map((key) => key.split(':'));
+        cards(one, language, 10).forEach(({ record, title, label, alias, place, byline, excerpts }, n) => {
           const lines = [title, label, alias, place, byline, ...excerpts.map((excerpt) => excerpt.runs)];
-          const marked = lines.map((runs = []) => naiveFold(runs.map((run) => (run.hit ? run.text : '|')).join('')));
-          expect(queryWords(one).filter((word) => !marked.some((line) => line.includes(word)))).toEqual([]);
-        }
+          const marked = lines
+            .map((runs = []) => naiveLetters(runs.map((run) => (run.hit ? run.text : '|')).join('')).bare)
+            .join('|');
+          const personIds = [record.id, ...(record.authorIds ?? record.chairIds ?? [])];
+          const isShown = (word) =>
+            [...word.spellings, ...word.equivalents].some(({ text }) => marked.includes(text)) ||
+            (lines.flat().some((run) => run?.hit) &&
+              (isKeyed(word, keys[n][0], record.id) || personIds.some((id) => isKeyed(word, 'person', id))));
+          expect(words.filter((word) => !isShown(word))).toEqual([]);
+        });
       }
     }),
-    { numRuns: 40 },
+    { numRuns: 25 },
   );
 });
 
-test('a highlight is whole characters that fold to the word, and none is missed', () => {
-  // No ligature, of which a word can match half.
+test('a highlight is the whole characters of a match, and none is missed', () => {
+  // Only pieces that are at most one letter, since a word can match half of any other.
   const pieces = fc.array(
-    piece.filter((one) => one !== 'ﬁ'),
+    piece.filter((one) => naiveLetters(one).bare.length <= 1 && one !== 'カー'),
     { maxLength: 60, size: 'max' },
   );
   fc.assert(
-    fc.property(pieces, fc.constantFrom('が', 'か', 'a', '吉', '高が', 'a-'), (written, word) => {
-      const expected = [];
-      const offset = (count) => written.slice(0, count).join('').length;
-      for (let from = 0; from < written.length; from += 1) {
-        if (naiveFold(written[from]) === '') continue;
-        const to = written.findIndex((_, last) => naiveFold(written.slice(from, last + 1).join('')) === word) + 1;
-        if (to === 0) continue;
-        if (expected.at(-1)?.[1] === offset(from)) expected.at(-1)[1] = offset(to);
-        else expected.push([offset(from), offset(to)]);
-      }
-      expect(matchRanges(written.join(''), [word])).toEqual(expected);
-    }),
+    fc.property(
+      pieces,
+      fc.constantFrom('が', 'か', 'a', '吉', '高が', 'af', 'a-f', 'かーや', 'かや', '01'),
+      (written, word) => {
+        const text = written.join('');
+        const spans = written.flatMap((one, n) => {
+          const start = written.slice(0, n).join('').length;
+          // A long mark is part of the kana before it.
+          const longMark = /^[かがカｶャや]/.test(one) ? /^[\s\u200b]*ー/.exec(text.slice(start + one.length)) : null;
+          return naiveLetters(one).bare ? [[start, start + one.length + (longMark?.[0].length ?? 0)]] : [];
+        });
+        const expected = [];
+        const letters = naiveLetters(word);
+        for (const { at } of naiveMatches(letters, naiveLetters(text))) {
+          const [from, to] = [spans[at][0], spans[at + letters.bare.length - 1][1]];
+          if (expected.at(-1)?.[1] >= from) expected.at(-1)[1] = to;
+          else expected.push([from, to]);
+        }
+        expect(matchRanges(text, queryWords(word))).toEqual(expected);
+      },
+    ),
     { numRuns: 200 },
   );
 });

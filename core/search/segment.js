@@ -1,20 +1,28 @@
-import { fold } from '../text/fold.js';
-import { BREAK, buildFilter } from './gramFilter.js';
+import { buildCodes } from './codes.js';
+import { buildFilter } from './gramFilter.js';
+import { buildLinks } from './links.js';
 import { layOutRecords } from './records.js';
 
-const joinFolded = (fields) => fields.map((field) => fold(field) + BREAK).join('');
-
 /**
- * A generator that returns a segment: the folded text of some records, and a filter over it.
- * `fieldsOf(record)` gives `{titles, details}`, two lists of plain texts. It pauses often, so that a caller can spread
- * the work over frames.
+ * A generator that returns a segment: the loose text of some records, a filter over it, a table of their `codes` if they
+ * have any, and `links` from people if they have those. `fieldsOf(record)` is as in fields.js, and `personPlaces` gives
+ * each person's place by id. It pauses often, so that a caller can spread the work over frames.
  */
-export function* buildSegment(records, fieldsOf) {
+export function* buildSegment(records, fieldsOf, personPlaces) {
+  const codes = [];
+  const people = [];
   const laidOut = yield* layOutRecords(records, (record) => {
-    const { titles = [], details = [] } = fieldsOf(record);
-    return [joinFolded(titles), joinFolded([...new Set(details)].filter(Boolean))];
+    const { titles = [], details = [], code = '', personIds = [] } = fieldsOf(record);
+    codes.push(code);
+    people.push(personIds.map((id) => personPlaces.get(id)));
+    return [titles, [...new Set(details)].filter(Boolean)];
   });
-  return { ...laidOut, filter: yield* buildFilter(laidOut) };
+  return {
+    ...laidOut,
+    filter: yield* buildFilter(laidOut),
+    ...(codes.some(Boolean) && { codes: yield* buildCodes(codes) }),
+    ...(people.some((places) => places.length > 0) && { links: buildLinks(people, personPlaces.size) }),
+  };
 }
 
 /** Runs one of the building generators to its end. */

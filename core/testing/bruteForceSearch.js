@@ -1,17 +1,26 @@
-// A slow, obvious search for tests to hold the real one against. It shares the table of variants with it, and no code.
-import { EQUIVALENTS } from '../text/foldTables.js';
+// A slow, obvious search for tests to hold the real one against. It reads every field of every record, and every name.
+// With the real one it shares the keys of a name and which terms are equivalent, which have tests of their own.
+import { equivalentsOf } from '../text/terms.js';
+import { bruteForceNames } from './bruteForceNames.js';
+import { naiveFold, naiveLetters, naiveMatches } from './naiveText.js';
 
-export function naiveFold(text) {
-  const bare = text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\p{White_Space}\p{Cc}\p{Default_Ignorable_Code_Point}]|(?!\u0338)[\u0300-\u036f]/gu, '')
-    .replace(/[ァ-ヶヽヾ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - 96));
-  return [...bare]
-    .map((character) => EQUIVALENTS.get(character) ?? character)
-    .join('')
-    .replace(/.[\u3099\u309a]/gu, (pair) => pair.normalize('NFC'));
-}
+const codeOf = (text) =>
+  naiveFold(text.replace(/\s/g, '-'))
+    .replace(/(?<=\D)[-・._]+/g, '')
+    .split(/[-・._]+|(?<=\d)(?=\D)|(?<=\D)(?=\d)/)
+    .filter(Boolean)
+    .map((run) => `${run.replace(/^0+(?=\d)/, '')}-`)
+    .join('');
+
+const codesOf = (text) =>
+  text.length > 40 ? [] : [text, text.replace(/^[0０](?=[^.])/, 'o')].map(codeOf).filter(Boolean);
+
+const countersOf = (word) =>
+  [...'かけ箇个']
+    .map((counter) =>
+      naiveFold(word).replace(/(?<=^|[\d〇一二三四五六七八九十百千数何幾])[かけ箇个](?=[月所国年条])/g, counter),
+    )
+    .filter((other) => other !== naiveFold(word));
 
 const untagged = (text) =>
   text.replace(/<\/?(sup|sub|i|b|u|br)>/gi, '').replace(/&(lt|amp);/g, (_, name) => (name === 'lt' ? '<' : '&'));
@@ -33,14 +42,23 @@ export function bruteForceSearch(snapshot, { abstracts = [], notices = [] } = {}
     .filter(Boolean)
     .map((id) => ({ id, appearances: appearances.filter((a) => a.id === id) }));
   const spellings = (affiliation) => affiliation.appearances.flatMap((a) => a.texts);
+  const withEnglish = (name) => [
+    name,
+    ...appearances.filter((a) => a.id && a.id === naiveFold(name)).map((a) => a.texts[1]),
+  ];
 
   const of = (type, records, fieldsOf) =>
-    records.map((record) => ({ key: `${type}:${record.id}`, fields: fieldsOf(record).map(naiveFold) }));
+    records.map((record) => ({
+      key: `${type}:${record.id}`,
+      fields: fieldsOf(record).map(naiveLetters),
+      code: codeOf(record.number ?? ''),
+      personIds: type === 'person' ? [record.id] : (record.chairIds ?? record.authorIds ?? []),
+    }));
   const records = [
     ...of('session', snapshot.sessions, (s) => [
       ...[s.titleJa, s.titleEn, s.noteJa, s.noteEn].map(untagged),
       ...peopleNames(s.chairIds),
-      ...s.chairDetails.map((chair) => chair.affiliation),
+      ...s.chairDetails.flatMap((chair) => withEnglish(chair.affiliation)),
       ...names(find(snapshot.categories, s.categoryId)),
       ...s.roomIds.flatMap((id) => names(find(snapshot.rooms, id))),
     ]),
@@ -48,7 +66,7 @@ export function bruteForceSearch(snapshot, { abstracts = [], notices = [] } = {}
       t.number,
       ...[t.titleJa, t.titleEn].map(untagged),
       ...peopleNames(t.authorIds),
-      ...t.affiliations,
+      ...t.affiliations.flatMap(withEnglish),
       ...t.affiliationsEn,
       ...abstracts.filter((a) => a.talkId === t.id && t.hasAbstract).flatMap((a) => [a.bodyJa, a.bodyEn].map(untagged)),
     ]),
@@ -63,11 +81,31 @@ export function bruteForceSearch(snapshot, { abstracts = [], notices = [] } = {}
     ...of('notice', notices, (n) => [n.title, n.body, n.senderName]),
   ];
 
+  const withPeople = bruteForceNames(snapshot.people);
   return (query) => {
-    const words = query.split(/\s/).map(naiveFold).filter(Boolean);
-    if (words.length === 0) return [];
+    const typed = query.split(/[\s、､;；]|[,，](?![0-9０-９]{3})/).filter((word) => naiveLetters(word).bare);
+    const equivalents = equivalentsOf(typed, snapshot.terms);
+    const words = withPeople(typed)
+      .map((word, n) => ({
+        ...word,
+        spellings: [word.text, ...countersOf(word.text)].map(naiveLetters),
+        equivalents: equivalents[n].map(naiveLetters),
+        codes: /[0-9０-９]/.test(word.text) ? codesOf(word.text) : [],
+      }))
+      .filter((word) => !word.isTitle);
+    const exact = codesOf(words.map((word) => (word.whole.length > 0 && word.stem) || word.text).join(' '));
+    const holds = ({ fields, code, personIds }, word) =>
+      personIds.some((id) => word.whole.includes(id) || word.begun.includes(id)) ||
+      word.codes.some((one) => code.startsWith(one)) ||
+      fields.some(
+        (field) =>
+          word.spellings.some((one) => naiveMatches(one, field).length > 0) ||
+          word.equivalents.some((one) => naiveMatches(one, field, true).length > 0),
+      );
     return records
-      .filter(({ fields }) => words.every((word) => fields.some((field) => field.includes(word))))
+      .filter(
+        (record) => words.length > 0 && (exact.includes(record.code) || words.every((word) => holds(record, word))),
+      )
       .map((record) => record.key)
       .sort();
   };

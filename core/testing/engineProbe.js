@@ -11,13 +11,17 @@ import { searchable } from './searchable.js';
 
 const ids = (records) => records.map((record) => record.id);
 
-export default function probe({ snapshot, abstracts, queries, instants, characters }) {
+export default function probe({ snapshot, abstracts, queries, congresses, instants, characters }) {
   const program = openProgram(snapshot);
   const { find, cards } = searchable(snapshot, { abstracts });
   const languages = ['ja', 'en'];
   return {
     folding: Array.from(characters, fold),
     search: queries.map((query) => [find(query), languages.map((language) => cards(query, language, 5))]),
+    generated: congresses.map(({ typed, snapshot: own, ...sources }) => {
+      const generated = searchable(own, sources);
+      return typed.map((query) => ({ found: generated.find(query), cards: generated.cards(query, 'ja', 2) }));
+    }),
     names: languages.map((language) => nameGroups(program, language).map((group) => [group.id, ids(group.people)])),
     time: instants.map((instant) => {
       const time = congressTime(program, instant);

@@ -1,5 +1,7 @@
+import { NO_FILTERS } from '../program/filters.js';
 import { openProgram } from '../program/lookups.js';
 import { resultCard } from '../search/cards.js';
+import { narrowing } from '../search/narrowing.js';
 import { packIndex, unpackIndex } from '../search/packing.js';
 import { indexAbstracts, indexNotices, indexProgram } from '../search/programIndex.js';
 import { search } from '../search/search.js';
@@ -17,18 +19,21 @@ export function searchable(snapshot, { abstracts, notices } = {}) {
     ...(abstracts && throughStorage(indexAbstracts(program, abstractOf))),
     ...(notices && finish(indexNotices(notices))),
   };
-  const results = (query) => {
-    const { words, groups } = search(segments, query);
-    return groups.flatMap(({ type, ids }) => ids().map((id) => ({ type, id, words })));
+  const ask = (query, filters = NO_FILTERS) =>
+    search(segments, query, { terms: program.terms, within: narrowing(program, filters) });
+  const results = (query, filters) => {
+    const { groups, ...marks } = ask(query, filters);
+    return groups.flatMap(({ type, ids }) => ids().map((id) => ({ type, id, marks })));
   };
   return {
     segments,
+    ask,
     /** 'type:id' of each result, in the order shown. */
-    find: (query) => results(query).map(({ type, id }) => `${type}:${id}`),
+    find: (query, filters) => results(query, filters).map(({ type, id }) => `${type}:${id}`),
     cards: (query, language = 'ja', limit = Infinity) =>
       results(query)
         .slice(0, limit)
-        .map(({ type, id, words }) => resultCard(type, id, { program, language, words, abstractOf, notices })),
+        .map(({ type, id, marks }) => resultCard(type, id, { program, language, ...marks, abstractOf, notices })),
   };
 }
 

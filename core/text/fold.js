@@ -35,8 +35,8 @@ function voice(kana, mark) {
   return voicedKana.get(key);
 }
 
-/** Fills `starts` and `ends`, if given, with the part of `text` that each folded code unit came from. */
-function foldUnits(text, starts, ends) {
+/** `fold` as code units. Fills `starts` and `ends`, if given, with the part of `text` that each folded code unit came from. */
+export function foldUnits(text, starts, ends) {
   const units = [];
   let count = 0;
   for (let start = 0, end = 0; start < text.length; start = end) {
@@ -65,7 +65,7 @@ function foldUnits(text, starts, ends) {
 const isAttached = (point) =>
   (point >= 0x300 && point <= 0x36f) || (point >= 0xfe00 && point <= 0xfe0f) || point >= 0xe0100;
 
-function fromUnits(units) {
+export function fromUnits(units) {
   if (units.length <= ARGUMENT_LIMIT) return String.fromCharCode.apply(null, units);
   const pieces = [];
   for (let at = 0; at < units.length; at += ARGUMENT_LIMIT)
@@ -78,10 +78,3 @@ function fromUnits(units) {
  * characters, and equates katakana with hiragana, variant kanji, and the kinds of dash, tilde and quote. Dakuten count.
  */
 export const fold = (text) => fromUnits(foldUnits(text));
-
-/** `folded[i]` came from `text.slice(starts[i], ends[i])`. */
-export function foldWithOffsets(text) {
-  const starts = [];
-  const ends = [];
-  return { folded: fromUnits(foldUnits(text, starts, ends)), starts, ends };
-}

@@ -25,6 +25,7 @@ const snapshot = buildSnapshot({
     session('party', at('23:30'), at('00:30', DAY_2), 'A'),
     session('morning', at('08:30', DAY_2), at('09:30', DAY_2), 'A'),
   ],
+  terms: [['栄養', 'nutrition']],
   talks: [
     buildTalk('O-1', 'starts', { titleJa: '頸部の運動', start: at('10:30'), authorIds: ['yamada'], hasAbstract: true }),
     buildTalk('O-2', 'starts', { titleJa: '栄養', start: at('11:00') }),
@@ -102,6 +103,28 @@ describe('Search', () => {
     expect(await screen.findByText('2 results')).toBeTruthy();
   });
 
+  test('narrows by day, names the word that found nothing, and offers the search without it', async () => {
+    await launchApp({ snapshot, path: '/search' });
+    await type('nutrition 睡眠');
+    expect(await screen.findByText('Nothing matches “睡眠”.')).toBeTruthy();
+    fireEvent.press(screen.getByText('Search without “睡眠” (1)'));
+    expect(await screen.findByTestId('result-talk')).toHaveTextContent(/O-2/);
+    expect(hits()).toEqual(['栄養']);
+
+    fireEvent.press(screen.getByRole('checkbox', { name: /Day 2/ }));
+    fireEvent.press(await screen.findByText('Clear filters (1)'));
+    expect(await screen.findByTestId('result-talk')).toBeTruthy();
+  });
+
+  test('says when the abstracts are older than the program', async () => {
+    const store = await launchUnlocked();
+    await type('ふらつき');
+    await screen.findByTestId('result-talk');
+    expect(screen.queryByText(/older than the program/)).toBeNull();
+    await act(async () => store.dispatch(programOpened({ ...snapshot, version: 2 })));
+    expect(await screen.findByText(/older than the program/)).toBeTruthy();
+  });
+
   test('works when the index cannot be stored', async () => {
     device().beforeWrite = (_, uri) => {
       if (uri.includes('/search/')) throw new Error('disk full');
@@ -118,6 +141,8 @@ test('the name index has kana rows, a Latin group and an other group, and filter
   expect(screen.getByTestId('names')).toHaveTextContent(/か行後藤.*や行山田.*わ行渡辺.*A–ZJohn Smith.*その他.*林/);
   await type('ﾜﾀﾅﾍﾞ');
   expect(await screen.findByTestId('name-row')).toHaveTextContent(/渡辺 一/);
+  await type('Gotoh sensei');
+  expect(await screen.findByTestId('name-row')).toHaveTextContent(/後藤 二/);
 });
 
 describe('Now in session', () => {

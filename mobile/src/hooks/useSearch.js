@@ -1,9 +1,16 @@
+import { adviceFor } from '@congress/core/search/advice.js';
+import { narrowing } from '@congress/core/search/narrowing.js';
 import { indexNotices } from '@congress/core/search/programIndex.js';
 import { search } from '@congress/core/search/search.js';
 import { finish } from '@congress/core/search/segment.js';
 import { useEffect, useMemo, useReducer } from 'react';
 import { useSelector } from 'react-redux';
-import { selectAbstracts, selectAbstractsRead, selectIsUnlocked } from '../store/abstracts/slice.js';
+import {
+  selectAbstracts,
+  selectAbstractsAreStale,
+  selectAbstractsRead,
+  selectIsUnlocked,
+} from '../store/abstracts/slice.js';
 import { selectVisibleNotices } from '../store/notices/selectors.js';
 import { abstractIndexOf, programIndexOf } from '../store/search/indexes.js';
 import { useLocale } from './useLocale.js';
@@ -30,26 +37,35 @@ function selectAbstractsGap(state) {
 }
 
 /**
- * The `groups` that a query finds, null while the index is on its way, and the `context` that their cards need.
- * `abstractsGap` says why abstracts were left out, if they were: 'locked', 'preparing' or 'missing'.
+ * The `groups` that a query finds within Program's kind of `filters`, null while the index is on its way, the `context`
+ * that their cards need, and `advice` if there are none. `abstractsGap` says what of the abstracts was not searched, if
+ * anything: they are 'locked', 'preparing', 'missing' or 'stale'.
  */
-export function useSearch(query) {
+export function useSearch(query, filters) {
   const { language } = useLocale();
   const program = useProgram();
   const abstracts = useSelector(selectAbstracts);
   const notices = useSelector(selectVisibleNotices);
   const gap = useSelector(selectAbstractsGap);
+  const areStale = useSelector(selectAbstractsAreStale);
 
   const programIndex = useProgramIndex();
   const abstractIndex = useLoad(abstracts && abstractIndexOf(program, abstracts));
   const noticeIndex = useMemo(() => finish(indexNotices(notices)), [notices]);
+  const options = useMemo(() => ({ terms: program.terms, within: narrowing(program, filters) }), [program, filters]);
 
   const found = useMemo(() => {
-    const { words, groups } = search({ ...programIndex, ...abstractIndex, ...noticeIndex }, query);
+    const segments = { ...programIndex, ...abstractIndex, ...noticeIndex };
+    const { groups, ...marks } = search(segments, query, options);
     const abstractOf = (id) => abstracts?.byTalk.get(id);
-    return { groups: programIndex ? groups : null, context: { program, language, words, abstractOf, notices } };
-  }, [query, programIndex, abstractIndex, noticeIndex, program, language, abstracts, notices]);
+    return {
+      groups: programIndex ? groups : null,
+      advice: programIndex && groups.length === 0 ? adviceFor(segments, query, options) : null,
+      context: { program, language, ...marks, abstractOf, notices },
+    };
+  }, [query, options, programIndex, abstractIndex, noticeIndex, program, language, abstracts, notices]);
 
   const hasAbstracts = useMemo(() => program.talks.some((talk) => talk.hasAbstract), [program]);
-  return { ...found, abstractsGap: hasAbstracts && !abstractIndex ? gap : null };
+  if (!hasAbstracts) return { ...found, abstractsGap: null };
+  return { ...found, abstractsGap: !abstractIndex ? gap : areStale ? 'stale' : null };
 }

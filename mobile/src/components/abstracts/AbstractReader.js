@@ -1,7 +1,8 @@
 import { plainText } from '@congress/core/text/markup.js';
-import { matchRanges, queryWords } from '@congress/core/text/match.js';
+import { queryWords, wordsIn } from '@congress/core/text/match.js';
 import { useMemo, useState } from 'react';
 import { useLocale } from '../../hooks/useLocale.js';
+import { useProgram } from '../../hooks/useProgram.js';
 import { Segments } from '../common/Segments.js';
 import { AbstractBody } from './AbstractBody.js';
 
@@ -12,18 +13,20 @@ const LANGUAGES = [
 ];
 
 /** The app's language, unless only the other has a text, or more of the words that were searched for. */
-function firstLanguage(abstract, appLanguage, query) {
-  const words = queryWords(query);
+function firstLanguage(abstract, appLanguage, words) {
   const score = ({ value, field }) =>
-    2 * words.filter((word) => matchRanges(plainText(abstract[field]), [word]).length).length +
-    Number(value === appLanguage);
+    2 * wordsIn(plainText(abstract[field]), words).length + Number(value === appLanguage);
   return LANGUAGES.filter(({ field }) => abstract[field]).sort((a, b) => score(b) - score(a))[0].value;
 }
 
 export function AbstractReader({ abstract, query = '' }) {
   const { t, language } = useLocale();
+  const { terms } = useProgram();
   const [chosen, setChosen] = useState();
-  const first = useMemo(() => firstLanguage(abstract, language, query), [abstract, language, query]);
+  const first = useMemo(
+    () => firstLanguage(abstract, language, queryWords(query, terms)),
+    [abstract, language, query, terms],
+  );
   const hasBoth = Boolean(abstract.bodyJa && abstract.bodyEn);
   const shown = LANGUAGES.find(({ value }) => value === ((hasBoth && chosen) || first));
   return (

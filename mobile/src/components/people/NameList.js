@@ -13,7 +13,7 @@ import { NameRow } from './NameRow.js';
 
 // A list this short is quicker to scroll than to jump in.
 const MIN_ROWS_TO_JUMP = 12;
-const NO_WORDS = [];
+const NO_MARKS = { words: [] };
 const kindOf = (row) => (row.person ? 'person' : 'heading');
 
 const Heading = memo(function Heading({ group }) {
@@ -27,19 +27,19 @@ const Heading = memo(function Heading({ group }) {
   );
 });
 
-/** People in index order. `only`, if given, is the set of ids to list, and `words` are marked in them. */
-export function NameList({ only, words = NO_WORDS }) {
+/** People in index order. `only`, if given, is the set of ids to list, and `marks` is from `searchPeople`. */
+export function NameList({ only, marks = NO_MARKS }) {
   const { t, language } = useLocale();
   const program = useProgram();
   const navigation = useNavigation();
   const list = useRef(null);
   const { rows, starts } = useMemo(() => nameRows(nameGroups(program, language), only), [program, language, only]);
-  const context = useMemo(() => ({ program, language, words }), [program, language, words]);
+  const context = useMemo(() => ({ program, language, ...marks }), [program, language, marks]);
   const open = useCallback((id) => navigation.push('Person', { id }), [navigation]);
 
   useLayoutEffect(() => {
     if (list.current.getAbsoluteLastScrollOffset() > 0) list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [words]);
+  }, [marks]);
 
   return (
     <>
@@ -62,7 +62,7 @@ export function NameList({ only, words = NO_WORDS }) {
           <EmptyState
             icon="people-outline"
             title={t('people.none')}
-            hint={words.length > 0 && t('search.noResultsHint')}
+            hint={marks.words.length > 0 && t('search.noResultsHint')}
           />
         }
       />

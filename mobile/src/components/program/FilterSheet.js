@@ -1,5 +1,4 @@
-import { fold } from '@congress/core/text/fold.js';
-import { queryWords } from '@congress/core/text/match.js';
+import { queryWords, wordsIn } from '@congress/core/text/match.js';
 import { useState } from 'react';
 import { useLocale } from '../../hooks/useLocale.js';
 import { Button } from '../common/Button.js';
@@ -13,7 +12,7 @@ import { View } from '../common/views.js';
 const FEW = 12;
 
 /** All the values of one filter, with a field to find one among a hundred. */
-export function FilterSheet({ filter, options, chosen, count, onToggle, onClose }) {
+export function FilterSheet({ filter, options, chosen, doneLabel, onToggle, onClose }) {
   const { t } = useLocale();
   const [query, setQuery] = useState('');
   const words = queryWords(query);
@@ -32,7 +31,7 @@ export function FilterSheet({ filter, options, chosen, count, onToggle, onClose 
       scroll={few}
       title={t(`program.${filter}`)}
       onClose={onClose}
-      footer={<Button label={t('program.show', { count })} onPress={onClose} />}
+      footer={<Button label={doneLabel} onPress={onClose} />}
     >
       {few ? (
         <View>{options.map(row)}</View>
@@ -40,7 +39,7 @@ export function FilterSheet({ filter, options, chosen, count, onToggle, onClose 
         <View className="flex-1 gap-2 px-4">
           <SearchField label={t('program.narrow')} onChangeText={setQuery} />
           <List
-            data={options.filter((option) => words.every((word) => fold(option.label).includes(word)))}
+            data={options.filter((option) => wordsIn(option.label, words).length === words.length)}
             keyExtractor={(option) => option.id}
             renderItem={({ item }) => row(item)}
             ListEmptyComponent={<EmptyState icon="search-outline" title={t('program.noOption')} />}

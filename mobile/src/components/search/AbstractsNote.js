@@ -6,7 +6,7 @@ import { Button } from '../common/Button.js';
 import { Message } from '../common/Message.js';
 import { View } from '../common/views.js';
 
-/** Says that abstracts were not searched, and why: `gap` is from useSearch. */
+/** Says that abstracts were not all searched, and why: `gap` is from useSearch. */
 export const AbstractsNote = memo(function AbstractsNote({ gap }) {
   const { t } = useLocale();
   const dispatch = useDispatch();

@@ -2,7 +2,6 @@ import { resultRows } from '@congress/core/search/rows.js';
 import { memo, useCallback, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { useLocale } from '../../hooks/useLocale.js';
-import { EmptyState } from '../common/EmptyState.js';
 import { List } from '../common/List.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
@@ -23,24 +22,24 @@ function ToggleButton({ label, onPress, className = '' }) {
   );
 }
 
-const Heading = memo(function Heading({ type, count, isExpanded, onToggle }) {
+const Heading = memo(function Heading({ type, isRest, count, isExpanded, onToggle }) {
   const { t } = useLocale();
   return (
     <View className="min-h-11 flex-row flex-wrap content-center items-center bg-page pl-4 pr-1 roomy:pl-5">
       <Text heading size="sm" weight="bold" tone="soft" className="max-w-full grow">
-        {t('search.heading', { type: t(`search.type.${type}`), count })}
+        {t(isRest ? 'search.restHeading' : 'search.heading', { type: t(`search.type.${type}`), count })}
       </Text>
-      {isExpanded && <ToggleButton label={t('search.showFewer')} onPress={() => onToggle(type)} />}
+      {isExpanded && <ToggleButton label={t('search.showFewer')} onPress={onToggle} />}
     </View>
   );
 });
 
-const More = memo(function More({ type, count, onToggle }) {
+const More = memo(function More({ group, type, count, onToggle }) {
   const { t } = useLocale();
   return (
     <ToggleButton
       label={t(`search.showAll.${type}`, { count })}
-      onPress={() => onToggle(type)}
+      onPress={() => onToggle(group)}
       className="mx-3 mb-2 rounded bg-brand-tint roomy:mx-4"
     />
   );
@@ -50,18 +49,19 @@ const More = memo(function More({ type, count, onToggle }) {
  * A new `query` starts at the top with one preview of each group. One group at a time can be opened in full.
  * Anything else, such as a new notice, keeps the place.
  */
-export function ResultList({ query, groups, context, header, onOpen }) {
-  const { t } = useLocale();
+export function ResultList({ query, groups, context, header, empty, onOpen }) {
   const [opened, setOpened] = useState(null);
-  const expanded = opened?.query === query ? opened.type : null;
+  const expanded = opened?.query === query ? opened.group : null;
   const rows = useMemo(() => resultRows(groups, expanded), [groups, expanded]);
-  const expand = useCallback((type) => setOpened({ query, type }), [query]);
+  const expand = useCallback((group) => setOpened({ query, group }), [query]);
   const collapse = useCallback(() => setOpened(null), []);
 
   const renderRow = (row) => {
     if (row.kind === 'result') return <ResultCard type={row.type} id={row.id} context={context} onOpen={onOpen} />;
-    if (row.kind === 'more') return <More type={row.type} count={row.count} onToggle={expand} />;
-    return <Heading type={row.type} count={row.count} isExpanded={row.isExpanded} onToggle={collapse} />;
+    if (row.kind === 'more') return <More group={row.group} type={row.type} count={row.count} onToggle={expand} />;
+    return (
+      <Heading type={row.type} isRest={row.isRest} count={row.count} isExpanded={row.isExpanded} onToggle={collapse} />
+    );
   };
 
   if (rows[0]?.isExpanded) {
@@ -80,7 +80,7 @@ export function ResultList({ query, groups, context, header, onOpen }) {
   return (
     <PreviewList query={query} rows={rows} renderRow={renderRow} keyboardDismissMode={DISMISS_KEYBOARD}>
       {header}
-      {rows.length === 0 && <EmptyState icon="search" title={t('search.noResults')} hint={t('search.noResultsHint')} />}
+      {rows.length === 0 && empty}
     </PreviewList>
   );
 }

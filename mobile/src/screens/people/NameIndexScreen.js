@@ -1,5 +1,4 @@
 import { searchPeople } from '@congress/core/search/search.js';
-import { queryWords } from '@congress/core/text/match.js';
 import { useMemo, useState } from 'react';
 import { Screen } from '../../components/common/Screen.js';
 import { Skeleton } from '../../components/common/Skeleton.js';
@@ -15,13 +14,14 @@ export function NameIndexScreen() {
   const [filter, setFilter] = useState('');
   // The plain list needs no index, and preparing one would hold up its first paint.
   const index = useProgramIndex(filter !== '');
-  const words = useMemo(() => queryWords(filter), [filter]);
-  const only = useMemo(() => (index && words.length > 0 ? new Set(searchPeople(index, words)) : null), [index, words]);
+  const found = useMemo(() => searchPeople(index ?? {}, filter), [index, filter]);
+  const isFiltered = found.words.length > 0;
+  const only = isFiltered && index ? found.ids : null;
 
   return (
     <Screen title={t('people.title')} subtitle={t('search.people', { count: only?.size ?? people.length })}>
       <FieldBar label={t('people.filter')} onChangeText={setFilter} />
-      {words.length > 0 && !index ? <Skeleton /> : <NameList only={only} words={words} />}
+      {isFiltered && !index ? <Skeleton /> : <NameList only={only} marks={isFiltered ? found : undefined} />}
     </Screen>
   );
 }

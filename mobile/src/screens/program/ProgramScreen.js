@@ -8,25 +8,15 @@ import { Pill } from '../../components/common/Pill.js';
 import { Screen } from '../../components/common/Screen.js';
 import { NowButton } from '../../components/now/NowButton.js';
 import { FilterBar } from '../../components/program/FilterBar.js';
+import { filterOptions } from '../../components/program/filterOptions.js';
 import { FilterSheet } from '../../components/program/FilterSheet.js';
 import { SessionList } from '../../components/program/SessionList.js';
-import { dayLabel } from '../../components/timeline/TimelineToolbar.js';
 import { useIsCramped } from '../../hooks/useIsCramped.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { useVisit } from '../../hooks/useVisit.js';
 import { dayBegan, filterToggled, filtersCleared, selectFilters } from '../../store/filters.js';
-
-function filterOptions(program, { t, text }) {
-  const named = (record) => ({ id: record.id, label: text(record, 'name'), color: record.color });
-  const usedRooms = new Set(program.sessions.flatMap((session) => session.roomIds));
-  return {
-    days: program.days.map((day, index) => ({ id: day, label: dayLabel(t, day, index) })),
-    categoryIds: program.categories.map(named),
-    roomIds: program.rooms.filter((room) => usedRooms.has(room.id)).map(named),
-  };
-}
 
 export function ProgramScreen() {
   const locale = useLocale();
@@ -112,7 +102,7 @@ export function ProgramScreen() {
           filter={browsing}
           options={options[browsing]}
           chosen={filters[browsing]}
-          count={sessions.length}
+          doneLabel={t('program.show', { count: sessions.length })}
           onToggle={toggle}
           onClose={closeSheet}
         />

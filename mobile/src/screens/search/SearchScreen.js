@@ -5,11 +5,15 @@ import { Screen } from '../../components/common/Screen.js';
 import { Skeleton } from '../../components/common/Skeleton.js';
 import { AbstractsNote } from '../../components/search/AbstractsNote.js';
 import { FieldBar } from '../../components/search/FieldBar.js';
+import { NoResults } from '../../components/search/NoResults.js';
 import { RecentSearches } from '../../components/search/RecentSearches.js';
 import { ResultList } from '../../components/search/ResultList.js';
+import { SearchFilters } from '../../components/search/SearchFilters.js';
+import { useIsCramped } from '../../hooks/useIsCramped.js';
 import { useLinkedQuery } from '../../hooks/useLinkedQuery.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useSearch } from '../../hooks/useSearch.js';
+import { useSearchFilters } from '../../hooks/useSearchFilters.js';
 import { rememberSearch } from '../../store/search/recent.js';
 
 const DESTINATIONS = {
@@ -27,7 +31,8 @@ export function SearchScreen({ route, navigation }) {
   const { t } = useLocale();
   const dispatch = useDispatch();
   const { query, fieldKey, type, fill } = useLinkedQuery(route, navigation);
-  const { groups, context, abstractsGap } = useSearch(query);
+  const { filters, toggle, clear } = useSearchFilters();
+  const { groups, context, advice, abstractsGap } = useSearch(query, filters);
   const isBlank = context.words.length === 0;
   const count = groups?.reduce((sum, group) => sum + group.count, 0);
 
@@ -39,6 +44,10 @@ export function SearchScreen({ route, navigation }) {
     },
     [query, navigation, dispatch],
   );
+
+  // Otherwise the chips scroll away with the results.
+  const isFixed = !useIsCramped();
+  const chips = <SearchFilters filters={filters} onToggle={toggle} />;
 
   return (
     <Screen
@@ -53,6 +62,7 @@ export function SearchScreen({ route, navigation }) {
         onChangeText={type}
         onSubmitEditing={() => dispatch(rememberSearch(query))}
       />
+      {isFixed && chips}
       {isBlank && <RecentSearches onChoose={fill} onBrowseNames={() => navigation.push('People')} />}
       {!isBlank && !groups && <Skeleton />}
       {!isBlank && groups && (
@@ -60,7 +70,13 @@ export function SearchScreen({ route, navigation }) {
           query={query}
           groups={groups}
           context={context}
-          header={abstractsGap && <AbstractsNote gap={abstractsGap} />}
+          header={
+            <>
+              {!isFixed && chips}
+              {abstractsGap && <AbstractsNote gap={abstractsGap} />}
+            </>
+          }
+          empty={advice && <NoResults advice={advice} onSearch={fill} onClearFilters={clear} />}
           onOpen={open}
         />
       )}
