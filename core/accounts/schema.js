@@ -8,7 +8,7 @@ const code = readWith(readCode, `A code has ${SHORT_CODE_LENGTH} or ${LONG_CODE_
 
 export const codeRequestSchema = z.object({ email, language: z.enum(['ja', 'en']).optional().catch(undefined) });
 
-export const codeSentSchema = z.object({ digits: z.number() });
+export const codeSentSchema = z.object({ digits: z.number().default(SHORT_CODE_LENGTH) });
 
 export const codeCheckSchema = z.object({ email, code });
 

@@ -193,7 +193,7 @@ test("one congress's notices do not show under the next, even offline", async ()
   await screen.findByText('No notices');
 });
 
-test('staff see what a bump would change, and then publish', async () => {
+test('staff see what publishing would change, and then publish', async () => {
   server.grantRole('staff@example.org', { role: 'staff' });
   await signIn('staff@example.org', 'Staff and exhibitor sign-in');
   await press('Publish the program');

@@ -14,14 +14,13 @@ async function backUpTo(db, file) {
 }
 
 async function restoreFrom(db, file, settings) {
-  const { createdAt, edition, replacedPath, repeated } = await (await loadBackups()).restore(db, file, settings);
-  const { password, tokenKey, signOut, role, accountDeleted } = repeated;
+  const { createdAt, edition, replacedPath } = await (await loadBackups()).restore(db, file, settings);
   const lines = say({
     en: [
       `Restored the backup of ${createdAt}, with ${describeEdition(edition)}.`,
       'Back to that moment: the program, the draft, notices and synced folders. Devices will send their folders again, and keep a later program until you publish.',
       'Accounts made, sign-ins and roles given since then are gone. Check "congress account list".',
-      `Still in force, as the replaced database knew them: withdrawn notices, passwords set (${password}), revokes (${tokenKey}), sign-outs (${signOut}), removed roles (of ${role} role changes) and deleted accounts (${accountDeleted}).`,
+      'Still in force, as far as the replaced database knew of them: passwords set, revokes, sign-outs, removed roles, deleted accounts and withdrawn notices.',
       'Any that it did not know, as on a new server, are undone: repeat them.',
       `What it replaced is saved in ${replacedPath}.`,
     ],
@@ -29,7 +28,7 @@ async function restoreFrom(db, file, settings) {
       `${createdAt} のバックアップ（${describeEdition(edition)}）を復元しました。`,
       'プログラム、下書き、お知らせ、同期済みのフォルダはその時点に戻りました。端末はフォルダを送り直します。より新しいプログラムは、次の公開まで端末に残ります。',
       'その後に作られたアカウント、サインイン、付与した権限はなくなりました。"congress account list" で確認してください。',
-      `置き換え前のデータベースに記録があった次の操作は有効なままです: お知らせの取り下げ、パスワード設定（${password}件）、解除の無効化（${tokenKey}件）、サインアウト（${signOut}件）、権限の削除（権限の変更${role}件のうち）、アカウント削除（${accountDeleted}件）`,
+      '置き換え前のデータベースに記録があった次の操作は有効なままです: パスワード設定、解除の無効化、サインアウト、権限とアカウントの削除、お知らせの取り下げ。',
       '新しいサーバーなどで記録がなかった操作は元に戻っています。やり直してください。',
       `置き換え前の内容は ${replacedPath} に保存しました。`,
     ],

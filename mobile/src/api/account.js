@@ -1,10 +1,11 @@
-import { accountSchema, sessionSchema } from '@congress/core/accounts/schema.js';
+import { accountSchema, codeSentSchema, sessionSchema } from '@congress/core/accounts/schema.js';
 import { previewSchema, publishedSchema } from '@congress/core/publishing/schema.js';
 import { syncReplySchema } from '@congress/core/folder/schema.js';
 import { request } from './client.js';
 import { endpoints } from './endpoints.js';
 
-export const requestCode = (body) => request(endpoints.requestCode, { body });
+export const requestCode = (body, installId) =>
+  request(endpoints.requestCode, { body, headers: { 'X-Install-Id': installId }, schema: codeSentSchema });
 export const verifyCode = (body) => request(endpoints.verifyCode, { body, schema: sessionSchema });
 export const fetchAccount = (token) => request(endpoints.account, { token, schema: accountSchema });
 export const revokeToken = (token) => request(endpoints.signOut, { token, body: {} });

@@ -73,24 +73,21 @@ async function replaceAll(trx, path) {
   }
   await migrate(trx);
   await startNewEpoch(trx);
-  return repeatEndings(trx, endings);
+  await repeatEndings(trx, endings);
 }
 
-/**
- * Replaces the whole database, or on any failure nothing. What it replaces is first backed up in `dataDir`.
- * Gives the backup's header with `replacedPath`, and in `repeated` the counts of later access changes that still hold.
- */
+/** Replaces the whole database, or on any failure nothing. What it replaces is first backed up in `dataDir`. */
 export async function restore(db, path, { dataDir }) {
   const header = await readBackupHeader(path);
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   const replacedPath = join(dataDir, `before-restore-${new Date().toISOString().replaceAll(':', '')}.backup`);
-  const repeated = await writeTransaction(db, async (trx) => {
+  await writeTransaction(db, async (trx) => {
     await backUp(trx, replacedPath);
-    return replaceAll(trx, path).catch(async (error) => {
+    await replaceAll(trx, path).catch(async (error) => {
       await rm(replacedPath);
       throw error;
     });
   });
   await waitForServers();
-  return { ...header, replacedPath, repeated };
+  return { ...header, replacedPath };
 }

@@ -28,18 +28,12 @@ export const readEndings = async (trx) => ({
   withdrawn: await withdrawnIds(trx),
 });
 
-/** Call it afterwards. Gives how many changes of each kind were made again. */
+/** Call it afterwards. */
 export async function repeatEndings(trx, { changes, withdrawn }) {
-  const later = await adoptAccessChanges(trx, changes);
-  const counts = {};
-  for (const [kind, repeat] of Object.entries(REPEAT)) {
-    const ofKind = later.filter((change) => change.kind === kind);
-    for (const { subject, value } of ofKind) await repeat(trx, subject, value);
-    counts[kind] = ofKind.length;
-  }
+  for (const { kind, subject, value } of await adoptAccessChanges(trx, changes))
+    await REPEAT[kind](trx, subject, value);
   const restored = new Set((await trx.selectFrom('notices').select('id').execute()).map(({ id }) => id));
   for (const id of withdrawn) if (restored.has(id)) await withdrawNotice(trx, { role: 'staff' }, id);
   // The backup's codes may have been used since.
   await trx.deleteFrom('signInCodes').execute();
-  return counts;
 }

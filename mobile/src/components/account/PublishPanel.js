@@ -59,7 +59,7 @@ export function PublishPanel() {
         <Button
           label={t('account.publishing.publish', { version: preview.nextVersion })}
           busy={busy}
-          onPress={() => attempt(publishProgram(preview.basis), setPublished)}
+          onPress={() => attempt(publishProgram(preview), setPublished)}
         />
       )}
     </>

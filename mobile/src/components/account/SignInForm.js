@@ -1,9 +1,11 @@
-import { readCode, readEmail } from '@congress/core/accounts/signIn.js';
+import { readCode, readEmail, SHORT_CODE_LENGTH } from '@congress/core/accounts/signIn.js';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useAttempt } from '../../hooks/useAttempt.js';
+import { useIsMounted } from '../../hooks/useIsMounted.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { sendCode, signIn } from '../../store/account/joining.js';
+import { sendCode } from '../../store/account/codes.js';
+import { signIn } from '../../store/account/joining.js';
 import { selectSession } from '../../store/account/slice.js';
 import { Button } from '../common/Button.js';
 import { Message } from '../common/Message.js';
@@ -17,6 +19,9 @@ export function SignInForm({ forStaff, onDone }) {
   const [typedCode, setTypedCode] = useState('');
   const [step, setStep] = useState('email');
   const [isFlawed, setFlawed] = useState(false);
+  const [digits, setDigits] = useState(SHORT_CODE_LENGTH);
+  const [isCrowded, setCrowded] = useState(false);
+  const isMounted = useIsMounted();
   const email = readEmail(typedEmail);
   const code = readCode(typedCode);
 
@@ -24,7 +29,13 @@ export function SignInForm({ forStaff, onDone }) {
     setFlawed(!value);
     if (value && !busy) run();
   };
-  const send = ifValid(email, () => attempt(sendCode(email), () => setStep('mailed')));
+  const send = ifValid(email, async () => {
+    await attempt(sendCode(email, { onWait: () => setCrowded(true), isWanted: isMounted }), (sent) => {
+      setDigits(sent.digits);
+      setStep('mailed');
+    });
+    setCrowded(false);
+  });
   const submit = ifValid(code, () => attempt(signIn(email, code), onDone));
   const failure = problem && <Message tone="danger">{problem}</Message>;
 
@@ -43,6 +54,7 @@ export function SignInForm({ forStaff, onDone }) {
         onSubmitEditing={send}
       />
       {failure}
+      {isCrowded && <Message>{t('account.crowded')}</Message>}
       <Button label={t('account.sendCode')} busy={busy} onPress={send} />
       <Button kind="plain" label={t('account.haveCode')} onPress={ifValid(email, () => setStep('given'))} />
     </>
@@ -53,11 +65,11 @@ export function SignInForm({ forStaff, onDone }) {
         key="code"
         verbatim
         autoFocus
-        label={t('account.code')}
+        label={t('account.code', { digits })}
         inputMode="numeric"
         autoComplete="one-time-code"
         defaultValue={typedCode}
-        error={isFlawed && t('account.badCode')}
+        error={isFlawed && t('account.badCode', { digits })}
         onChangeText={setTypedCode}
         onSubmitEditing={submit}
       />

@@ -1,3 +1,4 @@
+import { at, buildSession } from '@congress/core/testing/snapshots.js';
 import { disk } from './testing/disk.js';
 import { edition, openApp, openUnlocked, pass, PASSWORD, restart, setUpWorld, world } from './testing/world.js';
 import { cameToForeground } from '../connection.js';
@@ -77,4 +78,16 @@ test("a tab that is behind leaves the next congress's unlock alone", async () =>
   world.server.setOffline();
   await behind.run(cameToForeground());
   expect((await restart()).abstract()).toBe('secret 2');
+});
+
+test.each([
+  ['a month', '2027-08-17', 'secret 1'],
+  ['a year', '2028-07-15', undefined],
+])('abstracts that cannot be refreshed, under a program moved by %s', async (_, day, abstract) => {
+  const app = await openUnlocked();
+  const sessions = [buildSession('s1', { start: at('09:00', day), end: at('10:00', day) })];
+  world.server.publish(...edition(2, { days: [day], sessions }));
+  world.server.revokeTokens();
+  await app.run(checkForUpdate());
+  expect([app.version(), app.abstract(), (await restart()).abstract()]).toEqual([2, abstract, abstract]);
 });

@@ -1,4 +1,5 @@
 import { editionOf, supersedes } from '@congress/core/program/edition.js';
+import { isFar, middleDay } from '@congress/core/publishing/move.js';
 import { fetchEdition } from '../../api/program.js';
 import { fetchAbstracts } from '../../api/unlock.js';
 import { createTurns } from '../../utils/inTurn.js';
@@ -24,6 +25,7 @@ import {
   readToken,
   removeFlag,
   storeAbstracts,
+  storeFlag,
   storeGrant,
 } from './stored.js';
 
@@ -91,6 +93,12 @@ const reconcile = (signal) => async (dispatch, getState) => {
     // A newer congress's flag is that of another browser tab, which is ahead of this one.
     if (!flag || supersedes(edition, flag)) await dispatch(lockNow());
     return null;
+  }
+  // Next year's program under last year's id would show last year's abstracts under its talks.
+  const day = middleDay(selectSnapshot(getState()));
+  if (isFar(flag.day, day) && supersedes(edition, flag)) return dispatch(lockNow()).then(() => null);
+  if (day && !flag.day && !supersedes(flag, edition)) {
+    await unlessAborted(signal, storeFlag({ ...flag, day }).catch(problemOf));
   }
   dispatch(unlockFound(flag.congressId));
   const explain = (error) => (error.code === 'invalid_token' ? 'revoked' : problemOf(error));

@@ -1,4 +1,3 @@
-import { nanoid } from '@reduxjs/toolkit';
 import { readDocument, removeDocument, replaceDocument } from '../../platform/documents.js';
 import { readValue, removeValue, writeValue } from '../../platform/keyValue.js';
 import { readSecret, removeSecret, writeSecret } from '../../platform/secrets.js';
@@ -6,15 +5,15 @@ import { UNLOCK_FLAG } from './restore.js';
 
 const TOKEN = 'unlock';
 const DOCUMENT = 'abstracts';
-const INSTALL_ID = 'install-id';
 
 export const readFlag = () => readValue(UNLOCK_FLAG);
+export const storeFlag = (flag) => writeValue(UNLOCK_FLAG, flag);
 export const removeFlag = () => removeValue(UNLOCK_FLAG);
 export const readToken = () => readSecret(TOKEN);
 
 export async function storeGrant({ token, ...edition }) {
   await writeSecret(TOKEN, token);
-  await writeValue(UNLOCK_FLAG, edition);
+  await storeFlag(edition);
 }
 
 export const storeAbstracts = (set) => replaceDocument(DOCUMENT, JSON.stringify(set));
@@ -30,12 +29,3 @@ export async function readStoredAbstracts(congressId) {
 }
 
 export const eraseUnlock = () => Promise.all([removeFlag(), removeDocument(DOCUMENT), removeSecret(TOKEN)]);
-
-/** Lets the server count this device's failures apart from the rest of the venue's. Sent with nothing else. */
-export async function readInstallId() {
-  const known = await readValue(INSTALL_ID);
-  if (known) return known;
-  const id = nanoid();
-  await writeValue(INSTALL_ID, id);
-  return id;
-}

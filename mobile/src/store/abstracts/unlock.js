@@ -1,32 +1,23 @@
+import { isBusy, withRetries } from '../../api/retry.js';
 import { requestToken } from '../../api/unlock.js';
 import { i18n } from '../../locales/i18n.js';
+import { readInstallId } from '../installId.js';
 import { problemOf } from '../problems.js';
 import { selectCongressId } from '../program/slice.js';
 import { checkForUpdate } from '../program/update.js';
 import { showToast } from '../toasts.js';
 import { acceptGrant, lockAbstracts, refreshAbstracts } from './refresh.js';
 import { attemptEnded, closeUnlockSheet, openUnlockSheet, selectUnlockSheet, stageReached } from './sheet.js';
-import { readInstallId } from './stored.js';
 import { blockedFor, passwordAccepted, passwordRefused, selectWaitSeconds } from './wait.js';
-
-const MAX_BUSY_REPLIES = 30;
-
-const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 /** Keeps asking a crowded server for as long as the sheet is open. */
 const askServer = (password) => async (dispatch, getState) => {
   const installId = await readInstallId();
-  for (let replies = 1; ; replies += 1) {
-    try {
-      return await requestToken(password, installId);
-    } catch (error) {
-      if (error.code !== 'busy' || replies === MAX_BUSY_REPLIES) throw error;
-      dispatch(stageReached('busy'));
-      // Spread out, or a whole hall would come back in the same instant.
-      await pause(((error.retryAfter || 1) + Math.random()) * 1000);
-      if (!selectUnlockSheet(getState()).open) throw error;
-    }
-  }
+  return withRetries(() => requestToken(password, installId), {
+    when: isBusy,
+    onWait: () => dispatch(stageReached('busy')),
+    isWanted: () => selectUnlockSheet(getState()).open,
+  });
 };
 
 const explainRefusal = (error) => (dispatch) => {

@@ -1,7 +1,6 @@
 // Signing in, and the question whether the folder that is nobody's should join the account.
 import { countLive } from '@congress/core/folder/join.js';
-import { requestCode, verifyCode } from '../../api/account.js';
-import { i18n } from '../../locales/i18n.js';
+import { verifyCode } from '../../api/account.js';
 import { writeSecret } from '../../platform/secrets.js';
 import { rearrangeFolders } from '../folder/folderThunks.js';
 import { moveFolder } from '../folder/moveFolder.js';
@@ -23,8 +22,6 @@ export const refreshOffer = () => async (dispatch, getState) => {
   const isOffered = counts && selectIsSyncing(getState()) && Object.values(counts).some(Boolean);
   dispatch(accountChanged({ offer: isOffered ? counts : null }));
 };
-
-export const sendCode = (email) => () => requestCode({ email, language: i18n.language });
 
 export const signIn = (email, code) => async (dispatch, getState) => {
   await dispatch(finishLeaving());

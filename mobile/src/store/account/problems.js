@@ -5,12 +5,15 @@ const EXPLAINED = [
   'too_many_failures',
   'too_many_requests',
   'mail_failed',
+  'mail_unavailable',
+  'busy',
   'not_signed_in',
   'forbidden',
   'withdrawn',
   'edited_meanwhile',
   'needs_confirmation',
   'changed_meanwhile',
+  'publish_unconfirmed',
 ];
 
 /** The key of the text that tells the user about an error, with a text of its own for each refusal above. */
