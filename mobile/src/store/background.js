@@ -4,6 +4,7 @@ import { startCalendars } from './calendar/start.js';
 import { startFolder } from './folder/start.js';
 import { startNotices } from './notices/start.js';
 import { startOfflineCopy } from './offlineCopy/start.js';
+import { loadTimeZone } from './program/timeZone.js';
 import { startProgramUpdates } from './program/update.js';
 import { startSearch } from './search/start.js';
 import { watchConnection } from './watchConnection.js';
@@ -20,6 +21,7 @@ export const startBackgroundWork = () => (dispatch) => {
     startCalendars,
     startSearch,
     startOfflineCopy,
+    loadTimeZone,
   ];
   const stops = parts.map((start) => dispatch(start()));
   return () => stops.forEach((stop) => stop());

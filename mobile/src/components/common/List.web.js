@@ -1,5 +1,6 @@
-import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { Virtualizer } from 'virtua';
+import { afterPaint } from '../../platform/afterPaint.js';
 
 /** In px beyond each edge, so that neither a swipe nor the Tab key outruns the drawing. */
 const SPARE = 400;
@@ -25,10 +26,12 @@ export function List({
 }) {
   const list = useRef(null);
   const [opensAt] = useState(initialScrollIndex);
+  const [painted, setPainted] = useState(false);
+  useEffect(() => afterPaint(() => startTransition(() => setPainted(true))), []);
   const [stuck, setStuck] = useState(undefined);
   useLayoutEffect(() => {
     if (opensAt) list.current?.scrollToIndex(opensAt + 1);
-  }, [opensAt]);
+  }, [opensAt, painted]);
   useImperativeHandle(
     ref,
     () => ({
@@ -61,6 +64,13 @@ export function List({
     );
   };
 
+  const length = data.length + 2;
+  // The first frame has about a screenful of plain rows, and so waits for nothing to be measured.
+  const drawScreenful = () => {
+    const first = opensAt ? opensAt + 1 : 0;
+    const count = Math.min(length - first, Math.round(window.innerHeight / rowHeight));
+    return Array.from({ length: count }, (_, row) => drawRow(_, first + row));
+  };
   return (
     <div data-testid={testID} className="view scrolls-down block">
       {stickyHeaderIndices?.includes(stuck) && (
@@ -68,17 +78,21 @@ export function List({
           <div className={COLUMN}>{rowAt(stuck)}</div>
         </div>
       )}
-      <Virtualizer
-        ref={list}
-        data={{ length: data.length + 2 }}
-        itemSize={rowHeight}
-        bufferSize={SPARE}
-        // The header may hold the focus.
-        keepMounted={HEADER}
-        onScroll={stickyHeaderIndices && followHeadings}
-      >
-        {drawRow}
-      </Virtualizer>
+      {!painted ? (
+        drawScreenful()
+      ) : (
+        <Virtualizer
+          ref={list}
+          data={{ length }}
+          itemSize={rowHeight}
+          bufferSize={SPARE}
+          // The header may hold the focus.
+          keepMounted={HEADER}
+          onScroll={stickyHeaderIndices && followHeadings}
+        >
+          {drawRow}
+        </Virtualizer>
+      )}
     </div>
   );
 }
