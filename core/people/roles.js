@@ -35,6 +35,7 @@ const keyOf = (word) =>
     .toLowerCase()
     .replace(/[\s-]|(s|\(s\)|ー)$/g, '');
 
+const FIRST_LETTERS = new Set(ROLES.flat().map((word) => word[0]));
 let byWord;
 
 /** `{ja, en}` for a word that names a known role. */
@@ -42,6 +43,8 @@ export function findRole(word) {
   byWord ??= new Map(
     [...ROLES].reverse().flatMap(([ja, en, ...others]) => [ja, en, ...others].map((name) => [keyOf(name), { ja, en }])),
   );
+  // An import asks this of every name, and few start as a role does.
+  if (word[0] >= '一' && word[0] <= '鿿' && !FIRST_LETTERS.has(word[0])) return undefined;
   return byWord.get(keyOf(word));
 }
 

@@ -11,7 +11,7 @@ const MARK =
 const WEAK_MARK = /(?<=^|[\s;、､,/・])(?:\d{1,3}[.:](?!\d)|[([]\d{1,3}[)\]])/g;
 const SIGN = /[*†‡§]{1,4}/g;
 // And these only where the people have numbers, and only as far as they count up from 1.
-const BARE_BEFORE = /(?<=^|[\s;、､,/・])\d{1,2}(?!\d|st\b|nd\b|rd\b|th\b)/g;
+const BARE_BEFORE = /(?<=^|[\s;、､,/・])(?<!第 )\d{1,2}(?!\d|st\b|nd\b|rd\b|th\b)/g;
 const BARE_AFTER = /(?<![\d第])\d{1,2}(?=$|[\s;、､,/・])/g;
 
 export const NO_LIST = { names: [], labels: null };
@@ -44,7 +44,7 @@ export function toList(text, pointedAt) {
   if (isNothing(text)) return NO_LIST;
   const marks = findMarks(text, pointedAt);
   if (marks.length === 0) {
-    return { names: resolveDittos(splitOutside(text, /[;\n]/g).map(toName).filter(Boolean)), labels: null };
+    return { names: splitOutside(text, /[;\n]/g).map(toName).filter(Boolean).map(createDittoReader()), labels: null };
   }
   const ends = [0, ...marks.map((mark) => mark.index + mark[0].length)];
   const between = ends.map((end, index) => toName(text.slice(end, marks[index]?.index)));
@@ -56,7 +56,7 @@ export function toList(text, pointedAt) {
   const seen = new Set();
   const repeated = labels.find((label) => seen.has(label) || !seen.add(label));
   if (repeated) throw new Refusal('affiliation_number_twice', { label: repeated });
-  return { names: resolveDittos(names), labels };
+  return { names: names.map(createDittoReader()), labels };
 }
 
 const DITTO =
@@ -85,10 +85,10 @@ function resolveDitto(name, previous) {
   return at >= 0 ? previous.slice(0, at) + rest : `${parentOf(previous)} ${rest}`;
 }
 
-/** Affiliations as they are shown, with 同 ("the same") spelt out from the one before. */
-export function resolveDittos(names) {
+/** Gives each affiliation of a cell in turn as it is shown, with 同 ("the same") spelt out from the one before. */
+export function createDittoReader() {
   let previous;
-  return names.map((name) => (previous = unseal(resolveDitto(name, previous))));
+  return (name) => (previous = unseal(resolveDitto(name, previous)));
 }
 
 const FIRST_MARK = String.raw`(?:<sup>[* ]*[1a][. ]*</sup>|¹|①|[*※]1(?!\d)|1[.:])`;
@@ -102,6 +102,7 @@ const BRACKETED_LIST = new RegExp(
 
 /** Takes a numbered list of affiliations out of a cell of people: `[the people, the list or '']`. */
 export function withoutList(text) {
+  if (!/[\n(（[［【]/.test(text)) return [text, ''];
   const even = narrow(text);
   const cut = (from, to) => [
     `${text.slice(0, from)} ${text.slice(to)}`.trim(),

@@ -1,45 +1,47 @@
 // The people of a talk, from its columns of speaker, authors and co-authors in both languages.
 import { isNothing, toLine } from '../cells/text.js';
-import { link, peopleOf } from './link.js';
+import { link } from './link.js';
 
 const sameKey = ({ key }) => key.toLowerCase();
 
 /** 発表者:山田 太郎 may name someone who is also in the list. */
 function withoutRepeats(people) {
-  const named = new Map(people.filter((person) => person.labelled).map((person) => [sameKey(person), person]));
-  if (named.size === 0) return people;
+  const labelled = people.filter((person) => person.labelled);
+  if (labelled.length === 0) return people;
+  const named = new Map(labelled.map((person) => [sameKey(person), person]));
   const repeated = new Set();
   for (const person of people) {
     const speaker = named.get(sameKey(person));
     if (!speaker || person.labelled) continue;
     repeated.add(speaker);
-    person.speaker = true;
-    if (person.labels.length + person.places.length === 0 && !person.cell.list && speaker.cell.list)
-      person.cell = speaker.cell;
-    if (person.labels.length + person.places.length === 0)
+    person.speaker ||= speaker.speaker;
+    if (person.labels.length + person.places.length === 0) {
       Object.assign(person, { labels: speaker.labels, places: speaker.places });
-    person.reading ??= speaker.reading;
+      if (speaker.cell.list) person.cell = speaker.cell;
+    }
+    person.reading ||= speaker.reading;
   }
   return people.filter((person) => !repeated.has(person));
 }
 
 /** One list from the cells of one language. A speaker column that stands alone is a list of authors. */
 function combine({ cells }) {
+  if (cells.length < 2) return withoutRepeats(cells[0]?.people ?? []);
   const [speakerCell, authorsCell, coauthorsCell] = ['speaker', 'authors', 'coauthors'].map((name) =>
     cells.find(({ field }) => field.startsWith(name)),
   );
-  const [speakers, authors, coauthors] = [speakerCell, authorsCell, coauthorsCell].map(peopleOf);
-  if (speakers.length > 0 && cells.length > 1) {
+  const [speakers, authors, coauthors] = [speakerCell, authorsCell, coauthorsCell].map((cell) => cell?.people ?? []);
+  if (speakers.length > 0) {
     const marked = [...speakers, ...authors, ...coauthors].filter((person) => person.speaker);
     const keys = new Set(authors.map(sameKey));
     const chosen = new Set(marked.map(sameKey));
     for (const person of speakers) {
       person.speaker = marked.length === 0 || chosen.has(sameKey(person));
       person.labelled = person.speaker || keys.has(sameKey(person));
-      person.overruled = !person.speaker;
+
       if (authors.length > 0 && !keys.has(sameKey(person))) speakerCell.doubts.add('speaker_not_author');
     }
-    if (speakers.every((person) => person.overruled)) speakerCell.doubts.add('speaker_doubtful');
+    if (speakers.every((person) => !person.speaker)) speakerCell.doubts.add('speaker_doubtful');
   }
   return withoutRepeats([...speakers, ...authors, ...coauthors]);
 }
@@ -93,6 +95,6 @@ export function toAuthors(row, ja, en) {
     people.forEach((person, at) => (person.speaker = marked ? person.speaksInEnglish : at === 0));
   }
   const speakers = people.filter((person) => person.speaker);
-  if (row.has('speakerKana') && speakers.length === 1) speakers[0].reading ??= row.read('speakerKana', toLine);
+  if (row.has('speakerKana') && speakers.length === 1) speakers[0].reading ||= row.read('speakerKana', toLine);
   return { people, affiliations };
 }

@@ -24,7 +24,7 @@ function attempt(row, field, work) {
 function cutRow(row, layout, otherList) {
   const cells = layout.cells
     .filter(({ field }) => row.has(field))
-    .map(({ field, list }) => ({ field, listField: list, written: row.read(field, toListText) }));
+    .map(({ field, list }) => ({ row, field, listField: list, written: row.read(field, toListText) }));
   const pointedAt = cells.some(({ written }) => POINTS.test(written ?? ''));
   const readList = (field) =>
     field && row.has(field) ? row.read(field, (cell) => toList(toListText(cell), pointedAt)) : NO_LIST;
@@ -60,22 +60,21 @@ function shareBrackets({ people, doubts }, sharing) {
 
 /**
  * For each row `{list, cells}`, or null where a cell is refused. `list` is the row's affiliations, and each cell is
- * `{field, written, people, doubts, list, sharing}`, with a `list` only if it has its own. `otherList` gives a row's
+ * `{row, field, written, people, doubts, list, sharing}`, with a `list` only if it has its own. `otherList` gives a row's
  * affiliations in the other language, which serve where it has none.
  */
 export function readColumns(rows, layout, { chairs = false, otherList } = {}) {
   const read = new Map(rows.map((row) => [row, cutRow(row, layout, otherList)]));
   for (const { field } of layout.cells) {
-    const column = [...read].flatMap(([row, cut]) => {
-      const cell = cut?.cells.find((one) => one.field === field);
-      return cell ? [{ row, cell }] : [];
-    });
-    const style = surveyPieces(column.map(({ cell }) => cell.pieces));
+    const column = [...read.values()].flatMap((cut) => cut?.cells.find((one) => one.field === field) ?? []);
+    const style = surveyPieces(column.map((cell) => cell.pieces));
     const lines = [];
-    for (const { row, cell } of column) {
+    for (const cell of column) {
+      const { row } = cell;
       const line = attempt(row, field, () => toLine(cell.pieces, { style, chairs, hasList: cell.hasList }));
       if (line) lines.push(Object.assign(cell, line, { pieces: null, written: unseal(cell.written) }));
       else read.set(row, null);
+      for (const person of line?.people ?? []) person.cell = cell;
     }
     const sharingOf = (key) =>
       surveySharing(

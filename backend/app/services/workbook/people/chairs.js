@@ -1,6 +1,6 @@
 // The chairs of a session, from one column or from numbered ones.
 import { splitOutside } from './listText.js';
-import { link, peopleOf } from './link.js';
+import { link } from './link.js';
 
 /** Chairs are few, so as many affiliations as chairs, without numbers, are theirs in order. */
 function dealOut(list, people) {
@@ -14,7 +14,7 @@ function dealOut(list, people) {
 
 /** The chairs from what `readColumns` gave. A chair is shown with one line of affiliation. */
 export function toChairs(row, { list, cells }) {
-  const people = cells.flatMap(peopleOf);
+  const people = cells.flatMap((cell) => cell.people);
   link(people, dealOut(list, people), row);
   for (const person of people) {
     const name = person.affiliations.map((affiliation) => affiliation.name).join(' / ');

@@ -4,29 +4,28 @@ import { warnOfPeople } from './doubts.js';
 import { readListed } from './listed.js';
 import { merge } from './sameness.js';
 
-/** Counts spellings. Those that differ only in width or spaces count as one, under the first. */
-function tally(counts, text) {
-  const key = spellingKey(text);
-  if (!counts.has(key)) counts.set(key, { text, count: 0 });
-  const entry = counts.get(key);
-  entry.count += 1;
-  return entry;
-}
-
-function mostFrequent(counts) {
-  let best;
-  for (const entry of counts.values()) if (!best || entry.count > best.count) best = entry;
-  return best;
+/** The text that most `{name}` have, with the first English name given for it. Width and spaces make no other text. */
+function mostFrequent(entries) {
+  if (entries.length < 2) return entries[0];
+  const counts = new Map();
+  for (const { name, nameEn } of entries) {
+    const key = spellingKey(name);
+    if (!counts.has(key)) counts.set(key, { name, nameEn, count: 0 });
+    counts.get(key).count += 1;
+    counts.get(key).nameEn ||= nameEn;
+  }
+  return [...counts.values()].reduce((best, entry) => (entry.count > best.count ? entry : best));
 }
 
 /** Every spelling that the sheet or the program has. Each appearance gets its `spelling`. */
 function gatherSpellings(appearances, { listed, spelledAs }) {
   const spellings = new Map();
   function note({ key, name, suffix, exact, nameEn }) {
-    if (!spellings.has(key)) spellings.set(key, { key, name, suffix, listed: listed.get(key), namesEn: new Set() });
+    if (!spellings.has(key))
+      spellings.set(key, { key, name, suffix, exact, listed: listed.get(key), namesEn: [], shown: null });
     const spelling = spellings.get(key);
     spelling.exact ||= exact;
-    if (nameEn) spelling.namesEn.add(nameEn);
+    if (nameEn && !spelling.namesEn.includes(nameEn)) spelling.namesEn.push(nameEn);
     return spelling;
   }
   listed.forEach(note);
@@ -37,9 +36,28 @@ function gatherSpellings(appearances, { listed, spelledAs }) {
   return [...spellings.values()];
 }
 
+function toRecord({ id, shown: { name, listed }, appearances }, englishNames) {
+  const affiliations = [];
+  const namesEn = [];
+  for (const appearance of appearances) {
+    affiliations.push(...appearance.affiliations);
+    if (appearance.nameEn) namesEn.push({ name: appearance.nameEn });
+  }
+  const affiliation = mostFrequent(affiliations);
+  return {
+    id,
+    nameJa: name,
+    nameKana: listed?.nameKana || (appearances.find(({ reading }) => reading)?.reading ?? ''),
+    nameEn: listed?.nameEn || (mostFrequent(namesEn)?.name ?? ''),
+    affiliation: affiliation?.name ?? '',
+    // A chair has no English cell, and borrows what a colleague wrote.
+    affiliationEn: affiliation?.nameEn || (englishNames.get(affiliation?.name) ?? ''),
+  };
+}
+
 /**
  * The people of the program, in the order of `appearances`, each of which gets its `id`. An appearance is a person of
- * a cell, with its `row` and its `affiliations`. `rows` are those of the people sheet.
+ * a cell, with its `affiliations`. `rows` are those of the people sheet.
  */
 export function toPeople(appearances, rows) {
   const spellings = gatherSpellings(appearances, readListed(rows));
@@ -48,35 +66,20 @@ export function toPeople(appearances, rows) {
   const englishNames = new Map();
   for (const appearance of appearances) {
     const { shown } = appearance.spelling;
-    if (!people.has(shown)) {
-      const id = derivedId('person', shown.key);
-      people.set(shown, { id, shown, first: appearance, namesEn: new Map(), affiliations: new Map(), posts: [] });
-    }
+    if (!people.has(shown))
+      people.set(shown, { id: derivedId('person', shown.key), shown, appearances: [], record: null });
     const person = people.get(shown);
+    person.appearances.push(appearance);
     appearance.id = person.id;
-    person.reading ||= appearance.reading;
-    if (appearance.nameEn) tally(person.namesEn, appearance.nameEn);
-    if (appearance.affiliations.length > 0) person.posts.push(appearance);
-    for (const { name, nameEn } of appearance.affiliations) {
-      tally(person.affiliations, name).textEn ||= nameEn;
-      if (!englishNames.get(name)) englishNames.set(name, nameEn);
-    }
+    for (const { name, nameEn } of appearance.affiliations) if (!englishNames.get(name)) englishNames.set(name, nameEn);
   }
+  // Merged spellings may each have a row in the sheet.
   for (const { shown, listed } of spellings) {
-    for (const field of listed ? ['nameKana', 'nameEn', 'onePerson'] : []) shown[field] ||= listed[field];
+    if (!listed || shown.listed === listed) continue;
+    shown.listed ??= listed;
+    for (const field of ['nameKana', 'nameEn', 'onePerson']) shown.listed[field] ||= listed[field];
   }
-  for (const person of people.values()) {
-    const affiliation = mostFrequent(person.affiliations);
-    person.record = {
-      id: person.id,
-      nameJa: person.shown.name,
-      nameKana: person.shown.nameKana || (person.reading ?? ''),
-      nameEn: person.shown.nameEn || (mostFrequent(person.namesEn)?.text ?? ''),
-      affiliation: affiliation?.text ?? '',
-      // A chair has no English cell, and borrows what a colleague wrote.
-      affiliationEn: affiliation?.textEn || (englishNames.get(affiliation?.text) ?? ''),
-    };
-  }
+  for (const person of people.values()) person.record = toRecord(person, englishNames);
   warnOfPeople(people, { spellings, unsettled });
   return [...people.values()].map(({ record }) => record);
 }

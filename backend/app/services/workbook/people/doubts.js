@@ -8,12 +8,13 @@ const MOST_POSTS_COMPARED = 20;
 const FIRST_INSTITUTION = new RegExp(`^.{2,}?(?:${INSTITUTION_JA})`);
 const COMMON_WORDS = /^(the|of|and|for|univ\w*|inst\w*|hosp\w*|dep\w*|cent\w*|national|research|medical|school|inc)$/;
 
-const warnAt = ({ row, cell }, code, params) => row.warn(cell.field, code, params);
+const warnAt = ({ cell }, code, params) => cell.row.warn(cell.field, code, params);
 
 /** Ignores variant kanji, accents, hyphens and dots and, in Latin letters, the order of the words. */
 function likeness({ name, suffix }) {
+  if (!isLatin(name)) return fold(name).replace(/[-,・.]/g, '') + suffix;
   const words = name.split(/[\s,，・･.]+/).map((word) => fold(word).replaceAll('-', ''));
-  return (isLatin(name) ? words.sort() : words).join('') + suffix;
+  return words.sort().join('') + suffix;
 }
 
 function warnOfAlike(people, unsettled) {
@@ -24,12 +25,15 @@ function warnOfAlike(people, unsettled) {
     else groups.set(key, [shown]);
   }
   for (const group of [...groups.values(), ...unsettled]) {
+    if (group.length < 2) continue;
     const present = group.filter((shown) => people.has(shown) && !shown.exact);
     const places = present.map((shown) => people.get(shown).record.affiliation);
     // Rows of their own in the people sheet, and different workplaces, say that they are not one.
     const areApart = present.every((shown, at) => shown.listed && places[at]) && new Set(places).size === places.length;
     if (present.length < 2 || areApart) continue;
-    warnAt(people.get(present[1]).first, 'names_alike', { names: present.map(({ name, suffix }) => name + suffix) });
+    warnAt(people.get(present[1]).appearances[0], 'names_alike', {
+      names: present.map(({ name, suffix }) => name + suffix),
+    });
   }
 }
 
@@ -50,11 +54,12 @@ function mayBeOnePlace(a, b) {
 }
 
 /** The first appearance whose affiliations have nothing in common with the earlier ones. */
-function findStranger({ posts, affiliations, shown }) {
-  if (affiliations.size < 2 || affiliations.size > MOST_POSTS_COMPARED || shown.onePerson) return undefined;
+function findStranger({ appearances, shown }) {
+  if (appearances.length < 2 || shown.listed?.onePerson) return undefined;
   const known = new Set();
-  return posts.find((post) => {
-    const names = post.affiliations.map(({ name }) => name.slice(0, 200));
+  return appearances.find(({ affiliations }) => {
+    if (affiliations.length === 0 || known.size + affiliations.length > MOST_POSTS_COMPARED) return false;
+    const names = affiliations.map(({ name }) => name.slice(0, 200));
     const isKnown = (name) => known.has(name) || [...known].some((other) => mayBeOnePlace(name, other));
     const isStrange = known.size > 0 && !names.some(isKnown);
     for (const name of names) known.add(name);
@@ -66,15 +71,18 @@ function warnOfNamesakes(people) {
   const found = people.map((person) => [person, findStranger(person)]).filter(([, stranger]) => stranger);
   if (found.length === 0) return;
   warnAt(found[0][1], 'possible_namesakes', {
-    people: found.map(([{ shown, posts }, stranger]) => ({
+    people: found.map(([{ shown, appearances }, stranger]) => ({
       name: shown.name + shown.suffix,
-      affiliations: [posts[0], stranger].map(({ affiliations }) => affiliations[0].name),
+      affiliations: [appearances.find(({ affiliations }) => affiliations.length > 0), stranger].map(
+        ({ affiliations }) => affiliations[0].name,
+      ),
     })),
   });
 }
 
 function warnOfLostCharacters(people) {
-  for (const { shown, first } of people) {
+  for (const { shown, appearances } of people) {
+    const [first] = appearances;
     if (/[?？〓]/.test(shown.name)) warnAt(first, 'name_lost_character', { name: shown.name });
     if (/\p{Co}/u.test(shown.name)) warnAt(first, 'name_private_character', { name: shown.name });
   }
@@ -85,7 +93,7 @@ function warnOfNoReadings(people) {
   const unread = inKanji.filter(({ record }) => !record.nameKana);
   if (inKanji.length < FEWEST_FOR_AN_INDEX || unread.length * 2 <= inKanji.length) return;
   const unordered = unread.filter(({ record }) => !record.nameEn).length;
-  warnAt(unread[0].first, 'readings_missing', { count: unread.length, total: inKanji.length, unordered });
+  warnAt(unread[0].appearances[0], 'readings_missing', { count: unread.length, total: inKanji.length, unordered });
 }
 
 function warnOfUnused(people, spellings) {

@@ -33,7 +33,10 @@ export function withoutFillers(all) {
       }
     } else if (piece.kind === 'place' && piece.gap === '&' && pieces.length > 1 && !last.whole && isBare(last)) {
       pieces.push(join(pieces.pop(), piece));
-    } else if (isRoleInEnglish(last, piece, all[at + 1])) {
+    } else if (
+      isRoleInEnglish(last, piece, all[at + 1]) ||
+      (last?.kind === 'role' && piece.kind === 'role' && '・/'.includes(piece.gap))
+    ) {
       pieces.push({ ...join(pieces.pop(), piece), kind: 'role' });
     } else if (piece.kind !== 'title' && piece.kind !== 'nobody') {
       pieces.push(piece);

@@ -2,9 +2,8 @@
 //
 //   line   = { [role ":"] [affiliation] person { separator person } }
 //   person = [sign] name [title] [marks] { bracket } [separator affiliation]
-import { narrow } from '../cells/text.js';
 import { Refusal } from '../report.js';
-import { resolveDittos } from './affiliations.js';
+import { createDittoReader } from './affiliations.js';
 import { toNames } from './commas.js';
 import { withoutFillers } from './fillers.js';
 import { isSealed, tidy, unseal } from './listText.js';
@@ -14,16 +13,22 @@ import { isBare } from './pieces.js';
 import { createRoles } from './roles.js';
 import * as words from './vocabulary.js';
 
-const SPEAKER_SIGNS = '○〇◯◎★●*';
+const SPEAKER_SIGNS = '○〇◯◎★●';
 const SOFT_GAPS = ',・/& ';
+const SHORT_FORM = /^(?!II|IV)[A-Z]{3,6}$|^\S{2,4}[大研]$/;
 const TOWNS = /^(New|San|Santa|Los|Las|St\.?|United|South|North|Hong|Republic) /;
+
+/** NTT, ソニー or 日本光電 after a name that has no affiliation, and looks otherwise. */
+function mayBePlace(piece, before) {
+  if (!before || before.places.length + before.labels.length > 0 || piece.notes.length + piece.labels.length > 0)
+    return false;
+  if (/[ ,・.\x01]/.test(piece.even) || !/\s/.test(before.name)) return false;
+  return '\n/'.includes(piece.gap) || /^\p{Lu}+$/u.test(piece.even);
+}
 
 const isSoft = (piece) => SOFT_GAPS.includes(piece.gap);
 
-/**
- * `{people, doubts}`. A person is `{name, key, suffix, exact, gap, speaker, role, labels, signs, places, reading?,
- * nameEn?, unaffiliated?}`, and a doubt is the code of a warning. `style` is that of the column, from `surveyPieces`.
- */
+/** `{people, doubts}`, where a doubt is the code of a warning. `style` is that of the column, from `surveyPieces`. */
 export function toLine(all, { style, chairs, hasList }) {
   const pieces = withoutFillers(all);
   const people = [];
@@ -49,31 +54,51 @@ export function toLine(all, { style, chairs, hasList }) {
       doubt(code);
       const opensNext = next?.kind === 'name' && (!person || (next.gap === ' ' && (leading || !piece.text)));
       const headsNext = next?.kind === 'name' && roles.hasStarted() && (next.gap === ' ' || !piece.text);
-      if (role && (opensNext || headsNext || !person)) roles.start(role);
+      if (role && (!person || (!place && (opensNext || headsNext)))) roles.start(role);
       else if (role) Object.assign(person, roles.describe(role));
-      else if (place && (!person || (leading && opensNext))) lead(place);
+      if (place && (!person || (leading && opensNext))) lead(place);
       else if (place) person.places.push(place);
-      else if (person) Object.assign(person, details);
+      if (person) Object.assign(person, details);
     }
   }
 
   function addPerson(piece, next) {
-    const signs = piece.signs.filter((sign) => !SPEAKER_SIGNS.includes(sign)).concat(piece.signsAfter ?? []);
-    const speaks = (sign) => sign !== '*' && SPEAKER_SIGNS.includes(sign);
+    const { name, key, suffix, exact } = toName(piece.text);
     const { role, speaker } = roles.of(piece);
+    // Every field is here from the start, as thousands of objects that grow one by one double the time of an import.
     const person = {
-      ...toName(piece.text),
+      name,
+      key,
+      suffix,
+      exact,
       gap: piece.gap,
       role,
-      speaker: speaker || piece.signs.some((sign) => SPEAKER_SIGNS.includes(sign)) || signs.some(speaks),
+      speaker,
       labelled: speaker,
       labels: piece.labels,
-      signs: signs.filter((sign) => !speaks(sign)),
-      places: [...(leading ?? [])],
+      signs: [],
+      places: leading?.slice() ?? [],
+      unaffiliated: false,
+      reading: '',
+      nameEn: '',
+      // Set as the row and the program are put together.
+      cell: null,
+      affiliations: null,
+      spelling: null,
+      id: '',
     };
+    for (const sign of piece.signs) {
+      if (sign === '*' || SPEAKER_SIGNS.includes(sign)) person.speaker = true;
+      else person.signs.push(sign);
+    }
+    for (const sign of piece.signsAfter ?? []) {
+      if (SPEAKER_SIGNS.includes(sign)) person.speaker = true;
+      else person.signs.push(sign);
+    }
     doubt(piece.doubt);
     if (!person.exact && words.isGroup(piece.even)) doubt('name_doubtful');
-    if (!person.exact && piece.whole && /\d$/.test(narrow(person.name))) doubt('name_doubtful');
+    if (!person.exact && piece.whole && /[\d０-９]$/.test(name)) doubt('name_doubtful');
+    if (mayBePlace(piece, people.at(-1))) doubt('people_doubtful');
     people.push(person);
     [leadingUsed, inTail] = [true, false];
     addNotes(person, piece, next);
@@ -107,7 +132,13 @@ export function toLine(all, { style, chairs, hasList }) {
     }
     if (before?.kind !== 'name' || inTail || roles.isLabel(at - 1)) return false;
     const byStyle = style.leadsToPlace(piece.gap) && before.notes.length === 0 && !(piece.whole && isFollowed);
-    if (piece.gap !== ':' && !byStyle) return false;
+    const isShortForm =
+      (words.isJapanese(piece.even) ? '/\n' : ',/\n').includes(piece.gap) &&
+      before.notes.length === 0 &&
+      / /.test(before.even) &&
+      SHORT_FORM.test(piece.even) &&
+      !isFollowed;
+    if (piece.gap !== ':' && !byStyle && !isShortForm) return false;
     if (!byStyle || (piece.gap !== ':' && / /.test(piece.even))) doubt('affiliation_doubtful');
     return true;
   }
@@ -119,6 +150,7 @@ export function toLine(all, { style, chairs, hasList }) {
       const [before, piece] = [pieces[at - 1], pieces[at]];
       const continues = piece.kind === 'name' && isSoft(piece) && isBare(before) && piece.signs.length === 0;
       if (!continues || before.signsAfter || isSealed(before.text) || isSealed(piece.text)) break;
+      if (before.whole && SHORT_FORM.test(piece.even)) break;
       if (roles.isLabel(at) || (style.leadsToPlace(piece.gap) && (before.whole || at > from + 1))) break;
     }
     return at;
@@ -143,7 +175,12 @@ export function toLine(all, { style, chairs, hasList }) {
     } else if (piece.kind === 'place') {
       const afterName = !inTail && (before.notes.length > 0 || before.labels.length > 0 || hasList);
       const usual = ':/, \n'.includes(piece.gap) || style.leadsToPlace(piece.gap) || (inTail && piece.gap !== ';');
-      if (afterName || !usual) doubt('affiliation_doubtful');
+      // What stands in a list of people and is not the last one's affiliation has a name and an institution run together.
+      const startsAsName =
+        /^\p{sc=Han}{1,3} /u.test(piece.even) && !words.isPlace(piece.even.split(' ')[0]) && !piece.isPlace;
+      if (!usual && (startsAsName || before.notes.length > 0))
+        throw new Refusal('affiliation_as_person', { written: unseal(piece.text) });
+      if (afterName || !usual || startsAsName) doubt('affiliation_doubtful');
       addTail(piece);
     } else if (continuesAsPlace(at)) {
       addTail(piece);
@@ -156,8 +193,7 @@ export function toLine(all, { style, chairs, hasList }) {
   }
   if (leading && !leadingUsed) throw new Refusal('affiliation_as_person', { written: unseal(leading[0]) });
 
-  const places = resolveDittos(people.flatMap((person) => person.places.map(tidy)));
-  let taken = 0;
-  for (const person of people) person.places = places.slice(taken, (taken += person.places.length));
+  const nextPlace = createDittoReader();
+  for (const person of people) person.places = person.places.map((place) => nextPlace(tidy(place)));
   return { people, doubts };
 }

@@ -4,6 +4,7 @@ import { narrow, oneLine, resolveReferences, toTagged } from '../cells/text.js';
 
 const OPENING = '([{【〔';
 const CLOSING = ')]}】〕';
+const HAS_BRACKET = /[()[\]{}【】〔〕]/;
 const SEPARATORS = ' \n\t;、､,/・･';
 
 // What is written in {braces} is taken as it stands. So that no rule can see into it, it travels between two control
@@ -20,6 +21,8 @@ function seal(_braced, inner) {
 const open = (_sealed, inner) =>
   Buffer.from(Array.from(inner, (character) => character.charCodeAt(0) - PRIVATE_USE)).toString('utf16le');
 
+const toCircled = (digit) => String.fromCharCode('①'.charCodeAt(0) + ((digit.charCodeAt(0) - '❶'.charCodeAt(0)) % 10));
+
 export const isSealed = (text) => text.includes('\x01');
 
 export const unseal = (text) => (isSealed(text) ? text.replace(SEALED, open) : text);
@@ -27,7 +30,7 @@ export const unseal = (text) => (isSealed(text) ? text.replace(SEALED, open) : t
 /** Of Excel's own formatting, only raised marks mean something here. */
 export function toListText(cell) {
   const tagged = cell.marked?.replace(/<\/?(I|SUB)>/g, '') ?? toTagged(cell);
-  const text = resolveReferences(tagged.replace(BRACED, seal));
+  const text = resolveReferences(tagged.replace(BRACED, seal)).replace(/[❶-❿➀-➓]/g, toCircled);
   if (!text.includes('<')) return text.trim();
   return (
     text
@@ -48,6 +51,7 @@ export function toListText(cell) {
  * sees only what is outside brackets, at the same positions. A closing bracket with nothing to close stays.
  */
 export function maskBrackets(text) {
+  if (!HAS_BRACKET.test(text)) return text;
   let masked = '';
   let position = 0;
   let depth = 0;
@@ -67,6 +71,7 @@ export function maskBrackets(text) {
 }
 
 export function isBalanced(text) {
+  if (!HAS_BRACKET.test(text)) return true;
   const opened = [];
   for (const [bracket] of text.matchAll(/[()[\]{}【】〔〕]/g)) {
     if (OPENING.includes(bracket)) opened.push(OPENING.indexOf(bracket));

@@ -15,21 +15,23 @@ export function readListed(rows) {
     const written = row.require('nameJa', toListText);
     const details = { nameKana: row.read('nameKana', toLine), nameEn: row.read('nameEn', toLine) };
     if (!written) continue;
-    const person = toPerson(written);
-    if (!listed.has(person.key)) listed.set(person.key, { ...person, row });
-    const first = listed.get(person.key);
+    const { name, key, suffix, exact } = toPerson(written);
+    if (!listed.has(key))
+      listed.set(key, { row, name, key, suffix, exact, nameKana: '', nameEn: '', onePerson: false });
+    const first = listed.get(key);
     for (const [field, value] of Object.entries(details)) {
       first[field] ||= value;
-      if (value && spellingKey(value) !== spellingKey(first[field])) {
-        row.error(field, 'listed_twice', { name: person.name, otherRow: first.row.number, other: first[field] });
+      if (value && value !== first[field] && spellingKey(value) !== spellingKey(first[field])) {
+        row.error(field, 'listed_twice', { name, otherRow: first.row.number, other: first[field] });
       }
     }
     if (row.has('onePerson')) first.onePerson ||= row.read('onePerson', toYes);
     const spellings = row.has('spellings') ? (row.read('spellings', toListText) ?? '') : '';
-    for (const { key, name } of spellings ? splitOutside(spellings, /[;、\n]/g).map(toPerson) : []) {
-      const other = spelledAs.get(key);
-      if (other && other !== first) row.error('spellings', 'spelling_claimed', { name, otherRow: other.row.number });
-      else if (key !== first.key) spelledAs.set(key, first);
+    for (const spelling of spellings ? splitOutside(spellings, /[;、\n]/g).map(toPerson) : []) {
+      const other = spelledAs.get(spelling.key);
+      if (other && other !== first)
+        row.error('spellings', 'spelling_claimed', { name: spelling.name, otherRow: other.row.number });
+      else if (spelling.key !== key) spelledAs.set(spelling.key, first);
     }
   }
   for (const [key, person] of spelledAs) {

@@ -25,6 +25,8 @@ export const isOnlyNumbers = (text) => ONLY_NUMBERS.test(text);
 
 /** The labels that marks stand for: '1-3)' gives '1', '2' and '3'. */
 export function toLabels(marks) {
+  const single = /^(?:<sup>)?([1-9]\d?)(?:\)|<\/sup>)?$/.exec(marks);
+  if (single) return [single[1]];
   const text = marks
     .replace(/<\/?sup>/gi, '')
     .replace(/[①-⑳]/g, '$&,')

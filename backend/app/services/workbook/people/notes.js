@@ -15,23 +15,16 @@ function isKana(even, name) {
 /** やまだ たろう, in two words as no company is. */
 export const isSpacedReading = (text, name) => /^\S+\s+\S+$/.test(text) && isKana(narrow(text), name);
 
-/** A病院 for "PT、A病院". In English, MD and PT may be a state or a country. */
-function withoutProfessions(text) {
-  if (!/[,，、・/／]/.test(text) || !words.isJapanese(text)) return text;
-  const parts = splitOutside(text, /[,、・/]/g);
-  const kept = parts.filter((part) => !words.isTitle(narrow(part)));
-  return kept.length === 1 ? kept[0] : text;
-}
-
 /**
  * One of `{place}`, `{role}`, `{reading}`, `{nameEn}`, `{unaffiliated}` or, for a profession, `{}`; with `doubt` where
  * it could be another. `hasList` says that the row gives its affiliations elsewhere.
  */
-export function readNote({ text }, name, { style, hasList }) {
+function readPart(text, name, { style, hasList }) {
   const even = narrow(text);
   if (isSealed(text)) return { place: text };
   if (!even || words.isNobody(even)) return { unaffiliated: true };
   if (words.isTitle(even) || words.isOthers(even)) return {};
+  if (words.isRemark(even)) return { doubt: 'affiliation_doubtful' };
   if (words.isRoleWord(even)) return { role: text };
   if (isSpacedReading(text, name)) return { reading: tidy(text) };
   if (isKana(even, name) && even.length >= name.replace(/ /g, '').length) {
@@ -42,5 +35,21 @@ export function readNote({ text }, name, { style, hasList }) {
   if (words.isJapanese(name) && ROMAJI_NAME.test(even) && !/japan|nippon|tokyo/i.test(even) && !words.isPlace(even)) {
     return { nameEn: tidy(text), doubt: 'bracket_doubtful' };
   }
-  return { place: withoutProfessions(tidy(text)) };
+  return { place: tidy(text) };
+}
+
+/** As `readPart`, also for a bracket that holds several things: （やまだ たろう、PT、A病院）. */
+export function readNote({ text }, name, context) {
+  const whole = readPart(text, name, context);
+  if (!whole.place || !/[,，、・/／]/.test(text)) return whole;
+  const parts = splitOutside(text, /[,、・/]/g);
+  // In English, MD and PT may be a state or a country.
+  const isOther = (part) =>
+    words.isRoleWord(narrow(part)) ||
+    isSpacedReading(part, name) ||
+    (words.isJapanese(text) && words.isTitle(narrow(part)));
+  const others = parts.filter(isOther);
+  if (others.length === 0) return whole;
+  const place = tidy(parts.filter((part) => !isOther(part)).join('・'));
+  return Object.assign({ place }, ...others.map((part) => readPart(part, name, context)));
 }

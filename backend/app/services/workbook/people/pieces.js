@@ -53,7 +53,23 @@ function scan(text, bareMarks) {
 
   function start(from, to) {
     const joint = text.slice(pieces.at(-1)?.to ?? from, from);
-    piece = { from, to, gap, joint, signs: ahead.signs, labels: ahead.labels, notes: [] };
+    piece = {
+      from,
+      to,
+      gap,
+      joint,
+      signs: ahead.signs,
+      labels: ahead.labels,
+      notes: [],
+      signsAfter: null,
+      ended: false,
+      titled: false,
+      doubt: undefined,
+      text: '',
+      even: '',
+      kind: '',
+      whole: false,
+    };
     checkCount(pieces.push(piece));
     [gap, ahead] = [' ', { signs: [], labels: [] }];
   }
@@ -68,7 +84,11 @@ function scan(text, bareMarks) {
     if (end - piece.from > LONGEST_PIECE && !isSealed(trimmed)) return start(first, end);
     if (piece.notes.length > 0) {
       const before = even.slice(piece.from, piece.to);
-      if (piece.notes.length > 1 || !isInsideName(before, narrow(piece.notes[0].text), trimmed))
+      if (
+        piece.notes.length > 1 ||
+        /\)[^)]*\)/.test(before) ||
+        !isInsideName(before, narrow(piece.notes[0].text), trimmed)
+      )
         return start(first, end);
       piece.notes = [];
       if (words.isWholeName(before) && words.isJapanese(before)) piece.doubt = 'people_doubtful';
@@ -141,8 +161,7 @@ function kindOf(even) {
   return words.isPlace(even) ? 'place' : 'name';
 }
 
-function classify(piece) {
-  const even = narrow(piece.text);
+function classify(piece, even = narrow(piece.text)) {
   piece.kind = piece.isPlace ? 'place' : kindOf(even);
   // A title may hold a place's word, as 理学療法士 and 大学院生 do.
   const name = /^(name|place)$/.test(piece.kind) ? words.withoutTitles(piece.text, even) : piece.text;
@@ -167,12 +186,12 @@ export function toPieces(text, bareMarks) {
     if (written.length > LONGEST_PIECE && !isSealed(written)) throw new Refusal('name_too_long', { written });
     const even = narrow(written);
     if (!isBalanced(even)) throw new Refusal('bracket_unpaired', { written: unseal(written) });
-    if (even && !words.isRoleWord(even)) placesLead ??= words.isPlace(even.split(' ', 1)[0]);
+    if (placesLead === undefined && even && !words.isRoleWord(even)) placesLead = words.isPlace(even.split(' ', 1)[0]);
     const parts = cutAtSpaces(written, even, placesLead);
     checkCount(pieces.length + parts.length);
     if (parts.length === 1) {
       piece.text = written;
-      pieces.push(classify(piece));
+      pieces.push(classify(piece, even));
       continue;
     }
     parts.forEach((part, index) => {

@@ -27,9 +27,9 @@ function warnOfDoubts(row, cells, people) {
 function warnOfSigns(appearances) {
   const signed = appearances.filter(({ signs }) => signs.length > 0);
   if (signed.length === 0) return;
-  const [{ row, cell, name }] = signed;
+  const [{ cell, name }] = signed;
   const signs = [...new Set(signed.flatMap((person) => person.signs))];
-  row.warn(cell.field, 'signs_ignored', { signs, name, count: signed.length });
+  cell.row.warn(cell.field, 'signs_ignored', { signs, name, count: signed.length });
 }
 
 /** Refuses a row that names one person twice: it is a slip, or two namesakes who would become one. */
@@ -59,7 +59,7 @@ export function readPeople({ listed, sessions, talks }) {
   }
 
   const parties = [...chairs, ...authors];
-  const appearances = parties.flatMap(([row, { people }]) => people.map((person) => Object.assign(person, { row })));
+  const appearances = parties.flatMap(([, party]) => party.people);
   const people = toPeople(appearances, listed);
   for (const [row, party] of parties) checkDistinct(row, party.people);
   warnOfSigns(appearances);
@@ -77,7 +77,7 @@ export function readPeople({ listed, sessions, talks }) {
 
     authorsOf(row) {
       const { people: party, affiliations } = authors.get(row);
-      const positions = new Map(affiliations.map((affiliation, position) => [affiliation, position]));
+
       return {
         speakerIds: party.filter(({ speaker }) => speaker).map(({ id }) => id),
         authorIds: party.map(({ id }) => id),
@@ -85,7 +85,7 @@ export function readPeople({ listed, sessions, talks }) {
         affiliationsEn: affiliations.some(({ nameEn }) => nameEn)
           ? affiliations.map(({ name, nameEn }) => nameEn || name)
           : [],
-        authorAffiliations: party.map((person) => person.affiliations.map((own) => positions.get(own))),
+        authorAffiliations: party.map((person) => person.affiliations.map((own) => affiliations.indexOf(own))),
       };
     },
 

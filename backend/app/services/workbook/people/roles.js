@@ -15,7 +15,7 @@ export function createRoles(pieces, { chairs, style, doubt }) {
   let holders = 0;
 
   function describe(written) {
-    const even = narrow(written);
+    const even = narrow(written).replace(/ ?\d$/, '');
     if (chairs) return { role: findRole(even)?.ja === '座長' ? '' : unseal(tidy(written)) };
     if (isSpeakerWord(even)) return { speaker: true };
     if (isAuthorWord(even)) return { speaker: false };

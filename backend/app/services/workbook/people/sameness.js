@@ -43,8 +43,8 @@ export function merge(spellings) {
   for (const spelling of spellings) spelling.shown = spelling;
   const latin = spellings.filter(({ name, exact }) => !exact && isLatin(name));
   if (latin.length === 0) return [];
-  const japanese = spellings.filter(({ name, namesEn }) => namesEn.size > 0 && !isLatin(name));
-  const keyOf = createKeys([...latin.map(({ name }) => name), ...japanese.flatMap(({ namesEn }) => [...namesEn])]);
+  const japanese = spellings.filter(({ name, namesEn }) => namesEn.length > 0 && !isLatin(name));
+  const keyOf = createKeys([...latin.map(({ name }) => name), ...japanese.flatMap(({ namesEn }) => namesEn)]);
   const groups = new Map();
   const owners = new Map();
   for (const spelling of latin) addTo(groups, keyOf(spelling.name, spelling.suffix), spelling);

@@ -1,8 +1,18 @@
 // In Japanese a space stands inside a name, between two names, and between a name and its affiliation.
 import { isSealed } from './listText.js';
-import { isJapanese, isOthers, isPlace, isRoleWord, isTitle, isWholeName, mayBeShortPlace } from './vocabulary.js';
+import {
+  isJapanese,
+  isOthers,
+  isPlace,
+  isRoleWord,
+  isStandIn,
+  isTitle,
+  isWholeName,
+  mayBeShortPlace,
+} from './vocabulary.js';
 
 const isLong = (word) => /^\p{sc=Han}{4}/u.test(word.even);
+const standsBetween = (even) => isTitle(even) || isOthers(even) || isRoleWord(even);
 const joined = (group) => group.map(({ even }) => even).join(' ');
 
 /** 山田 太郎 佐藤 花子 and 山田太郎 佐藤花子 are two names each. A word may be left over. */
@@ -27,7 +37,7 @@ function groupNames(list) {
   const endRun = () => groups.push(...pairUp(run.splice(0)).filter((group) => group.length > 0));
   for (const word of list) {
     const isGivenName = word.even === '博士' && !isWholeName(joined(run));
-    if ((isTitle(word.even) || isOthers(word.even) || isRoleWord(word.even)) && !isGivenName) {
+    if (standsBetween(word.even) && !isGivenName) {
       endRun();
       groups.push([word]);
     } else {
@@ -43,7 +53,11 @@ const asPlace = (group, doubt) => Object.assign(group, { isPlace: true, doubt })
 function groupWords(list, placesLead) {
   if (list.length > 1 && isRoleWord(list[0].even)) return [[list[0]], ...groupWords(list.slice(1), placesLead)];
   const isPlaceWord = ({ even }, at) =>
-    !isTitle(even) && (isPlace(even) || (mayBeShortPlace(even) && at === 2 && list.length === 3));
+    !isTitle(even) &&
+    (isPlace(even) ||
+      (mayBeShortPlace(even) &&
+        at === list.length - 1 &&
+        (at === 2 || (at === 1 && isLong(list[0]) && even.length === 3))));
   let first = list.findIndex(isPlaceWord);
   if (first === -1) return groupNames(list);
   if (placesLead) {
@@ -67,6 +81,11 @@ const mayBeHalfAName = ({ even }) => even.length <= 4 && isJapanese(even) && !is
 export function cutAtSpaces(text, even, placesLead) {
   if (!even.includes(' ') || isSealed(text) || !/[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/u.test(even))
     return [{ text }];
+  const halves = even.split(' ');
+  // Nearly every name is a short family name and a given name.
+  if (halves.length === 2 && halves[0].length < 4 && !halves.some(isPlace) && !halves.some(standsBetween))
+    return [{ text }];
+  if (isStandIn(even)) return [{ text }];
   const list = [...even.matchAll(/[^ ]+/g)].map(({ 0: word, index }) => ({
     even: word,
     from: index,

@@ -34,16 +34,20 @@ export const isGroup = (text) =>
   /(研究会|研究班|委員会|グループ|チーム|一同|参加者)$|\b(group|team|investigators|consortium|committee)$/i.test(text);
 
 const TITLE_JA =
-  anyOf(`先生 (?:名誉|特任|客員|主任|特命)?(?:准?教授|講師|助教) 副?(?:院長|部長|センター長) 医長 科長 技師長 師長 主任 理事長
-  会長 医学博士 医師 看護師 保健師 薬剤師 (?:管理)?栄養士 (?:理学|作業)療法士 言語聴覚士 臨床検査技師 臨床工学技士 公認心理師
-  健康運動指導士 心(?:臓リハビリテーション|リハ)指導士 大学院生 学生`);
+  anyOf(`先生 (?:名誉|特任|客員|主任|特命|臨床)?(?:准?教授|講師|助教) 医学博士 大学院生 学生 研修医 専門医 主任
+  (?:名誉|副|総|統括|担当)?(?:病?院|(?:看護|診療|薬剤)?部|センター|理事|会|医|科|技[師士]|(?:看護)?師)長 (?:認定|専門)?看護師
+  (?:歯科)?医師 保健師 薬剤師 (?:管理)?栄養士 (?:理学|作業)療法士 言語聴覚士 (?:臨床検査|診療放射線)技師 臨床工学技士
+  公認心理師 臨床心理士 (?:社会|介護)福祉士 健康運動指導士 心不全療養指導士 心(?:臓リハビリテーション|リハ)指導士`);
 // These are also given names or their ends, so they count only after a whole name.
 const WEAK_TITLE_JA = '博士|さん|[氏様殿君]';
-const DEGREE = String.raw`M\.? ?D|Ph\.? ?D|D\.?Phil|M\.?P\.?H|M\.?Sc|B\.?Sc|MBA|MBBS|DDS|DPT|Pharm\.?D|R\.?N|R?PT|OTR?|ST|RD|CNS|MSW|Ns|Dr|F(?:ACC|AHA|ESC|JCS|JCC|RCP|ACP)`;
+const DEGREE =
+  anyOf(String.raw`M\.?\s?D Ph\.?\s?D D\.?Phil M\.?P\.?H [MB]\.?Sc MHS[c]? MBA MBBS MBChB DDS DMD DPT DrPH DNP [MB]SN
+  Pharm\.?D R\.?N CCRN R?PT OTR? ST RD CNS MSW Ns Dr F(?:ACC|AHA|ESC|JCS|JCC|RCP|ACP|ACSM|HFA|HRS)`);
 const TITLE = new RegExp(
-  `^(?:(?:${TITLE_JA}|${WEAK_TITLE_JA}|${DEGREE}|Prof|Professor|MS|MA|DO|NS|CE|ME|MT)\\.?[ ,、・/]{0,2}){1,8}$`,
+  `^(?:(?:${TITLE_JA}|${WEAK_TITLE_JA}|${DEGREE}|Prof|Professor|MS|MA|DO|NS|CE|ME|MT|Ph|NP)\\.?[ ,、・/]{0,2}){1,8}$`,
 );
-const TITLE_BEFORE = /^(?:(?:(?:Assoc|Asst|Prof|Dr|Mr|Mrs|Ms)(?:\. ?| )|(?:Associate |Assistant )?Professor )){1,3}/;
+const TITLE_BEFORE =
+  /^(?:(?:(?:Assoc|Asst|Sir|Prof|Dr|Mr|Mrs|Ms)(?:\. ?| )|(?:Associate |Assistant )?Professor )){1,3}/;
 const TITLE_AFTER = new RegExp(` ?(?:${TITLE_JA})$`);
 const TITLE_AFTER_WHOLE_NAME = new RegExp(`(?: ?(?:${WEAK_TITLE_JA})| (?:${DEGREE})\\.?| ?(?:ほか|他)(?:\\d+名)?)$`);
 const OTHERS_AFTER = / (?:et\.? ?al\.?|(?:ほか|他)\d*名?)$/i;
@@ -54,9 +58,13 @@ export const isTitle = (text) => text.length < 60 && TITLE.test(text);
 export const isOthers = (text) => /^(?:(?:その)?他|ほか)(?: ?\d+名)?$|^(?:et\.? ?al\.?|others|etc\.?)$/i.test(text);
 
 export const isNobody = (text) =>
-  /^(?:演者|座長|講師)?(?:未定|調整中|交渉中|依頼中|選考中|なし|無し)$|^(?:T\.?B\.?[ADC]\.?|N\/?A|none|to be \w+|[-‐–—―−ー]+)$/i.test(
+  /^(?:演者|座長|講師)?(?:未定|後日(?:発表|公開|掲載)|調整中|交渉中|依頼中|選考中|なし|無し)$|^(?:T\.?B\.?[ADC]\.?|N\/?A|none|to be \w+|[-‐–—―−ー]+)$/i.test(
     text,
   );
+
+/** A remark on how someone takes part. */
+export const isRemark = (text) =>
+  /^(予定|仮|オンライン|リモート|録画|ビデオ|web|online|remote|invited|招待)(参加|講演|登壇)?$/i.test(text);
 
 export const isJapanese = (text) => /[\p{sc=Han}\p{sc=Hiragana}]/u.test(text);
 
@@ -74,7 +82,7 @@ export function withoutTitles(text, even) {
     name = name.replace(TITLE_AFTER, '').trimEnd();
     const shorter = name.replace(TITLE_AFTER_WHOLE_NAME, '').trimEnd();
     // 山田 正氏 keeps its last character, and 山田 正 氏 does not.
-    const cutsGivenName = name[shorter.length] !== ' ' && / \S$/.test(shorter);
+    const cutsGivenName = /[氏君博]/.test(name[shorter.length] ?? '') && / \S$/.test(shorter);
     if (isWholeName(shorter) && !cutsGivenName) name = shorter;
   }
   return name ? text.slice(start, start + name.length) : text;
@@ -82,15 +90,20 @@ export function withoutTitles(text, even) {
 
 const SPEAKING = ['演者', '発表者', '講師', 'シンポジスト', 'パネリスト'];
 
-export const isSpeakerWord = (text) => /^(発表|筆頭演者)$/.test(text) || SPEAKING.includes(findRole(text)?.ja);
+const SPEAKER_WORD = /^(発表|筆頭演者)$/;
+
+export const isSpeakerWord = (text) => SPEAKER_WORD.test(text) || SPEAKING.includes(findRole(text)?.ja);
 
 export const isAuthorWord = (text) =>
   /^(共同(演者|研究者|発表者|著者)|共著者?|共演者|(筆頭)?著者|(co-?)?authors?)$/i.test(text);
 
 export const isRoleWord = (text) =>
-  text.length < 25 && (Boolean(findRole(text)) || isSpeakerWord(text) || isAuthorWord(text));
+  text.length < 25 && (Boolean(findRole(text)) || SPEAKER_WORD.test(text) || isAuthorWord(text));
+
+/** 演者1 and 座長 太郎 hold the place of a name in a draft. */
+export const isStandIn = (text) => isRoleWord(/^(\D+?) ?(?:\d+|\S[郎子])$/.exec(text)?.[1] ?? '');
 
 export const holdsRole = (name) =>
-  /(座長|司会|コメンテータ|発表者|演者|オーガナイザ|モデレータ|ファシリテータ|指定(討論|発言)|シンポジスト|パネリスト)(?!\d+$)|\b(chair(person)?|moderator|commentator|discussant|presenter|speaker|panelist)s?\b/i.test(
+  /(座長|司会|コメンテータ|発表者|演者|オーガナイザ|モデレータ|ファシリテータ|指定(討論|発言)|シンポジスト|パネリスト)|\b(chair(person)?|moderator|commentator|discussant|presenter|speaker|panelist)s?\b/i.test(
     name,
-  );
+  ) && !isStandIn(name);
