@@ -5,9 +5,11 @@ import { at, buildSession, buildSnapshot } from '@congress/core/testing/snapshot
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { phone } from '../src/platform/calendars/testing/nativeCalendar.js';
-import { exportToCalendar } from '../src/store/folder/calendar.js';
+import { signInAs } from '../src/store/account/testing.js';
+import { catchUpRemovals } from '../src/store/calendar/start.js';
+import { exportToCalendar, syncCalendars } from '../src/store/folder/calendar.js';
 import { star, unstar } from '../src/store/folder/favorites.js';
-import { launchApp } from './support/app.js';
+import { createStandIn, launchApp } from './support/app.js';
 import { createDevice, device, switchToDevice } from './support/device.js';
 
 jest.mock(
@@ -151,6 +153,29 @@ describe('with Google connected', () => {
     await press('Connect');
     await screen.findByText('Calendar updated');
     expect([inGoogle(), onPhone()]).toEqual([IDS, []]);
+  });
+
+  test("signing out disconnects Google and leaves every event, whatever the next person's stars", async () => {
+    const server = createStandIn({ snapshot: edition(1) });
+    store = await launchApp({ snapshot: edition(1), server });
+    await act(() => signInAs(store, server, 'hana@example.org'));
+    await connect({ server });
+    await run(exportToCalendar('device'));
+    await run(exportToCalendar('google'));
+
+    store = await launchApp({ server, path: '/more/settings' });
+    await press('Sign out');
+    await press('Remove it and sign out');
+    await screen.findByRole('button', { name: 'Connect' });
+    expect([...device().secrets.keys()].filter((key) => key.endsWith('google'))).toEqual([]);
+    await run(syncCalendars());
+
+    await act(() => signInAs(store, server, 'ken@example.org'));
+    await run(star('session', 's1'));
+    await run(unstar('session', 's1'));
+    await run(catchUpRemovals());
+    await run(syncCalendars());
+    expect([onPhone(), inGoogle()]).toEqual([IDS, IDS]);
   });
 
   test('disconnecting tells Google nothing, so other devices stay connected', async () => {

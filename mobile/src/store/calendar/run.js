@@ -1,10 +1,11 @@
 // A destination is 'device' or 'google'.
 import { entryAfter } from '@congress/core/calendar/ledger.js';
+import { idFromName } from '@congress/core/folder/edits.js';
 import { i18n } from '../../locales/i18n.js';
 import { CalendarError } from '../../platform/calendars/CalendarError.js';
 import { loadCalendar } from '../../platform/calendars/calendars.js';
 import { createTurns } from '../../utils/inTurn.js';
-import { selectAccount } from '../account/slice.js';
+import { selectFolderOwner } from '../account/slice.js';
 import { selectFolder } from '../folder/folderSlice.js';
 import { loadWholeFolder } from '../folder/folderThunks.js';
 import { selectCongressId, selectProgram } from '../program/slice.js';
@@ -23,7 +24,8 @@ export const makePlan = (destination, plan) => async (dispatch, getState) => {
   await dispatch(loadWholeFolder());
   const state = getState();
   if (selectCongressId(state) !== congressId) return dispatch(makePlan(destination, plan));
-  const owner = selectAccount(state)?.id ?? null;
+  // The ledger outlives a sign-out, so it holds no address.
+  const owner = selectFolderOwner(state) && idFromName(['owner', selectFolderOwner(state)]);
   const context = { program: selectProgram(state), language: i18n.language, destination, ledger, owner };
   return { steps: plan(Object.values(selectFolder(state).favorites), context), context };
 };

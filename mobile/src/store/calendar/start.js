@@ -1,9 +1,11 @@
 import { planUnstarred } from '@congress/core/calendar/plan.js';
 import { loadCalendar } from '../../platform/calendars/calendars.js';
+import { signedOut } from '../account/slice.js';
 import { cameToForeground, reconnected } from '../connection.js';
 import { recordsStored } from '../folder/folderSlice.js';
 import { listen } from '../listen.js';
-import { selectGoogleConnected, selectGoogleExpired } from './google.js';
+import { disconnectGoogle, selectGoogleConnected, selectGoogleExpired } from './google.js';
+import { eraseLedgers } from './ledgers.js';
 import { runPlan } from './run.js';
 
 const AFTER_CHANGE_MS = 3000;
@@ -19,6 +21,9 @@ export const catchUpRemovals = () => async (dispatch, getState) => {
   }
 };
 
+/** The next person may connect another Google account, of which this one's ledger says nothing. */
+const leaveGoogle = () => (dispatch) => Promise.allSettled([dispatch(disconnectGoogle()), eraseLedgers('google')]);
+
 export const startCalendars = () => (dispatch) => {
   let timer;
   function catchUpSoon() {
@@ -29,6 +34,7 @@ export const startCalendars = () => (dispatch) => {
     payload.entries.some(({ kind, record }) => kind === 'favorites' && record?.deleted);
 
   const stops = [
+    dispatch(listen([signedOut], () => dispatch(leaveGoogle()))),
     dispatch(listen([reconnected, cameToForeground], catchUpSoon)),
     dispatch(listen([recordsStored], (action) => hasUnstarring(action) && catchUpSoon())),
   ];
