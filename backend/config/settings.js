@@ -10,13 +10,20 @@ function refuse(message) {
 }
 
 function readPort(text) {
-  if (!/^\d{1,5}$/.test(text) || Number(text) > 65535) refuse(`PORT must be a number from 0 to 65535, not "${text}".`);
+  if (!/^\d{1,5}$/.test(text) || Number(text) > 65535)
+    refuse({
+      en: `PORT must be a number from 0 to 65535, not "${text}".`,
+      ja: `PORT には 0〜65535 の数を指定してください（現在は「${text}」）。`,
+    });
   return Number(text);
 }
 
 function readDatabaseUrl(text) {
   if (text && !/^postgres(ql)?:\/\//.test(text)) {
-    refuse('DATABASE_URL must start with postgres://. Leave it unset to use the built-in SQLite file.');
+    refuse({
+      en: 'DATABASE_URL must start with postgres://. Leave it unset to use the built-in SQLite file.',
+      ja: `DATABASE_URL は postgres:// で始めてください。内蔵の SQLite を使う場合は設定しません。`,
+    });
   }
   return text || null;
 }
@@ -28,14 +35,22 @@ function readTrustProxy(text) {
   if (/^(0|false|no|)$/i.test(text)) return false;
   if (!/^(\d+|true|yes)$/i.test(text)) {
     if (text.split(',').every((entry) => isProxy(entry.trim()))) return text;
-    refuse(`TRUST_PROXY must be the number of proxies, or their addresses separated by commas, not "${text}".`);
+    refuse({
+      en: `TRUST_PROXY must be the number of proxies, or their addresses separated by commas, not "${text}".`,
+      ja: `TRUST_PROXY には、プロキシの数か、カンマ区切りのアドレスを指定してください（現在は「${text}」）。`,
+    });
   }
   const proxies = Number(text) || 1;
   return (_address, hop) => hop < proxies;
 }
 
 function readLogLevel(text) {
-  return LOG_LEVELS.includes(text) ? text : refuse(`LOG_LEVEL must be one of ${LOG_LEVELS.join(', ')}.`);
+  return LOG_LEVELS.includes(text)
+    ? text
+    : refuse({
+        en: `LOG_LEVEL must be one of ${LOG_LEVELS.join(', ')}.`,
+        ja: `LOG_LEVEL は ${LOG_LEVELS.join(', ')} のいずれかにしてください。`,
+      });
 }
 
 /** Every setting, from the environment. An empty variable counts as unset. */

@@ -23,7 +23,10 @@ async function connect(settings, waitMs) {
     await db?.destroy();
     const setting = settings.databaseUrl ? 'DATABASE_URL, and that PostgreSQL is running' : 'CONGRESS_DATA_DIR';
     const reason = cause.message || cause.code;
-    const message = `Cannot open the database (${describeDatabase(settings)}): ${reason}. Check ${setting}.`;
+    const message = {
+      en: `Cannot open the database (${describeDatabase(settings)}): ${reason}. Check ${setting}.`,
+      ja: `データベース（${describeDatabase(settings)}）を開けません: ${reason}。${settings.databaseUrl ? 'DATABASE_URL と、PostgreSQL が動いていること' : 'CONGRESS_DATA_DIR '}を確認してください。`,
+    };
     throw new AppError('database_unreachable', message, { status: 503, cause });
   }
 }

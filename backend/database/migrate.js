@@ -11,7 +11,10 @@ export async function appliedMigrations(db) {
 
 function refuseUnknown(names) {
   if (names.some((name) => !Object.hasOwn(MIGRATIONS, name))) {
-    throw new AppError('newer_data', 'This data was written by a newer release. Upgrade before using it.');
+    throw new AppError('newer_data', {
+      en: 'This data was written by a newer release. Upgrade before using it.',
+      ja: `このデータは新しいリリースで作られています。先にソフトウェアを更新してください。`,
+    });
   }
 }
 
@@ -20,7 +23,10 @@ async function createLedger(trx) {
   if (tables.includes(MIGRATIONS_TABLE)) return;
   // A restore replaces every table, so none may be another program's.
   if (tables.length > 0) {
-    throw new AppError('database_in_use', `The database holds other tables (${tables[0]}). Use an empty one.`);
+    throw new AppError('database_in_use', {
+      en: `The database holds other tables (${tables[0]}). Use an empty one.`,
+      ja: `データベースにほかのテーブル（${tables[0]}）があります。空のデータベースを使ってください。`,
+    });
   }
   await trx.schema
     .createTable(MIGRATIONS_TABLE)

@@ -59,15 +59,25 @@ async function revoke(db) {
 }
 
 export function addPasswordCommands(program) {
-  const password = program.command('password').description('manage the password printed in the pocket program');
+  const password = program
+    .command('password')
+    .description(
+      say({
+        en: 'manage the password printed in the pocket program',
+        ja: `ポケットプログラムに載せるパスワードを管理する`,
+      }),
+    );
   password
     .command('set')
-    .description('set it from standard input')
-    .option('--generate', 'make one up and print it')
-    .option('--congress <id>', "which congress, when another's draft is waiting")
+    .description(say({ en: 'set it from standard input', ja: `標準入力から設定する` }))
+    .option('--generate', say({ en: 'make one up and print it', ja: `自動で作って表示する` }))
+    .option(
+      '--congress <id>',
+      say({ en: "which congress, when another's draft is waiting", ja: `対象の大会（別の大会の下書きがあるとき）` }),
+    )
     .action((options) => withDatabase((db) => set(db, options)));
   password
     .command('revoke')
-    .description('end every unlock token issued so far')
+    .description(say({ en: 'end every unlock token issued so far', ja: `これまでの抄録の解除をすべて無効にする` }))
     .action(() => withDatabase(revoke));
 }

@@ -2,6 +2,8 @@ import { contrast } from '@congress/core/program/edits.js';
 import { localized } from '@congress/core/text/localized.js';
 import { plainText } from '@congress/core/text/markup.js';
 import { dayOf, formatSpan } from '@congress/core/time/clock.js';
+import { say } from './language.js';
+import { WORDS } from './previewWords.js';
 
 const MAX_LISTED = 15;
 
@@ -16,35 +18,43 @@ function place({ start, end, rooms }) {
 }
 
 function list(verb, entries, describe = label) {
-  const lines = entries.slice(0, MAX_LISTED).map((entry) => `  ${verb} ${describe(entry)}`);
-  return entries.length > MAX_LISTED ? [...lines, `  ... and ${entries.length - MAX_LISTED} more ${verb}`] : lines;
+  const lines = entries.slice(0, MAX_LISTED).map((entry) => `  ${WORDS.name(verb)} ${describe(entry)}`);
+  return entries.length > MAX_LISTED ? [...lines, `  ${WORDS.moreLines(entries.length - MAX_LISTED, verb)}`] : lines;
 }
 
 function change(before, after) {
-  const [was, now] = contrast(before, after, 'ja').map((text) => oneLine(plainText(text)) || '(none)');
+  const [was, now] = contrast(before, after, 'ja').map((text) => oneLine(plainText(text)) || WORDS.none);
   return `${was} -> ${now}`;
 }
 
 const editsOf = ({ moved, edited }) =>
   [...moved, ...edited].flatMap((entry) => entry.edits.map((edit) => ({ id: entry.id, ...edit })));
 
-const amount = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
-
 function listCorrected(ids) {
-  const more = ids.length > MAX_LISTED ? ` and ${ids.length - MAX_LISTED} more` : '';
-  return ids.length > 0 ? [oneLine(`  corrected ${ids.slice(0, MAX_LISTED).join(', ')}${more}`)] : [];
+  const more = ids.length > MAX_LISTED ? WORDS.moreIds(ids.length - MAX_LISTED) : '';
+  return ids.length > 0 ? [oneLine(`  ${WORDS.name('corrected')} ${ids.slice(0, MAX_LISTED).join(', ')}${more}`)] : [];
 }
+
+const describeTally = (title, tally) =>
+  `${WORDS.name(title)}: ${Object.entries(tally)
+    .map(([what, count]) => WORDS.counted(count, what))
+    .join(WORDS.comma)}`;
 
 function describeKind(title, kind, preview) {
   const [counts, diff, total, corrected] = ['changes', 'diff', 'totals', 'corrections'].map(
     (part) => preview[part][kind],
   );
-  const parts = [`${counts.added} added`, `${counts.removed} removed`];
-  if (counts.withdrawn > 0) parts.push(`${counts.withdrawn} withdrawn`);
-  parts.push(`${counts.newTime} with a new time`, `${counts.newRoom} with a new room`);
-  if (corrected.length > 0) parts.push(`${corrected.length} corrected`);
+  const { added, removed, withdrawn, newTime, newRoom } = counts;
+  const tally = {
+    added,
+    removed,
+    ...(withdrawn > 0 && { withdrawn }),
+    newTime,
+    newRoom,
+    ...(corrected.length > 0 && { corrected: corrected.length }),
+  };
   return [
-    `${title}: ${parts.join(', ')}`,
+    describeTally(title, tally),
     ...list('removed', diff.removed),
     ...list('withdrawn', diff.withdrawn),
     ...list('moved', diff.moved, (entry) => `${label(entry)}: ${place(entry.before)} -> ${place(entry)}`),
@@ -53,7 +63,7 @@ function describeKind(title, kind, preview) {
     ...list(
       'changed',
       editsOf(diff),
-      ({ id, field, before, after }) => `${oneLine(id)} ${field}: ${change(before, after)}`,
+      ({ id, field, before, after }) => `${oneLine(id)} ${WORDS.name(field)}: ${change(before, after)}`,
     ),
   ];
 }
@@ -64,18 +74,21 @@ export function formatPreview({ congressId, congressName, nextVersion, replacesS
   const { sessions, talks, abstracts } = totals;
   const { renamed } = preview.diff.rooms;
   return [
-    oneLine(`Draft of ${congressName} (${congressId}): `) +
-      `${amount(sessions.after, 'session')}, ${amount(talks.after, 'talk')}, ${amount(abstracts.after, 'abstract')}.`,
-    `Publishing it makes version ${nextVersion}${replacesSample ? ', in place of the sample' : ''}.`,
+    oneLine(WORDS.draft(`${congressName} (${congressId})`, sessions.after, talks.after, abstracts.after)),
+    WORDS.makes(nextVersion, replacesSample),
     ...describeKind('Sessions', 'sessions', preview),
     ...describeKind('Talks', 'talks', preview),
-    `Abstracts: ${abstracts.after - abstracts.before + abstracts.removed} added, ${abstracts.removed} removed, ${corrections.abstracts.length} corrected`,
+    describeTally('Abstracts', {
+      added: abstracts.after - abstracts.before + abstracts.removed,
+      removed: abstracts.removed,
+      corrected: corrections.abstracts.length,
+    }),
     ...listCorrected(corrections.abstracts),
-    ...(corrections.otherParts.length > 0 ? [`Also changed: ${corrections.otherParts.join(', ')}`] : []),
-    ...list('renamed', renamed, (room) => change([room.before], [room])),
-    ...(renamed.length > 0
-      ? ['  If the sessions move to another room instead, keep the old room in the rooms sheet too.']
+    ...(corrections.otherParts.length > 0
+      ? [`${WORDS.name('Also changed')}: ${corrections.otherParts.map(WORDS.name).join(WORDS.comma)}`]
       : []),
-    ...concerns.map((concern) => `Caution: ${concern.message}`),
+    ...list('renamed', renamed, (room) => change([room.before], [room])),
+    ...(renamed.length > 0 ? [`  ${WORDS.keepOldRoom}`] : []),
+    ...concerns.map((concern) => `${WORDS.name('Caution')}: ${say(concern.texts)}`),
   ].join('\n');
 }

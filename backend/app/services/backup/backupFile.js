@@ -35,7 +35,11 @@ export async function writeBackupFile(path, header, entries) {
   } catch (error) {
     await rm(partial, { force: true });
     throw error.syscall
-      ? new AppError('cannot_write', `Cannot write ${path} (${error.code}).`, { cause: error })
+      ? new AppError(
+          'cannot_write',
+          { en: `Cannot write ${path} (${error.code}).`, ja: `${path} に書き込めません（${error.code}）。` },
+          { cause: error },
+        )
       : error;
   }
 }
@@ -67,7 +71,14 @@ export async function* readBackupFile(path) {
   } catch (cause) {
     if (cause instanceof AppError) throw cause;
     const reason = cause.syscall ? `cannot be read (${cause.code})` : 'is not a whole backup';
-    throw new AppError('invalid_backup', `${path} ${reason}. Nothing was changed.`, { cause });
+    throw new AppError(
+      'invalid_backup',
+      {
+        en: `${path} ${reason}. Nothing was changed.`,
+        ja: `${path} ${cause.syscall ? `を読めません（${cause.code}）` : 'は完全なバックアップではありません'}。何も変更していません。`,
+      },
+      { cause },
+    );
   } finally {
     file.destroy();
   }
@@ -76,7 +87,10 @@ export async function* readBackupFile(path) {
 function checkHeader(header) {
   if (header.format !== FORMAT.format || !Array.isArray(header.migrations)) throw new Error('Unknown format');
   if (header.formatVersion > FORMAT.formatVersion) {
-    throw new AppError('newer_data', 'This backup was written by a newer release. Upgrade before restoring it.');
+    throw new AppError('newer_data', {
+      en: 'This backup was written by a newer release. Upgrade before restoring it.',
+      ja: `このバックアップは新しいリリースで作られています。ソフトウェアを更新してから復元してください。`,
+    });
   }
   return header;
 }

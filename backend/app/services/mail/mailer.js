@@ -16,10 +16,10 @@ const POOL = { pool: true, maxMessages: Infinity, idleTimeout: 8000 };
 
 function readSmtpUrl(smtpUrl) {
   if (/^smtps?:\/\//i.test(smtpUrl) && URL.canParse(smtpUrl)) return new URL(smtpUrl);
-  throw new AppError(
-    'invalid_setting',
-    'SMTP_URL must look like smtp://user:password@host:587, or start with smtps://.',
-  );
+  throw new AppError('invalid_setting', {
+    en: 'SMTP_URL must look like smtp://user:password@host:587, or start with smtps://.',
+    ja: `SMTP_URL は smtp://user:password@host:587 の形式か、smtps:// で始まる形式にしてください。`,
+  });
 }
 
 function smtpRoute(smtpUrl) {

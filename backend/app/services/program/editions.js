@@ -45,4 +45,11 @@ export async function readImage(db, name) {
 }
 
 export const noProgram = () =>
-  new AppError('no_program', 'No program has been published yet. Import a workbook and publish it.', { status: 404 });
+  new AppError(
+    'no_program',
+    {
+      en: 'No program has been published yet. Import a workbook and publish it.',
+      ja: `まだプログラムが公開されていません。ブックを取り込んで公開してください。`,
+    },
+    { status: 404 },
+  );

@@ -1,7 +1,5 @@
 import { MESSAGES, wordProblem } from './messages/index.js';
 
-export { quote } from './messages/wording.js';
-
 /** A fault in the user's file, named by its code in `messages`. Whoever catches it knows the place. */
 export class Refusal extends Error {
   constructor(code, params = {}) {
@@ -24,7 +22,7 @@ function inReadingOrder(problems) {
 
 /** Those of one kind together, and the kinds that do the most harm first. */
 function byHarm(warnings) {
-  const harm = ({ code }) => MESSAGES[code]?.harm ?? 0;
+  const harm = ({ code }) => MESSAGES[code].harm ?? 0;
   const byKind = byFirst(warnings, 'code');
   return inReadingOrder(warnings).sort((a, b) => harm(b) - harm(a) || byKind(a, b));
 }

@@ -26,7 +26,7 @@ function chooseDelimiter(kind, text) {
 
 /** One stray control byte makes a whole file pass for UTF-16, or for no text at all. Its line is the cause to name. */
 function refuseControlCharacter(text) {
-  const at = text.search(/[\0-\x07]/);
+  const at = text.search(/[\0-\x07\x1b]/);
   if (at < 0) return;
   const line = text.slice(0, at).split('\n').length;
   throw new Refusal('csv_control_character', { line, isNul: text[at] === '\0' });
