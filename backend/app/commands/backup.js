@@ -39,10 +39,12 @@ async function restoreFrom(db, file, settings) {
 export function addBackupCommands(program) {
   program
     .command('backup <file>')
-    .description('write the whole database to a file')
+    .description(say({ en: 'write the whole database to a file', ja: `データベース全体をファイルに保存する` }))
     .action((file) => withDatabase((db) => backUpTo(db, file)));
   program
     .command('restore <file>')
-    .description('replace the whole database with a backup')
+    .description(
+      say({ en: 'replace the whole database with a backup', ja: `データベース全体をバックアップの内容に置き換える` }),
+    )
     .action((file) => withDatabase((db, settings) => restoreFrom(db, file, settings)));
 }

@@ -1,5 +1,9 @@
-/** The command speaks Japanese on a Japanese system (LANG or LC_ALL, or Windows' region), and English on any other. */
-export const LANGUAGE = new Intl.Collator().resolvedOptions().locale.startsWith('ja') ? 'ja' : 'en';
+const { LC_ALL, LC_MESSAGES, LANG } = process.env;
+// Windows sets none of these, and Intl knows its region.
+const locale = LC_ALL || LC_MESSAGES || LANG || new Intl.Collator().resolvedOptions().locale;
+
+/** The command speaks Japanese on a Japanese system, and English on any other. */
+export const LANGUAGE = /^ja(?![a-z])/.test(locale) ? 'ja' : 'en';
 
 /** The one of `{en, ja}` that the command speaks. */
 export const say = (texts) => texts[LANGUAGE];

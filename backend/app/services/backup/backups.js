@@ -23,14 +23,19 @@ async function* allRows(trx) {
 async function refuseToOverwriteOthers(path, edition) {
   if (!(await stat(path).catch(() => null))?.size) return;
   const existing = await readBackupHeader(path).catch(() => null);
-  if (!existing) throw new AppError('file_exists', `${path} exists and is not a backup. Give the name of a new file.`);
+  if (!existing)
+    throw new AppError('file_exists', {
+      en: `${path} exists and is not a backup. Give the name of a new file.`,
+      ja: `${path} はすでにあり、バックアップではありません。新しいファイル名を指定してください。`,
+    });
   const congressId = existing.edition?.congressId;
   if (congressId && congressId !== SAMPLE_CONGRESS_ID && congressId !== edition?.congressId) {
-    throw new AppError(
-      'file_exists',
-      `${path} is a backup of ${congressId}, which is not what this database has published. ` +
+    throw new AppError('file_exists', {
+      en:
+        `${path} is a backup of ${congressId}, which is not what this database has published. ` +
         'Check CONGRESS_DATA_DIR and DATABASE_URL, or give the name of a new file.',
-    );
+      ja: `${path} は ${congressId} のバックアップで、このデータベースで公開中の大会と違います。CONGRESS_DATA_DIR と DATABASE_URL を確認するか、新しいファイル名を指定してください。`,
+    });
   }
 }
 
