@@ -97,6 +97,8 @@ test('a 401 returns to sign-in and keeps the folder for the same account', async
   expect(await screen.findByLabelText('Email address')).toBeTruthy();
   await open(NOTE);
   await screen.findByDisplayValue('private');
+  await open('folder');
+  await screen.findByText(/^This folder belongs to hana@example.org/);
 
   await signIn('ken@example.org');
   await syncAndOpenNotes();

@@ -2,7 +2,7 @@ import { startAbstracts } from './abstracts/start.js';
 import { startAccount } from './account/start.js';
 import { startCalendars } from './calendar/start.js';
 import { startFolder } from './folder/start.js';
-import { startNotices } from './notices/start.js';
+import { startNotices } from './notices/thunks.js';
 import { startOfflineCopy } from './offlineCopy/start.js';
 import { loadTimeZone } from './program/timeZone.js';
 import { startProgramUpdates } from './program/update.js';
