@@ -31,6 +31,7 @@ test('imports as a two-day congress that says it is fictional, without a warning
     id: SAMPLE_CONGRESS_ID,
     nameJa: expect.stringContaining('架空'),
     nameEn: expect.stringContaining('Fictional'),
+    privacyUrl: '',
   });
   expect(days).toEqual(['2027-07-17', '2027-07-18']);
   expect([rooms.length, sessions.length, talks.length]).toEqual([12, 135, 641]);

@@ -8,6 +8,8 @@ const text = z.string();
 const instant = z.string().regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d[+-]\d\d:\d\d$/);
 const fraction = z.number().min(0).max(1);
 const imageUrl = z.string().regex(/^\/images\/[0-9a-f]{16,64}\.(png|jpg|webp)$/);
+// The app opens these, so no other scheme may get in.
+const webAddress = z.string().regex(/^(https?:\/\/\S+)?$/);
 const version = z.number().int().positive();
 const publishedAt = z.iso.datetime({ offset: true });
 
@@ -79,7 +81,7 @@ const contentShape = {
     .number()
     .int()
     .transform(() => PROGRAM_FORMAT),
-  congress: z.object({ id, nameJa: text, nameEn: text }),
+  congress: z.object({ id, nameJa: text, nameEn: text, privacyUrl: webAddress }),
   eventTimeZone: id,
   days: z.array(z.iso.date()).min(1),
   categories: z.array(category),

@@ -9,6 +9,7 @@ export const PROGRAM_FORMAT = 2;
 const ADDED = {
   2: {
     program: { terms: [] },
+    congress: { privacyUrl: '' },
   },
 };
 

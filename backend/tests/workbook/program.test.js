@@ -7,6 +7,20 @@ import { contentOf, expectRefusal, FORMATS, importCsv, session, talk, workbook }
 const numbered = (rows) => rows.map((cells, index) => session({ id: `S${index + 1}`, ...cells }));
 const names = (records) => records.map(({ nameJa }) => nameJa);
 
+test("the congress's privacy policy is a web address, and nothing else", async () => {
+  const importUrl = (privacyUrl) => importCsv(workbook({ congress: [{ id: 'c', nameJa: 'c', privacyUrl }] }));
+  for (const [typed, read] of [
+    ['', ''],
+    [' HTTPS://Example.org/個人?a=1&copy=2 ', 'https://example.org/%E5%80%8B%E4%BA%BA?a=1&copy=2'],
+    ['ｈｔｔｐ：／／ｅｘａｍｐｌｅ．ｏｒｇ', 'http://example.org/'],
+  ]) {
+    expect(contentOf(await importUrl(typed)).congress.privacyUrl).toBe(read);
+  }
+  for (const typed of ['javascript:alert(1)', 'example.org', 'こちら', 'https://a.org@b.org', 'https://a.org/ b']) {
+    expectRefusal(await importUrl(typed), { column: 'privacyUrl' }, 'not a web address');
+  }
+});
+
 describe.each(FORMATS)('in %s', (_format, importSheets) => {
   test('two sessions with one id are refused, and both rows named', async () => {
     const result = await importSheets(workbook({ sessions: [session(), session({ id: 'S2' }), session()] }));

@@ -21,6 +21,7 @@ export const SHEETS = {
       id: ['大会ID', '学会ID'],
       ...inBothLanguages('name', ['大会名', '学会名', '学術集会名', '名称', '名前']),
       timeZone: ['タイムゾーン', '時間帯'],
+      privacyUrl: ['プライバシーポリシーURL', 'プライバシーポリシー', '個人情報保護方針', 'privacyPolicy'],
     },
   },
   sessions: {

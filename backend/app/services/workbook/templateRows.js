@@ -13,6 +13,7 @@ export const HELP = {
     nameJa: '必須。アプリに表示する大会名。',
     nameEn: ENGLISH,
     timeZone: '空欄なら Asia/Tokyo。',
+    privacyUrl: '大会のプライバシーポリシーのアドレス（https://…）。空欄ならアプリ標準の文面を表示します。',
   },
   sessions: {
     id: PERMANENT,

@@ -55,6 +55,18 @@ export function toColor(cell) {
   throw new Refusal('color_invalid', { text });
 }
 
+/** An http or https address, as a browser would write it. A name before an @ would hide where it leads. */
+export function toWebAddress(cell) {
+  const text = toText(cell);
+  if (isNothing(text)) return '';
+  // Only what was typed in full width is narrowed: a path may hold such letters on purpose.
+  const address = /^http/i.test(text) ? text : text.normalize('NFKC');
+  if (!/^https?:\/\/[^\s/@]+(\/\S*)?$/i.test(address) || !URL.canParse(address)) {
+    throw new Refusal('address_invalid', { text });
+  }
+  return new URL(address).href;
+}
+
 /** 0.25, 0,25 or 25%; null for an empty cell. */
 export function toFraction(cell) {
   const text = narrow(toText(cell));

@@ -119,6 +119,12 @@ export default {
     ja: ({ text }) =>
       `${kagi(text)}では、取り下げかどうか判断できません。取り下げた演題には「取り下げ」と入力し、それ以外は空欄にしてください。`,
   },
+  address_invalid: {
+    en: ({ text }) =>
+      `${quote(text)} is not a web address. Copy the whole address from a browser, starting with https://, into the cell as its text.`,
+    ja: ({ text }) =>
+      `${kagi(text)}はウェブのアドレスではありません。https:// で始まるアドレス全体をブラウザからコピーし、セルの文字として入力してください。`,
+  },
   color_invalid: {
     en: ({ text }) =>
       `${quote(text)} is not a color code. Write one such as #1F7A8C, or leave the cell empty to have one chosen.`,

@@ -1,5 +1,5 @@
 import { toLine } from '../cells/text.js';
-import { toId, toTimeZone } from '../cells/values.js';
+import { toId, toTimeZone, toWebAddress } from '../cells/values.js';
 
 export function readCongress([row, ...others]) {
   for (const other of others) other.error('id', 'congress_twice', { firstRow: row.number });
@@ -9,6 +9,7 @@ export function readCongress([row, ...others]) {
       id: row.require('id', toId),
       nameJa: row.require('nameJa', toLine),
       nameEn: row.read('nameEn', toLine),
+      privacyUrl: row.read('privacyUrl', toWebAddress),
     },
     eventTimeZone: row.read('timeZone', toTimeZone),
   };
