@@ -81,6 +81,10 @@ async function lookUp({ page, press, tab, more, choose, type, text, see }) {
   }
   await page.getByTestId('name-row').first().click();
   await see('person', page.getByTestId(/^talk-/));
+  await more('privacy.title');
+  await see('privacy', text('privacy.sections.device.title'));
+  await press('privacy.deletion.title');
+  await see('delete an account', text('privacy.deletion.why'));
   await more('guide.title');
   await see('overview');
   await choose('guide.access');
@@ -144,6 +148,8 @@ async function receiveUpdate({ page, server, press, more, tab, choose, text, see
   await choose('folder.segments.favorites');
   await see('updated favorite, offline', text('folder.updated'));
   await page.context().setOffline(false);
+  await page.goto(`${server.url}/more/install`);
+  await see('add to the Home Screen', text('install.bring.title'));
   await page.goto(`${server.url}/nowhere`);
   await see('not found', text('shell.notFound.hint'));
 }

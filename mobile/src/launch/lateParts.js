@@ -5,6 +5,7 @@ import { ToastHost } from '../components/common/ToastHost.js';
 import { CategoryLegend } from '../components/timeline/CategoryLegend.js';
 import { NowLine } from '../components/timeline/NowLine.js';
 import { UnreadBadge } from '../navigation/UnreadBadge.js';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen.js';
 import { PublishProgramScreen } from '../screens/account/PublishProgramScreen.js';
 import { SignInScreen } from '../screens/account/SignInScreen.js';
 import { PersonScreen } from '../screens/details/PersonScreen.js';
@@ -14,7 +15,9 @@ import { FolderScreen } from '../screens/folder/FolderScreen.js';
 import { NoteEditorScreen } from '../screens/folder/NoteEditorScreen.js';
 import { FloorMapScreen } from '../screens/guide/FloorMapScreen.js';
 import { GuideScreen } from '../screens/guide/GuideScreen.js';
+import { InstallScreen } from '../screens/more/InstallScreen.js';
 import { MoreScreen } from '../screens/more/MoreScreen.js';
+import { PrivacyScreen } from '../screens/more/PrivacyScreen.js';
 import { SettingsScreen } from '../screens/more/SettingsScreen.js';
 import { NotFoundScreen } from '../screens/NotFoundScreen.js';
 import { NoticeComposerScreen } from '../screens/notices/NoticeComposerScreen.js';
@@ -50,6 +53,9 @@ export const parts = {
   Settings: () => SettingsScreen,
   SignIn: () => SignInScreen,
   PublishProgram: () => PublishProgramScreen,
+  DeleteAccount: () => DeleteAccountScreen,
+  Privacy: () => PrivacyScreen,
+  Install: () => InstallScreen,
   Changes: () => ChangesScreen,
   NotFound: () => NotFoundScreen,
   CategoryLegend: () => CategoryLegend,

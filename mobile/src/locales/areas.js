@@ -5,9 +5,11 @@ import common from './common.js';
 import details from './details.js';
 import folder from './folder.js';
 import guide from './guide.js';
+import install from './install.js';
 import notices from './notices.js';
 import now from './now.js';
 import people from './people.js';
+import privacy from './privacy.js';
 import program from './program.js';
 import search from './search.js';
 import shell from './shell.js';
@@ -22,9 +24,11 @@ export const areas = {
   details,
   folder,
   guide,
+  install,
   notices,
   now,
   people,
+  privacy,
   program,
   search,
   shell,

@@ -15,8 +15,6 @@ export default {
       ready: 'オフラインで使えます',
       saving: 'オフライン用に保存しています…',
       incomplete: 'オフライン用の保存が終わっていません。通信できる場所でもう一度開いてください。',
-      homeScreen:
-        '共有メニューの「ホーム画面に追加」をおすすめします。Safariでは、7日間開かないと保存したデータが消えます。',
     },
     newBuild: 'アプリの新しいバージョンがあります',
     reload: '再読み込み',
@@ -58,8 +56,6 @@ export default {
       ready: 'Ready offline',
       saving: 'Saving for offline use…',
       incomplete: 'Not yet saved for offline use. Open the app again with a good connection.',
-      homeScreen:
-        'Tap Share, then “Add to Home Screen”. Safari erases what a site has saved after 7 days without a visit.',
     },
     newBuild: 'A new version of the app is ready',
     reload: 'Reload',

@@ -4,13 +4,17 @@ import { useState } from 'react';
 // The phones' routers with a plain view. In a browser the libraries' own views animate nothing, yet they load
 // Animated and force a layout at launch and at each new screen.
 
-/** A screen is drawn when first shown. Covered, it keeps its layout but leaves painting and the tab order. */
+/**
+ * A screen is drawn when first shown. Covered, it keeps its layout but leaves painting and the tab order.
+ * Safari before 18 has no content-visibility, and needs `inert` for the latter.
+ */
 function Layer({ shown, descriptor }) {
   const [wasShown, setWasShown] = useState(shown);
   if (shown && !wasShown) setWasShown(true);
   return (
     <div
       aria-hidden={!shown}
+      inert={!shown}
       className="absolute inset-0 flex flex-col"
       style={shown ? { zIndex: 1 } : { zIndex: 0, contentVisibility: 'hidden' }}
     >

@@ -28,6 +28,9 @@ export const PAGES = {
   Settings: 'more/settings',
   SignIn: 'more/sign-in',
   PublishProgram: 'more/publish',
+  DeleteAccount: 'more/delete-account',
+  Privacy: 'more/privacy',
+  Install: 'more/install',
   Changes: 'more/changes',
   NotFound: '*',
 };

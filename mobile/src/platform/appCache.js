@@ -4,6 +4,4 @@ export function loadFonts() {}
 
 export const cacheApp = async () => true;
 
-export const suggestsHomeScreen = () => false;
-
 export function reloadApp() {}

@@ -42,7 +42,4 @@ export async function cacheApp(onNewBuild) {
   });
 }
 
-/** Safari clears a site's storage after a week without a visit, unless it is on the Home Screen. */
-export const suggestsHomeScreen = () => /iPhone|iPad/.test(navigator.userAgent) && !navigator.standalone;
-
 export const reloadApp = () => location.reload();

@@ -5,14 +5,14 @@ import { useAttempt } from '../../hooks/useAttempt.js';
 import { useIsMounted } from '../../hooks/useIsMounted.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { sendCode } from '../../store/account/codes.js';
-import { signIn } from '../../store/account/joining.js';
 import { selectSession } from '../../store/account/slice.js';
 import { Button } from '../common/Button.js';
 import { Message } from '../common/Message.js';
 import { Text } from '../common/Text.js';
 import { TextField } from '../common/TextField.js';
 
-export function SignInForm({ forStaff, onDone }) {
+/** Asks for an email and its code. `redeem(email, code)` is the thunk that uses them, and `action` its Button's props. */
+export function SignInForm({ why, redeem, action, onDone }) {
   const { t } = useLocale();
   const { attempt, busy, problem } = useAttempt();
   const [typedEmail, setTypedEmail] = useState(useSelector(selectSession).expired ?? '');
@@ -36,12 +36,12 @@ export function SignInForm({ forStaff, onDone }) {
     });
     setCrowded(false);
   });
-  const submit = ifValid(code, () => attempt(signIn(email, code), onDone));
+  const submit = ifValid(code, () => attempt(redeem(email, code), onDone));
   const failure = problem && <Message tone="danger">{problem}</Message>;
 
   return step === 'email' ? (
     <>
-      <Text tone="soft">{t(forStaff ? 'account.staffWhy' : 'account.why')}</Text>
+      <Text tone="soft">{why}</Text>
       <TextField
         key="email"
         verbatim
@@ -74,7 +74,7 @@ export function SignInForm({ forStaff, onDone }) {
         onSubmitEditing={submit}
       />
       {failure}
-      <Button label={t('account.signIn')} busy={busy} onPress={submit} />
+      <Button {...action} busy={busy} onPress={submit} />
       <Button kind="plain" label={t('account.startOver')} onPress={ifValid(true, () => setStep('email'))} />
     </>
   );

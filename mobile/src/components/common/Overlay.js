@@ -1,5 +1,6 @@
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { Modal, Pressable } from 'react-native';
 import { useInsets } from '../../platform/safeArea.js';
+import { OverlayArea } from './OverlayArea.js';
 import { View } from './views.js';
 
 // Without this, an iPhone shows a Modal upright however it is held.
@@ -17,7 +18,7 @@ export function Overlay({ title, centered, onClose, children }) {
       supportedOrientations={ORIENTATIONS}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+      <OverlayArea>
         <View
           className={`flex-1 items-center bg-scrim ${centered ? 'justify-center px-4 pb-4' : 'justify-end'}`}
           style={{ paddingTop: insets.top }}
@@ -26,7 +27,7 @@ export function Overlay({ title, centered, onClose, children }) {
           {children}
           <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
         </View>
-      </KeyboardAvoidingView>
+      </OverlayArea>
     </Modal>
   );
 }

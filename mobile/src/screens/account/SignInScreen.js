@@ -1,7 +1,9 @@
 import { SignInForm } from '../../components/account/SignInForm.js';
+import { Button } from '../../components/common/Button.js';
 import { Screen } from '../../components/common/Screen.js';
 import { ScrollPage } from '../../components/common/ScrollPage.js';
 import { useLocale } from '../../hooks/useLocale.js';
+import { signIn } from '../../store/account/joining.js';
 
 export function SignInScreen({ route, navigation }) {
   const { t } = useLocale();
@@ -9,7 +11,13 @@ export function SignInScreen({ route, navigation }) {
   return (
     <Screen title={t('account.signIn')} subtitle={forStaff && t('account.staffTitle')}>
       <ScrollPage>
-        <SignInForm forStaff={forStaff} onDone={() => navigation.popTo('Settings')} />
+        <SignInForm
+          why={t(forStaff ? 'account.staffWhy' : 'account.why')}
+          redeem={signIn}
+          action={{ label: t('account.signIn') }}
+          onDone={() => navigation.popTo('Settings')}
+        />
+        <Button kind="plain" label={t('privacy.title')} onPress={() => navigation.push('Privacy')} />
       </ScrollPage>
     </Screen>
   );

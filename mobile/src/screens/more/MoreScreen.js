@@ -7,6 +7,7 @@ import { Screen } from '../../components/common/Screen.js';
 import { ScrollPage } from '../../components/common/ScrollPage.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
+import { browserKind } from '../../platform/browser.js';
 import { serverAddress } from '../../platform/system.js';
 import { selectUnreadCount } from '../../store/notices/selectors.js';
 import { selectOfflineStatus } from '../../store/offlineCopy/slice.js';
@@ -18,6 +19,7 @@ export function MoreScreen({ navigation }) {
   const program = useProgram();
   const unread = useSelector(selectUnreadCount);
   const offline = useSelector(selectOfflineStatus);
+  const browser = browserKind();
   const row = (route, icon, title, count) => (
     <MenuRow icon={icon} title={title} count={count} onPress={() => navigation.push(route)} />
   );
@@ -33,8 +35,14 @@ export function MoreScreen({ navigation }) {
           {row('Guide', 'book-outline', t('guide.title'))}
           {program.floorMaps.length > 0 && row('FloorMap', 'map-outline', t('guide.floorMaps'))}
           {row('Settings', 'settings-outline', t('shell.more.settings'))}
+          {browser && row('Install', 'phone-portrait-outline', t(`install.${browser}.title`))}
+          {row('Privacy', 'shield-checkmark-outline', t('privacy.title'))}
         </Card>
-        <Message tone={OFFLINE_TONES[offline]}>{t(`shell.offline.${offline}`)}</Message>
+        {browser === 'inApp' && offline !== 'ready' ? (
+          <Message tone="warning">{t('install.inApp.why')}</Message>
+        ) : (
+          <Message tone={OFFLINE_TONES[offline]}>{t(`shell.offline.${offline}`)}</Message>
+        )}
         {isSample(editionOf(program)) && <Message>{t('shell.more.sample')}</Message>}
         {!serverAddress() && <Message tone="warning">{t('shell.more.noServer')}</Message>}
       </ScrollPage>

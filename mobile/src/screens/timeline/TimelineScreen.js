@@ -2,16 +2,14 @@ import { DEFAULT_ZOOM } from '@congress/core/timeline/scale.js';
 import { currentDay } from '@congress/core/timeline/today.js';
 import { useCallback, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { UnlockHint } from '../../components/abstracts/UnlockHint.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { latePart } from '../../components/common/latePart.js';
 import { Screen } from '../../components/common/Screen.js';
 import { View } from '../../components/common/views.js';
 import { NowBanner } from '../../components/now/NowBanner.js';
 import { DayGrid } from '../../components/timeline/DayGrid.js';
-import { HomeScreenHint } from '../../components/timeline/HomeScreenHint.js';
+import { TimelineHint } from '../../components/timeline/TimelineHint.js';
 import { TimelineToolbar } from '../../components/timeline/TimelineToolbar.js';
-import { useIsCramped } from '../../hooks/useIsCramped.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useProgram } from '../../hooks/useProgram.js';
@@ -37,7 +35,6 @@ export function TimelineScreen({ navigation }) {
   const { t, text } = useLocale();
   const program = useProgram();
   const now = useNow();
-  const cramped = useIsCramped();
   const today = currentDay(program, now);
   const [visit, goToNow] = useVisit();
   // A choice of day lasts for one visit, and never into the next morning.
@@ -70,8 +67,7 @@ export function TimelineScreen({ navigation }) {
       }
     >
       <NowBanner />
-      {!cramped && <UnlockHint />}
-      {!cramped && <HomeScreenHint />}
+      <TimelineHint />
       <TimelineToolbar
         days={program.days}
         day={day}

@@ -1,7 +1,7 @@
 // A sign-out hides the account's folder in one write, and notes in the session what is left to do:
 // `leaving: {owner, keepCopy, stays}`. That is then done, or done again at the next launch.
 import { isUnsent } from '@congress/core/folder/syncDevice.js';
-import { eraseAccount, revokeToken } from '../../api/account.js';
+import { eraseAccount, revokeToken, verifyCode } from '../../api/account.js';
 import { readSecret, removeSecret, writeSecret } from '../../platform/secrets.js';
 import { createTurns } from '../../utils/inTurn.js';
 import { rearrangeFolders } from '../folder/folderThunks.js';
@@ -84,7 +84,17 @@ export const signOut =
   };
 
 /** The folder stays on this device, as nobody's. */
+const AFTER_DELETION = { keepCopy: true, stays: 'none' };
+
 export const deleteAccount = () => async (dispatch) => {
   await dispatch(withToken(eraseAccount));
-  await dispatch(leave({ keepCopy: true, stays: 'none' }));
+  await dispatch(leave(AFTER_DELETION));
+};
+
+/** Deletes any account without signing in to it, so that its folder never comes to what may be a borrowed device. */
+export const deleteAccountByCode = (email, code) => async (dispatch) => {
+  const { token, account } = await verifyCode({ email, code });
+  await eraseAccount(token);
+  const { owner } = await dispatch(loadSession());
+  if (owner === account.email) await dispatch(leave(AFTER_DELETION));
 };

@@ -1,0 +1,1 @@
+export { AboveKeyboard as OverlayArea } from './AboveKeyboard.js';
