@@ -4,6 +4,7 @@ import { PHONE, launchOptions } from './support/browser.js';
 export default defineConfig({
   testDir: '.',
   testMatch: '*.spec.js',
+  testIgnore: 'release/**',
   outputDir: '../test-results',
   timeout: 90_000,
   expect: { timeout: 15_000 },

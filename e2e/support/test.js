@@ -3,10 +3,13 @@ import { test as base, expect } from '@playwright/test';
 import { startLiveServer } from '../../backend/tests/support/liveServer.js';
 
 export const test = base.extend({
+  /** The build that servers serve, if not the web's own. */
+  webDir: ['', { option: true, scope: 'worker' }],
+
   /** A real server with the sample congress, shared by a worker's tests: do not change what it holds. */
   sample: [
-    async ({}, provide) => {
-      const server = await startLiveServer();
+    async ({ webDir }, provide) => {
+      const server = await startLiveServer({ env: { CONGRESS_WEB_DIR: webDir } });
       await provide(server);
       await server.stop();
     },
@@ -14,10 +17,10 @@ export const test = base.extend({
   ],
 
   /** Starts a server of the test's own, with startLiveServer's options. */
-  startServer: async ({}, provide) => {
+  startServer: async ({ webDir }, provide) => {
     const servers = [];
     await provide(async (options) => {
-      servers.push(await startLiveServer(options));
+      servers.push(await startLiveServer({ ...options, env: { CONGRESS_WEB_DIR: webDir, ...options?.env } }));
       return servers.at(-1);
     });
     await Promise.all(servers.map((server) => server.stop()));

@@ -6,7 +6,7 @@ export const showDay = (page, number) => page.getByRole('radio', { name: new Reg
 
 /** Scrolls the grid from side to side, and gives the id of every session that it drew. */
 const sweep = (page) =>
-  page.getByTestId('timeline').evaluate(async (grid) => {
+  page.getByTestId(/^timeline(-across)?$/).evaluate(async (grid) => {
     const ids = new Set();
     const frame = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
     for (let x = 0; x < grid.scrollWidth; x += grid.clientWidth - 50) {

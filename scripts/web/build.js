@@ -33,7 +33,16 @@ function hashSources(quick) {
   return hash.digest('hex');
 }
 
-async function writeServiceWorker(folder) {
+export function exportWeb(title, folder, env) {
+  const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
+  return step(title, process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', folder], {
+    cwd: APP,
+    stdio: ['ignore', 'inherit', 'inherit'],
+    env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+  });
+}
+
+export async function writeServiceWorker(folder) {
   const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({
     globDirectory: folder,
@@ -70,17 +79,7 @@ export async function buildWeb({ quick = false } = {}) {
   if (existsSync(join(DIST, STAMP)) && readFileSync(join(DIST, STAMP), 'utf8') === sources) return;
 
   const next = join(APP, 'dist-next');
-  const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
-  await step(
-    'Building the web app (about a minute)',
-    process.execPath,
-    [expo, 'export', '--platform', 'web', '--output-dir', next],
-    {
-      cwd: APP,
-      stdio: ['ignore', 'inherit', 'inherit'],
-      env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    },
-  );
+  await exportWeb('Building the web app (about a minute)', next);
   rmSync(join(next, 'metadata.json'), { force: true });
   finishPage(next);
   await writeServiceWorker(next);
