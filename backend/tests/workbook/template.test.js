@@ -1,6 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import ExcelJS from 'exceljs';
 import { SHEETS } from '../../app/services/workbook/layout.js';
+import { STANDARD_TERMS } from '../../app/services/workbook/standardTerms.js';
 import { HELP } from '../../app/services/workbook/templateRows.js';
 import { readWorkbook } from '../../app/services/workbook/readWorkbook.js';
 import { writeTemplate } from '../../app/services/workbook/template.js';
@@ -36,13 +37,14 @@ test('every column has a Japanese heading and a line of help, and every sheet an
     '人名',
     'フロア',
     '案内',
+    '同義語',
   ]);
   Object.keys(SHEETS).forEach((kind, index) => {
     const cells = (row) => book.worksheets[index].getRow(row).values.slice(1);
     const each = (pattern) => Object.keys(HELP[kind]).map(() => expect.stringMatching(pattern));
     expect(cells(1)).toEqual(each(/[ぁ-鿿]/));
     expect(cells(2)).toEqual(each(/^※ .*[ぁ-鿿]/));
-    expect(cells(3).join()).toContain('（例）');
+    expect(cells(3).join()).toContain(kind === 'terms' ? '心リハ' : '（例）');
   });
 });
 
@@ -79,6 +81,7 @@ test('filled in, its help and remaining examples stay out of the program', async
     people: [],
     floorMaps: [],
     guidePages: [],
+    terms: STANDARD_TERMS,
   });
   expect(JSON.stringify(result.content)).not.toMatch(/例|※/);
   expect(result.warnings).toContainEqual(

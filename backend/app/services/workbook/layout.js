@@ -108,6 +108,11 @@ export const SHEETS = {
       images: ['画像', '画像ファイル', 'image'],
     },
   },
+  terms: {
+    names: ['同義語', '検索用語', '類義語', 'synonyms'],
+    required: [['words']],
+    columns: { words: ['同義語', '用語', '表記'] },
+  },
 };
 
 export const REQUIRED_SHEETS = ['congress', 'sessions'];

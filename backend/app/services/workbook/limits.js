@@ -16,6 +16,10 @@ export const LIMITS = {
   idLength: 100,
   // Every talk of the session lists them again, in previews, folders and calendars.
   roomsOfSession: 200,
+  // Every device reads all the terms before its first search, and looks for each spelling of one that is typed.
+  termSets: 5_000,
+  spellingsOfTerm: 30,
+  termLength: 100,
   imageBytes: 10 * MB,
   imageSide: 8192,
   allImageBytes: 100 * MB,

@@ -5,6 +5,7 @@ import { checkBookings } from './sheets/clashes.js';
 import { readCongress } from './sheets/congress.js';
 import { listDays, readSessions } from './sheets/sessions.js';
 import { readTalks } from './sheets/talks.js';
+import { readTerms } from './sheets/terms.js';
 import { readFloors, readGuide, readRooms } from './sheets/venue.js';
 
 /**
@@ -35,6 +36,7 @@ export async function readProgram(tables, { images, readDay }) {
       people: cast.people,
       floorMaps: [...floors.values()],
       guidePages: await readGuide(rows('guide'), images),
+      terms: readTerms(rows('terms')),
       imageSizes: images.sizes,
     },
     abstracts: talks.map(({ abstract }) => abstract).filter(Boolean),

@@ -49,7 +49,7 @@ function buildSheet([kind, { names, columns }]) {
   return {
     sheet: names[0],
     stickyRowsCount: FIRST_DATA_ROW - 1,
-    columns: fields.map((field) => ({ width: WIDE.test(field) ? 42 : 22 })),
+    columns: fields.map((field) => ({ width: field === 'words' ? 110 : WIDE.test(field) ? 42 : 22 })),
     data: [
       fields.map((field) => ({ value: columns[field][0], ...HEADER_STYLE })),
       fields.map((field) => ({ value: `${REMARK} ${HELP[kind][field]}`, ...HELP_STYLE })),

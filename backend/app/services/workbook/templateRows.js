@@ -1,4 +1,5 @@
 // What the template holds under each header: a line of help for every column, and examples.
+import { STANDARD_TERM_ROWS } from './standardTerms.js';
 
 export const REMARK = '※';
 export const EXAMPLE = '（例）';
@@ -77,13 +78,18 @@ export const HELP = {
     bodyEn: ENGLISH,
     images: '画像のファイル名。複数なら ; で区切ります。',
   },
+  terms: {
+    words:
+      '検索で同じ語として扱う表記を ; で区切り、1行に1組。以下は言語モデルが作成したもので、医療者の確認は受けていません。このまま公開されるので、確認のうえ自由に直してください。',
+  },
 };
 
 const DAY = new Date('2027-07-17T00:00:00Z');
 // A fraction of a day, as Excel keeps it. Versions of write-excel-file differ on which Date stands for that.
 const clock = (hours, minutes) => (hours + minutes / 60) / 24;
 
-// Every name and title holds EXAMPLE, which is how the importer keeps them out of a real program.
+// Every name and title holds EXAMPLE, which is how the importer keeps them out of a real program. The terms are meant
+// for a real one.
 export const EXAMPLES = {
   congress: [
     {
@@ -153,4 +159,5 @@ export const EXAMPLES = {
       bodyEn: '（例）July 17, 2027',
     },
   ],
+  terms: STANDARD_TERM_ROWS,
 };

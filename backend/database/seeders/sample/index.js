@@ -2,6 +2,7 @@ import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { SAMPLE_CONGRESS_ID } from '@congress/core/program/edition.js';
 import Papa from 'papaparse';
+import { STANDARD_TERM_ROWS } from '../../../app/services/workbook/standardTerms.js';
 import { CONGRESS_NAME, GUIDE_PAGES } from './guide.js';
 import { buildProgram } from './program.js';
 import { table } from './tables.js';
@@ -34,6 +35,7 @@ export async function writeSampleWorkbook(dir, { seed = 2027, scale = 1, congres
     categories: table('categories').map(({ ja, en, color }) => ({ nameJa: ja, nameEn: en, color })),
     floors: FLOORS,
     guide: GUIDE_PAGES,
+    terms: STANDARD_TERM_ROWS,
   };
   const images = [...FLOORS.map((floor) => floor.image), ACCESS_MAP];
   await mkdir(dir, { recursive: true });

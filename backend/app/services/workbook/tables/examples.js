@@ -39,7 +39,7 @@ export function withoutExamples(tables, report) {
       return true;
     });
   }
-  if (leftOut.length > 0 && Object.values(own).every((rows) => rows?.length === 0)) {
+  if (leftOut.length > 0 && Object.entries(own).every(([kind, rows]) => kind === 'terms' || rows?.length === 0)) {
     report.warn({}, 'template_unfilled', { mark: EXAMPLE });
     // The example floor names an image that is not there.
     return { ...tables, floors: [] };
