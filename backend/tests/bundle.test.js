@@ -17,7 +17,11 @@ test('a bundle is the served snapshot with its own images, and no abstract', asy
   const imageUrl = `/images/${image.name}`;
   const [content, abstracts] = buildProgram();
   try {
-    await api.publish({ ...content, floorMaps: [{ id: '1f', floorLabel: '1F', imageUrl }] }, abstracts, [image]);
+    await api.publish(
+      { ...content, floorMaps: [{ id: '1f', floorLabel: '1F', floorLabelEn: '', imageUrl }] },
+      abstracts,
+      [image],
+    );
     await mkdir(join(dir, 'images'), { recursive: true });
     await writeFile(join(dir, 'images/earlier.png'), '');
     await writeBundle(api.db, dir);

@@ -34,16 +34,20 @@ function sortSessions(sessions, rooms) {
 export function openProgram(snapshot) {
   const rooms = byId(snapshot.rooms);
   const categories = byId(snapshot.categories);
+  const labels = byId(snapshot.labels);
   const sessions = sortSessions(snapshot.sessions, rooms);
   const sessionsById = once(() => byId(sessions));
   const talksById = once(() => byId(snapshot.talks));
   const peopleById = once(() => byId(snapshot.people));
+  const exhibitorsById = once(() => byId(snapshot.exhibitors));
 
   return Object.freeze({
     ...snapshot,
     sessions,
     room: (id) => rooms.get(id),
     category: (id) => categories.get(id),
+    label: (id) => labels.get(id),
+    exhibitor: (id) => exhibitorsById().get(id),
     session: (id) => sessionsById().get(id),
     talk: (id) => talksById().get(id),
     person: (id) => peopleById().get(id),
@@ -70,6 +74,9 @@ export function resolveTarget(program, type, id) {
     rooms: session.roomIds.map(program.room),
   };
 }
+
+/** Whether a resolved target will not take place: a withdrawn talk, a cancelled session, or a talk of one. */
+export const isCancelled = ({ session, talk }) => session.cancelled || Boolean(talk?.withdrawn);
 
 const nextStartsIn = perProgram(() => new Map());
 

@@ -13,7 +13,24 @@ const webAddress = z.string().regex(/^(https?:\/\/\S+)?$/);
 const version = z.number().int().positive();
 const publishedAt = z.iso.datetime({ offset: true });
 
-const category = z.object({ id, nameJa: text, nameEn: text, color: z.string().regex(/^#[0-9A-Fa-f]{6}$/) });
+const color = z.string().regex(/^#[0-9A-Fa-f]{6}$/);
+
+const congress = z.object({
+  id,
+  nameJa: text,
+  nameEn: text,
+  shortNameJa: text,
+  shortNameEn: text,
+  color: color.nullable(),
+  logoUrl: imageUrl.nullable(),
+  url: webAddress,
+  contact: text,
+  privacyUrl: webAddress,
+});
+
+const category = z.object({ id, nameJa: text, nameEn: text, color });
+
+const label = z.object({ id, nameJa: text, nameEn: text, color, descriptionJa: text, descriptionEn: text });
 
 const room = z.object({
   id,
@@ -40,6 +57,15 @@ const session = z.object({
   talkIds: z.array(id),
   noteJa: text,
   noteEn: text,
+  // Such as シンポジウム1, apart from the subject.
+  code: text,
+  labelIds: z.array(id),
+  sponsor: text,
+  cancelled: z.boolean(),
+  // The length of a talk that has no times of its own.
+  talkMinutes: z.number().positive().nullable(),
+  descriptionJa: text,
+  descriptionEn: text,
 });
 
 const talk = z.object({
@@ -59,15 +85,32 @@ const talk = z.object({
   authorAffiliations: z.array(z.array(z.number().int().min(0))),
   hasAbstract: z.boolean(),
   withdrawn: z.boolean(),
+  keywords: z.array(text),
+  // A poster's board.
+  board: text,
 });
 
 const person = z.object({ id, nameJa: text, nameKana: text, nameEn: text, affiliation: text, affiliationEn: text });
 
-const floorMap = z.object({ id, floorLabel: text, imageUrl });
+const floorMap = z.object({ id, floorLabel: text, floorLabelEn: text, imageUrl });
+
+const exhibitor = z.object({
+  id,
+  nameJa: text,
+  nameEn: text,
+  booth: text,
+  url: webAddress,
+  descriptionJa: text,
+  descriptionEn: text,
+  logoUrl: imageUrl.nullable(),
+  roomId: id.nullable(),
+});
 
 const guidePage = z.object({
   id,
   kind: z.enum(['overview', 'access']),
+  // The name of any other kind, whose `kind` is 'overview'.
+  kindName: text,
   titleJa: text,
   titleEn: text,
   bodyJa: text,
@@ -81,16 +124,18 @@ const contentShape = {
     .number()
     .int()
     .transform(() => PROGRAM_FORMAT),
-  congress: z.object({ id, nameJa: text, nameEn: text, privacyUrl: webAddress }),
+  congress,
   eventTimeZone: id,
   days: z.array(z.iso.date()).min(1),
   categories: z.array(category),
+  labels: z.array(label),
   rooms: z.array(room),
   sessions: z.array(session).min(1),
   talks: z.array(talk),
   people: z.array(person),
   floorMaps: z.array(floorMap),
   guidePages: z.array(guidePage),
+  exhibitors: z.array(exhibitor),
   // Sets of spellings that search takes as one term.
   terms: z.array(z.array(text)),
   // Pixel size by image URL, so that a screen can lay an image out before it loads.
@@ -99,11 +144,13 @@ const contentShape = {
 
 /** The screens follow ids without checking them, so a program with a dangling one is not valid. */
 function checkReferences(content, context) {
-  const { categories, days, floorMaps, people, rooms, sessions, talks } = content;
+  const { categories, days, exhibitors, floorMaps, labels, people, rooms, sessions, talks } = content;
   const ids = (records) => records.map((record) => record.id);
   const references = [
     ['category', ids(categories), sessions.map((s) => s.categoryId)],
     ['room', ids(rooms), sessions.flatMap((s) => s.roomIds)],
+    ['room', ids(rooms), exhibitors.flatMap((e) => e.roomId ?? [])],
+    ['label', ids(labels), sessions.flatMap((s) => s.labelIds)],
     ['talk', ids(talks), sessions.flatMap((s) => s.talkIds)],
     ['session', ids(sessions), talks.map((t) => t.sessionId)],
     ['person', ids(people), sessions.flatMap((s) => s.chairIds)],

@@ -8,8 +8,20 @@ export const PROGRAM_FORMAT = 2;
 // with the values that an earlier program has. A program with no number is of format 1.
 const ADDED = {
   2: {
-    program: { terms: [] },
-    congress: { privacyUrl: '' },
+    program: { labels: [], exhibitors: [], terms: [] },
+    congress: { shortNameJa: '', shortNameEn: '', color: null, logoUrl: null, url: '', contact: '', privacyUrl: '' },
+    sessions: {
+      code: '',
+      labelIds: [],
+      sponsor: '',
+      cancelled: false,
+      talkMinutes: null,
+      descriptionJa: '',
+      descriptionEn: '',
+    },
+    talks: { keywords: [], board: '' },
+    floorMaps: { floorLabelEn: '' },
+    guidePages: { kindName: '' },
   },
 };
 

@@ -3,11 +3,12 @@ import { snapshotSchema } from './schema.js';
 import { PROGRAM_FORMAT, upgradeProgram } from './upgrade.js';
 
 const today = buildSnapshot({ sessions: [buildSession('s1')], talks: [buildTalk('t1', 's1', { authorIds: ['a'] })] });
-const { format, terms, ...first } = today;
+const { format, labels, exhibitors, terms, ...rest } = today;
+const first = { ...rest, talks: today.talks.map(({ keywords, board, ...talk }) => talk) };
 
 test('a program without a number gains the later fields, and is not changed itself', () => {
   const before = JSON.stringify(first);
-  expect(upgradeProgram(first)).toEqual({ ...first, format: PROGRAM_FORMAT, terms: [] });
+  expect(upgradeProgram(first)).toEqual(today);
   expect(JSON.stringify(first)).toBe(before);
 });
 

@@ -35,6 +35,13 @@ export function buildSession(id, { roomIds = ['hall'], chairIds = [], ...fields 
     chairDetails: chairIds.map(() => ({ role: '', affiliation: '' })),
     noteJa: '',
     noteEn: '',
+    code: '',
+    labelIds: [],
+    sponsor: '',
+    cancelled: false,
+    talkMinutes: null,
+    descriptionJa: '',
+    descriptionEn: '',
     ...fields,
   };
 }
@@ -55,6 +62,8 @@ export function buildTalk(id, sessionId, { authorIds = [], ...fields } = {}) {
     authorAffiliations: authorIds.map(() => []),
     hasAbstract: false,
     withdrawn: false,
+    keywords: [],
+    board: '',
     ...fields,
   };
 }
