@@ -5,6 +5,9 @@ export const CODE_MINUTES = 10;
 export const TRIES_PER_CODE = 5;
 export const FAILURES_PER_HOUR = 20;
 export const CODE_REQUESTS_PER_HOUR = 10;
+/** How old a sign-in may be for passwords and accounts to be changed with it. */
+export const RECENT_MINUTES = 30;
+export const MAX_BOOTH_NAME = 80;
 
 // As browsers check an email field, which admits the `a..b@` and `a.@` of older Japanese mobile addresses.
 // It admits no space, quote, comma or angle bracket, so an address can never become a list or another header.

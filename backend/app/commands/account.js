@@ -1,11 +1,9 @@
-import { CODE_MINUTES, readEmail } from '@congress/core/accounts/signIn.js';
+import { CODE_MINUTES, MAX_BOOTH_NAME, readEmail } from '@congress/core/accounts/signIn.js';
 import { lengthOf } from '@congress/core/folder/records.js';
 import { InvalidArgumentError, Option } from 'commander';
 import { AppError } from '../errors.js';
 import { say } from './language.js';
 import { withDatabase } from './withDatabase.js';
-
-const MAX_BOOTH_NAME = 80;
 
 // Standard output is the list or the code alone, for scripts to read.
 const FOR_SCRIPTS = { print: console.error };
