@@ -37,5 +37,5 @@ export const isGarbled = (text) =>
 /** The word around a ? that stands where a letter or a sign was, as in M?ller and EF?50. Addresses have their own. */
 export function findLostCharacter(text) {
   if (!text.includes('?')) return undefined;
-  return text.split(/[^!-~]+/).find((word) => /[A-Za-z]\?[a-z\d]|\d\?\d/.test(word) && !/\?\w+=|:\/\//.test(word));
+  return text.split(/[^!-~]+/).find((word) => /[A-Za-z]\?[a-z\d]|^\?[a-z]{2}|\d\?\d/.test(word) && !/\?\w+=|:\/\//.test(word));
 }
