@@ -27,4 +27,5 @@ export const LIMITS = {
 
 export const megabytes = (bytes) => `${Math.ceil(bytes / MB)} MB`;
 
-export const grouped = (number) => number.toLocaleString('en-US');
+// toLocaleString would have every import wait for ICU to load.
+export const grouped = (number) => String(number).replace(/\B(?=(\d{3})+$)/g, ',');

@@ -13,6 +13,6 @@ export const CATALOGS = [cells, dates, files, people, program, tables, terms];
 export const MESSAGES = Object.assign({}, ...CATALOGS);
 
 export function wordProblem(code, params, language) {
-  const text = MESSAGES[code]?.[language] ?? code;
+  const text = MESSAGES[code][language];
   return typeof text === 'function' ? text(params) : text;
 }
