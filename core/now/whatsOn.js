@@ -1,4 +1,4 @@
-import { resolveTarget } from '../program/lookups.js';
+import { talkTime } from '../schedule/talkTimes.js';
 import { MINUTE } from '../time/clock.js';
 
 // Rooms start at staggered times, so "next" is the first session to come and those close behind it.
@@ -13,7 +13,7 @@ function phaseBetween(lastEnd, nextStart) {
 
 /**
  * The congress at an instant in milliseconds: the `running` sessions (start ≤ instant < end) in room order, those that
- * start `next`, and the `phase`: 'before', 'running', 'break', 'night' or 'over'.
+ * start `next`, and the `phase`: 'before', 'running', 'break', 'night' or 'over'. A cancelled session is in neither.
  */
 export function whatsOn(program, instant) {
   const running = [];
@@ -21,6 +21,7 @@ export function whatsOn(program, instant) {
   let lastEnd;
   let nextStart;
   for (const session of program.sessions) {
+    if (session.cancelled) continue;
     const start = Date.parse(session.start);
     if (start > instant) {
       nextStart ??= start;
@@ -44,19 +45,22 @@ export function whatsOn(program, instant) {
 }
 
 /**
- * Among a session's talks that have times and are not withdrawn: those `underWay` (posters can share a slot), and the
- * one `upcoming`, if any.
+ * Among a session's talks that have printed or estimated times and are not withdrawn: those `underWay` (posters can
+ * share a slot), and the one `upcoming`, if any.
  */
 export function talksAt(program, session, instant) {
   const underWay = [];
   let upcoming;
-  for (const talk of session.talkIds.map(program.talk)) {
-    if (!talk.start || talk.withdrawn) continue;
-    const start = Date.parse(talk.start);
-    if (start > instant) {
-      if (!upcoming || start < Date.parse(upcoming.start)) upcoming = talk;
-    } else if (instant < Date.parse(resolveTarget(program, 'talk', talk.id).end)) {
-      underWay.push(talk);
+  let upcomingStart = Infinity;
+  for (const talk of session.cancelled ? [] : session.talkIds.map(program.talk)) {
+    const time = !talk.withdrawn && talkTime(program, talk);
+    if (!time) continue;
+    const start = Date.parse(time.start);
+    if (start <= instant) {
+      if (instant < Date.parse(time.end)) underWay.push(talk);
+    } else if (start < upcomingStart) {
+      upcoming = talk;
+      upcomingStart = start;
     }
   }
   return { underWay, upcoming };

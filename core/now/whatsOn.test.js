@@ -48,7 +48,7 @@ test.each([
   ['starts', '10:45', [], 'third'],
   ['starts', '11:00', ['third'], undefined],
   ['starts', '11:15', [], undefined],
-  ['spans', '11:00', [], undefined],
+  ['spans', '11:00', ['untimed'], undefined],
 ])('the talks of "%s" at %s', (id, clock, underWay, upcoming) => {
   const talks = talksAt(program, program.session(id), Date.parse(at(clock)));
   expect([ids(talks.underWay), talks.upcoming?.id]).toEqual([underWay, upcoming]);

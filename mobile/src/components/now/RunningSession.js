@@ -1,6 +1,6 @@
 import { talksAt } from '@congress/core/now/whatsOn.js';
 import { resolveTarget } from '@congress/core/program/lookups.js';
-import { clockOf } from '@congress/core/time/clock.js';
+import { formatStart, talkTime } from '@congress/core/schedule/talkTimes.js';
 import { useNavigation } from '@react-navigation/native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
@@ -17,10 +17,12 @@ import { lengthUntil } from './lengthUntil.js';
 const MAX_TALKS = 2;
 
 function TalkLine({ talk, isUnderWay }) {
-  const { t, text } = useLocale();
+  const { t, text, language } = useLocale();
   const navigation = useNavigation();
   const program = useProgram();
-  const status = isUnderWay ? t('now.underWay') : t('now.nextTalk', { time: clockOf(talk.start) });
+  const status = isUnderWay
+    ? t('now.underWay')
+    : t('now.nextTalk', { time: formatStart(talkTime(program, talk), language) });
   const speakers = talk.speakerIds.map((id) => text(program.person(id), 'name'));
   return (
     <Touchable

@@ -1,24 +1,5 @@
+import { findClashes, isPosterSession } from '@congress/core/schedule/overlap.js';
 import { dayOf, formatSpan } from '@congress/core/time/clock.js';
-
-const POSTER = /ポスター|示説|\be?posters?\b/i;
-
-/** Calls `onClash(booking, other)` once for each booking that starts during one of the same holder for another `use`. */
-function findClashes(bookings, onClash) {
-  const timed = bookings
-    .map((booking) => ({ booking, from: Date.parse(booking.start), to: Date.parse(booking.end) }))
-    .filter(({ from, to }) => from < to)
-    .sort((a, b) => a.from - b.from);
-  // For each holder, the booking that ends last, and the one that ends last for any other use.
-  const latest = new Map();
-  for (const current of timed) {
-    const { holder, use } = current.booking;
-    const held = latest.get(holder) ?? [];
-    const other = held.find(({ booking, to }) => booking.use !== use && to > current.from);
-    if (other) onClash(current.booking, other.booking);
-    const [last, ...rest] = [...held, current].sort((a, b) => b.to - a.to);
-    latest.set(holder, [last, ...rest.filter(({ booking }) => booking.use !== last.booking.use).slice(0, 1)]);
-  }
-}
 
 function warnOfClashes(bookings, holders, code) {
   const names = new Map(holders.map(({ id, nameJa }) => [id, nameJa]));
@@ -36,9 +17,7 @@ function warnOfClashes(bookings, holders, code) {
 
 /** Warns of a room, a chair or a speaker that is in two sessions at once. Poster sessions may share their hall. */
 export function checkBookings({ sessions, talks, rooms, categories, cast }) {
-  const categoryNames = new Map(categories.map(({ id, nameJa, nameEn }) => [id, `${nameJa} ${nameEn}`]));
-  const isPoster = ({ categoryId, titleJa, titleEn }) =>
-    POSTER.test(`${categoryNames.get(categoryId)} ${titleJa} ${titleEn}`.normalize('NFKC'));
+  const categoriesById = new Map(categories.map((category) => [category.id, category]));
   const ofSessions = (list, fieldOf, useOf = (session) => session) =>
     sessions.flatMap(({ row, session }) => {
       const booking = { row, use: useOf(session), start: session.start, end: session.end };
@@ -47,7 +26,7 @@ export function checkBookings({ sessions, talks, rooms, categories, cast }) {
   const inRooms = ofSessions(
     'roomIds',
     () => 'room',
-    (session) => (isPoster(session) ? 'posters' : session),
+    (session) => (isPosterSession(session, categoriesById.get(session.categoryId)) ? 'posters' : session),
   );
   const speakers = talks
     .filter(({ talk, session }) => session && !talk.withdrawn)
