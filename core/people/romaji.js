@@ -2,7 +2,7 @@
 import { toHiragana, toRomaji } from 'wanakana';
 import { fold } from '../text/fold.js';
 
-const HAS_SOUND = /^[^\u3400-\u9fff]+$/;
+const HAS_SOUND = /^[^\d\u3400-\u9fff]+$/;
 const KANA = /^[ぁ-ゖ・-]+$/;
 const LETTERS = /^[a-z][a-z ]*$/;
 const PUNCTUATION = /[.'・-]/g;
@@ -87,6 +87,7 @@ export function soundsOf(parts) {
 
 /** As `soundsOf`, for a name typed with no space. Two parts may then meet inside a long vowel, as in "satoosamu". */
 export function soundsOfTyped(text) {
+  if (!HAS_SOUND.test(text)) return [];
   const { readings, isKana } = readingsOf([text]);
   const sounds = [];
   for (const reading of readings) {

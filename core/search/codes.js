@@ -22,14 +22,15 @@ export const buildCodes = (codes) =>
 export function codeKeysOf(typed) {
   if (typed.length > MAX_LENGTH) return [];
   const folded = foldCode(typed);
-  return [folded, ...(/^0[^.]/.test(folded) ? [`o${folded.slice(1)}`] : [])].map(keyOf).filter(Boolean);
+  return (/^0[^.]/.test(folded) ? [folded, `o${folded.slice(1)}`] : [folded]).map(keyOf).filter(Boolean);
 }
 
 /** The set of the records with one of these codes or, unless `isExact`, with a code under it, as O07-1 is under O7. */
 export function recordsCoded({ codes, filter }, keys, isExact) {
   let found = NONE;
-  for (const key of codes ? keys : []) {
-    const [from, to] = rowsBeginning(codes, key);
+  for (let n = 0; codes && n < keys.length; n += 1) {
+    const key = keys[n];
+    const { from, to } = rowsBeginning(codes, key);
     for (let row = from; row < to; row += 1) {
       if (isExact && codes.bounds[row + 1] - codes.bounds[row] > key.length) break;
       found = withPlace(found, filter.blocks, codes.values[row]);

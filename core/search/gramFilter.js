@@ -3,6 +3,7 @@
 //
 // Most grams share rows, by hash. The commonest have rows to themselves, which also hold all that reading would tell
 // of the gram as a word. That keeps the shared rows sparse, and answers the words with most results without any reading.
+import { isKana, LONG, marksFrom } from '../text/loose.js';
 import { fit, NO_MATCH, spellingOf, WHOLE } from '../text/spelling.js';
 import { BLOCK, NONE } from './masks.js';
 import { BREAK, countOf, firstMarkAt, textAt, titleEndAt } from './records.js';
@@ -23,6 +24,8 @@ const MIN_SHARE = 0.08;
 
 // A gram as a number. A single character is paired with 0.
 const gramOf = (first, second) => first * 0x10000 + second;
+// A kana and its long mark, which the text leaves out.
+const longGramOf = (kana) => gramOf(kana, 0x30fc);
 const textOfGram = (gram) => String.fromCharCode(...[gram >>> 16, gram & 0xffff].filter(Boolean));
 
 // Fibonacci hashing, which spreads runs of neighbouring characters evenly.
@@ -93,6 +96,7 @@ export function* buildFilter(records) {
       // No word holds a BREAK, and its grams would fill their shared rows.
       if (unit !== BREAK_UNIT) {
         set(unit, i);
+        if (isKana(unit) && marksFrom(records.marks, firstMark + i) & LONG) set(longGramOf(unit), i);
         if (previous !== BREAK_UNIT) set(gramOf(previous, unit), i - 1);
       }
       previous = unit;
@@ -129,6 +133,11 @@ export function probeOf(spelling) {
   for (let i = 0; i < text.length && i < ROWS_PER_WORD; i += 1) {
     grams.push(text.charCodeAt(i));
     if (i > 0) grams.unshift(gramOf(text.charCodeAt(i - 1), text.charCodeAt(i)));
+  }
+  const sureLongs = (spelling.longs & spelling.own) | spelling.needed;
+  for (let i = 0; i < 2; i += 1) {
+    const unit = text.charCodeAt(i);
+    if (isKana(unit) && (sureLongs >> (2 * i)) & LONG) grams.unshift(longGramOf(unit));
   }
   return { spelling, grams, isGram: text.length <= 2 && spelling.isBare };
 }

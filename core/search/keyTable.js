@@ -39,9 +39,9 @@ function firstFrom({ text, bounds }, key, first) {
   return low;
 }
 
-/** `[from, to)`: the rows whose key begins with `prefix`. */
+/** The rows whose key begins with `prefix`: `from` the first, up `to` but not including the other. */
 export function rowsBeginning(table, prefix) {
   const from = firstFrom(table, prefix, 0);
   const isThere = from < table.bounds.length - 1 && table.text.startsWith(prefix, table.bounds[from]);
-  return [from, isThere ? firstFrom(table, `${prefix}\uffff`, from) : from];
+  return { from, to: isThere ? firstFrom(table, `${prefix}\uffff`, from) : from };
 }

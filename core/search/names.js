@@ -79,14 +79,16 @@ export function peopleCalled(table, typed, { written = loosen(typed).text, needs
   const { bounds, values } = table;
   const sounds = soundsOfTyped(typed);
   const isLatin = sounds.length > 0 && !sounds[0].isKana;
-  for (const sound of isLatin || written === '' ? sounds : [{ key: written, longs: 0 }, ...sounds]) {
+  const keys = isLatin || written === '' ? sounds : [{ key: written, longs: 0 }].concat(sounds);
+  for (let n = 0; n < keys.length; n += 1) {
+    const sound = keys[n];
     const { length } = sound.key;
     const canBegin = length >= MIN_BEGINNING && written.length >= MIN_BEGINNING;
     const isSound = sounds.includes(sound);
     // One letter is an initial, which the text finds.
     if (isSound && length === 1) continue;
     const canBePart = !needsKnownPart && (!isSound || length >= MIN_SOUNDED_PART);
-    const [from, to] = rowsBeginning(table, sound.key);
+    const { from, to } = rowsBeginning(table, sound.key);
     for (let row = from; row < to; row += 1) {
       const part = values[WIDTH * row + 1];
       const isFull = bounds[row + 1] - bounds[row] === length;

@@ -8,6 +8,7 @@ const KANJI_AND_KANA =
   /^([\u3400-\u9fff\uf900-\ufaff々]+)([ぁ-ー]{2,})$|^([ぁ-ー]{2,})([\u3400-\u9fff\uf900-\ufaff々]+)$/;
 
 const inBoth = (people, others) => {
+  if (people.length === 0 || others.length === 0) return NOBODY;
   const set = new Set(others);
   return people.filter((person) => set.has(person));
 };
@@ -30,7 +31,7 @@ function withPeople(table, word) {
     whole.push(...polite.whole);
   }
   const mixed = whole.length > 0 ? NOBODY : calledInTwoScripts(table, stem);
-  return { ...word, stem, full: full.concat(mixed), whole: whole.concat(mixed), begun };
+  return Object.assign(word, { stem, full: full.concat(mixed), whole: whole.concat(mixed), begun });
 }
 
 /** The people whose full name is the longest run of the words. Each word of that run then stands for them. */
@@ -38,15 +39,17 @@ function namedByRun(table, words) {
   for (let size = words.length; size > 1; size -= 1) {
     for (let from = 0; from + size <= words.length; from += 1) {
       const run = words.slice(from, from + size);
-      const texts = new Set(['typed', 'stem'].map((form) => run.map((word) => word[form]).join('')));
-      const found = [...texts].map((text) => peopleCalled(table, text));
-      const named = found.flatMap(({ full }) => full);
+      const typed = run.map((word) => word.typed).join('');
+      const stems = run.map((word) => word.stem).join('');
+      const { full, begun } = peopleCalled(table, typed);
+      const named = stems === typed ? full : full.concat(peopleCalled(table, stems).full);
+      if (named.length === 0 && begun.length === 0) continue;
       // Run together, Tarō Yamada and Taro Oyamada are the same. Typed apart, the parts tell.
       const partForPart = run.reduce((people, word) => inBoth(people, word.whole), named);
       for (const word of run) {
-        word.whole = [...word.whole, ...named];
+        word.whole = word.whole.concat(named);
         // The rest of the name may be still to come.
-        if (size === words.length) word.begun = [...word.begun, ...found[0].begun];
+        if (size === words.length) word.begun = word.begun.concat(begun);
       }
       if (named.length > 0) return partForPart.length > 0 ? partForPart : named;
     }

@@ -7,7 +7,7 @@ import { buildNames } from './names.js';
 import { buildSegment } from './segment.js';
 
 /** Part of a stored index's key. Raise it with any change to folding, to the fields or to a segment's shape. */
-export const INDEX_FORMAT = 3;
+export const INDEX_FORMAT = 4;
 
 const NO_ABSTRACT = { bodyJa: '', bodyEn: '' };
 

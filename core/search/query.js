@@ -13,20 +13,18 @@ const DIGIT = /[0-9０-９]/;
 export function planQuery(query, names, terms) {
   const { words, named } = findNames(names, queryWords(query, terms));
   const phrase = words.map((word) => (word.whole.length > 0 && word.stem) || word.typed).join(' ');
-  const ranked = phrase.length > MAX_RANKED_LENGTH ? [] : words;
-  for (const word of words) {
+  const isRanked = phrase.length <= MAX_RANKED_LENGTH;
+  const isPhrase = words.length > 1 || (words.length === 1 && phrase !== words[0].typed);
+  words.forEach((word) => {
     word.probes = word.spellings.map(probeOf);
     word.equivalentProbes = word.equivalents.map(probeOf);
+    word.strictProbe = isRanked && word.spellings[0].isParticular && probeOf(spellingOf(word.typed, true));
     word.codeKeys = DIGIT.test(word.typed) ? codeKeysOf(word.typed) : [];
-  }
+  });
   return {
     words,
     named,
     codeKeys: codeKeysOf(phrase),
-    phraseProbes:
-      ranked.length > 1 || (ranked.length === 1 && phrase !== words[0].typed) ? [probeOf(spellingOf(phrase))] : [],
-    strictProbes: ranked
-      .filter((word) => word.spellings[0].isParticular)
-      .map((word) => probeOf(spellingOf(word.typed, true))),
+    phraseProbes: isRanked && isPhrase ? [probeOf(spellingOf(phrase))] : [],
   };
 }

@@ -1,9 +1,10 @@
 import { fit, NO_MATCH, WHOLE } from '../text/spelling.js';
 import { isCommon, placesOfCommon } from './gramFilter.js';
-import { lowestPlace, NONE, withBlock } from './masks.js';
+import { BLOCK, NONE, withBlock } from './masks.js';
 import { BREAK, PARTS } from './records.js';
 
-export const NOWHERE = { anywhere: NONE, whole: NONE, inTitle: NONE, wholeInTitle: NONE, leading: NONE };
+const nowhere = () => ({ anywhere: NONE, whole: NONE, inTitle: NONE, wholeInTitle: NONE, leading: NONE });
+export const NOWHERE = nowhere();
 
 /**
  * Reads the `possible` records, for the sets of those in which the probe matches `anywhere`, as a `whole` word, `inTitle`,
@@ -17,9 +18,11 @@ export function readCandidates(segment, probe, possible, known = NONE) {
   const { text: all, bounds, marks } = segment;
   const { spelling } = probe;
   const { text: word, canBePiece } = spelling;
-  const isSure = !canBePiece && (spelling.longs | spelling.needed) === 0;
+  // Most Japanese words need no `fit`: their marks, if any count, are just those typed.
+  const telling = spelling.longs | spelling.needed;
+  const typedMarks = spelling.own & telling;
   const origin = bounds[0];
-  const found = { ...NOWHERE };
+  const found = nowhere();
   for (let block = 0, blocks = possible.length; block < blocks; block += 1) {
     if (possible[block] === 0) continue;
     let anywhere = 0;
@@ -28,11 +31,15 @@ export function readCandidates(segment, probe, possible, known = NONE) {
     let wholeInTitle = 0;
     let leading = 0;
     for (let left = known === NONE ? possible[block] : possible[block] & ~known[block]; left !== 0; left &= left - 1) {
-      const part = PARTS * lowestPlace(block, left);
+      const bit = left & -left;
+      const part = PARTS * (block * BLOCK + 31 - Math.clz32(bit));
       const start = bounds[part];
       const text = all.slice(start, bounds[part + 2]);
-      const bit = left & -left;
       for (let at = text.indexOf(word); at !== -1; at = text.indexOf(word, at + 1)) {
+        const mark = start - origin + at;
+        const isSure =
+          !canBePiece &&
+          (telling === 0 || ((mark & 15) < 15 && ((marks[mark >> 4] >>> ((mark & 15) << 1)) & telling) === typedMarks));
         const grade = isSure ? WHOLE : fit(spelling, text, at, marks, start - origin);
         if (grade === NO_MATCH) continue;
         anywhere |= bit;

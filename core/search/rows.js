@@ -2,11 +2,10 @@ const PREVIEW_SIZE = 3;
 const LONE_PREVIEW_SIZE = 20;
 
 function groupRows({ key, type, isRest, count, ids }, shown, isExpanded = false) {
-  return [
-    { kind: 'heading', group: key, type, isRest, count, isExpanded },
-    ...ids(shown).map((id) => ({ kind: 'result', type, id })),
-    ...(shown < count ? [{ kind: 'more', group: key, type, count }] : []),
-  ];
+  return [{ kind: 'heading', group: key, type, isRest, count, isExpanded }].concat(
+    ids(shown).map((id) => ({ kind: 'result', type, id })),
+    shown < count ? { kind: 'more', group: key, type, count } : [],
+  );
 }
 
 /**

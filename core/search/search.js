@@ -7,6 +7,7 @@ import { bestPlaces, groupRank } from './ranking.js';
 import { idAt } from './records.js';
 
 const TYPES = ['session', 'talk', 'person', 'affiliation', 'room', 'category', 'guide', 'notice'];
+const NO_GROUPS = [];
 const NAMED_RANK = -1;
 const REST_RANK = 100;
 
@@ -18,8 +19,8 @@ const sourceOf = (segments, type) => ({
 
 function groupsOfType(segments, type, plan, within) {
   const segment = segments[type];
-  const found = segment && within !== NONE && matchRecords(sourceOf(segments, type), plan, within);
-  if (!found) return [];
+  const found = segment?.filter.blocks > 0 && within !== NONE && matchRecords(sourceOf(segments, type), plan, within);
+  if (!found) return NO_GROUPS;
   const { all, merits } = found;
   const group = (set, rank, isRest = false) => ({
     key: isRest ? `${type} rest` : type,
@@ -34,9 +35,9 @@ function groupsOfType(segments, type, plan, within) {
   const theirs = both(all, recordsOf(segment, plan.named));
   const rest = without(all, theirs);
   return [
-    ...(theirs === NONE ? [] : [group(theirs, type === 'person' ? NAMED_RANK : 0)]),
-    ...(rest === NONE ? [] : [group(rest, REST_RANK, true)]),
-  ];
+    theirs !== NONE && group(theirs, type === 'person' ? NAMED_RANK : 0),
+    rest !== NONE && group(rest, REST_RANK, true),
+  ].filter(Boolean);
 }
 
 /** Gives a test of whether a word is a form of a person's name or of a record's code, whatever their text holds. */
@@ -65,10 +66,8 @@ function keyTest(segments, plan) {
  */
 export function search(segments, query, { terms, within, types = TYPES } = {}) {
   const plan = planQuery(query, segments.person?.names, terms);
-  const groups = [];
-  for (const type of plan.words.length > 0 ? types : []) {
-    groups.push(...groupsOfType(segments, type, plan, within && (within[type] ?? NONE)));
-  }
+  const groupsOf = (type) => groupsOfType(segments, type, plan, within && (within[type] ?? NONE));
+  const groups = plan.words.length > 0 ? types.flatMap(groupsOf) : [];
   groups.sort((a, b) => a.rank - b.rank || TYPES.indexOf(a.type) - TYPES.indexOf(b.type));
   return { words: plan.words, isKeyed: keyTest(segments, plan), groups };
 }

@@ -14,7 +14,8 @@ const MAX_TYPED_WORDS = 12;
 const NO_TERMS = [];
 
 function ownSpellings(typed) {
-  const folded = HAS_COUNTER.test(typed) ? fold(typed) : '';
+  if (!HAS_COUNTER.test(typed)) return [spellingOf(typed)];
+  const folded = fold(typed);
   const others = COUNTERS.map((counter) => folded.replace(COUNTER, `$1${counter}`)).filter((one) => one !== folded);
   return [typed, ...others].map((one) => spellingOf(one));
 }
@@ -33,7 +34,8 @@ export function queryWords(query, terms = NO_TERMS) {
     terms,
   );
   return words.map((word, n) => ({
-    ...word,
+    typed: word.typed,
+    spellings: word.spellings,
     equivalents: equivalents[n].map((other) => spellingOf(other, true)).filter((other) => other.text !== ''),
   }));
 }

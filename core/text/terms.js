@@ -6,6 +6,7 @@ import { fit, spellingOf, WHOLE } from './spelling.js';
 const MAX_WORDS = 8;
 const MAX_WORD_LENGTH = 60;
 
+const NO_ENTRIES = [];
 const dictionaries = new WeakMap();
 
 /** By first character, each spelling with the `others` of its set, the longest first. */
@@ -28,7 +29,9 @@ function dictionaryOf(terms) {
 /** The entries of the longest term that stands whole `at` this place of a loose text. A term can be in several sets. */
 function entriesAt(dictionary, { text, marks }, at) {
   const found = [];
-  for (const entry of dictionary.get(text[at]) ?? []) {
+  const entries = dictionary.get(text[at]);
+  for (let n = 0; entries && n < entries.length; n += 1) {
+    const entry = entries[n];
     const { spelling } = entry;
     if (found.length > 0 && spelling.text.length < found[0].spelling.text.length) break;
     if (text.startsWith(spelling.text, at) && fit(spelling, text, at, packMarks(marks), 0) === WHOLE) found.push(entry);
@@ -37,15 +40,15 @@ function entriesAt(dictionary, { text, marks }, at) {
 }
 
 /** The word with one term in it replaced, in every way: 外来心リハ gives 外来心臓リハビリテーション. */
-function reworded(dictionary, word) {
-  const loose = loosen(word);
+function reworded(dictionary, word, loose) {
   const others = [];
-  for (let at = 0; at < loose.text.length;) {
-    const entries = entriesAt(dictionary, loose, at);
-    const end = at + (entries[0]?.spelling.text.length ?? 1);
-    const around = (other) => word.slice(0, loose.starts[at]) + other + word.slice(loose.ends[end - 1]);
-    for (const entry of entries) others.push(...entry.others.map(around));
-    at = end;
+  for (let at = 0; at < loose.text.length; at += 1) {
+    const entries = dictionary.has(loose.text[at]) ? entriesAt(dictionary, loose, at) : NO_ENTRIES;
+    if (entries.length === 0) continue;
+    const before = word.slice(0, loose.starts[at]);
+    at += entries[0].spelling.text.length - 1;
+    const after = word.slice(loose.ends[at]);
+    others.push(...entries.flatMap((entry) => entry.others).map((other) => before + other + after));
   }
   return others;
 }
@@ -54,11 +57,14 @@ function reworded(dictionary, word) {
 export function equivalentsOf(words, terms) {
   if (terms.length === 0 || words.length > MAX_WORDS) return words.map(() => []);
   const dictionary = dictionaryOf(terms);
-  const equivalents = words.map((word) => (word.length > MAX_WORD_LENGTH ? [] : reworded(dictionary, word)));
+  const loose = words.map(loosen);
+  const equivalents = words.map((word, n) =>
+    word.length > MAX_WORD_LENGTH ? [] : reworded(dictionary, word, loose[n]),
+  );
   for (let from = 0; from < words.length; from += 1) {
-    for (let to = from + 2; to <= words.length; to += 1) {
-      const loose = loosen(words.slice(from, to).join(' '));
-      const entries = entriesAt(dictionary, loose, 0).filter(({ spelling }) => spelling.text === loose.text);
+    for (let to = from + 2; to <= words.length && dictionary.has(loose[from].text[0]); to += 1) {
+      const phrase = loosen(words.slice(from, to).join(' '));
+      const entries = entriesAt(dictionary, phrase, 0).filter(({ spelling }) => spelling.text === phrase.text);
       for (let n = from; n < to; n += 1) equivalents[n].push(...entries.flatMap((entry) => entry.others));
     }
   }

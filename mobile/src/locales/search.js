@@ -9,7 +9,7 @@ export default {
     noResults: '該当する結果がありません',
     noResultsHint: 'キーワードを短くするか、別の表記でお試しください。',
     quoted: '「{{word}}」',
-    wordSeparator: '',
+    wordSeparator: '、',
     unfound: '{{words}}は見つかりませんでした。',
     notTogether: 'すべての語を含む結果はありません。',
     onlyOutsideFilters: '選んだ日付・カテゴリには該当がありません。',
