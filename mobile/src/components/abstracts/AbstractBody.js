@@ -7,6 +7,7 @@ import { useProgram } from '../../hooks/useProgram.js';
 import { browserFontScale } from '../../platform/system.js';
 import { selectTextSize, TEXT_SCALES } from '../../store/abstracts/textSize.js';
 import { textSizes } from '../../styles/type.js';
+import { LinkedText } from '../common/LinkedText.js';
 import { RichText } from '../common/RichText.js';
 import { View } from '../common/views.js';
 
@@ -30,7 +31,7 @@ export function AbstractBody({ source, language, query = '' }) {
       {sections.map(({ heading, body }, index) => (
         <View key={index} className="gap-1">
           {heading.source !== '' && <RichText {...heading} {...shared} weight="bold" tone="brand" />}
-          <RichText {...body} {...shared} />
+          <LinkedText {...body} {...shared} />
         </View>
       ))}
     </View>

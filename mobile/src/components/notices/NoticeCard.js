@@ -1,4 +1,5 @@
 import { mayEdit, mayWithdraw } from '@congress/core/notices/notices.js';
+import { findLinks } from '@congress/core/text/links.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -11,6 +12,7 @@ import { Badge } from '../common/Badge.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
 import { Icon } from '../common/Icon.js';
+import { LinkedText } from '../common/LinkedText.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 import { View } from '../common/views.js';
@@ -28,6 +30,9 @@ export function NoticeCard({ notice, startsOpen = false }) {
   const [openId, setOpenId] = useState(startsOpen ? notice.id : null);
   const isOpen = openId === notice.id;
   const isExhibitor = notice.senderType === 'exhibitor';
+  // A link cannot lie inside the button.
+  const hasLinks = findLinks(notice.body).length > 0;
+  const body = <LinkedText text={notice.body} tone="soft" selectable={isOpen} numberOfLines={isOpen ? undefined : 3} />;
 
   function toggle() {
     setOpenId(isOpen ? null : notice.id);
@@ -57,10 +62,9 @@ export function NoticeCard({ notice, startsOpen = false }) {
           </Text>
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />
         </View>
-        <Text tone="soft" selectable={isOpen} numberOfLines={isOpen ? undefined : 3}>
-          {notice.body}
-        </Text>
+        {!hasLinks && body}
       </Touchable>
+      {hasLinks && body}
       {mayWithdraw(account, notice) && (
         <View className="flex-row flex-wrap gap-2">
           {mayEdit(account, notice) && (
