@@ -43,9 +43,6 @@
       #root {
         display: flex;
       }
-      #root:empty {
-        background: #2c5f7f;
-      }
       :focus-visible {
         outline: 2px solid var(--brand);
         outline-offset: -2px;

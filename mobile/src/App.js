@@ -1,44 +1,45 @@
-import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useColorScheme } from 'react-native';
 import { Provider, useSelector } from 'react-redux';
 import { ErrorBoundary } from './components/common/ErrorBoundary.js';
+import { ThemeProvider } from './components/common/ThemeProvider.js';
 import { View } from './components/common/views.js';
-import { PaletteContext } from './hooks/useColors.js';
 import { LocaleContext, createLocale } from './hooks/useLocale.js';
+import { PrintingContext } from './hooks/usePrinting.js';
 import { Launched } from './launch/Launched.js';
 import { i18n } from './locales/i18n.js';
+import { watchPrinting } from './platform/printing.js';
 import { InsetsProvider } from './platform/safeArea.js';
 import { hideSplash } from './platform/system.js';
 import { FirstVisitScreen } from './screens/FirstVisitScreen.js';
 import { selectLaunchStage } from './store/launch.js';
-import { palettes } from './styles/colors.js';
 
 function Stage() {
   const stage = useSelector(selectLaunchStage);
   useEffect(() => {
     if (stage !== 'reading') hideSplash();
   }, [stage]);
-  if (stage === 'reading') return <View className="flex-1 bg-splash" />;
+  if (stage === 'reading') return <View className="flex-1 bg-page" />;
   return stage === 'done' ? <Launched /> : <FirstVisitScreen failed={stage === 'failed'} />;
 }
 
 export function App({ store }) {
   const { t } = useTranslation(undefined, { i18n, useSuspense: false });
   const locale = useMemo(() => createLocale(t, i18n.language), [t]);
-  const palette = useColorScheme() === 'dark' ? palettes.dark : palettes.light;
+  const [printing, setPrinting] = useState(false);
+  useEffect(() => watchPrinting(setPrinting), []);
   return (
     <Provider store={store}>
       <LocaleContext value={locale}>
-        <PaletteContext value={palette}>
-          <InsetsProvider>
-            <StatusBar style="auto" />
-            <ErrorBoundary>
-              <Stage />
-            </ErrorBoundary>
-          </InsetsProvider>
-        </PaletteContext>
+        <PrintingContext value={printing}>
+          <ThemeProvider>
+            <InsetsProvider>
+              <ErrorBoundary>
+                <Stage />
+              </ErrorBoundary>
+            </InsetsProvider>
+          </ThemeProvider>
+        </PrintingContext>
       </LocaleContext>
     </Provider>
   );

@@ -1,14 +1,16 @@
 // NativeWind is off in the other tests. Here it runs as on a phone, on the style sheet compiled for that phone.
 import { parseSync, traverse } from '@babel/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildSnapshot } from '@congress/core/testing/snapshots.js';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 import { Platform, StyleSheet } from 'react-native';
 import { cssToReactNativeRuntime } from 'react-native-css-interop/css-to-rn';
-import { colorScheme, injectData, setupAllComponents } from 'react-native-css-interop/test';
+import { injectData, setupAllComponents } from 'react-native-css-interop/test';
 import { loadBundledSnapshot } from '../assets/program/index.js';
 import { PAGES, TABS } from '../src/navigation/routes.js';
 import { palettes } from '../src/styles/colors.js';
+import { congressPalette } from '../src/styles/congressPalette.js';
 import { launchApp } from './support/app.js';
 import { readSources } from './support/sources.js';
 
@@ -59,16 +61,19 @@ test.each(paths)('on /%s every className becomes a style, with its colors resolv
   const colors = views
     .flatMap((props) => Object.entries(StyleSheet.flatten(props.style) ?? {}))
     .flatMap(([property, value]) => (/color$/i.test(property) && value) || []);
-  expect(colors).toContain(palettes.light.gold.toLowerCase());
+  expect(colors).toContain(palettes.light.gold);
   expect(colors.filter((color) => typeof color !== 'string' || color.includes('var('))).toEqual([]);
 });
 
-test('colors follow light and dark, and a control dims while it is pressed', async () => {
-  await launchApp({ path: '/more' });
-  for (const [scheme, palette] of Object.entries(palettes)) {
-    act(() => colorScheme.set(scheme));
-    const heading = screen.getByRole('heading', { name: 'More' });
-    expect(heading).toHaveStyle({ color: palette.brand.toLowerCase(), fontSize: 17, fontFamily: 'Montserrat' });
+test("colors follow the congress's and the chosen theme, and a control dims while it is pressed", async () => {
+  const snapshot = buildSnapshot();
+  snapshot.congress.color = '#B0245A';
+  await launchApp({ snapshot, path: '/more/settings' });
+  for (const name of ['Dark', 'Light']) {
+    fireEvent.press(screen.getByRole('radio', { name }));
+    const { brand } = congressPalette(name.toLowerCase(), '#B0245A');
+    const heading = screen.getByRole('heading', { name: 'Settings' });
+    expect(heading).toHaveStyle({ color: brand, fontSize: 17, fontFamily: 'Montserrat' });
   }
 
   const tab = screen.getByRole('tab', { name: 'Search' });

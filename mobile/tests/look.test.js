@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { areas } from '../src/locales/areas.js';
-import { categoryColors, contrast } from '../src/styles/categoryColors.js';
+import { categoryColors } from '../src/styles/categoryColors.js';
 import { palettes } from '../src/styles/colors.js';
+import { congressPalette } from '../src/styles/congressPalette.js';
+import { contrast } from '../src/styles/contrast.js';
 import { readSources } from './support/sources.js';
 
 const flatten = (texts, prefix) =>
@@ -41,31 +43,43 @@ test('every text that the code names exists', () => {
   expect(named.filter((key) => !known.has(key))).toEqual([]);
 });
 
-describe.each(Object.entries(palettes))('in %s', (_, palette) => {
-  test('text meets WCAG AA on its grounds', () => {
-    const onPlain = ['ink', 'soft', 'muted', 'brand', 'danger'].flatMap((text) =>
-      ['page', 'surface', 'sunken', 'brand-tint'].map((ground) => [text, ground]),
+const PAIRS = [
+  ...['ink', 'soft', 'muted', 'brand', 'danger'].flatMap((text) =>
+    ['page', 'surface', 'sunken', 'brand-tint'].map((ground) => [text, ground]),
+  ),
+  ...['danger', 'success', 'warning'].flatMap((tone) => [tone, 'brand'].map((text) => [text, `${tone}-tint`])),
+  ['on-brand', 'brand'],
+  ['on-brand', 'danger'],
+  ['bar-active', 'bar'],
+  ['bar-idle', 'bar'],
+  ['on-gold', 'gold'],
+  ['ink', 'highlight'],
+];
+const illegibleIn = (palette) => PAIRS.filter(([text, ground]) => contrast(palette[text], palette[ground]) < 4.5);
+
+const channel = fc.oneof(fc.constantFrom(0, 255), fc.noBias(fc.nat(255)));
+const anyColor = fc.tuple(channel, channel, channel).map((channels) => `#${Buffer.from(channels).toString('hex')}`);
+
+describe.each(Object.entries(palettes))('in %s', (scheme, palette) => {
+  test('text meets WCAG AA on its grounds, whatever the color of the congress', () => {
+    expect(congressPalette(scheme, '')).toBe(palette);
+    expect(illegibleIn(palette)).toEqual([]);
+    fc.assert(
+      fc.property(anyColor, (color) => void expect(illegibleIn(congressPalette(scheme, color))).toEqual([])),
+      { numRuns: 500 },
     );
-    const onTints = ['danger', 'success', 'warning'].map((text) => [text, `${text}-tint`]);
-    const others = [
-      ['on-brand', 'brand'],
-      ['on-brand', 'danger'],
-      ['bar-active', 'bar'],
-      ['bar-idle', 'bar'],
-      ['on-gold', 'gold'],
-      ['ink', 'highlight'],
-    ];
-    expect(
-      [...onPlain, ...onTints, ...others].filter(([text, ground]) => contrast(palette[text], palette[ground]) < 4.5),
-    ).toEqual([]);
   });
 
   test('a block is legible on any category color', () => {
     fc.assert(
-      fc.property(fc.nat(0xffffff), (number) => {
-        const { tint, ink } = categoryColors(`#${number.toString(16).padStart(6, '0')}`, palette);
+      fc.property(anyColor, (color) => {
+        const { tint, ink } = categoryColors(color, palette);
         expect(Math.min(contrast(ink, tint), contrast(palette.ink, tint))).toBeGreaterThanOrEqual(4.5);
       }),
     );
   });
+});
+
+test('a color that is legible as it is stays as it is', () => {
+  expect(congressPalette('light', '#7a1f3d')).toMatchObject({ brand: '#7a1f3d', bar: '#7a1f3d' });
 });

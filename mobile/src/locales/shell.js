@@ -31,6 +31,7 @@ export default {
       noServer: 'このビルドにはサーバーのアドレスが設定されていません。抄録のロック解除、更新、同期は使えません。',
     },
     language: { title: '言語 / Language', system: '端末の設定' },
+    theme: { title: '外観', light: 'ライト', dark: 'ダーク', system: '自動' },
   },
   en: {
     tabs: {
@@ -72,5 +73,6 @@ export default {
       noServer: 'This build has no server address, so it cannot unlock abstracts, update or sync.',
     },
     language: { title: 'Language / 言語', system: 'System' },
+    theme: { title: 'Appearance', light: 'Light', dark: 'Dark', system: 'Automatic' },
   },
 };

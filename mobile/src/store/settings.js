@@ -10,7 +10,7 @@ const PREFIX = 'setting/';
 
 export const settingsSlice = createSlice({
   name: 'settings',
-  initialState: { language: 'system' },
+  initialState: { language: 'system', theme: 'system' },
   reducers: { settingsChanged: (state, { payload }) => ({ ...state, ...payload }) },
 });
 

@@ -4,7 +4,7 @@ import { radii } from './spacing.js';
 
 export const paperTheme = (base, palette) => ({
   ...base,
-  dark: palette === palettes.dark,
+  dark: palette.page === palettes.dark.page,
   roundness: radii.DEFAULT,
   fonts: Object.fromEntries(Object.entries(base.fonts).map(([name, font]) => [name, { ...font, ...anyTextFont }])),
   colors: {

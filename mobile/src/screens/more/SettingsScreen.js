@@ -11,10 +11,13 @@ import { UpdateSettings } from '../../components/updates/UpdateSettings.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { changeSetting, selectSetting } from '../../store/settings.js';
 
+const THEMES = ['light', 'dark', 'system'];
+
 export function SettingsScreen() {
   const { t } = useLocale();
   const dispatch = useDispatch();
   const language = useSelector((state) => selectSetting(state, 'language'));
+  const theme = useSelector((state) => selectSetting(state, 'theme'));
   // Each language is named in itself, so that it can be found from the other.
   const languages = [
     { value: 'ja', label: '日本語' },
@@ -30,6 +33,14 @@ export function SettingsScreen() {
             options={languages}
             value={language}
             onChange={(value) => dispatch(changeSetting('language', value))}
+          />
+        </Section>
+        <Section title={t('shell.theme.title')}>
+          <Segments
+            label={t('shell.theme.title')}
+            options={THEMES.map((value) => ({ value, label: t(`shell.theme.${value}`) }))}
+            value={theme}
+            onChange={(value) => dispatch(changeSetting('theme', value))}
           />
         </Section>
         <AbstractSettings />
