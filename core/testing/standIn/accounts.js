@@ -4,6 +4,7 @@ import { answerSync, countRecords, MAX_RECORDS_PER_REQUEST } from '../../folder/
 import { countChanges, diffPrograms } from '../../program/diff.js';
 import { editionOf } from '../../program/edition.js';
 import { createMemoryFolders } from '../memoryFolderStore.js';
+import { createEdits } from './edits.js';
 import { createNotices } from './notices.js';
 import { ok, refuse } from './replies.js';
 import { createSignIn, taking } from './signIn.js';
@@ -68,6 +69,7 @@ export function createAccounts(state) {
     routes: {
       ...routes,
       ...notices.routes,
+      ...createEdits(state, { signedIn, postNotice: notices.routes['POST /notices'] }),
       'POST /sync': signedIn(createSync(state)),
       'GET /admin/program/preview': signedIn(preview, ['staff']),
       'POST /admin/program/bump': signedIn(publish, ['staff']),

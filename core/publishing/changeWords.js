@@ -1,0 +1,67 @@
+// The names, `[English, Japanese]`, under which the list of changes shows kinds of record and their fields.
+
+export const KIND_NAMES = {
+  congress: ['Congress', '大会情報'],
+  session: ['Session', 'セッション'],
+  talk: ['Talk', '演題'],
+  abstract: ['Abstract', '抄録'],
+  room: ['Room', '会場'],
+  category: ['Category', 'カテゴリ'],
+  label: ['Label', 'ラベル'],
+  person: ['Person', '人名'],
+  exhibitor: ['Exhibitor', '出展者'],
+  floorMap: ['Floor map', 'フロアマップ'],
+  guidePage: ['Guide', '案内'],
+};
+
+// A field that comes in two languages is listed without its ending.
+export const FIELD_NAMES = {
+  affiliation: ['Affiliation', '所属'],
+  affiliations: ['Affiliations', '所属'],
+  authorAffiliations: ["Authors' affiliations", '著者と所属の対応'],
+  authorIds: ['Authors', '著者'],
+  board: ['Board', 'ボード番号'],
+  body: ['Text', '本文'],
+  booth: ['Booth', 'ブース'],
+  cancelled: ['Cancelled', '中止'],
+  categoryId: ['Category', 'カテゴリ'],
+  chairIds: ['Chairs', '座長'],
+  code: ['Code', 'セッション記号'],
+  color: ['Color', '色'],
+  contact: ['Contact', '問い合わせ先'],
+  description: ['Description', '説明'],
+  eventTimeZone: ['Time zone', 'タイムゾーン'],
+  floorLabel: ['Floor', 'フロア名'],
+  floorMapId: ['Floor', 'フロア'],
+  hotspot: ['Place on the map', '地図上の位置'],
+  imageUrl: ['Image', '画像'],
+  imageUrls: ['Images', '画像'],
+  keywords: ['Keywords', 'キーワード'],
+  kind: ['Kind', '種類'],
+  kindName: ['Kind', '種類'],
+  labelIds: ['Labels', 'ラベル'],
+  logoUrl: ['Logo', 'ロゴ'],
+  name: ['Name', '名称'],
+  nameKana: ['Reading', 'ふりがな'],
+  note: ['Note', '注記'],
+  number: ['Number', '演題番号'],
+  order: ['Order', '並び順'],
+  privacyUrl: ['Privacy policy', 'プライバシーポリシー'],
+  roomId: ['Room', '会場'],
+  roomIds: ['Room', '会場'],
+  sessionId: ['Session', 'セッション'],
+  shortName: ['Short name', '略称'],
+  speakerIds: ['Speakers', '発表者'],
+  sponsor: ['Sponsor', '共催'],
+  talkIds: ['Order of talks', '演題の順序'],
+  talkMinutes: ['Minutes for a talk', '1演題の時間（分）'],
+  terms: ['Search terms', '検索の同義語'],
+  time: ['Time', '日時'],
+  title: ['Title', 'タイトル'],
+  url: ['Website', 'ウェブサイト'],
+  withdrawn: ['Withdrawn', '取り下げ'],
+};
+
+export const LANGUAGE_NAMES = { Ja: [' (Japanese)', '（日本語）'], En: [' (English)', '（英語）'] };
+export const YES = ['Yes', 'はい'];
+export const NO = ['No', 'いいえ'];
