@@ -1,5 +1,5 @@
 import { idFromName } from '../folder/edits.js';
-import { resolveTarget } from '../program/lookups.js';
+import { isCancelled, resolveTarget } from '../program/lookups.js';
 import { localized } from '../text/localized.js';
 import { plainText } from '../text/markup.js';
 
@@ -35,7 +35,7 @@ export function wantedEvents(program, favorites, language) {
   const events = new Map();
   for (const { id, deleted, targetType, targetId } of favorites) {
     const target = !deleted && resolveTarget(program, targetType, targetId);
-    if (target && !target.record.withdrawn) events.set(id, eventFor(program, target, language));
+    if (target && !isCancelled(target)) events.set(id, eventFor(program, target, language));
   }
   return events;
 }

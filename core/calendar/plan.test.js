@@ -86,6 +86,12 @@ test.each([
   expect(steps).toMatchObject([{ action: 'remove', event: { key: eventKey('test-congress', 'talk', 't1') } }]);
 });
 
+test('a cancelled session loses its event, and so do its talks', () => {
+  const cancelled = context(programWith({ session: { cancelled: true } }));
+  const steps = planRemovals([star('talk', 't1'), star('session', 's1')], cancelled);
+  expect(steps.map(({ action }) => action)).toEqual(['remove', 'remove']);
+});
+
 test('an un-starring is due until it is carried out, and so is the next one', () => {
   const tombstone = deleteRecord(star('talk', 't1'));
   const done = context(programWith(), { ledger: ledgerAfter(planUnstarred([tombstone], context(programWith()))) });

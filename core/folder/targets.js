@@ -1,5 +1,5 @@
 // How a favorite or a note stands to the program of the day.
-import { resolveTarget } from '../program/lookups.js';
+import { isCancelled, resolveTarget } from '../program/lookups.js';
 import { describeTarget } from './records.js';
 
 /** When and where, as one comparable text. A favorite's `seen` is the one that the user last looked at. */
@@ -12,13 +12,14 @@ const seenPlace = (favorite) => favorite.seen ?? (favorite.target && placeOf(fav
 
 /**
  * What to show for a record's target: `{status, title, number, start, end, rooms}`, where `title` has titleJa and
- * titleEn, and `status` is 'live', 'withdrawn' or 'removed'. A removed item shows as it was last known.
+ * titleEn, and `status` is 'live', 'withdrawn', 'cancelled' or 'removed'. A removed item shows as last known.
  */
 export function presentTarget(program, record) {
   const live = resolve(program, record);
   if (live) {
     const { record: title, start, end, rooms } = live;
-    return { status: title.withdrawn ? 'withdrawn' : 'live', title, number: title.number ?? '', start, end, rooms };
+    const status = title.withdrawn ? 'withdrawn' : isCancelled(live) ? 'cancelled' : 'live';
+    return { status, title, number: title.number ?? '', start, end, rooms };
   }
   const last = record.target ?? { titleJa: record.targetId, titleEn: '', start: null, end: null };
   return { status: 'removed', title: last, number: '', start: last.start, end: last.end, rooms: [] };
@@ -28,7 +29,7 @@ export function presentTarget(program, record) {
 export function isUpdated(program, favorite) {
   const live = resolve(program, favorite);
   const seen = seenPlace(favorite);
-  return Boolean(live && seen) && !live.record.withdrawn && seen !== placeOf(describeTarget(live));
+  return Boolean(live && seen) && !isCancelled(live) && seen !== placeOf(describeTarget(live));
 }
 
 /** The favorite with its "Updated" cleared. */

@@ -1,23 +1,25 @@
 import { MINUTE, dayOf, offsetOf, writeTime } from '../time/clock.js';
 
-export const NO_FILTERS = Object.freeze({ days: [], categoryIds: [], roomIds: [] });
+export const NO_FILTERS = Object.freeze({ days: [], categoryIds: [], roomIds: [], labelIds: [] });
 
-/** The values of one filter combine with OR, the three filters with AND. An empty filter lets everything through. */
+/** The values of one filter combine with OR, and the filters with AND. An empty filter lets everything through. */
 export function filterSessions(program, filters) {
-  const [days, categories, rooms] = [filters.days, filters.categoryIds, filters.roomIds].map((ids) => new Set(ids));
+  const [days, categories, rooms, labels] = Object.keys(NO_FILTERS).map((name) => new Set(filters[name]));
   return program.sessions.filter(
     (session) =>
       (!days.size || days.has(dayOf(session.start))) &&
       (!categories.size || categories.has(session.categoryId)) &&
-      (!rooms.size || session.roomIds.some((id) => rooms.has(id))),
+      (!rooms.size || session.roomIds.some((id) => rooms.has(id))) &&
+      (!labels.size || session.labelIds.some((id) => labels.has(id))),
   );
 }
 
 /** Drops values that an update took out of the program, which would otherwise filter with no pill to turn off. */
-export const knownFilters = (program, { days, categoryIds, roomIds }) => ({
+export const knownFilters = (program, { days, categoryIds, roomIds, labelIds }) => ({
   days: days.filter((day) => program.days.includes(day)),
   categoryIds: categoryIds.filter(program.category),
   roomIds: roomIds.filter(program.room),
+  labelIds: labelIds.filter(program.label),
 });
 
 /** Sorted sessions as list rows, `{heading: start}` before each new start time and `{session}` for each session. */

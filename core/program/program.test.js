@@ -28,7 +28,8 @@ test.each([
 });
 
 test('a filter on something that left the program is dropped', () => {
-  expect(knownFilters(program, { days: ['2020-01-01'], categoryIds: ['gone'], roomIds: ['A', 'gone'] })).toEqual({
+  const chosen = { days: ['2020-01-01'], categoryIds: ['gone'], roomIds: ['A', 'gone'], labelIds: ['gone'] };
+  expect(knownFilters(program, chosen)).toEqual({
     ...NO_FILTERS,
     roomIds: ['A'],
   });

@@ -2,6 +2,7 @@
 // Each part's module runs when the part is first shown.
 import { UnlockSheet } from '../components/abstracts/UnlockSheet.js';
 import { ToastHost } from '../components/common/ToastHost.js';
+import { TagPickerHost } from '../components/folder/TagPickerHost.js';
 import { CategoryLegend } from '../components/timeline/CategoryLegend.js';
 import { NowLine } from '../components/timeline/NowLine.js';
 import { UnreadBadge } from '../navigation/UnreadBadge.js';
@@ -60,6 +61,7 @@ export const parts = {
   NotFound: () => NotFoundScreen,
   CategoryLegend: () => CategoryLegend,
   NowLine: () => NowLine,
+  TagPickerHost: () => TagPickerHost,
   ToastHost: () => ToastHost,
   UnlockSheet: () => UnlockSheet,
   UnreadBadge: () => UnreadBadge,

@@ -21,6 +21,7 @@ import { TabBar } from './TabBar.js';
 
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
+const TagPickerHost = latePart('TagPickerHost');
 const ToastHost = latePart('ToastHost');
 const UnlockSheet = latePart('UnlockSheet');
 
@@ -61,6 +62,7 @@ function Frame({ state, navigation, children }) {
       </AboveKeyboard>
       <TabBar current={getFocusedRouteNameFromRoute(state.routes[0]) ?? 'Timeline'} onSelect={showTab} />
       <UnlockSheet />
+      <TagPickerHost />
     </View>
   );
 }

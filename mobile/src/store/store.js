@@ -12,6 +12,7 @@ import { offlineCopySlice } from './offlineCopy/slice.js';
 import { changesSlice } from './program/changesSlice.js';
 import { programSlice } from './program/slice.js';
 import { settingsSlice } from './settings.js';
+import { tagPickerSlice } from './tagPicker.js';
 import { toastSlice } from './toasts.js';
 
 const reducer = combineSlices(
@@ -28,6 +29,7 @@ const reducer = combineSlices(
   changesSlice,
   programSlice,
   settingsSlice,
+  tagPickerSlice,
   toastSlice,
 );
 

@@ -4,7 +4,7 @@ export const toastSlice = createSlice({
   name: 'toast',
   initialState: null,
   reducers: {
-    /** `{text, tone, action}`: tone is 'info', 'success' or 'danger', and the optional action is `{label, run}`. */
+    /** `{text, tone, action}`: tone is 'info', 'success' or 'danger', and the action `{label, run}`, or a list of them. */
     showToast: {
       prepare: (toast) => ({ payload: { id: nanoid(), tone: 'info', ...toast } }),
       reducer: (_, { payload }) => payload,

@@ -8,9 +8,9 @@ import { ConfirmDialog } from '../common/ConfirmDialog.js';
 
 /**
  * Calls `run(destination)`. With Google connected it asks which calendar: writing to both would show each event twice
- * on a phone whose own calendar is that Google account's.
+ * on a phone whose own calendar is that Google account's. Other props go to the Button.
  */
-export function CalendarButton({ icon, label, run }) {
+export function CalendarButton({ run, ...props }) {
   const { t } = useLocale();
   const hasGoogle = useSelector(selectGoogleConnected);
   const [isAsking, setAsking] = useState(false);
@@ -20,13 +20,7 @@ export function CalendarButton({ icon, label, run }) {
   const actions = ['google', 'device'].map((name) => ({ label: t(`calendar.${name}`), onPress: () => start(name) }));
   return (
     <>
-      <Button
-        kind="secondary"
-        icon={icon}
-        label={label}
-        busy={busy}
-        onPress={() => (hasGoogle ? setAsking(true) : start('device'))}
-      />
+      <Button kind="secondary" {...props} busy={busy} onPress={() => (hasGoogle ? setAsking(true) : start('device'))} />
       {isAsking && <ConfirmDialog title={t('calendar.choose')} actions={actions} onClose={() => setAsking(false)} />}
     </>
   );

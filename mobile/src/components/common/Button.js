@@ -15,8 +15,20 @@ const KINDS = {
   danger: { ground: 'danger-tint', tone: 'danger' },
 };
 
-/** Paper's ripple around a label of our own, since Paper's Button cuts its label to one line at large text sizes. */
-export function Button({ label, icon, kind = 'primary', busy = false, disabled = false, onPress, ...props }) {
+/**
+ * Paper's ripple around a label of our own, since Paper's Button cuts its label to one line at large text sizes.
+ * `compact` ones are as tall, and narrow enough for three in a row.
+ */
+export function Button({
+  label,
+  icon,
+  kind = 'primary',
+  compact = false,
+  busy = false,
+  disabled = false,
+  onPress,
+  ...props
+}) {
   const colors = useColors();
   const { ground, tone } = KINDS[kind];
   return (
@@ -35,10 +47,17 @@ export function Button({ label, icon, kind = 'primary', busy = false, disabled =
       }}
       {...props}
     >
-      <View className="min-h-11 flex-row items-center justify-center gap-2 px-4 py-2">
+      <View
+        className={`min-h-11 min-w-11 flex-row items-center justify-center py-2 ${compact ? 'gap-1 px-1.5' : 'gap-2 px-4'}`}
+      >
         {busy && <PaperActivityIndicator size={18} color={colors[tone]} aria-hidden />}
         {!busy && icon && <Icon name={icon} size={18} tone={tone} />}
-        <Text weight="semibold" tone={tone} className="shrink text-center web:[word-break:auto-phrase]">
+        <Text
+          size={compact ? 'sm' : 'base'}
+          weight="semibold"
+          tone={tone}
+          className="shrink text-center web:[word-break:auto-phrase]"
+        >
           {label}
         </Text>
       </View>

@@ -32,15 +32,15 @@ export function ToastHost() {
   if (!toast) return null;
 
   const dismiss = () => dispatch(toastDismissed());
-  const act = () => {
+  const act = (action) => {
     dismiss();
-    toast.action.run();
+    action.run();
   };
   const controls = toast.action && (
-    <View className="max-w-full flex-row items-center">
-      <View className="shrink">
-        <Button kind="plain" label={toast.action.label} onPress={act} />
-      </View>
+    <View className="max-w-full flex-row flex-wrap items-center justify-end">
+      {[toast.action].flat().map((action) => (
+        <Button key={action.label} compact kind="plain" label={action.label} onPress={() => act(action)} />
+      ))}
       <IconButton icon="close" label={t('common.dismiss')} onPress={dismiss} />
     </View>
   );

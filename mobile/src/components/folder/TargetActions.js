@@ -1,5 +1,6 @@
 import { favoriteId } from '@congress/core/folder/edits.js';
 import { isUpdated } from '@congress/core/folder/targets.js';
+import { isCancelled } from '@congress/core/program/lookups.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
@@ -46,7 +47,8 @@ function UpdatedNotice({ favorite }) {
 }
 
 /** What a user can do with a session or talk, and their notes on it. `target` is of resolveTarget. */
-export function TargetActions({ target: { type, id, record } }) {
+export function TargetActions({ target }) {
+  const { type, id } = target;
   const { t } = useLocale();
   const dispatch = useDispatch();
   const openNote = useOpenNote();
@@ -75,7 +77,9 @@ export function TargetActions({ target: { type, id, record } }) {
           label={t(favorite ? 'folder.starred' : 'folder.favorite')}
           onPress={starAndPick}
         />
-        {!record.withdrawn && <CalendarButton icon="calendar-outline" label={t('calendar.add')} run={addToCalendar} />}
+        {!isCancelled(target) && (
+          <CalendarButton icon="calendar-outline" label={t('calendar.add')} run={addToCalendar} />
+        )}
         <Button
           kind="secondary"
           icon="create-outline"

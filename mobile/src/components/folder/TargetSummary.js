@@ -24,7 +24,7 @@ export function TargetSummary({ record }) {
           {when(start, end)}
         </Text>
       )}
-      {status !== 'live' && <Badge label={t(status === 'withdrawn' ? 'details.withdrawn' : 'folder.removed')} />}
+      {status !== 'live' && <Badge label={t(status === 'removed' ? 'folder.removed' : `details.${status}`)} />}
     </View>
   );
 }

@@ -1,30 +1,44 @@
+import { resolveTarget } from '@congress/core/program/lookups.js';
 import { resultCard } from '@congress/core/search/cards.js';
 import { memo } from 'react';
 import { useLocale } from '../../hooks/useLocale.js';
 import { Card } from '../common/Card.js';
 import { RichText } from '../common/RichText.js';
+import { LabelBadges } from '../program/LabelBadge.js';
+import { StarCard } from '../program/StarCard.js';
+import { statusText } from '../program/targetTexts.js';
 
 const plain = (text) => text && [{ text }];
 const joined = (parts) =>
   parts.filter((runs) => runs?.length).flatMap((runs, place) => (place > 0 ? [{ text: ' · ' }, ...runs] : runs));
 
+const MARGINS = 'mx-3 mb-2 roomy:mx-4';
+
 /** Each line is one text with no icon, since every keystroke redraws a screenful of these. */
 export const ResultCard = memo(function ResultCard({ type, id, context, onOpen }) {
-  const { t, when } = useLocale();
+  const locale = useLocale();
+  const { t, when } = locale;
   const { record, title, label, start, end, place, alias, byline, count, excerpts } = resultCard(type, id, context);
   const size = count !== undefined && t(type === 'affiliation' ? 'search.people' : 'search.sessions', { count });
+  const target = (type === 'session' || type === 'talk') && resolveTarget(context.program, type, id);
+  const status = target && statusText(target, locale);
   const heading = joined([
     label?.map((run) => ({ ...run, b: true })),
-    plain(record.withdrawn && t('details.withdrawn')),
+    plain(status),
     plain(start && when(start, end)),
     place,
   ]);
   const details = joined([alias, byline, plain(size)]);
 
+  const Frame = target ? StarCard : Card;
+  const frame = target
+    ? { type, id, name: title.map((run) => run.text).join(''), className: MARGINS }
+    : { className: `${MARGINS} gap-1` };
+
   return (
-    <Card testID={`result-${type}`} onPress={() => onOpen(type, record)} className="mx-3 mb-2 gap-0.5 roomy:mx-4">
+    <Frame testID={`result-${type}`} onPress={() => onOpen(type, record)} {...frame}>
       {heading.length > 0 && <RichText runs={heading} size="sm" tone="brand" />}
-      <RichText runs={title} weight="semibold" className={record.withdrawn ? 'line-through' : ''} />
+      <RichText runs={title} weight="semibold" className={status ? 'line-through' : ''} />
       {details.length > 0 && <RichText runs={details} size="sm" tone="soft" />}
       {excerpts.map(({ runs, fromAbstract }, line) => (
         <RichText
@@ -34,6 +48,7 @@ export const ResultCard = memo(function ResultCard({ type, id, context, onOpen }
           tone="soft"
         />
       ))}
-    </Card>
+      {type === 'session' && <LabelBadges session={record} />}
+    </Frame>
   );
 });

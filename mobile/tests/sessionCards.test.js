@@ -1,0 +1,71 @@
+import { at, buildPerson, buildSession, buildSnapshot, buildTalk } from '@congress/core/testing/snapshots.js';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { launchApp, settle } from './support/app.js';
+
+const label = (id, nameEn, descriptionEn = '') => ({
+  id,
+  nameJa: id,
+  nameEn,
+  color: '#FFFF00',
+  descriptionJa: '',
+  descriptionEn,
+});
+const afternoon = { start: at('13:00'), end: at('14:00') };
+const snapshot = buildSnapshot({
+  labels: [label('単位', 'Credits', 'Scan your <b>card</b> at the door.'), label('整理券', 'Ticket')],
+  people: [buildPerson('yamada', { nameEn: 'Taro Yamada' })],
+  sessions: [
+    buildSession('lunch', {
+      titleEn: 'Diet',
+      code: 'LS1',
+      roomIds: ['A'],
+      labelIds: ['単位', '整理券'],
+      sponsor: '<i>Acme</i>',
+      descriptionEn: 'Lunch is <b>served</b>. javascript:alert(1)',
+    }),
+    buildSession('oral', { titleEn: 'Frailty', roomIds: ['B'], labelIds: ['単位'] }),
+    buildSession('off', { titleEn: 'Yoga', roomIds: ['A'], cancelled: true, ...afternoon }),
+    buildSession('posters', { roomIds: ['B'], ...afternoon }),
+  ],
+  talks: [
+    buildTalk('L1', 'lunch', { authorIds: ['yamada'] }),
+    ...['O1', 'O2', 'O3'].map((id) => buildTalk(id, 'oral', { titleEn: `Talk ${id}` })),
+    buildTalk('Y1', 'off'),
+    buildTalk('P1', 'posters', { board: 'B-12', keywords: ['sarcopenia', '<u>gait</u>'] }),
+  ],
+});
+
+async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await settle();
+}
+const listed = () => screen.queryAllByTestId(/^session-/).map((node) => node.props.testID.slice('session-'.length));
+
+test('cards show code, speaker, sponsor, labels and cancellation, and labels filter by AND with the rest', async () => {
+  await launchApp({ snapshot, path: '/sessions' });
+  expect(screen.getByTestId('session-lunch')).toHaveTextContent(
+    /LS1.*Diet.*Taro Yamada.*Co-sponsored by <i>Acme<\/i>.*Credits.*Ticket/,
+  );
+  expect(screen.getByTestId('session-off')).toHaveTextContent(/^Cancelled/);
+
+  await press('Credits', 'checkbox');
+  expect(listed()).toEqual(['lunch', 'oral']);
+  await press('B', 'checkbox');
+  expect(listed()).toEqual(['oral']);
+});
+
+test("a row's star takes one tap, can be undone either way, and leads to the tags", async () => {
+  await launchApp({ snapshot, path: '/sessions' });
+  await press('Add to favorites: Diet');
+  await press('Undo');
+  await press('Add to favorites: Diet');
+  await press('Tags');
+  fireEvent.changeText(await screen.findByLabelText('Tag name'), 'Must see');
+  await press('Done');
+  await press('Remove from favorites: Diet');
+  await press('Undo');
+
+  await launchApp({ path: '/folder' });
+  expect(await screen.findByRole('heading', { name: /^Must see/ })).toBeTruthy();
+  expect(listed()).toEqual(['lunch']);
+});
