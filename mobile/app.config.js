@@ -1,4 +1,7 @@
-const { palettes } = require('./src/styles/colors.js');
+const { congress } = require('./assets/program/snapshot.json');
+const { storeBrand } = require('./storeBrand.js');
+
+const brand = storeBrand(congress);
 
 const applicationId = process.env.CONGRESS_APP_ID ?? 'org.example.congress';
 
@@ -22,6 +25,9 @@ const fonts = [
 ];
 
 const calendarPermission = 'The app adds the sessions you choose to your calendar, and keeps them up to date.';
+const calendarPermissionJa = '選んだセッションをカレンダーに登録し、変更を反映するために使います。';
+
+const locale = (name, ios) => ({ ios: { CFBundleDisplayName: name, ...ios }, android: { app_name: name } });
 
 const unusedPermissions = [
   'android.permission.READ_EXTERNAL_STORAGE',
@@ -35,14 +41,21 @@ const unusedPermissions = [
 ];
 
 module.exports = {
+  // The native projects' name. Users see the one in `locales`.
   name: 'Congress',
   slug: 'congress-companion',
   version: require('./package.json').version,
   // The second scheme takes Google's OAuth redirect.
   scheme: ['congress', applicationId],
   userInterfaceStyle: 'automatic',
-  icon: './assets/icons/icon.png',
-  locales: { ja: './assets/locales/ja.json' },
+  icon: `${brand.icons}/icon.png`,
+  locales: {
+    en: locale(brand.nameEn),
+    ja: locale(brand.nameJa, {
+      NSCalendarsUsageDescription: calendarPermissionJa,
+      NSCalendarsFullAccessUsageDescription: calendarPermissionJa,
+    }),
+  },
   ios: {
     bundleIdentifier: applicationId,
     buildNumber: String(buildNumber),
@@ -55,7 +68,7 @@ module.exports = {
   android: {
     package: applicationId,
     versionCode: buildNumber,
-    adaptiveIcon: { foregroundImage: './assets/icons/adaptive-icon.png', backgroundColor: palettes.light.bar },
+    adaptiveIcon: { foregroundImage: `${brand.icons}/adaptive-icon.png`, backgroundColor: brand.iconGround },
     blockedPermissions: unusedPermissions,
   },
   web: { output: 'single' },
@@ -64,7 +77,7 @@ module.exports = {
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
-      { image: './assets/icons/splash-icon.png', imageWidth: 160, backgroundColor: palettes.light.splash },
+      { image: `${brand.icons}/splash-icon.png`, imageWidth: 160, backgroundColor: brand.splashGround },
     ],
     [
       'expo-font',

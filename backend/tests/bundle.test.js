@@ -15,10 +15,11 @@ test('a bundle is the served snapshot with its own images, and no abstract', asy
   const dir = join(api.dataDir, 'bundle');
   const image = { name: `${'c'.repeat(16)}.png`, bytes: Buffer.from('picture') };
   const imageUrl = `/images/${image.name}`;
+  const imageSizes = { [imageUrl]: { width: 1, height: 1 } };
   const [content, abstracts] = buildProgram();
   try {
     await api.publish(
-      { ...content, floorMaps: [{ id: '1f', floorLabel: '1F', floorLabelEn: '', imageUrl }] },
+      { ...content, floorMaps: [{ id: '1f', floorLabel: '1F', floorLabelEn: '', imageUrl }], imageSizes },
       abstracts,
       [image],
     );

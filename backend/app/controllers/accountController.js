@@ -1,14 +1,12 @@
 import { codeCheckSchema, codeRequestSchema } from '@congress/core/accounts/schema.js';
 import { CODE_MINUTES } from '@congress/core/accounts/signIn.js';
 import { parseInput } from '../errors.js';
-import { bearerToken, callerOf } from '../middleware/caller.js';
+import { bearerToken, browserLanguage, callerOf } from '../middleware/caller.js';
 import { eraseAccount } from '../services/accounts/accounts.js';
 import { redeemCode, requestCode } from '../services/accounts/codes.js';
 import { revokeToken } from '../services/accounts/tokens.js';
 import { createMailer } from '../services/mail/mailer.js';
 import { signInMail } from '../services/mail/signInMail.js';
-
-const browserLanguage = (request) => (/^(ja|\*|$)/i.test(request.headers['accept-language'] ?? '') ? 'ja' : 'en');
 
 /** Made when the server starts, so that a malformed SMTP_URL stops it there. */
 export function createCodeSender(app) {

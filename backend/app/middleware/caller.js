@@ -3,6 +3,10 @@ import { isIPv6 } from 'node:net';
 /** The token of an `Authorization: Bearer` header, or ''. */
 export const bearerToken = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 
+/** 'ja' or 'en'. A client that names no language gets Japanese. */
+export const browserLanguage = (request) =>
+  /^(ja|\*|$)/i.test(request.headers['accept-language'] ?? '') ? 'ja' : 'en';
+
 /** The address to count a request against. On IPv6 that is its /64, all of which one subscriber can use. */
 function networkAddress(request) {
   const address = (request.ip ?? '').replace(/^::ffff:(?=\d+\.)/i, '');

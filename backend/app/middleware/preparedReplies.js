@@ -6,7 +6,7 @@ const TOO_SHORT_TO_COMPRESS = 512;
 
 /** Sends a prepared body in the best encoding that the client takes. */
 export async function sendPrivate(request, reply, body) {
-  reply.type('application/json; charset=utf-8');
+  reply.type(body.type);
   if (body.bytes.length < TOO_SHORT_TO_COMPRESS) return reply.send(body.bytes);
   // Clients count decoded bytes as they arrive, and need the decoded total to show progress.
   reply.headers({ 'x-content-length': body.bytes.length, vary: 'accept-encoding' });

@@ -23,7 +23,7 @@ const startedAt = minutesSince2020();
 
 beforeAll(async () => {
   root = mkdtempSync(join(tmpdir(), 'congress-prebuild-'));
-  for (const name of ['app.config.js', 'package.json', 'index.js', 'assets', 'plugins', 'src']) {
+  for (const name of ['app.config.js', 'storeBrand.js', 'package.json', 'index.js', 'assets', 'plugins', 'src']) {
     cpSync(join(MOBILE, name), pathOf(name), { recursive: true });
   }
   symlinkSync(join(MOBILE, '../node_modules'), join(root, 'node_modules'));
@@ -129,7 +129,7 @@ describe('Android', () => {
   test("it opens its links and Google's redirect, and has its Japanese name and font", () => {
     expect(AndroidConfig.Scheme.getSchemesFromManifest(manifest)).toEqual(['congress', APP_ID]);
     expect(read('android/app/src/main/res/values-b+ja/strings.xml')).toContain(
-      require('../../assets/locales/ja.json').android.app_name,
+      require('../../app.config.js').locales.ja.android.app_name,
     );
     expect(read('android/app/src/main/res/font/xml_noto_sans_jp.xml').match(/<font /g)).toHaveLength(2);
   });

@@ -10,12 +10,13 @@ const COMPRESSORS = {
   gzip: (bytes) => promisify(gzip)(bytes, { level: 9 }),
 };
 
-/** JSON bytes that many will fetch. Each encoding is made once, off the main thread, when first asked for. */
-export function prepareBody(bytes) {
+/** Bytes that many will fetch. Each encoding is made once, off the main thread, when first asked for. */
+export function prepareBody(bytes, type = 'application/json; charset=utf-8') {
   const encodings = {};
   let etag;
   return {
     bytes,
+    type,
     // Weak, since it stands for every encoding.
     etag: () => (etag ??= `W/"${createHash('sha256').update(bytes).digest('base64url').slice(0, 27)}"`),
     encoded: (encoding) => (encodings[encoding] ??= COMPRESSORS[encoding](bytes)),
