@@ -8,6 +8,7 @@
     />
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#215878" />
+    <meta name="apple-mobile-web-app-title" content="学術集会" />
     <title>%WEB_TITLE%</title>
     <link rel="icon" href="/favicon.png" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
@@ -101,6 +102,46 @@
       }
       .icon::before {
         content: attr(data-glyph);
+      }
+      /* Paper cannot scroll, so a screen that does is unrolled. Any other, such as the timeline, takes one sheet. */
+      @media print {
+        html,
+        body,
+        #root,
+        #root :is(main, .layer, .scrolls-down),
+        #root :has(.layer, .scrolls-down) {
+          position: static;
+          display: block;
+          height: auto;
+          overflow: visible;
+        }
+        body,
+        body * {
+          --page: white;
+          -webkit-print-color-adjust: exact;
+          print-color-adjust: exact;
+        }
+        #root .layer:not(:has(.layer, .scrolls-down)) {
+          display: flex;
+          height: 99vh;
+        }
+        /* Covered screens, buttons, and the choices that were not made. */
+        #root :is(.layer[inert], [aria-busy], [aria-checked='false']) {
+          display: none !important;
+        }
+        .some-lines {
+          display: block;
+        }
+        .scrolls-down button {
+          break-inside: avoid;
+        }
+        .rows > :has(> h2) {
+          break-after: avoid;
+        }
+        .bg-surface.rounded {
+          border: 1px solid var(--line);
+          box-shadow: none !important;
+        }
       }
     </style>
   </head>

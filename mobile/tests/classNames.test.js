@@ -47,10 +47,10 @@ test('every class name that a phone meets compiles to a native style', () => {
   expect(names.filter((name) => !name.startsWith('web:') && !hasStyle(name))).toEqual([]);
 });
 
-const { sessions, talks, people, rooms, categories } = loadBundledSnapshot();
-const samples = { sessions, talks, people, rooms, categories };
+const { sessions, talks, people, rooms, categories, exhibitors } = loadBundledSnapshot();
+const samples = { sessions, talks, people, rooms, categories, exhibitors };
 const paths = [...Object.values(TABS).map((tab) => tab.path), ...Object.values(PAGES)].map((path) =>
-  path.replace(/(\w+)\/:id/, (_, kind) => `${kind}/${samples[kind]?.[0].id ?? 'new'}`),
+  path.replace(/(\w+)\/:id/, (_, kind) => `${kind}/${samples[kind]?.[0]?.id ?? 'new'}`),
 );
 
 test.each(paths)('on /%s every className becomes a style, with its colors resolved', async (path) => {

@@ -13,12 +13,18 @@ async function layOutMap() {
 
 const mapScale = () => getAnimatedStyle(screen.getByTestId('map')).transform.at(-1).scale;
 
-test('a fresh install shows the overview and the access map with no network', async () => {
+test('a fresh install shows the guide, and zooms its access map, with no network', async () => {
   await launchApp({ path: 'more/guide' });
   expect(await screen.findByText('This congress is fictional')).toBeOnTheScreen();
-  await press('radio', 'Access');
+  await press('button', 'Getting to the venue');
   const picture = await screen.findByLabelText('Picture: Getting to the venue');
   expect(JSON.stringify(picture.props.source)).not.toContain('congress.test');
+
+  await press('button', 'Enlarge the picture: Getting to the venue');
+  await layOutMap();
+  await press('button', 'Zoom in');
+  await settle();
+  expect(mapScale()).toBe(1.5);
 });
 
 test("a session's room opens its floor with the room highlighted, and leads on to the room's sessions", async () => {
@@ -35,6 +41,10 @@ test("a session's room opens its floor with the room highlighted, and leads on t
   await press('radio', '1F');
   await layOutMap();
   expect(screen.queryByTestId('selected-hotspot')).toBeNull();
+  await press('radio', '2F');
+  await layOutMap();
+  expect(screen.getByLabelText('Map of 2F, with Hands-on Room highlighted')).toBeOnTheScreen();
+  await press('radio', '1F');
   await press('radio', 'Room 2');
   await press('button', 'Sessions in Room 2');
   expect(await screen.findByTestId('session-PD1')).toBeOnTheScreen();
@@ -45,7 +55,7 @@ describe('a program that came in an update', () => {
   const snapshot = buildSnapshot({
     sessions: [buildSession('s1', { roomIds: ['hall'] })],
     rooms: [buildRoom('hall', { floorMapId: 'b1' })],
-    floorMaps: [{ id: 'b1', floorLabel: 'B1', imageUrl }],
+    floorMaps: [{ id: 'b1', floorLabel: '地下1階', floorLabelEn: 'B1', imageUrl }],
     imageSizes: { [imageUrl]: { width: 800, height: 600 } },
   });
   const mapImage = () => screen.getByTestId('map').find((node) => node.type === 'Image');
@@ -56,6 +66,13 @@ describe('a program that came in an update', () => {
     await layOutMap();
     expect(screen.getByLabelText('Map of B1')).toBeOnTheScreen();
     expect(mapImage().props.source.uri).toMatch(/^file:.*0123456789abcdef\.png$/);
+  });
+
+  test('offers no link to the map for a room that it cannot point at', async () => {
+    await launchApp({ snapshot, path: 'sessions/s1' });
+    await press('button', 'hall');
+    expect(await screen.findByTestId('session-s1')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/floor map/)).toBeNull();
   });
 
   test('says so when the map could not be fetched', async () => {

@@ -1,5 +1,6 @@
 import { startTransition, useEffect, useState } from 'react';
 import { afterPaint } from '../platform/afterPaint.js';
+import { usePrinting } from './usePrinting.js';
 
 const FIRST = 8;
 const STEP = 20;
@@ -11,5 +12,5 @@ export function useGrowingCount(total) {
     if (count >= total) return undefined;
     return afterPaint(() => startTransition(() => setCount(count + STEP)));
   }, [count, total]);
-  return count;
+  return usePrinting() ? total : count;
 }

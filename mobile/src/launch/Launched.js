@@ -1,9 +1,12 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { LatePartsContext } from '../components/common/latePart.js';
+import { useLocale } from '../hooks/useLocale.js';
+import { useProgram } from '../hooks/useProgram.js';
 import { Navigator } from '../navigation/Navigator.js';
 import { afterPaint } from '../platform/afterPaint.js';
 import { loadFonts } from '../platform/appCache.js';
+import { setPageBrand } from '../platform/pageBrand.js';
 import { loadLateParts } from './loadLateParts.js';
 
 /** The app once it has a program: its first screen, then the late parts and the fonts, then the background work. */
@@ -17,6 +20,9 @@ export function Launched() {
     afterPaint(loadFonts);
   }, [load]);
   useEffect(() => (module ? dispatch(module.startBackgroundWork()) : undefined), [dispatch, module]);
+  const { congress } = useProgram();
+  const { language } = useLocale();
+  useEffect(() => setPageBrand(congress, language), [congress, language]);
 
   const late = useMemo(() => ({ load, module, failed }), [load, module, failed]);
   return (

@@ -1,6 +1,7 @@
 // All that the first timeline does not need. On the web this is the second script, loaded after the first paint.
 // Each part's module runs when the part is first shown.
 import { UnlockSheet } from '../components/abstracts/UnlockSheet.js';
+import { Logo } from '../components/common/Logo.js';
 import { ToastHost } from '../components/common/ToastHost.js';
 import { TagPickerHost } from '../components/folder/TagPickerHost.js';
 import { CategoryLegend } from '../components/timeline/CategoryLegend.js';
@@ -12,10 +13,13 @@ import { SignInScreen } from '../screens/account/SignInScreen.js';
 import { PersonScreen } from '../screens/details/PersonScreen.js';
 import { SessionScreen } from '../screens/details/SessionScreen.js';
 import { TalkScreen } from '../screens/details/TalkScreen.js';
+import { ExhibitorScreen } from '../screens/exhibitors/ExhibitorScreen.js';
+import { ExhibitorsScreen } from '../screens/exhibitors/ExhibitorsScreen.js';
 import { FolderScreen } from '../screens/folder/FolderScreen.js';
 import { NoteEditorScreen } from '../screens/folder/NoteEditorScreen.js';
 import { FloorMapScreen } from '../screens/guide/FloorMapScreen.js';
 import { GuideScreen } from '../screens/guide/GuideScreen.js';
+import { PictureScreen } from '../screens/guide/PictureScreen.js';
 import { InstallScreen } from '../screens/more/InstallScreen.js';
 import { MoreScreen } from '../screens/more/MoreScreen.js';
 import { PrivacyScreen } from '../screens/more/PrivacyScreen.js';
@@ -47,7 +51,10 @@ export const parts = {
   Now: () => NowScreen,
   NoteEditor: () => NoteEditorScreen,
   Guide: () => GuideScreen,
+  Picture: () => PictureScreen,
   FloorMap: () => FloorMapScreen,
+  Exhibitors: () => ExhibitorsScreen,
+  Exhibitor: () => ExhibitorScreen,
   Notices: () => NoticesScreen,
   OwnNotices: () => OwnNoticesScreen,
   NoticeComposer: () => NoticeComposerScreen,
@@ -60,6 +67,7 @@ export const parts = {
   Changes: () => ChangesScreen,
   NotFound: () => NotFoundScreen,
   CategoryLegend: () => CategoryLegend,
+  Logo: () => Logo,
   NowLine: () => NowLine,
   TagPickerHost: () => TagPickerHost,
   ToastHost: () => ToastHost,

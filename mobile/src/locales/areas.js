@@ -3,6 +3,7 @@ import account from './account.js';
 import calendar from './calendar.js';
 import common from './common.js';
 import details from './details.js';
+import exhibitors from './exhibitors.js';
 import folder from './folder.js';
 import guide from './guide.js';
 import install from './install.js';
@@ -22,6 +23,7 @@ export const areas = {
   calendar,
   common,
   details,
+  exhibitors,
   folder,
   guide,
   install,

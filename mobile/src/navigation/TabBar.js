@@ -25,7 +25,7 @@ export const TabBar = memo(function TabBar({ current, onSelect }) {
     <View
       role="navigation"
       aria-label={t('shell.tabs.label')}
-      className="bg-bar"
+      className="bg-bar web:print:hidden"
       style={{ paddingBottom: insets.bottom }}
     >
       <View role="tablist" className="w-full max-w-reading flex-row self-center">

@@ -1,5 +1,6 @@
 import { StackRouter, TabRouter, createNavigatorFactory, useNavigationBuilder } from '@react-navigation/native';
 import { useState } from 'react';
+import { PrintingContext, usePrinting } from '../hooks/usePrinting.js';
 
 // The phones' routers with a plain view. In a browser the libraries' own views animate nothing, yet they load
 // Animated and force a layout at launch and at each new screen.
@@ -10,15 +11,16 @@ import { useState } from 'react';
  */
 function Layer({ shown, descriptor }) {
   const [wasShown, setWasShown] = useState(shown);
+  const printing = usePrinting();
   if (shown && !wasShown) setWasShown(true);
   return (
     <div
       aria-hidden={!shown}
       inert={!shown}
-      className="absolute inset-0 flex flex-col"
+      className="layer absolute inset-0 flex flex-col"
       style={shown ? { zIndex: 1 } : { zIndex: 0, contentVisibility: 'hidden' }}
     >
-      {wasShown && descriptor.render()}
+      <PrintingContext value={printing && shown}>{wasShown && descriptor.render()}</PrintingContext>
     </div>
   );
 }

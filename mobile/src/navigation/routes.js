@@ -21,7 +21,10 @@ export const PAGES = {
   Now: 'now',
   NoteEditor: 'folder/notes/:id',
   Guide: 'more/guide',
+  Picture: 'more/guide/picture',
   FloorMap: 'more/map',
+  Exhibitors: 'exhibitors',
+  Exhibitor: 'exhibitors/:id',
   Notices: 'more/notices',
   OwnNotices: 'more/notices/mine',
   NoticeComposer: 'more/notices/write',
@@ -36,7 +39,7 @@ export const PAGES = {
 };
 
 // The tab to lay under a page that a link opens, by the start of the page's address. Otherwise it is the Timeline.
-const HOME_TABS = { more: 'More', people: 'More', folder: 'Folder' };
+const HOME_TABS = { more: 'More', people: 'More', exhibitors: 'More', folder: 'Folder' };
 
 const tabState = (name) => ({ routes: [{ name }] });
 

@@ -1,5 +1,6 @@
 import { startTransition, useEffect, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { Virtualizer } from 'virtua';
+import { usePrinting } from '../../hooks/usePrinting.js';
 import { afterPaint } from '../../platform/afterPaint.js';
 
 /** In px beyond each edge, so that neither a swipe nor the Tab key outruns the drawing. */
@@ -28,6 +29,7 @@ export function List({
   const [opensAt] = useState(initialScrollIndex);
   const [painted, setPainted] = useState(false);
   useEffect(() => afterPaint(() => startTransition(() => setPainted(true))), []);
+  const printing = usePrinting();
   const [stuck, setStuck] = useState(undefined);
   useLayoutEffect(() => {
     if (opensAt) list.current?.scrollToIndex(opensAt + 1);
@@ -71,8 +73,8 @@ export function List({
     const count = Math.min(length - first, Math.round(window.innerHeight / rowHeight));
     return Array.from({ length: count }, (_, row) => drawRow(_, first + row));
   };
-  return (
-    <div data-testid={testID} className="view scrolls-down block">
+  const onScreen = (
+    <div data-testid={testID} className="view scrolls-down block" style={printing ? { display: 'none' } : undefined}>
       {stickyHeaderIndices?.includes(stuck) && (
         <div aria-hidden className="sticky top-0 z-10 h-0">
           <div className={COLUMN}>{rowAt(stuck)}</div>
@@ -94,5 +96,12 @@ export function List({
         </Virtualizer>
       )}
     </div>
+  );
+  // Paper gets every row. The screen's list is only hidden meanwhile, and so keeps its place.
+  return (
+    <>
+      {onScreen}
+      {printing && <div className="view scrolls-down rows">{Array.from({ length }, drawRow)}</div>}
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import { useLocale } from '../../hooks/useLocale.js';
 import { useOpenNote } from '../../hooks/useOpenNote.js';
+import { usePrinting } from '../../hooks/usePrinting.js';
 import { Badge } from '../common/Badge.js';
 import { Card } from '../common/Card.js';
 import { Text } from '../common/Text.js';
@@ -16,7 +17,7 @@ function previewOf(text) {
 export function NoteCard({ note, showTarget }) {
   const { t } = useLocale();
   const openNote = useOpenNote();
-  const preview = previewOf(note.text);
+  const preview = usePrinting() ? note.text.trim() : previewOf(note.text);
   return (
     <Card
       testID="note"

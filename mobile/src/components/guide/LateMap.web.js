@@ -4,10 +4,10 @@ import { View } from '../common/views.js';
 import { WHOLE_MAP, transformOf, viewOf } from './mapView.js';
 import { MapWindow, PANE } from './MapWindow.js';
 
-function StillMap({ stage, label, selected, children }) {
+function StillMap({ stage, label, wholeLabel, selected, children }) {
   const view = selected?.hotspot ? viewOf(selected.hotspot, stage, WHOLE_MAP.scale) : WHOLE_MAP;
   return (
-    <MapWindow frame={stage.frame} label={label}>
+    <MapWindow frame={stage.frame} label={label} wholeLabel={wholeLabel}>
       <View style={PANE}>
         <View style={[stage.map, transformOf(view)]}>{children}</View>
       </View>

@@ -10,11 +10,11 @@ export const CONTROLS_HEIGHT = 52;
 /** For the view that holds the map. */
 export const PANE = { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' };
 
-/** A map's `frame` above its zoom buttons, which are off without `controls`. */
-export function MapWindow({ ref, frame, label, controls, children }) {
+/** A map's `frame` above its zoom buttons, which are off without `controls`. `wholeLabel` names the middle one. */
+export function MapWindow({ ref, frame, label, wholeLabel, controls, children }) {
   const { t } = useLocale();
-  const button = (icon, key, onPress) => (
-    <IconButton icon={icon} label={t(key)} disabled={!controls} onPress={onPress} />
+  const button = (icon, name, onPress) => (
+    <IconButton icon={icon} label={name} disabled={!controls} onPress={onPress} />
   );
   return (
     <View style={StyleSheet.absoluteFill}>
@@ -22,9 +22,9 @@ export function MapWindow({ ref, frame, label, controls, children }) {
         {children}
       </NativeView>
       <View className="flex-1 flex-row items-center justify-center gap-4">
-        {button('remove', 'program.zoomOut', () => controls.zoom(1 / ZOOM_STEP))}
-        {button('scan-outline', 'guide.showAll', () => controls.reset())}
-        {button('add', 'program.zoomIn', () => controls.zoom(ZOOM_STEP))}
+        {button('remove', t('program.zoomOut'), () => controls.zoom(1 / ZOOM_STEP))}
+        {button('scan-outline', wholeLabel, () => controls.reset())}
+        {button('add', t('program.zoomIn'), () => controls.zoom(ZOOM_STEP))}
       </View>
     </View>
   );

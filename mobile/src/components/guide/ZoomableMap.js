@@ -10,14 +10,14 @@ import { useWheelAndKeys } from './useWheelAndKeys.js';
  * A map that zooms by pinch, buttons, wheel and keyboard. The hotspots answer taps only: the screen offers the same
  * rooms as buttons.
  */
-export function ZoomableMap({ stage, label, rooms, selected, onSelect, children }) {
+export function ZoomableMap({ stage, label, wholeLabel, rooms, selected, onSelect, children }) {
   const frameRef = useRef(null);
   const { style, controls, gesture } = useMapView({ frameRef, stage, rooms, selected, onSelect });
   useWheelAndKeys(frameRef, controls);
 
   return (
     <GestureHandlerRootView>
-      <MapWindow ref={frameRef} frame={stage.frame} label={label} controls={controls}>
+      <MapWindow ref={frameRef} frame={stage.frame} label={label} wholeLabel={wholeLabel} controls={controls}>
         <GestureDetector gesture={gesture}>
           <NativeView collapsable={false} style={PANE}>
             <Animated.View testID="map" style={[stage.map, style]}>

@@ -16,6 +16,7 @@ import { LinkedText } from '../common/LinkedText.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 import { View } from '../common/views.js';
+import { SenderLinks } from '../exhibitors/SenderLinks.js';
 import { WithdrawButton } from './WithdrawButton.js';
 
 /** Tapping a notice shows all of it and marks it read. */
@@ -65,6 +66,7 @@ export function NoticeCard({ notice, startsOpen = false }) {
         {!hasLinks && body}
       </Touchable>
       {hasLinks && body}
+      {isOpen && <SenderLinks notice={notice} />}
       {mayWithdraw(account, notice) && (
         <View className="flex-row flex-wrap gap-2">
           {mayEdit(account, notice) && (

@@ -5,6 +5,7 @@ import { MenuRow } from '../../components/common/MenuRow.js';
 import { Message } from '../../components/common/Message.js';
 import { Screen } from '../../components/common/Screen.js';
 import { ScrollPage } from '../../components/common/ScrollPage.js';
+import { CongressCard } from '../../components/guide/CongressCard.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { browserKind } from '../../platform/browser.js';
@@ -34,10 +35,12 @@ export function MoreScreen({ navigation }) {
         <Card flush>
           {row('Guide', 'book-outline', t('guide.title'))}
           {program.floorMaps.length > 0 && row('FloorMap', 'map-outline', t('guide.floorMaps'))}
+          {program.exhibitors.length > 0 && row('Exhibitors', 'storefront-outline', t('exhibitors.title'))}
           {row('Settings', 'settings-outline', t('shell.more.settings'))}
           {browser && row('Install', 'phone-portrait-outline', t(`install.${browser}.title`))}
           {row('Privacy', 'shield-checkmark-outline', t('privacy.title'))}
         </Card>
+        <CongressCard />
         {browser === 'inApp' && offline !== 'ready' ? (
           <Message tone="warning">{t('install.inApp.why')}</Message>
         ) : (

@@ -1,4 +1,5 @@
 import { NO_FILTERS, filterSessions } from '@congress/core/program/filters.js';
+import { isOnMap } from '@congress/core/program/venue.js';
 import { useMemo } from 'react';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { IconButton } from '../../components/common/IconButton.js';
@@ -30,7 +31,7 @@ function Selection({ record, filter, actions }) {
 export function RoomScreen({ route, navigation }) {
   const { t, text } = useLocale();
   const room = useProgram().room(route.params.id);
-  const mapButton = room?.floorMapId && (
+  const mapButton = isOnMap(room) && (
     <IconButton
       icon="map-outline"
       label={t('details.onMap', { room: text(room, 'name') })}

@@ -23,7 +23,7 @@ const DESTINATIONS = {
   affiliation: ({ nameJa, nameEn }) => ['Affiliation', { name: nameJa || nameEn }],
   room: ({ id }) => ['Room', { id }],
   category: ({ id }) => ['Category', { id }],
-  guide: ({ kind }) => ['Guide', { kind }],
+  guide: ({ id }) => ['Guide', { id }],
   notice: ({ id }) => ['Notices', { id }],
 };
 

@@ -32,7 +32,7 @@ function useGridSize() {
 }
 
 export function TimelineScreen({ navigation }) {
-  const { t, text } = useLocale();
+  const { t } = useLocale();
   const program = useProgram();
   const now = useNow();
   const today = currentDay(program, now);
@@ -61,7 +61,6 @@ export function TimelineScreen({ navigation }) {
   return (
     <Screen
       back={false}
-      title={text(program.congress, 'name')}
       actions={
         <IconButton icon="color-palette-outline" label={t('program.legend')} onPress={() => setShowsLegend(true)} />
       }

@@ -1,0 +1,2 @@
+/** A phone's name and icon are fixed by its build. */
+export function setPageBrand() {}
