@@ -19,7 +19,7 @@ export function controls(page, language) {
     press: (key, values) => named('button')(key, values).click(),
     choose: (key) => named('radio')(key).click(),
     tab: (name) => named('tab')(`shell.tabs.${name}`).click(),
-    type: (key, value) => page.getByLabel(i18n.t(key), { exact: true }).last().fill(value),
+    type: (key, value, values) => page.getByLabel(i18n.t(key, values), { exact: true }).last().fill(value),
     async more(title) {
       await named('tab')('shell.tabs.More').click();
       await text(title).click();

@@ -106,7 +106,7 @@ async function work({ server, press, more, type, text, see }) {
   await type('account.email', email);
   await see('sign in');
   await press('account.haveCode');
-  await type('account.code', code.trim());
+  await type('account.code', code.trim(), { digits: 6 });
   await see('code');
   await press('account.signIn');
   await see('folder question', text('account.offer.decline'));

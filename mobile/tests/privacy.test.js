@@ -2,10 +2,13 @@ import { snapshotSchema } from '@congress/core/program/schema.js';
 import { buildSnapshot } from '@congress/core/testing/snapshots.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { createStandIn, launchApp } from './support/app.js';
+import { createStandIn, launchApp, settle } from './support/app.js';
 import { device } from './support/device.js';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await settle(0);
+}
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const withPolicy = (privacyUrl) => buildSnapshot({ congress: { ...buildSnapshot().congress, privacyUrl } });
 
@@ -29,6 +32,7 @@ test('sign-in leads to the policy, and that to deleting an account, which leaves
 
 test("a congress's own policy replaces ours, and can only be a web address", async () => {
   await launchApp({ snapshot: withPolicy('https://example.org/privacy'), path: '/more/privacy' });
+  Linking.openURL.mockResolvedValue(true);
   await press('Open the privacy policy');
   expect(Linking.openURL).toHaveBeenCalledWith('https://example.org/privacy');
   expect(screen.queryByText('What stays on this device')).toBeNull();
