@@ -3,6 +3,8 @@ export const findClipped = (page) =>
   page.evaluate(() => {
     const scrolls = (node, axis) =>
       Boolean(node) && (/auto|scroll/.test(getComputedStyle(node)[axis]) || scrolls(node.parentElement, axis));
+    // On a phone the grid's header is moved along with its scroll view.
+    const followsGrid = (node) => node.closest(':has(> [data-testid="timeline-down"])');
     const layer = [...document.querySelectorAll('[role=dialog]')].at(-1);
     const root = layer ?? document.querySelector('main');
     const bottom = layer ? innerHeight : root.getBoundingClientRect().bottom;
@@ -15,7 +17,7 @@ export const findClipped = (page) =>
         isText && getComputedStyle(node).overflowX === 'visible' && node.scrollWidth > node.clientWidth + 1;
       return (
         spills ||
-        ((box.left < -1 || box.right > innerWidth + 1) && !scrolls(node, 'overflowX')) ||
+        ((box.left < -1 || box.right > innerWidth + 1) && !scrolls(node, 'overflowX') && !followsGrid(node)) ||
         (box.bottom > bottom + 1 && !scrolls(node, 'overflowY'))
       );
     });

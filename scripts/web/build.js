@@ -10,7 +10,6 @@ import { finishPage } from './page.js';
 const APP = join(ROOT, 'mobile');
 const DIST = join(APP, 'dist');
 const STAMP = '.sources';
-const BRANDED = /\/(favicon|apple-touch-icon|icon-\d+|manifest)\.(png|webmanifest)/;
 
 const filesIn = (folder) =>
   readdirSync(folder, { recursive: true, withFileTypes: true })
@@ -47,17 +46,14 @@ export async function writeServiceWorker(folder) {
   const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({
     globDirectory: folder,
-    globPatterns: ['**/*.{html,js,css,png,woff2,ttf}'],
-    // A publish can change the icons and the manifest, so their stored copies serve only when the server cannot.
-    globIgnores: ['*.png'],
-    runtimeCaching: [{ urlPattern: BRANDED, handler: 'NetworkFirst', options: { networkTimeoutSeconds: 15 } }],
+    globPatterns: ['**/*.{html,js,css,png,woff2,ttf,webmanifest}'],
     swDest: join(folder, 'sw.js'),
     mode: 'production',
     sourcemap: false,
     inlineWorkboxRuntime: true,
     clientsClaim: true,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(program|images|notices|health)(\/|\?|$)/, BRANDED],
+    navigateFallbackDenylist: [/^\/(program|images|notices|health)(\/|\?|$)/],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
   });

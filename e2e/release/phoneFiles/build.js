@@ -1,0 +1,49 @@
+import { mkdirSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { ROOT } from '../../../scripts/shell.js';
+import { exportWeb, writeServiceWorker } from '../../../scripts/web/build.js';
+import { addFonts } from '../../../scripts/web/page.js';
+
+export const PHONE_FILES_DIR = join(ROOT, 'mobile/dist-phone-files');
+
+const SCRIPTS = '/_expo/static/js/web';
+
+/** None of the web page's CSS, which a phone does not have either. */
+const page = (fonts, scripts) => `<!doctype html>
+<html lang="ja">
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<link rel="icon" href="/favicon.png">
+<link rel="stylesheet" href="${fonts}">
+<style>
+  html, body, #root { height: 100%; margin: 0; overflow: hidden }
+  #root { display: flex }
+  /* A phone takes a covered tab off the screen. In a browser the library only lays it underneath. */
+  [style*="z-index: -1"]:has(> [aria-hidden="true"]) { visibility: hidden }
+</style>
+<div id="root"></div>
+${scripts.map((name) => `<script src="${SCRIPTS}/${name}" defer></script>`).join('\n')}
+</html>`;
+
+/** Gives the text fonts the family names that they have on a phone. */
+function addFont(name, content) {
+  const url = `/assets/fonts/${name}`;
+  mkdirSync(join(PHONE_FILES_DIR, 'assets/fonts'), { recursive: true });
+  writeFileSync(join(PHONE_FILES_DIR, url), name.endsWith('.css') ? content.replaceAll(" Variable'", "'") : content);
+  return url;
+}
+
+/** Builds the phones' views for a browser: see metro.config.cjs. */
+export async function buildPhoneFiles() {
+  const config = join(import.meta.dirname, 'metro.config.cjs');
+  await exportWeb("Building the phones' files for a browser", PHONE_FILES_DIR, {
+    EXPO_OVERRIDE_METRO_CONFIG: config,
+    CONGRESS_TRIAL_BUILD: '1',
+  });
+  const exported = readFileSync(join(PHONE_FILES_DIR, 'index.html'), 'utf8');
+  const scripts = readdirSync(join(PHONE_FILES_DIR, SCRIPTS))
+    .filter((name) => exported.includes(name))
+    .sort((a, b) => exported.indexOf(a) - exported.indexOf(b));
+  writeFileSync(join(PHONE_FILES_DIR, 'index.html'), page(addFonts(addFont).text, scripts));
+  await writeServiceWorker(PHONE_FILES_DIR);
+}
