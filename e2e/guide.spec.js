@@ -16,13 +16,24 @@ async function openMap(page, server) {
   return { whole, expectZoom, center: { x: whole.x + whole.width / 2, y: whole.y + whole.height / 2 } };
 }
 
-test('the guide shows the overview and the access map', async ({ page, sample }) => {
+test("the guide's contents lead to a page, whose picture zooms", async ({ page, sample }) => {
   await page.goto(`${sample.url}/more/guide`);
   await expect(page.getByText('This congress is fictional', { exact: true })).toBeVisible();
-  await page.getByRole('radio', { name: 'Access' }).click();
+  await button(page, 'Getting to the venue').click();
+  const heading = page.getByRole('heading', { name: 'Getting to the venue' });
+  await expect(heading).toBeInViewport();
   await page.reload();
+  await expect(heading).toBeInViewport();
   await expect(page.getByAltText('Picture: Getting to the venue')).toHaveJSProperty('naturalWidth', 2000);
   await expectAccessible(page);
+
+  await button(page, 'Enlarge the picture: Getting to the venue').click();
+  const { width } = await mapBox(page);
+  await button(page, 'Zoom in').click();
+  await expect.poll(async () => (await mapBox(page)).width / width).toBeCloseTo(1.5, 1);
+  await page.goBack();
+  await button(page, 'Go to the contents').click();
+  await expect(page.getByRole('navigation', { name: 'Contents' })).toBeInViewport();
 });
 
 test("a session's room link opens the map with that room highlighted and in view", async ({ page, sample }) => {

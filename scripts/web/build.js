@@ -10,6 +10,7 @@ import { finishPage } from './page.js';
 const APP = join(ROOT, 'mobile');
 const DIST = join(APP, 'dist');
 const STAMP = '.sources';
+const BRANDED = /\/(favicon|apple-touch-icon|icon-\d+|manifest)\.(png|webmanifest)/;
 
 const filesIn = (folder) =>
   readdirSync(folder, { recursive: true, withFileTypes: true })
@@ -46,14 +47,17 @@ export async function writeServiceWorker(folder) {
   const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({
     globDirectory: folder,
-    globPatterns: ['**/*.{html,js,css,png,woff2,ttf,webmanifest}'],
+    globPatterns: ['**/*.{html,js,css,png,woff2,ttf}'],
+    // A publish can change the icons and the manifest, so their stored copies serve only when the server cannot.
+    globIgnores: ['*.png'],
+    runtimeCaching: [{ urlPattern: BRANDED, handler: 'NetworkFirst', options: { networkTimeoutSeconds: 15 } }],
     swDest: join(folder, 'sw.js'),
     mode: 'production',
     sourcemap: false,
     inlineWorkboxRuntime: true,
     clientsClaim: true,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(program|images|notices|health)(\/|\?|$)/],
+    navigateFallbackDenylist: [/^\/(program|images|notices|health)(\/|\?|$)/, BRANDED],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
   });
