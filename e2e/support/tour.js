@@ -86,9 +86,10 @@ async function lookUp({ page, press, tab, more, choose, type, text, see }) {
   await press('privacy.deletion.title');
   await see('delete an account', text('privacy.deletion.why'));
   await more('guide.title');
-  await see('overview');
-  await choose('guide.access');
-  await see('access');
+  await see('guide', text('guide.contents'));
+  await page.getByRole('main').getByRole('button').filter({ has: page.getByRole('img') }).last().click();
+  await see('picture', page.getByTestId('map-frame'));
+  await press('common.back');
   await press('guide.floorMaps');
   await page.getByRole('radiogroup').last().getByRole('radio').first().click();
   await see('floor map', page.getByTestId('selected-hotspot'));
