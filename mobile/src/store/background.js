@@ -2,10 +2,9 @@ import { startAbstracts } from './abstracts/start.js';
 import { startAccount } from './account/start.js';
 import { startCalendars } from './calendar/start.js';
 import { startFolder } from './folder/start.js';
-import { startNotices } from './notices/thunks.js';
 import { startOfflineCopy } from './offlineCopy/start.js';
+import { startPolling } from './polling.js';
 import { loadTimeZone } from './program/timeZone.js';
-import { startProgramUpdates } from './program/update.js';
 import { startSearch } from './search/start.js';
 import { watchConnection } from './watchConnection.js';
 
@@ -15,8 +14,7 @@ export const startBackgroundWork = () => (dispatch) => {
     watchConnection,
     startFolder,
     startAbstracts,
-    startProgramUpdates,
-    startNotices,
+    startPolling,
     startAccount,
     startCalendars,
     startSearch,

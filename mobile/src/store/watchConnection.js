@@ -1,11 +1,9 @@
 import { watchReachability } from '../api/client.js';
-import { fetchEdition } from '../api/program.js';
 import { watchForeground, watchNetwork } from '../platform/lifecycle.js';
 import { cameToForeground, offlineChanged, reconnected, selectIsOffline, wentToBackground } from './connection.js';
 import { applyLanguage } from './settings.js';
 
-// Walking back into Wi-Fi range, or passing a captive portal, often raises no network event.
-const PROBE_MS = 30_000;
+const PROMPTS_APART_MS = 15_000;
 
 export const watchConnection = () => (dispatch, getState) => {
   let connected = true;
@@ -17,18 +15,14 @@ export const watchConnection = () => (dispatch, getState) => {
     lastPrompt = performance.now();
     dispatch(reconnected());
   };
-  const probe = setInterval(() => {
-    if (inForeground && isCutOff()) fetchEdition().catch(() => {});
-  }, PROBE_MS);
 
   const stops = [
-    () => clearInterval(probe),
     watchReachability((outcome) => {
       const wasCutOff = isCutOff();
       serverFails = outcome === 'failing';
       dispatch(offlineChanged(outcome === 'offline'));
       // Spaced out, since one call that always fails beside one that succeeds would prompt each other for ever.
-      if (outcome === 'reached' && wasCutOff && performance.now() - lastPrompt > PROBE_MS / 2) prompt();
+      if (outcome === 'reached' && wasCutOff && performance.now() - lastPrompt > PROMPTS_APART_MS) prompt();
     }),
     watchNetwork((isConnected) => {
       if (!isConnected) dispatch(offlineChanged(true));

@@ -4,9 +4,6 @@ import { readValue, writeValue } from '../../platform/keyValue.js';
 import { withToken } from '../account/session.js';
 import { createTurns } from '../../utils/inTurn.js';
 import { perStore } from '../../utils/perStore.js';
-import { cameToForeground, reconnected } from '../connection.js';
-import { listen } from '../listen.js';
-import { programOpened } from '../program/slice.js';
 import { noticesChanged, selectNoticeState } from './slice.js';
 
 const CACHE_KEY = 'notices/cache';
@@ -68,10 +65,4 @@ export const publishNotice = (draft, isNew) => async (dispatch, getState) => {
 export const withdrawNotice = (id) => async (dispatch, getState) => {
   await dispatch(withToken((token) => sendWithdrawal(token, id)));
   await turnsOf(getState)(() => dispatch(take({ notices: [], withdrawnIds: [id] })));
-};
-
-export const startNotices = () => (dispatch) => {
-  const refresh = () => dispatch(refreshNotices());
-  refresh();
-  return dispatch(listen([cameToForeground, reconnected, programOpened], refresh));
 };

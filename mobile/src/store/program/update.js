@@ -1,8 +1,6 @@
 import { editionOf, supersedes } from '@congress/core/program/edition.js';
 import { fetchEdition, fetchSnapshot } from '../../api/program.js';
 import { perStore } from '../../utils/perStore.js';
-import { cameToForeground, reconnected } from '../connection.js';
-import { listen } from '../listen.js';
 import { problemOf } from '../problems.js';
 import { recordUpdate } from './changes.js';
 import { programOpened, selectSnapshot } from './slice.js';
@@ -49,9 +47,4 @@ export const checkForUpdate = () => (dispatch, getState) => {
     .catch(problemOf)
     .finally(() => (work.check = null));
   return work.check;
-};
-
-export const startProgramUpdates = () => (dispatch) => {
-  dispatch(checkForUpdate());
-  return dispatch(listen([cameToForeground, reconnected], () => dispatch(checkForUpdate())));
 };

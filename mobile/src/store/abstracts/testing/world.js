@@ -3,8 +3,9 @@ import { buildSession, buildSnapshot, buildTalk } from '@congress/core/testing/s
 import { createStandIn } from '@congress/core/testing/standIn/index.js';
 import { http } from '../../../api/client.js';
 import { launch } from '../../launch.js';
+import { startPolling } from '../../polling.js';
 import { selectSnapshot } from '../../program/slice.js';
-import { checkForUpdate, startProgramUpdates } from '../../program/update.js';
+import { checkForUpdate } from '../../program/update.js';
 import { createStore } from '../../store.js';
 import { openUnlockSheet, selectUnlockSheet } from '../sheet.js';
 import { selectAbstracts } from '../slice.js';
@@ -63,7 +64,13 @@ export function setUpWorld() {
     Object.assign(world, { server: createStandIn({ snapshot, abstracts, password: PASSWORD }), faults: {}, stops: [] });
     http.defaults.adapter = async (config) => {
       const { method, url, headers, data } = config;
-      const { body, ...rest } = await world.server.handle({ method, url, headers: headers.toJSON(), body: data });
+      const query = new URLSearchParams(Object.entries(config.params ?? {}).filter(([, value]) => value));
+      const { body, ...rest } = await world.server.handle({
+        method,
+        url: `${url}?${query}`,
+        headers: headers.toJSON(),
+        body: data,
+      });
       const reply = { ...rest, data: JSON.stringify(body) };
       return world.faults[url]?.(reply, config) ?? reply;
     };
@@ -88,7 +95,7 @@ export async function openApp() {
   await dispatch(launch());
   // Jest cannot run the import() by which a first visit's launch downloads the program.
   if (!selectSnapshot(getState())) await dispatch(checkForUpdate());
-  world.stops.push(dispatch(startAbstracts()), dispatch(startProgramUpdates()));
+  world.stops.push(dispatch(startAbstracts()), dispatch(startPolling()));
   await pass();
   return {
     dispatch,
