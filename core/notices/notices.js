@@ -16,6 +16,8 @@ export function checkNoticeField(field, text) {
 
 export const mayPost = (account) => account?.role === 'staff' || account?.role === 'exhibitor';
 
+export const mayMarkUrgent = (account) => account?.role === 'staff';
+
 export function mayEdit(account, notice) {
   if (notice.senderType === 'organizer') return account?.role === 'staff';
   return account?.role === 'exhibitor' && notice.authorUserId === account.id;
@@ -31,26 +33,30 @@ const senderOf = (account) =>
     ? { senderType: 'organizer', senderName: 'Organizer' }
     : { senderType: 'exhibitor', senderName: account.booth };
 
-/** A device's notices, newest first, after a reply to GET /notices. `whole` says that the reply lists all there are. */
-export function mergeNotices(cached, { notices, withdrawnIds }, whole = false) {
+export const isCorrected = (notice) => notice.updatedAt !== notice.publishedAt;
+
+const latestFirst = (field) => (a, b) => Date.parse(b[field]) - Date.parse(a[field]);
+
+/** A device's notices, last written first, after a reply to GET /notices. `whole` says that it lists all there are. */
+export function mergeNotices(cached, { notices = [], withdrawnIds = [] }, whole = false) {
   const byId = new Map([...(whole ? [] : cached), ...notices].map((notice) => [notice.id, notice]));
   for (const id of withdrawnIds) byId.delete(id);
-  return [...byId.values()].sort((a, b) => Date.parse(b.publishedAt) - Date.parse(a.publishedAt));
+  return [...byId.values()].sort(latestFirst('updatedAt'));
 }
 
 // A notice's `updatedAt` is what a device remembers as read, so every change must raise it.
 const nextStamp = (notice, now) => new Date(Math.max(now, Date.parse(notice.updatedAt) + 1)).toISOString();
 
-export function newNotice(account, { id, congressId, title, body }, now) {
+export function newNotice(account, { id, congressId, title, body, urgent = false }, now) {
   const time = new Date(now).toISOString();
   const sender = { ...senderOf(account), authorUserId: account.id };
-  return { id, congressId, ...sender, title, body, status: 'published', publishedAt: time, updatedAt: time };
+  return { id, congressId, ...sender, title, body, urgent, status: 'published', publishedAt: time, updatedAt: time };
 }
 
-/** The notice itself if the text is the same, so that a retry makes nothing unread again. */
-export function editedNotice(notice, account, { title, body }, now) {
-  if (title === notice.title && body === notice.body) return notice;
-  return { ...notice, ...senderOf(account), title, body, updatedAt: nextStamp(notice, now) };
+/** The notice itself if nothing differs, so that a retry makes nothing unread again. */
+export function editedNotice(notice, account, { title, body, urgent = Boolean(notice.urgent) }, now) {
+  if (title === notice.title && body === notice.body && urgent === Boolean(notice.urgent)) return notice;
+  return { ...notice, ...senderOf(account), title, body, urgent, updatedAt: nextStamp(notice, now) };
 }
 
 /** Whether an edit was made on an older version, `basedOn`, and would undo what has been written since. */
@@ -68,6 +74,6 @@ export const withdrawnNotice = (notice, now) => ({
 
 /** The `notices` and `withdrawnIds` of a reply, from the notices that changed. */
 export const listChanges = (changed) => ({
-  notices: mergeNotices([], { notices: changed.filter(({ status }) => status === 'published'), withdrawnIds: [] }),
+  notices: changed.filter(({ status }) => status === 'published').sort(latestFirst('publishedAt')),
   withdrawnIds: changed.filter(({ status }) => status === 'withdrawn').map(({ id }) => id),
 });

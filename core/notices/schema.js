@@ -11,6 +11,8 @@ const noticeField = (field) =>
 export const noticeEditSchema = z.object({
   title: noticeField('title'),
   body: noticeField('body'),
+  // An edit that leaves it out keeps it as it is.
+  urgent: z.boolean().optional(),
   basedOn: z.string().max(40).nullable().optional(),
 });
 
@@ -25,6 +27,7 @@ export const noticeSchema = z.object({
   authorUserId: z.string(),
   title: z.string(),
   body: z.string(),
+  urgent: z.boolean().default(false),
   status: z.literal('published'),
   publishedAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),

@@ -30,6 +30,20 @@ describeContract('notices', (api) => {
     expect((await list()).notices).toEqual([second.body, first.body]);
   });
 
+  test('only staff mark a notice urgent, and it stays so until an edit says otherwise', async () => {
+    const urgent = { ...TEXT, urgent: true };
+    expect(await publish(urgent)).toMatchObject(refusal(403, 'forbidden'));
+    const { body: plain } = await publish();
+    expect(await edit(plain.id, urgent)).toMatchObject(refusal(403, 'forbidden'));
+    expect((await list()).notices).toEqual([{ ...plain, urgent: false }]);
+
+    token = await tokenFor(api, 'staff@example.org', STAFF);
+    const { id } = (await publish(urgent)).body;
+    await edit(id, { ...TEXT, title: 'Corrected' });
+    expect((await list()).notices[0]).toMatchObject({ id, title: 'Corrected', urgent: true });
+    expect((await edit(id, { ...TEXT, title: 'Corrected', urgent: false })).body.urgent).toBe(false);
+  });
+
   test('a notice belongs to the congress that it was posted under', async () => {
     const open = (congressId, mark) => api.publish(...buildProgram({ congressId, mark }));
     await open('first');

@@ -4,6 +4,7 @@ import {
   editedNotice,
   listChanges,
   mayEdit,
+  mayMarkUrgent,
   mayWithdraw,
   newNotice,
   noticeEpoch,
@@ -23,6 +24,7 @@ export function createNotices({ signedIn, epoch, congressId }) {
   const find = (id) => latest(log).get(id);
 
   function post(account, notice, status = 200) {
+    if (notice.urgent && !mayMarkUrgent(account)) return refuse(403, 'forbidden');
     posts.set(account.id, (posts.get(account.id) ?? 0) + 1);
     if (posts.get(account.id) > POSTS_PER_HOUR[account.role])
       return refuse(429, 'too_many_requests', { 'retry-after': '3600' });

@@ -11,7 +11,7 @@ import {
 } from '@congress/core/notices/notices.js';
 import { readTransaction, writeTransaction } from '../../../database/transactions.js';
 import { AppError } from '../../errors.js';
-import { authorizeEdit, authorizeWithdrawal } from '../../policies/noticePolicy.js';
+import { authorizeEdit, authorizeUrgency, authorizeWithdrawal } from '../../policies/noticePolicy.js';
 import { countEvent } from '../counters.js';
 import { readEdition } from '../program/editions.js';
 import { openSequence } from '../sequences.js';
@@ -57,6 +57,7 @@ async function save(trx, notice) {
 }
 
 async function post(trx, account, notice) {
+  authorizeUrgency(account, notice);
   const limit = POSTS_PER_HOUR[account.role];
   const { count, retryAfter } = await countEvent(trx, `notice-posts:${account.id}`, { windowMs: 3_600_000 });
   if (count <= limit) return save(trx, notice);
