@@ -59,8 +59,10 @@ const session = z.object({
   noteEn: text,
   // Such as シンポジウム1, apart from the subject.
   code: text,
+  codeEn: text,
   labelIds: z.array(id),
   sponsor: text,
+  sponsorEn: text,
   cancelled: z.boolean(),
   // The length of a talk that has no times of its own.
   talkMinutes: z.number().positive().nullable(),

@@ -12,8 +12,10 @@ const ADDED = {
     congress: { shortNameJa: '', shortNameEn: '', color: null, logoUrl: null, url: '', contact: '', privacyUrl: '' },
     sessions: {
       code: '',
+      codeEn: '',
       labelIds: [],
       sponsor: '',
+      sponsorEn: '',
       cancelled: false,
       talkMinutes: null,
       descriptionJa: '',

@@ -7,6 +7,19 @@ const inBothLanguages = (field, names) => ({
   [`${field}En`]: [...names, field].flatMap((name) => inLanguage(name, ['英語', '英文', 'English'])),
 });
 
+// For a field whose Japanese form has no ending.
+const withEnglish = (field, names) => {
+  const { [`${field}Ja`]: japanese, ...english } = inBothLanguages(field, names);
+  return { [field]: [...japanese, `${field}Ja`], ...english };
+};
+
+const COLOR = ['色', 'カラー', 'colour'];
+const LOGO = ['ロゴ', 'ロゴ画像', 'ロゴファイル'];
+const WEBSITE = ['ウェブサイト', 'ホームページ', 'Webサイト', '公式サイト', 'HP', 'ホームページURL', 'website'];
+
+/** The columns that some submission systems have in place of one for all keywords. */
+export const NUMBERED_KEYWORDS = [1, 2, 3, 4, 5, 6].map((number) => `keyword${number}`);
+
 const TIMES = {
   start: ['開始', '開始時刻', '開始時間', 'startTime'],
   end: ['終了', '終了時刻', '終了時間', 'endTime'],
@@ -20,6 +33,11 @@ export const SHEETS = {
     columns: {
       id: ['大会ID', '学会ID'],
       ...inBothLanguages('name', ['大会名', '学会名', '学術集会名', '名称', '名前']),
+      ...inBothLanguages('shortName', ['略称', '大会略称', '短縮名']),
+      color: ['テーマカラー', '大会カラー', ...COLOR],
+      logo: [...LOGO, '大会ロゴ'],
+      url: [...WEBSITE, '大会URL', '大会ホームページ'],
+      contact: ['問い合わせ先', 'お問い合わせ先', '問合せ先', 'お問合せ先', 'お問い合わせ', '問い合わせ'],
       timeZone: ['タイムゾーン', '時間帯'],
       privacyUrl: ['プライバシーポリシーURL', 'プライバシーポリシー', '個人情報保護方針', 'privacyPolicy'],
     },
@@ -29,6 +47,7 @@ export const SHEETS = {
     required: [['id'], ['titleJa', 'titleEn'], ['category'], ['room'], ['date'], ['start'], ['end']],
     columns: {
       id: ['セッションID', 'sessionId'],
+      ...withEnglish('code', ['セッション番号', 'セッションコード', 'セッション記号', 'セッション略称', 'sessionCode']),
       ...inBothLanguages('title', ['セッション名', 'タイトル', '題名', 'セッションタイトル', 'sessionTitle']),
       category: ['カテゴリ', 'カテゴリー', '区分', '種別', '分類', 'セッション種別'],
       room: ['会場', '会場名', '部屋', 'rooms'],
@@ -36,7 +55,12 @@ export const SHEETS = {
       ...TIMES,
       ...CHAIR_COLUMNS,
       // 備考 is no name for the note: secretariats keep private remarks under it, and the note is public.
-      ...inBothLanguages('note', ['公開注記', '注記', '共催']),
+      ...inBothLanguages('note', ['公開注記', '注記']),
+      labels: ['ラベル', 'label'],
+      ...withEnglish('sponsor', ['共催', '共催企業', '共催社', '共催者', '共催社名', '共催企業名', 'スポンサー', 'sponsors']),
+      cancelled: ['中止', '開催中止', 'キャンセル', '取り下げ', 'canceled', 'withdrawn'],
+      talkMinutes: ['1演題の時間（分）', '1演題の時間', '1演題あたりの時間', '持ち時間', '持ち時間（分）', '発表時間（分）'],
+      ...inBothLanguages('description', ['公開説明', '説明', '概要', 'セッション概要', '趣旨', '企画趣旨', 'ねらい']),
     },
   },
   talks: {
@@ -50,7 +74,12 @@ export const SHEETS = {
       ...TIMES,
       ...AUTHOR_COLUMNS,
       ...inBothLanguages('abstract', ['抄録', '抄録本文', '要旨']),
-      withdrawn: ['取り下げ', '取下げ', '取下', '演題取り下げ'],
+      withdrawn: ['取り下げ', '取下げ', '取下', '演題取り下げ', '演題中止', '発表中止'],
+      keywords: ['キーワード', 'keyword'],
+      ...Object.fromEntries(
+        NUMBERED_KEYWORDS.map((field, index) => [field, [`キーワード${index + 1}`, `keywords${index + 1}`]]),
+      ),
+      board: ['パネル番号', 'ポスター番号', 'ボード番号', 'ポスターパネル番号', 'ポスターボード', '掲示番号', 'boardNumber', 'posterBoard'],
     },
   },
   rooms: {
@@ -70,7 +99,28 @@ export const SHEETS = {
     required: [['nameJa']],
     columns: {
       ...inBothLanguages('name', ['カテゴリ名', 'カテゴリー名', 'カテゴリ', 'カテゴリー', '区分', '名称', '名前']),
-      color: ['色', 'カラー', 'colour'],
+      color: COLOR,
+    },
+  },
+  labels: {
+    names: ['ラベル', 'label'],
+    required: [['nameJa']],
+    columns: {
+      ...inBothLanguages('name', ['ラベル名', 'ラベル', '名称', '名前']),
+      color: COLOR,
+      ...inBothLanguages('description', ['説明', '公開説明']),
+    },
+  },
+  exhibitors: {
+    names: ['出展者', '出展社', '出展企業', '企業展示', '展示企業', '展示', 'exhibitor'],
+    required: [['nameJa', 'nameEn']],
+    columns: {
+      ...inBothLanguages('name', ['出展者名', '出展社名', '出展者', '出展社', '出展企業', '企業名', '会社名', '社名', '名称', '名前', 'company']),
+      booth: ['小間番号', 'ブース番号', 'ブース', '小間No', 'ブースNo', 'boothNumber'],
+      url: WEBSITE,
+      ...inBothLanguages('description', ['紹介文', '出展内容', '展示内容', '説明', '公開説明', '概要']),
+      logo: LOGO,
+      room: ['会場', '会場名', '展示会場', 'hall'],
     },
   },
   people: {
@@ -96,7 +146,10 @@ export const SHEETS = {
   floors: {
     names: ['フロア', 'フロアマップ', '会場図', 'floor'],
     required: [['label'], ['image']],
-    columns: { label: ['フロア名', 'フロア', '階', '名称', 'ラベル'], image: ['画像', '画像ファイル'] },
+    columns: {
+      ...withEnglish('label', ['フロア名', 'フロア', '階', '名称', 'ラベル']),
+      image: ['画像', '画像ファイル'],
+    },
   },
   guide: {
     names: ['案内', 'ガイド', 'ご案内'],
@@ -134,7 +187,15 @@ const COLUMN_NAMES = new Map(
 
 export const sheetKind = (name) => SHEET_NAMES.get(headingKey(name));
 
-export const columnField = (kind, heading) => COLUMN_NAMES.get(kind).get(headingKey(heading));
+/** Starts the field of a column that stands for a label. A sheet may have any number, one for each kind of credit. */
+export const LABEL_COLUMN = 'label:';
+const LABEL_HEADING =
+  /^([^;、,]{0,20}単位(数|認定|対象)?|要?事前(参加)?(登録|申し?込み?|予約)制?|整理券|同時通訳|(オンデマンド|ライブ)(配信)?|credits?|ondemand)$/;
+
+export function columnField(kind, heading) {
+  const key = headingKey(heading);
+  return COLUMN_NAMES.get(kind).get(key) ?? (kind === 'sessions' && LABEL_HEADING.test(key) ? LABEL_COLUMN + key : undefined);
+}
 
 export const sheetLabel = (kind) => `${kind} (${SHEETS[kind].names[0]})`;
 

@@ -16,6 +16,9 @@ export const LIMITS = {
   idLength: 100,
   // Every talk of the session lists them again, in previews, folders and calendars.
   roomsOfSession: 200,
+  // The labels of a session, or the keywords of a talk.
+  listedInCell: 50,
+  talkMinutes: 600,
   // Every device reads all the terms before its first search, and looks for each spelling of one that is typed.
   termSets: 5_000,
   spellingsOfTerm: 30,

@@ -1,8 +1,11 @@
+import { PROGRAM_FORMAT } from '@congress/core/program/upgrade.js';
 import { createTimekeeper } from './cells/times.js';
 import { readPeople } from './people/readPeople.js';
 import { readCategories, withColors } from './sheets/categories.js';
 import { checkBookings } from './sheets/clashes.js';
 import { readCongress } from './sheets/congress.js';
+import { readExhibitors } from './sheets/exhibitors.js';
+import { readLabels } from './sheets/labels.js';
 import { listDays, readSessions } from './sheets/sessions.js';
 import { readTalks } from './sheets/talks.js';
 import { readTerms } from './sheets/terms.js';
@@ -14,28 +17,34 @@ import { readFloors, readGuide, readRooms } from './sheets/venue.js';
  */
 export async function readProgram(tables, { images, readDay }) {
   const rows = (kind) => tables[kind] ?? [];
-  const { congress, eventTimeZone } = readCongress(rows('congress'));
+  const { congress, eventTimeZone } = await readCongress(rows('congress'), images);
   const timeAt = createTimekeeper(eventTimeZone ?? 'UTC');
   const floors = await readFloors(rows('floors'), images);
   const rooms = readRooms(rows('rooms'), floors);
   const categories = readCategories(rows('categories'));
+  const labels = readLabels(rows('labels'));
   const cast = readPeople({ listed: rows('people'), sessions: rows('sessions'), talks: rows('talks') });
-  const sessions = readSessions(rows('sessions'), { rooms, categories, cast, readDay, timeAt });
+  const sessions = readSessions(rows('sessions'), { rooms, categories, labels, cast, readDay, timeAt });
   const talks = readTalks(rows('talks'), { sessions: tables.sessions && sessions, cast, timeAt });
-  if (tables.sessions) for (const catalog of [rooms, categories]) catalog.warnOfUnused();
-  checkBookings({ sessions, talks, rooms: rooms.records, categories: categories.records, cast });
+  const exhibitors = await readExhibitors(rows('exhibitors'), { rooms, images });
+  if (tables.sessions) for (const catalog of [rooms, categories, labels]) catalog.warnOfUnused();
+  const takesPlace = ({ session }) => !session?.cancelled;
+  checkBookings({ sessions: sessions.filter(takesPlace), talks: talks.filter(takesPlace), rooms: rooms.records, categories: categories.records, cast });
   return {
     content: {
+      format: PROGRAM_FORMAT,
       congress,
       eventTimeZone,
       days: listDays(sessions),
       categories: withColors(categories.records),
+      labels: withColors(labels.records),
       rooms: rooms.records.map((room, order) => ({ ...room, order })),
       sessions: sessions.map(({ session }) => session),
       talks: talks.map(({ talk }) => talk),
       people: cast.people,
       floorMaps: [...floors.values()],
       guidePages: await readGuide(rows('guide'), images),
+      exhibitors,
       terms: readTerms(rows('terms')),
       imageSizes: images.sizes,
     },

@@ -12,12 +12,15 @@ const FORMATS = {
   id: AS_TEXT,
   sessionId: AS_TEXT,
   number: AS_TEXT,
+  code: AS_TEXT,
+  board: AS_TEXT,
+  booth: AS_TEXT,
   color: AS_TEXT,
   date: { type: Date, format: 'yyyy/m/d' },
   start: AS_TIME,
   end: AS_TIME,
 };
-const WIDE = /^(title|name|author|affiliation|abstract|body|chairs|note|image)/;
+const WIDE = /^(title|name|author|affiliation|abstract|body|chairs|note|image|description|sponsor|keywords|contact|url)/;
 const HEADER_STYLE = { fontWeight: 'bold', textColor: '#FFFFFF', backgroundColor: '#215878' };
 const HELP_STYLE = {
   fontSize: 9,

@@ -1,3 +1,4 @@
+import { plainText } from '@congress/core/text/markup.js';
 import { writeStudy } from './studies/writeStudy.js';
 import { table, words } from './tables.js';
 
@@ -30,8 +31,12 @@ const NOTES = {
   IS: ['発表・討論は英語で行います。', 'Held in English.'],
 };
 
+const keywordsOf = ({ topic, outcome }, language) =>
+  [topic, outcome].flatMap((subject) => plainText(subject[language] ?? '') || []).join('; ');
+
 function studyTalk(study, kind, departments, random) {
-  const talk = { ...writeStudy(study, random), departments, coauthored: true };
+  const keywords = keywordsOf(study, kind.key === 'IS' ? 'en' : 'ja');
+  const talk = { ...writeStudy(study, random), keywords, departments, coauthored: true };
   if (kind.key === 'IS') return { ...talk, titleJa: '', abstractJa: '' };
   if (kind.key === 'YIA') return talk;
   const titled = random.chance(0.8);

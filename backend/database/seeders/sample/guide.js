@@ -1,8 +1,6 @@
 import { PRESIDENT } from './cast.js';
 import { ACCESS_MAP } from './venue.js';
 
-export const CONGRESS_NAME = { nameJa: '架空心臓リハビリ学会 2027', nameEn: 'Fictional Cardiac Rehab 2027' };
-
 const sections = (entries) =>
   entries.map(([heading, ...lines]) => [`【${heading}】`, ...lines].join('\n')).join('\n\n');
 
@@ -27,6 +25,7 @@ export const GUIDE_PAGES = [
       ],
       ['ランチョンセミナー', '整理券は当日の朝，参加受付の横で配布します。開始5分後に無効となります。'],
       ['抄録の閲覧', 'ポケットプログラムの見開きに印刷されたパスワードが必要です。'],
+      ['お問い合わせ', '運営事務局：jimukyoku@example.org', '会期中の電話：03-0000-2027', '最新情報は大会ウェブサイト（https://example.org/congress2027）をご覧ください。'],
     ]),
     bodyEn: sections([
       [
@@ -51,6 +50,7 @@ export const GUIDE_PAGES = [
         'Tickets are handed out each morning beside Registration. They expire 5 minutes after the start.',
       ],
       ['Reading abstracts', 'You need the password printed on the two-page spread of the pocket program.'],
+      ['Contact', 'Secretariat: jimukyoku@example.org', 'During the congress: +81-3-0000-2027', 'The latest news is at https://example.org/congress2027.'],
     ]),
     images: '',
   },
@@ -82,5 +82,37 @@ export const GUIDE_PAGES = [
       ['Step-free access', 'The main entrance has no steps. The central elevator goes to 2F.'],
     ]),
     images: ACCESS_MAP,
+  },
+  {
+    kind: '単位',
+    titleJa: '単位の取得',
+    titleEn: 'Earning credits',
+    bodyJa: sections([
+      ['対象セッション', '「指導士単位」のラベルが付いたセッションです。プログラムの絞り込みで一覧にできます。'],
+      ['受講の記録', '入室時と退室時に，会場入口で参加証を読み取ります。開始から10分を過ぎた入室と途中退室は単位になりません。'],
+      ['申請', '8月31日までに https://example.org/congress2027/credits から申請してください。この単位制度は架空です。'],
+      ['お問い合わせ', '1階の単位受付，または credits@example.org へ。'],
+    ]),
+    bodyEn: sections([
+      ['Which sessions count', 'Those with the label Instructor credits. The filter in Program lists them.'],
+      ['Recording attendance', 'Have your badge scanned as you enter and leave. Arriving over 10 minutes late or leaving early earns no credit.'],
+      ['Claiming', 'Claim by 31 August at https://example.org/congress2027/credits. The scheme is fictional.'],
+      ['Questions', 'Ask at the credit desk on 1F, or write to credits@example.org.'],
+    ]),
+  },
+  {
+    kind: '会場サービス',
+    titleJa: '託児・Wi-Fi・救護',
+    titleEn: 'Childcare, Wi-Fi and first aid',
+    bodyJa: sections([
+      ['託児室', '生後6か月から小学3年生までお預かりします。前日までに https://example.org/congress2027/childcare からお申し込みください。'],
+      ['Wi-Fi', 'ロビーと企業展示会場で使えます。接続方法は参加証の裏面をご覧ください。'],
+      ['救護・落とし物', '1階の参加受付，または 03-0000-2028 へご連絡ください。AEDは各階のエレベーター横にあります。'],
+    ]),
+    bodyEn: sections([
+      ['Childcare', 'For children from 6 months to 9 years. Book by the day before at https://example.org/congress2027/childcare.'],
+      ['Wi-Fi', 'In the lobbies and the Exhibition Hall. The back of your badge tells how to connect.'],
+      ['First aid and lost property', 'Go to Registration on 1F, or call +81-3-0000-2028. There is an AED beside the elevator on each floor.'],
+    ]),
   },
 ];

@@ -3,7 +3,9 @@ import { join } from 'node:path';
 import { SAMPLE_CONGRESS_ID } from '@congress/core/program/edition.js';
 import Papa from 'papaparse';
 import { STANDARD_TERM_ROWS } from '../../../app/services/workbook/standardTerms.js';
-import { CONGRESS_NAME, GUIDE_PAGES } from './guide.js';
+import { CONGRESS, LABELS } from './congress.js';
+import { exhibitorRows } from './exhibitors.js';
+import { GUIDE_PAGES } from './guide.js';
 import { buildProgram } from './program.js';
 import { table } from './tables.js';
 import { ACCESS_MAP, FLOORS, roomRows } from './venue.js';
@@ -29,15 +31,18 @@ export async function writeSampleWorkbook(dir, { seed = 2027, scale = 1, congres
     throw new RangeError(`The sample's scale must be a whole number from 1 to ${MAX_SCALE}`);
   }
   const sheets = {
-    congress: [{ id: congressId, ...CONGRESS_NAME, timeZone: 'Asia/Tokyo' }],
+    congress: [{ id: congressId, ...CONGRESS }],
     ...buildProgram({ seed, scale }),
     rooms: roomRows(scale),
     categories: table('categories').map(({ ja, en, color }) => ({ nameJa: ja, nameEn: en, color })),
+    labels: Object.values(LABELS),
+    exhibitors: exhibitorRows(),
     floors: FLOORS,
     guide: GUIDE_PAGES,
     terms: STANDARD_TERM_ROWS,
   };
-  const images = [...FLOORS.map((floor) => floor.image), ACCESS_MAP];
+  const logos = [CONGRESS, ...sheets.exhibitors].flatMap(({ logo }) => logo ?? []);
+  const images = [...FLOORS.map((floor) => floor.image), ACCESS_MAP, ...logos];
   await mkdir(dir, { recursive: true });
   await Promise.all([
     ...Object.entries(sheets).map(([name, rows]) => writeFile(join(dir, `${name}.csv`), toCsv(rows))),

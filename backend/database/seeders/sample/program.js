@@ -1,4 +1,5 @@
 import { createCast, createNamePool } from './cast.js';
+import { labelsOf } from './congress.js';
 import { createContents } from './contents.js';
 import { createRandom } from './random.js';
 import { createStudyPicker, listStudies } from './studies/catalog.js';
@@ -7,6 +8,8 @@ import { readTimetable, toClock } from './timetable.js';
 import { roomName } from './venue.js';
 
 const WITHDRAWN = ['O14-4', 'P8-6'];
+const CANCELLED = ['HS6'];
+const POSTER_MINUTES = 6;
 const EXTRA_ROLES = { PD: 'コメンテーター', YIA: '審査委員長' };
 
 const withAffiliation = (person) => `${person.ja} (${person.affiliation.ja})`;
@@ -50,6 +53,17 @@ function talkRows(sessionId, slot, content, cast) {
   });
 }
 
+/** Boards are counted through each day, and have the day's letter. */
+function numberBoards({ sessions, talks }) {
+  const posters = sessions.filter(({ id }) => /^P\d/.test(id));
+  [...new Set(posters.map(({ date }) => date))].forEach((day, index) => {
+    const ofDay = new Set(posters.filter(({ date }) => date === day).map(({ id }) => id));
+    talks
+      .filter(({ sessionId }) => ofDay.has(sessionId))
+      .forEach((talk, place) => (talk.board = `${'AB'[index]}-${place + 1}`));
+  });
+}
+
 /** A larger congress runs out of subjects, and then reports on them again, as real authors do. */
 function numberRepeats(talks) {
   for (const [field, suffix] of [
@@ -70,6 +84,7 @@ export function buildProgram({ seed, scale }) {
   const random = createRandom(seed);
   const [names, studies, timetable] = [createNamePool(random), listStudies(), readTimetable()];
   const [rooms, categories] = [byKey(table('rooms')), byKey(table('categories'))];
+  const descriptions = byKey(table('descriptions'));
   const sheets = { sessions: [], talks: [], people: [] };
   const numbers = {};
 
@@ -86,8 +101,10 @@ export function buildProgram({ seed, scale }) {
       const id = kind.key + number;
       sheets.sessions.push({
         id,
-        titleJa: content.ja ? [kind.ja ? kind.ja + number : content.labelJa, content.ja].filter(Boolean).join(' ') : '',
-        titleEn: [kind.en ? `${kind.en} ${number}` : content.labelEn, content.en].filter(Boolean).join(': '),
+        code: kind.ja ? kind.ja + number : content.labelJa,
+        codeEn: kind.en ? `${kind.en} ${number}` : content.labelEn,
+        titleJa: content.ja,
+        titleEn: content.en,
         category: categories.get(kind.category).ja,
         room: slot.roomKeys.map((key) => roomName(rooms.get(key), building).nameJa).join('; '),
         date: slot.date,
@@ -96,11 +113,19 @@ export function buildProgram({ seed, scale }) {
         chairs: chairCell(slot, content, cast),
         noteJa: content.noteJa,
         noteEn: content.noteEn,
+        labels: labelsOf(kind, number, content).join('; '),
+        sponsor: content.sponsor,
+        sponsorEn: content.sponsorEn,
+        cancelled: CANCELLED.includes(id) ? '中止' : '',
+        talkMinutes: kind.key === 'P' ? POSTER_MINUTES : '',
+        descriptionJa: descriptions.get(id)?.ja,
+        descriptionEn: descriptions.get(id)?.en,
       });
       sheets.talks.push(...talkRows(id, slot, content, cast));
     }
     sheets.people.push(...cast.appearing().map(({ ja, kana, en }) => ({ nameJa: ja, nameKana: kana, nameEn: en })));
   }
   numberRepeats(sheets.talks);
+  numberBoards(sheets);
   return sheets;
 }

@@ -4,8 +4,8 @@ import { table } from './tables.js';
 export const PLAN_SIZE = 1000;
 
 export const FLOORS = [
-  { label: '1F', image: 'floor-1.png' },
-  { label: '2F', image: 'floor-2.png' },
+  { label: '1F', labelEn: 'Level 1', image: 'floor-1.png' },
+  { label: '2F', labelEn: 'Level 2', image: 'floor-2.png' },
 ];
 
 export const ACCESS_MAP = 'access.png';

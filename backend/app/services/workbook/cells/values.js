@@ -1,7 +1,7 @@
 import { isTimeZone } from '@congress/core/time/zone.js';
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../report.js';
-import { isNothing, nameKey, narrow, toText } from './text.js';
+import { isNothing, nameKey, narrow, oneLine, toLine, toText } from './text.js';
 
 const MONTH = '(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
 // What Excel writes to a CSV file after it has taken 1-2 or 1-2-3 for a date, in Japanese and in English.
@@ -18,6 +18,12 @@ export function toCode(cell) {
   }
   if (text.length > LIMITS.idLength) throw new Refusal('code_too_long');
   return text;
+}
+
+/** A board, a booth or a session's code, where a dash stands for none. */
+export function toShownCode(cell) {
+  const code = oneLine(toCode(cell));
+  return isNothing(code) ? '' : code;
 }
 
 export function toId(cell) {
@@ -37,14 +43,38 @@ export function toTimeZone(cell) {
   return zone;
 }
 
-const WITHDRAWN = /^(true|yes|y|1|[○〇◯●✓✔☑レ]|はい|有り?|あり|済み?|(演題)?取り?下げ?|withdrawn)$/;
-const NOT_WITHDRAWN = /^(false|no|n|0|☐|いいえ|無し?|なし)$/;
+const YES = /^(true|yes|y|1|[○〇◯●✓✔☑レ]|はい|有り?|あり|済み?)$/;
+const NO = /^(false|no|n|0|☐|いいえ|無し?|なし)$/;
+const CALLED_OFF = /^((演題)?取り?下げ?|withdrawn|(開催|発表)?中止|キャンセル|cancell?ed)$/;
 
-export function toWithdrawn(cell) {
-  const word = nameKey(toText(cell));
-  if (WITHDRAWN.test(word)) return true;
-  if (isNothing(word) || NOT_WITHDRAWN.test(word)) return false;
-  throw new Refusal('withdrawn_unclear', { text: toText(cell) });
+/** True for a tick or a yes, false for a no or an empty cell, and undefined for any other text. */
+export function readAnswer(text) {
+  const word = nameKey(text);
+  if (isNothing(word) || NO.test(word)) return false;
+  return YES.test(word) || undefined;
+}
+
+const toCalledOff = (unclear) => (cell) => {
+  const text = toText(cell);
+  const answer = CALLED_OFF.test(nameKey(text)) || readAnswer(text);
+  if (answer === undefined) throw new Refusal(unclear, { text });
+  return answer;
+};
+
+export const toWithdrawn = toCalledOff('withdrawn_unclear');
+
+export const toCancelled = toCalledOff('cancelled_unclear');
+
+const MINUTES = /^(?:(?:発表|講演|口演)?(\d+(?:\.\d+)?)(?:分間?|min\.?|minutes)?)(?:(?:\+|[+、,・/]?(?:質疑(?:応答)?|討論))(\d+(?:\.\d+)?)分?)?$/;
+
+/** 8, 8分 or 発表6分・質疑2分; null for an empty cell. */
+export function toMinutes(cell) {
+  const text = toText(cell);
+  if (isNothing(text)) return null;
+  const [, talk, questions = 0] = MINUTES.exec(nameKey(text)) ?? [];
+  const minutes = Number(talk) + Number(questions);
+  if (!(minutes >= 1 && minutes <= LIMITS.talkMinutes)) throw new Refusal('minutes_invalid', { text });
+  return minutes;
 }
 
 export function toColor(cell) {
@@ -77,9 +107,10 @@ export function toFraction(cell) {
   return value;
 }
 
+/** `{kind, kindName}`. A page of any other kind than the two is an overview, and keeps the name that it was given. */
 export function toGuideKind(cell) {
-  const word = nameKey(toText(cell));
-  if (/^(overview|(開催|大会)?概要)$/.test(word)) return 'overview';
-  if (/^(access|(交通|会場)?アクセス|交通(案内)?)$/.test(word)) return 'access';
-  throw new Refusal('guide_kind_unknown', { text: toText(cell) });
+  const name = toLine(cell);
+  const word = nameKey(name);
+  if (/^(access|(交通|会場)?アクセス|交通(案内)?)$/.test(word)) return { kind: 'access', kindName: '' };
+  return { kind: 'overview', kindName: /^(overview|(開催|大会)?概要)$/.test(word) ? '' : name };
 }

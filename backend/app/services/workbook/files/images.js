@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { posix, win32 } from 'node:path';
 import { imageSize } from 'image-size';
+import { isNothing, toText } from '../cells/text.js';
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../report.js';
 import { readBounded } from './sourceFiles.js';
@@ -65,17 +66,24 @@ export function createImageStore(findImage) {
     return `/images/${name}`;
   }
 
+  async function add(row, field, written) {
+    try {
+      const path = toPath(written);
+      if (!urls.has(path)) urls.set(path, load(path));
+      return await urls.get(path);
+    } catch (error) {
+      return row.refuse(field, error);
+    }
+  }
+
   return {
     sizes,
     list: () => [...images.values()],
-    async add(row, field, written) {
-      try {
-        const path = toPath(written);
-        if (!urls.has(path)) urls.set(path, load(path));
-        return await urls.get(path);
-      } catch (error) {
-        return row.refuse(field, error);
-      }
+    add,
+    /** For a cell that may be empty, which gives null. */
+    addIfNamed(row, field) {
+      const written = row.read(field, toText) ?? '';
+      return isNothing(written) ? null : add(row, field, written);
     },
   };
 }

@@ -31,10 +31,12 @@ const EXPECTED = {
   'talks.title': { en: "the talk's title", ja: '演題名' },
   'rooms.nameJa': { en: "the room's name", ja: '会場名' },
   'categories.nameJa': { en: "the category's name", ja: 'カテゴリ名' },
+  'labels.nameJa': { en: "the label's name", ja: 'ラベル名' },
+  'exhibitors.name': { en: "the exhibitor's name", ja: '出展者名' },
   'people.nameJa': { en: "the person's name as the program spells it", ja: 'プログラムと同じ表記の氏名' },
   'floors.label': { en: "the floor's name, such as 1F", ja: 'フロア名（例: 1F）' },
   'floors.image': { en: "the file name of the floor's map", ja: 'フロアマップの画像のファイル名' },
-  'guide.kind': { en: 'overview (概要) or access (アクセス)', ja: '「概要」か「アクセス」' },
+  'guide.kind': { en: 'the kind of page, such as overview (概要) or access (アクセス)', ja: 'ページの種類（例: 概要、アクセス）' },
   'guide.title': { en: "the page's title", ja: 'ページのタイトル' },
 };
 
@@ -119,6 +121,12 @@ export default {
     ja: ({ text }) =>
       `${kagi(text)}では、取り下げかどうか判断できません。取り下げた演題には「取り下げ」と入力し、それ以外は空欄にしてください。`,
   },
+  cancelled_unclear: {
+    en: ({ text }) =>
+      `${quote(text)} could mean yes or no. Write 中止 or yes for a cancelled session, and otherwise leave the cell empty.`,
+    ja: ({ text }) =>
+      `${kagi(text)}では、中止かどうか判断できません。中止するセッションには「中止」と入力し、それ以外は空欄にしてください。`,
+  },
   address_invalid: {
     en: ({ text }) =>
       `${quote(text)} is not a web address. Copy the whole address from a browser, starting with https://, into the cell as its text.`,
@@ -137,8 +145,14 @@ export default {
     ja: ({ text }) =>
       `${kagi(text)}は画像に対する割合ではありません。ピクセル数ではなく、0.25 のように 0 から 1 の数で入力してください。`,
   },
-  guide_kind_unknown: {
-    en: ({ text }) => `${quote(text)} is not a kind of page. Write overview (概要) or access (アクセス).`,
-    ja: ({ text }) => `${kagi(text)}というページの種類はありません。「概要」か「アクセス」と入力してください。`,
+  minutes_invalid: {
+    en: ({ text }) =>
+      `${quote(text)} is not a number of minutes from 1 to ${LIMITS.talkMinutes}. Write how long one talk takes with its questions, such as 8.`,
+    ja: ({ text }) =>
+      `${kagi(text)}は 1〜${LIMITS.talkMinutes} の分数として読めません。質疑を含めた1演題の時間を、8 のように入力してください。`,
+  },
+  too_many_in_cell: {
+    en: `The cell lists more than ${LIMITS.listedInCell} entries. Keep those that matter most.`,
+    ja: `1つのセルに${LIMITS.listedInCell}を超える項目があります。主なものに絞ってください。`,
   },
 };

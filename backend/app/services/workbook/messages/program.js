@@ -8,6 +8,7 @@ const NOUNS = {
   talks: { en: 'talk', ja: '演題' },
   rooms: { en: 'room', ja: '会場' },
   categories: { en: 'category', ja: 'カテゴリ' },
+  labels: { en: 'label', ja: 'ラベル' },
   floors: { en: 'floor', ja: 'フロア' },
 };
 

@@ -1,7 +1,7 @@
 import { derivedId, nameKey, toLine } from '../cells/text.js';
 
 /**
- * Rooms or categories, found by name. With `rows` they are those of the sheet, and another name is an error; without,
+ * Rooms, categories or labels, found by name. With `rows` they are those of the sheet, and another name is an error; without,
  * each new name makes one. `details(row)` gives a record's other fields, and gets no row for one made that way.
  */
 export function createCatalog({ sheet, noun, rows, details }) {
@@ -38,14 +38,20 @@ export function createCatalog({ sheet, noun, rows, details }) {
     byEnglishName.set(key, byEnglishName.has(key) ? null : record);
   }
 
+  const lookUp = (name) => byName.get(nameKey(name)) ?? byEnglishName.get(nameKey(name));
+
+  function findOrAdd(name) {
+    const record = lookUp(name) ?? add(name, '', details());
+    unusedRows.delete(record);
+    return record;
+  }
+
   return {
     records,
+    has: (name) => Boolean(lookUp(name)),
+    findOrAdd,
     find(name, row, field) {
-      const key = nameKey(name);
-      const known = byName.get(key) ?? byEnglishName.get(key);
-      unusedRows.delete(known);
-      if (known) return known;
-      if (rows.length === 0) return add(name, '', details());
+      if (rows.length === 0 || lookUp(name)) return findOrAdd(name);
       row.error(field, 'entry_unknown', { kind: sheet, name });
       return undefined;
     },

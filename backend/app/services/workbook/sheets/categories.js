@@ -41,7 +41,7 @@ export const readCategories = (rows) =>
     details: (row) => ({ color: row?.read('color', toColor) ?? '' }),
   });
 
-/** Gives each category without a color one that no other has. */
+/** Gives each category or label without a color one that no other has. */
 export function withColors(categories) {
   const used = new Set(categories.map(({ color }) => color.toUpperCase()));
   let step = 0;

@@ -1,7 +1,7 @@
-import { toLine } from '../cells/text.js';
-import { toId, toTimeZone, toWebAddress } from '../cells/values.js';
+import { toLine, toPlain } from '../cells/text.js';
+import { toColor, toId, toTimeZone, toWebAddress } from '../cells/values.js';
 
-export function readCongress([row, ...others]) {
+export async function readCongress([row, ...others], images) {
   for (const other of others) other.error('id', 'congress_twice', { firstRow: row.number });
   if (!row) return {};
   return {
@@ -9,6 +9,11 @@ export function readCongress([row, ...others]) {
       id: row.require('id', toId),
       nameJa: row.require('nameJa', toLine),
       nameEn: row.read('nameEn', toLine),
+      ...row.inBothLanguages('shortName', toLine),
+      color: row.read('color', toColor) || null,
+      logoUrl: await images.addIfNamed(row, 'logo'),
+      url: row.read('url', toWebAddress),
+      contact: row.read('contact', toPlain),
       privacyUrl: row.read('privacyUrl', toWebAddress),
     },
     eventTimeZone: row.read('timeZone', toTimeZone),

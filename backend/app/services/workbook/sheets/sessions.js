@@ -1,8 +1,10 @@
 import { dayOf, MINUTE } from '@congress/core/time/clock.js';
 import { isNothing, oneLine, toLine, toMarkup, toPlain } from '../cells/text.js';
 import { DAY_MINUTES, toClock } from '../cells/times.js';
+import { toCancelled, toMinutes, toShownCode } from '../cells/values.js';
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../report.js';
+import { readLabelIds } from './labels.js';
 import { createIdReader, placeInTime } from './schedule.js';
 
 const LONGEST_GAP_DAYS = 14;
@@ -16,8 +18,18 @@ function toRoomNames(cell) {
   throw new Refusal('too_many_rooms');
 }
 
+/** The app says 共催 itself. */
+function toSponsor(cell) {
+  const name = toPlain(cell)
+    .split('\n')
+    .map((line) => oneLine(line).replace(/^(?:(?:共催 ?[:：]|【共催】|(?:co-?)?sponsored by\b:?)\s*)+/i, ''))
+    .filter(Boolean)
+    .join(' / ');
+  return isNothing(name) ? '' : name;
+}
+
 /** Each session as `{row, session, day, from, to}`: its record, and its date and clock readings as they were written. */
-export function readSessions(rows, { rooms, categories, cast, readDay, timeAt }) {
+export function readSessions(rows, { rooms, categories, labels, cast, readDay, timeAt }) {
   const readId = createIdReader('sessions');
   return rows.map((row) => {
     const id = readId(row);
@@ -40,6 +52,14 @@ export function readSessions(rows, { rooms, categories, cast, readDay, timeAt })
       ...cast.chairsOf(row),
       talkIds: [],
       ...row.inBothLanguages('note', toPlain),
+      code: row.read('code', toShownCode),
+      codeEn: row.read('codeEn', toShownCode),
+      labelIds: readLabelIds(row, labels),
+      sponsor: row.read('sponsor', toSponsor),
+      sponsorEn: row.read('sponsorEn', toSponsor),
+      cancelled: row.read('cancelled', toCancelled),
+      talkMinutes: row.read('talkMinutes', toMinutes),
+      ...row.inBothLanguages('description', toPlain),
     };
     return { row, session, day, from, to };
   });

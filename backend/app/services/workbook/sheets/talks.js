@@ -1,7 +1,10 @@
 import { formatSpan } from '@congress/core/time/clock.js';
-import { oneLine, toMarkup } from '../cells/text.js';
+import { isNothing, oneLine, toMarkup, toPlain } from '../cells/text.js';
 import { DAY_MINUTES, toClock } from '../cells/times.js';
-import { toCode, toId, toWithdrawn } from '../cells/values.js';
+import { toCode, toId, toShownCode, toWithdrawn } from '../cells/values.js';
+import { NUMBERED_KEYWORDS } from '../layout.js';
+import { LIMITS } from '../limits.js';
+import { Refusal } from '../report.js';
 import { createIdReader, idKey, placeInTime } from './schedule.js';
 
 /** In a session from 23:30 to 25:00, a talk at 0:15 is on the next day. */
@@ -37,6 +40,20 @@ function readTimes(row, parent, timeAt) {
   return { start, end };
 }
 
+/** Where a cell has no `;` or line break, commas separate, but for that of 1,25-dihydroxyvitamin D. */
+function toKeywords(cell) {
+  const text = toPlain(cell);
+  const separator = /[;；\n]/.test(text) ? /[;；\n]/ : /[、，\u3000]|,(?!\d)|(?<!\d),/;
+  const keywords = text.split(separator).map(oneLine);
+  if (keywords.length > LIMITS.listedInCell) throw new Refusal('too_many_in_cell');
+  return keywords.filter((keyword) => !isNothing(keyword));
+}
+
+function readKeywords(row) {
+  const fields = ['keywords', ...NUMBERED_KEYWORDS].filter((field) => row.has(field));
+  return [...new Set(fields.flatMap((field) => row.read(field, toKeywords) ?? []))];
+}
+
 /**
  * Each talk as `{row, talk, session, abstract}`, and each session's `talkIds` filled in. `sessions` is null when their
  * sheet could not be read, and then no talk is blamed for a missing one.
@@ -67,6 +84,8 @@ export function readTalks(rows, { sessions, cast, timeAt }) {
       ...cast.authorsOf(row),
       hasAbstract,
       withdrawn,
+      keywords: readKeywords(row),
+      board: row.read('board', toShownCode),
     };
     return {
       row,

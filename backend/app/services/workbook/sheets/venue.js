@@ -11,6 +11,7 @@ export async function readFloors(rows, images) {
   const floors = new Map();
   for (const row of rows) {
     const floorLabel = row.require('label', toLine);
+    const floorLabelEn = row.read('labelEn', toLine);
     const image = row.require('image', toText);
     const imageUrl = image && (await images.add(row, 'image', image));
     if (!floorLabel) continue;
@@ -18,7 +19,7 @@ export async function readFloors(rows, images) {
     if (floors.has(key)) {
       row.error('label', 'entry_twice', { name: floorLabel, firstRow: floors.get(key).row });
     } else {
-      floors.set(key, { row: row.number, floorMap: { id: derivedId('floor', key), floorLabel, imageUrl } });
+      floors.set(key, { row: row.number, floorMap: { id: derivedId('floor', key), floorLabel, floorLabelEn, imageUrl } });
     }
   }
   return new Map([...floors].map(([key, { floorMap }]) => [key, floorMap]));
@@ -66,7 +67,7 @@ export const readRooms = (rows, floors) =>
 
 export async function readGuide(rows, images) {
   const pages = [];
-  const counts = { overview: 0, access: 0 };
+  const counts = new Map();
   for (const row of rows) {
     const kind = row.require('kind', toGuideKind);
     const texts = {
@@ -77,7 +78,10 @@ export async function readGuide(rows, images) {
     for (const name of (row.read('images', toText) ?? '').split(/[;；\n]/)) {
       if (name.trim()) imageUrls.push(await images.add(row, 'images', name.trim()));
     }
-    if (kind) pages.push({ id: `${kind}-${(counts[kind] += 1)}`, kind, ...texts, imageUrls });
+    if (!kind) continue;
+    const series = kind.kindName ? derivedId('page', nameKey(kind.kindName)) : kind.kind;
+    counts.set(series, (counts.get(series) ?? 0) + 1);
+    pages.push({ id: `${series}-${counts.get(series)}`, ...kind, ...texts, imageUrls });
   }
   return pages;
 }

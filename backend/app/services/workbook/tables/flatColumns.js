@@ -17,6 +17,12 @@ const OTHER_NAMES = {
   発表日: 'session.date',
 };
 
+const SECOND_CHOICES = { start: 'session.start', end: 'session.end', sessionId: 'session.code' };
+// Beside a talk, a bare 概要 or 説明 may be its abstract, which must not become the session's public description.
+const SAYS_PUBLIC = /公開|^description(ja|en)$/;
+// What a session has as well as a talk, so that 演題 or 発表 before the heading rules the session out.
+const NEVER_OF_TALK = /^(code|description|label|cancelled)/;
+
 const ofSession = (field) => field && (field === 'id' ? 'sessionId' : OF_SESSION + field);
 
 /** `[field, certainty]`. Where two headings claim one field, the more certain has it. */
@@ -29,7 +35,9 @@ function claimOf(heading) {
   if (/セッション|session/.test(key)) return [asSession ?? ofSession(columnField('sessions', rest)), 4];
   const field = columnField('talks', heading) ?? (owner && columnField('talks', rest));
   if (field) return [field, owner ? 4 : 3];
-  return asSession ? [asSession, 3] : [owner && ofSession(columnField('sessions', rest)), 2];
+  if (asSession) return asSession.includes('.description') && !SAYS_PUBLIC.test(key) ? [] : [asSession, 3];
+  const shared = owner && columnField('sessions', rest);
+  return shared && !NEVER_OF_TALK.test(shared) ? [ofSession(shared), 2] : [];
 }
 
 /** For each heading, the talk's field, or the session's after `OF_SESSION`. */
@@ -38,10 +46,11 @@ export function flatFields(headings) {
   const best = new Map();
   for (const [field, certainty] of claims) best.set(field, Math.max(certainty, best.get(field) ?? 0));
   const fields = claims.map(([field, certainty]) => (certainty === best.get(field) && field) || undefined);
-  // Beside 発表開始, a bare 開始 is the session's.
+  // Beside 発表開始, a bare 開始 is the session's. Beside セッションID, セッションコード is the code that is shown.
   return fields.map((field, index) => {
     const [lost] = claims[index];
-    return field ?? (['start', 'end'].includes(lost) && !best.has(ofSession(lost)) ? ofSession(lost) : undefined);
+    const second = SECOND_CHOICES[lost];
+    return field ?? (best.has(second) ? undefined : second);
   });
 }
 

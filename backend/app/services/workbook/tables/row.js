@@ -32,6 +32,11 @@ export class Row {
     return this.#table.columns.has(field);
   }
 
+  /** The fields of the row's columns that start with `prefix`, from left to right. */
+  fieldsFrom(prefix) {
+    return [...this.#table.columns.keys()].filter((field) => field.startsWith(prefix));
+  }
+
   /** The cell put through `parse`. If that refuses it, the error is reported and the result is undefined. */
   read(field, parse = toPlain) {
     if (this.#shifted && field !== 'id') return undefined;

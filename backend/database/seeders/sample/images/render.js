@@ -1,4 +1,4 @@
-// Redraws the PNG files beside this one. Run it after changing drawings.js or tables/rooms.txt:
+// Redraws the PNG files beside this one. Run it after changing drawings.js, logos.js or tables/rooms.txt:
 //   node backend/database/seeders/sample/images/render.js
 // It needs Chromium, ImageMagick and the Noto Sans CJK font.
 import { execFileSync } from 'node:child_process';
@@ -6,8 +6,9 @@ import { fileURLToPath } from 'node:url';
 import { chromium } from '@playwright/test';
 import { ACCESS_MAP, FLOORS } from '../venue.js';
 import { drawAccess, drawFloor } from './drawings.js';
+import { LOGOS } from './logos.js';
 
-const drawings = [...FLOORS.map(({ label, image }) => [image, drawFloor(label)]), [ACCESS_MAP, drawAccess()]];
+const drawings = [...FLOORS.map(({ label, image }) => [image, drawFloor(label)]), [ACCESS_MAP, drawAccess()], ...LOGOS];
 
 const browser = await chromium.launch({
   executablePath: process.env.CHROMIUM ?? '/usr/bin/chromium',
