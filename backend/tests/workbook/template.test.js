@@ -34,6 +34,8 @@ test('every column has a Japanese heading and a line of help, and every sheet an
     '演題',
     '会場',
     'カテゴリ',
+    'ラベル',
+    '出展者',
     '人名',
     'フロア',
     '案内',

@@ -77,5 +77,6 @@ export function keepIdentities(before, after) {
       roomIds: session.roomIds.map(room),
       categoryId: category(session.categoryId),
     })),
+    exhibitors: after.exhibitors.map((exhibitor) => ({ ...exhibitor, roomId: room(exhibitor.roomId) })),
   };
 }

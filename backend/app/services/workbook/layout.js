@@ -33,13 +33,13 @@ export const SHEETS = {
     columns: {
       id: ['大会ID', '学会ID'],
       ...inBothLanguages('name', ['大会名', '学会名', '学術集会名', '名称', '名前']),
+      timeZone: ['タイムゾーン', '時間帯'],
+      privacyUrl: ['プライバシーポリシーURL', 'プライバシーポリシー', '個人情報保護方針', 'privacyPolicy'],
       ...inBothLanguages('shortName', ['略称', '大会略称', '短縮名']),
       color: ['テーマカラー', '大会カラー', ...COLOR],
       logo: [...LOGO, '大会ロゴ'],
       url: [...WEBSITE, '大会URL', '大会ホームページ'],
       contact: ['問い合わせ先', 'お問い合わせ先', '問合せ先', 'お問合せ先', 'お問い合わせ', '問い合わせ'],
-      timeZone: ['タイムゾーン', '時間帯'],
-      privacyUrl: ['プライバシーポリシーURL', 'プライバシーポリシー', '個人情報保護方針', 'privacyPolicy'],
     },
   },
   sessions: {
@@ -47,7 +47,6 @@ export const SHEETS = {
     required: [['id'], ['titleJa', 'titleEn'], ['category'], ['room'], ['date'], ['start'], ['end']],
     columns: {
       id: ['セッションID', 'sessionId'],
-      ...withEnglish('code', ['セッション番号', 'セッションコード', 'セッション記号', 'セッション略称', 'sessionCode']),
       ...inBothLanguages('title', ['セッション名', 'タイトル', '題名', 'セッションタイトル', 'sessionTitle']),
       category: ['カテゴリ', 'カテゴリー', '区分', '種別', '分類', 'セッション種別'],
       room: ['会場', '会場名', '部屋', 'rooms'],
@@ -56,10 +55,27 @@ export const SHEETS = {
       ...CHAIR_COLUMNS,
       // 備考 is no name for the note: secretariats keep private remarks under it, and the note is public.
       ...inBothLanguages('note', ['公開注記', '注記']),
+      ...withEnglish('code', ['セッション番号', 'セッションコード', 'セッション記号', 'セッション略称', 'sessionCode']),
       labels: ['ラベル', 'label'],
-      ...withEnglish('sponsor', ['共催', '共催企業', '共催社', '共催者', '共催社名', '共催企業名', 'スポンサー', 'sponsors']),
+      ...withEnglish('sponsor', [
+        '共催',
+        '共催企業',
+        '共催社',
+        '共催者',
+        '共催社名',
+        '共催企業名',
+        'スポンサー',
+        'sponsors',
+      ]),
       cancelled: ['中止', '開催中止', 'キャンセル', '取り下げ', 'canceled', 'withdrawn'],
-      talkMinutes: ['1演題の時間（分）', '1演題の時間', '1演題あたりの時間', '持ち時間', '持ち時間（分）', '発表時間（分）'],
+      talkMinutes: [
+        '1演題の時間（分）',
+        '1演題の時間',
+        '1演題あたりの時間',
+        '持ち時間',
+        '持ち時間（分）',
+        '発表時間（分）',
+      ],
       ...inBothLanguages('description', ['公開説明', '説明', '概要', 'セッション概要', '趣旨', '企画趣旨', 'ねらい']),
     },
   },
@@ -79,7 +95,16 @@ export const SHEETS = {
       ...Object.fromEntries(
         NUMBERED_KEYWORDS.map((field, index) => [field, [`キーワード${index + 1}`, `keywords${index + 1}`]]),
       ),
-      board: ['パネル番号', 'ポスター番号', 'ボード番号', 'ポスターパネル番号', 'ポスターボード', '掲示番号', 'boardNumber', 'posterBoard'],
+      board: [
+        'パネル番号',
+        'ポスター番号',
+        'ボード番号',
+        'ポスターパネル番号',
+        'ポスターボード',
+        '掲示番号',
+        'boardNumber',
+        'posterBoard',
+      ],
     },
   },
   rooms: {
@@ -115,7 +140,19 @@ export const SHEETS = {
     names: ['出展者', '出展社', '出展企業', '企業展示', '展示企業', '展示', 'exhibitor'],
     required: [['nameJa', 'nameEn']],
     columns: {
-      ...inBothLanguages('name', ['出展者名', '出展社名', '出展者', '出展社', '出展企業', '企業名', '会社名', '社名', '名称', '名前', 'company']),
+      ...inBothLanguages('name', [
+        '出展者名',
+        '出展社名',
+        '出展者',
+        '出展社',
+        '出展企業',
+        '企業名',
+        '会社名',
+        '社名',
+        '名称',
+        '名前',
+        'company',
+      ]),
       booth: ['小間番号', 'ブース番号', 'ブース', '小間No', 'ブースNo', 'boothNumber'],
       url: WEBSITE,
       ...inBothLanguages('description', ['紹介文', '出展内容', '展示内容', '説明', '公開説明', '概要']),
@@ -194,7 +231,9 @@ const LABEL_HEADING =
 
 export function columnField(kind, heading) {
   const key = headingKey(heading);
-  return COLUMN_NAMES.get(kind).get(key) ?? (kind === 'sessions' && LABEL_HEADING.test(key) ? LABEL_COLUMN + key : undefined);
+  return (
+    COLUMN_NAMES.get(kind).get(key) ?? (kind === 'sessions' && LABEL_HEADING.test(key) ? LABEL_COLUMN + key : undefined)
+  );
 }
 
 export const sheetLabel = (kind) => `${kind} (${SHEETS[kind].names[0]})`;

@@ -29,7 +29,13 @@ export async function readProgram(tables, { images, readDay }) {
   const exhibitors = await readExhibitors(rows('exhibitors'), { rooms, images });
   if (tables.sessions) for (const catalog of [rooms, categories, labels]) catalog.warnOfUnused();
   const takesPlace = ({ session }) => !session?.cancelled;
-  checkBookings({ sessions: sessions.filter(takesPlace), talks: talks.filter(takesPlace), rooms: rooms.records, categories: categories.records, cast });
+  checkBookings({
+    sessions: sessions.filter(takesPlace),
+    talks: talks.filter(takesPlace),
+    rooms: rooms.records,
+    categories: categories.records,
+    cast,
+  });
   return {
     content: {
       format: PROGRAM_FORMAT,

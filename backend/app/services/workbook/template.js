@@ -20,7 +20,8 @@ const FORMATS = {
   start: AS_TIME,
   end: AS_TIME,
 };
-const WIDE = /^(title|name|author|affiliation|abstract|body|chairs|note|image|description|sponsor|keywords|contact|url)/;
+const WIDE =
+  /^(title|name|author|affiliation|abstract|body|chairs|note|image|description|sponsor|keywords|contact|url)/;
 const HEADER_STYLE = { fontWeight: 'bold', textColor: '#FFFFFF', backgroundColor: '#215878' };
 const HELP_STYLE = {
   fontSize: 9,

@@ -38,7 +38,8 @@ export const HELP = {
     chairs: '「氏名 (所属)」を ; か改行で区切ります。役割は「コメンテーター: 氏名」。',
     noteJa: '持ち物などの短い注意書き。参加者全員に公開されます。',
     noteEn: ENGLISH,
-    labels: '「指導士単位; 要事前申込」のように ; で区切ります。「単位」「事前登録」の列を足して ○ を付けても構いません。',
+    labels:
+      '「指導士単位; 要事前申込」のように ; で区切ります。「単位」「事前登録」の列を足して ○ を付けても構いません。',
     sponsor: '共催する企業・団体の名前。アプリが「共催」を添えて表示します。',
     sponsorEn: ENGLISH,
     cancelled: '中止するセッションは、行を消さずに「中止」と入力します。',
@@ -188,7 +189,9 @@ export const EXAMPLES = {
     { nameJa: '（例）シンポジウム', nameEn: '（例）Symposium', color: '#2B6CB0' },
     { nameJa: '（例）その他', nameEn: '（例）Other' },
   ],
-  labels: [{ nameJa: '（例）指導士単位', nameEn: '（例）Credits', descriptionJa: '（例）入退室時に参加証を読み取ります。' }],
+  labels: [
+    { nameJa: '（例）指導士単位', nameEn: '（例）Credits', descriptionJa: '（例）入退室時に参加証を読み取ります。' },
+  ],
   exhibitors: [{ nameJa: '（例）C株式会社', nameEn: '（例）C Inc.', booth: 'A-1', room: '（例）第1会場' }],
   people: [{ nameJa: '（例）山田 太郎', nameEn: '（例）Taro Yamada', nameKana: '（例）やまだ たろう' }],
   floors: [{ label: '（例）1F', image: 'floor1.png' }],

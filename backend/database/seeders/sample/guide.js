@@ -25,7 +25,12 @@ export const GUIDE_PAGES = [
       ],
       ['ランチョンセミナー', '整理券は当日の朝，参加受付の横で配布します。開始5分後に無効となります。'],
       ['抄録の閲覧', 'ポケットプログラムの見開きに印刷されたパスワードが必要です。'],
-      ['お問い合わせ', '運営事務局：jimukyoku@example.org', '会期中の電話：03-0000-2027', '最新情報は大会ウェブサイト（https://example.org/congress2027）をご覧ください。'],
+      [
+        'お問い合わせ',
+        '運営事務局：jimukyoku@example.org',
+        '会期中の電話：03-0000-2027',
+        '最新情報は大会ウェブサイト（https://example.org/congress2027）をご覧ください。',
+      ],
     ]),
     bodyEn: sections([
       [
@@ -50,7 +55,12 @@ export const GUIDE_PAGES = [
         'Tickets are handed out each morning beside Registration. They expire 5 minutes after the start.',
       ],
       ['Reading abstracts', 'You need the password printed on the two-page spread of the pocket program.'],
-      ['Contact', 'Secretariat: jimukyoku@example.org', 'During the congress: +81-3-0000-2027', 'The latest news is at https://example.org/congress2027.'],
+      [
+        'Contact',
+        'Secretariat: jimukyoku@example.org',
+        'During the congress: +81-3-0000-2027',
+        'The latest news is at https://example.org/congress2027.',
+      ],
     ]),
     images: '',
   },
@@ -89,13 +99,19 @@ export const GUIDE_PAGES = [
     titleEn: 'Earning credits',
     bodyJa: sections([
       ['対象セッション', '「指導士単位」のラベルが付いたセッションです。プログラムの絞り込みで一覧にできます。'],
-      ['受講の記録', '入室時と退室時に，会場入口で参加証を読み取ります。開始から10分を過ぎた入室と途中退室は単位になりません。'],
+      [
+        '受講の記録',
+        '入室時と退室時に，会場入口で参加証を読み取ります。開始から10分を過ぎた入室と途中退室は単位になりません。',
+      ],
       ['申請', '8月31日までに https://example.org/congress2027/credits から申請してください。この単位制度は架空です。'],
       ['お問い合わせ', '1階の単位受付，または credits@example.org へ。'],
     ]),
     bodyEn: sections([
       ['Which sessions count', 'Those with the label Instructor credits. The filter in Program lists them.'],
-      ['Recording attendance', 'Have your badge scanned as you enter and leave. Arriving over 10 minutes late or leaving early earns no credit.'],
+      [
+        'Recording attendance',
+        'Have your badge scanned as you enter and leave. Arriving over 10 minutes late or leaving early earns no credit.',
+      ],
       ['Claiming', 'Claim by 31 August at https://example.org/congress2027/credits. The scheme is fictional.'],
       ['Questions', 'Ask at the credit desk on 1F, or write to credits@example.org.'],
     ]),
@@ -105,14 +121,23 @@ export const GUIDE_PAGES = [
     titleJa: '託児・Wi-Fi・救護',
     titleEn: 'Childcare, Wi-Fi and first aid',
     bodyJa: sections([
-      ['託児室', '生後6か月から小学3年生までお預かりします。前日までに https://example.org/congress2027/childcare からお申し込みください。'],
+      [
+        '託児室',
+        '生後6か月から小学3年生までお預かりします。前日までに https://example.org/congress2027/childcare からお申し込みください。',
+      ],
       ['Wi-Fi', 'ロビーと企業展示会場で使えます。接続方法は参加証の裏面をご覧ください。'],
       ['救護・落とし物', '1階の参加受付，または 03-0000-2028 へご連絡ください。AEDは各階のエレベーター横にあります。'],
     ]),
     bodyEn: sections([
-      ['Childcare', 'For children from 6 months to 9 years. Book by the day before at https://example.org/congress2027/childcare.'],
+      [
+        'Childcare',
+        'For children from 6 months to 9 years. Book by the day before at https://example.org/congress2027/childcare.',
+      ],
       ['Wi-Fi', 'In the lobbies and the Exhibition Hall. The back of your badge tells how to connect.'],
-      ['First aid and lost property', 'Go to Registration on 1F, or call +81-3-0000-2028. There is an AED beside the elevator on each floor.'],
+      [
+        'First aid and lost property',
+        'Go to Registration on 1F, or call +81-3-0000-2028. There is an AED beside the elevator on each floor.',
+      ],
     ]),
   },
 ];

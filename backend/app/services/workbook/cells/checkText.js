@@ -3,7 +3,8 @@ import { findLostCharacter } from './garbled.js';
 import { isProse } from './prose.js';
 
 const FOR_PROSE = /^(abstract|body|note|description)/;
-const FOR_WORDS = /^(title|name|shortName|abstract|body|note|description|category|author|affiliation|chair|speaker|coauthor|sponsor|labels|keyword|contact)/;
+const FOR_WORDS =
+  /^(title|name|shortName|abstract|body|note|description|category|author|affiliation|chair|speaker|coauthor|sponsor|labels|keyword|contact)/;
 // These may hold a sentence or two.
 const LIKE_TITLE = /^(title|name|contact|sponsor)/;
 const FONT_CHARACTER = /.{0,10}[\uf020-\uf0ff].{0,10}/;

@@ -65,7 +65,8 @@ export const toWithdrawn = toCalledOff('withdrawn_unclear');
 
 export const toCancelled = toCalledOff('cancelled_unclear');
 
-const MINUTES = /^(?:(?:発表|講演|口演)?(\d+(?:\.\d+)?)(?:分間?|min\.?|minutes)?)(?:(?:\+|[+、,・/]?(?:質疑(?:応答)?|討論))(\d+(?:\.\d+)?)分?)?$/;
+const MINUTES =
+  /^(?:(?:発表|講演|口演)?(\d+(?:\.\d+)?)(?:分間?|min\.?|minutes)?)(?:(?:\+|[+、,・/]?(?:質疑(?:応答)?|討論))(\d+(?:\.\d+)?)分?)?$/;
 
 /** 8, 8分 or 発表6分・質疑2分; null for an empty cell. */
 export function toMinutes(cell) {

@@ -36,7 +36,10 @@ const EXPECTED = {
   'people.nameJa': { en: "the person's name as the program spells it", ja: 'プログラムと同じ表記の氏名' },
   'floors.label': { en: "the floor's name, such as 1F", ja: 'フロア名（例: 1F）' },
   'floors.image': { en: "the file name of the floor's map", ja: 'フロアマップの画像のファイル名' },
-  'guide.kind': { en: 'the kind of page, such as overview (概要) or access (アクセス)', ja: 'ページの種類（例: 概要、アクセス）' },
+  'guide.kind': {
+    en: 'the kind of page, such as overview (概要) or access (アクセス)',
+    ja: 'ページの種類（例: 概要、アクセス）',
+  },
   'guide.title': { en: "the page's title", ja: 'ページのタイトル' },
 };
 

@@ -19,7 +19,10 @@ export async function readFloors(rows, images) {
     if (floors.has(key)) {
       row.error('label', 'entry_twice', { name: floorLabel, firstRow: floors.get(key).row });
     } else {
-      floors.set(key, { row: row.number, floorMap: { id: derivedId('floor', key), floorLabel, floorLabelEn, imageUrl } });
+      floors.set(key, {
+        row: row.number,
+        floorMap: { id: derivedId('floor', key), floorLabel, floorLabelEn, imageUrl },
+      });
     }
   }
   return new Map([...floors].map(([key, { floorMap }]) => [key, floorMap]));
