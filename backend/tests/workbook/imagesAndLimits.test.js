@@ -50,12 +50,13 @@ describe('images', () => {
     const urls = result.images.map(({ name }) => `/images/${name}`);
     expect(result.images.map(({ bytes }) => bytes)).toEqual([pngBytes(800, 600), pngBytes(3, 2)]);
     expect(imageSizes).toEqual({ [urls[0]]: { width: 800, height: 600 }, [urls[1]]: { width: 3, height: 2 } });
-    expect(floorMaps).toEqual([{ id: rooms[0].floorMapId, floorLabel: '1F', imageUrl: urls[0] }]);
+    expect(floorMaps).toEqual([{ id: rooms[0].floorMapId, floorLabel: '1F', floorLabelEn: '', imageUrl: urls[0] }]);
     expect(rooms[0].hotspot).toEqual({ x: 0.1, y: 0.2, w: 0.35, h: 0.4 });
     expect(guidePages).toEqual([
       {
         id: 'access-1',
         kind: 'access',
+        kindName: '',
         titleJa: '交通',
         titleEn: '',
         bodyJa: '駅から\n5分',

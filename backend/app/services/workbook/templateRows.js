@@ -206,3 +206,9 @@ export const EXAMPLES = {
   ],
   terms: STANDARD_TERM_ROWS,
 };
+
+/** With the example of templates that have no sponsor column, which staff may still be filling in. */
+export const KNOWN_EXAMPLES = {
+  ...EXAMPLES,
+  sessions: [...EXAMPLES.sessions, { ...EXAMPLES.sessions[0], noteJa: '（例）共催：C株式会社' }],
+};

@@ -4,8 +4,8 @@ import { table } from './tables.js';
 export const PLAN_SIZE = 1000;
 
 export const FLOORS = [
-  { label: '1F', labelEn: 'Level 1', image: 'floor-1.png' },
-  { label: '2F', labelEn: 'Level 2', image: 'floor-2.png' },
+  { label: '1階', labelEn: '1F', image: 'floor-1.png' },
+  { label: '2階', labelEn: '2F', image: 'floor-2.png' },
 ];
 
 export const ACCESS_MAP = 'access.png';
@@ -17,7 +17,7 @@ export const roomName = (room, building) =>
     : { nameJa: `${building + 1}号館 ${room.ja}`, nameEn: `Building ${building + 1} ${room.en}` };
 
 const placeOnMap = ({ floor, x, y, w, h }) => ({
-  floor,
+  floor: FLOORS.find(({ labelEn }) => labelEn === floor).label,
   x: x / PLAN_SIZE,
   y: y / PLAN_SIZE,
   w: w / PLAN_SIZE,

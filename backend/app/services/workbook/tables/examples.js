@@ -1,6 +1,6 @@
 import { unformatted } from '../cells/text.js';
 import { SHEETS } from '../layout.js';
-import { EXAMPLE, EXAMPLES } from '../templateRows.js';
+import { EXAMPLE, KNOWN_EXAMPLES } from '../templateRows.js';
 
 const textOf = (row, field) => String(unformatted(row.raw(field))).trim();
 
@@ -8,12 +8,12 @@ const textOf = (row, field) => String(unformatted(row.raw(field))).trim();
 function isMarked(kind, row, field) {
   const text = textOf(row, field);
   const telling = text.includes(EXAMPLE) || (kind === 'congress' && field === 'id');
-  return telling && EXAMPLES[kind].some((example) => example[field] === text);
+  return telling && KNOWN_EXAMPLES[kind].some((example) => example[field] === text);
 }
 
 // Dates and times are not compared, as a spreadsheet may write them anew when it saves.
 const isUntouched = (kind, row, fields) =>
-  EXAMPLES[kind].some((example) =>
+  KNOWN_EXAMPLES[kind].some((example) =>
     fields.every(
       (field) =>
         !row.has(field) || ['date', 'start', 'end'].includes(field) || textOf(row, field) === (example[field] ?? ''),

@@ -8,7 +8,11 @@ import { ACCESS_MAP, FLOORS } from '../venue.js';
 import { drawAccess, drawFloor } from './drawings.js';
 import { LOGOS } from './logos.js';
 
-const drawings = [...FLOORS.map(({ label, image }) => [image, drawFloor(label)]), [ACCESS_MAP, drawAccess()], ...LOGOS];
+const drawings = [
+  ...FLOORS.map(({ labelEn, image }) => [image, drawFloor(labelEn)]),
+  [ACCESS_MAP, drawAccess()],
+  ...LOGOS,
+];
 
 const browser = await chromium.launch({
   executablePath: process.env.CHROMIUM ?? '/usr/bin/chromium',
