@@ -87,7 +87,7 @@ async function lookUp({ page, press, tab, more, choose, type, text, see }) {
   await see('delete an account', text('privacy.deletion.why'));
   await more('guide.title');
   await see('guide', text('guide.contents'));
-  await page.getByRole('main').getByRole('button').filter({ has: page.getByRole('img') }).last().click();
+  await page.getByTestId('guide-picture').first().click();
   await see('picture', page.getByTestId('map-frame'));
   await press('common.back');
   await press('guide.floorMaps');
@@ -95,6 +95,10 @@ async function lookUp({ page, press, tab, more, choose, type, text, see }) {
   await see('floor map', page.getByTestId('selected-hotspot'));
   await page.getByRole('button').last().click();
   await see('room', page.getByTestId(/^session-/));
+  await more('exhibitors.title');
+  await see('exhibitors', page.getByTestId('exhibitor'));
+  await page.getByTestId('exhibitor').first().click();
+  await see('exhibitor', page.getByRole('link'));
 }
 
 async function work({ server, press, more, type, text, see }) {

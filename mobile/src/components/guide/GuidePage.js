@@ -16,6 +16,7 @@ function Picture({ url, size: { width, height }, title, onZoom }) {
   const source = useImageSource(url);
   return (
     <Touchable
+      testID="guide-picture"
       label={t('guide.enlarge', { title })}
       onPress={onZoom}
       className="w-full self-center overflow-hidden rounded bg-sunken"
