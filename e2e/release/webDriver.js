@@ -49,15 +49,15 @@ function pageOf(session) {
   };
 }
 
-/** Gives `use` a page in a new WebKit, whose steps take XPath expressions. */
-export async function withWebKit(home, use) {
+/** Gives `provide` a page in a new WebKit, whose steps take XPath expressions. */
+export async function withWebKit(home, provide) {
   const port = await freePort();
   const address = `http://127.0.0.1:${port}`;
   const stop = startDriver(port, home);
   try {
     await expect(() => send(`${address}/status`), 'WebKitWebDriver starts').toPass(PATIENCE);
     const { sessionId } = await send(`${address}/session`, 'POST', { capabilities: {} });
-    await use(pageOf(`${address}/session/${sessionId}`));
+    await provide(pageOf(`${address}/session/${sessionId}`));
   } finally {
     await stop();
   }

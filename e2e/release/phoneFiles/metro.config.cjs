@@ -4,6 +4,7 @@ const path = require('node:path');
 const config = require('../../../mobile/metro.config.js');
 
 const SOURCE = path.join(__dirname, '../../../mobile/src') + path.sep;
+const APPEARANCE = path.join(__dirname, '../../../mobile/tests/support/browserAppearance.js');
 // Paper's ripple for browsers has a function as its style, which NativeWind's phone runtime would drop.
 const LIBRARIES = /[\\/](react-native-css-interop|react-native-paper)[\\/]/;
 
@@ -15,6 +16,7 @@ const staysWeb = (file) =>
 /** The file that a phone takes for an import, where a browser would take another. */
 function phoneFile(file = '') {
   if (file.startsWith(SOURCE)) return !staysWeb(file) && file.replace(/\.web\.js$/, '.js');
+  if (/react-native-web.*\WAppearance\Windex\.js$/.test(file)) return APPEARANCE;
   const native = file.replace(/\.js$/, '.native.js');
   return LIBRARIES.test(file) && existsSync(native) && native;
 }
