@@ -5,6 +5,7 @@ import { warnOfUntrustedProxy } from './middleware/caller.js';
 import { refusal, replyWithError } from './middleware/errorReplies.js';
 import { loggingOptions } from './middleware/requestLog.js';
 import { sweepCounters } from './services/counters.js';
+import { createWorkers } from './services/desk/workers.js';
 import { watchProgram } from './services/program/servedProgram.js';
 import { createUnlocking } from './services/unlock/unlocking.js';
 
@@ -23,6 +24,8 @@ export async function createApp({ db, settings }) {
     trustProxy: settings.trustProxy,
     // A route that takes more sets its own limit.
     bodyLimit: 64 * 1024,
+    // A talk's id, percent-encoded, can be part of a path.
+    routerOptions: { maxParamLength: 1200 },
     return503OnClosing: false,
     frameworkErrors: replyWithError,
   });
@@ -32,6 +35,8 @@ export async function createApp({ db, settings }) {
   app.addHook('onClose', async () => program.stop());
   app.decorate('currentProgram', program.current);
   app.decorate('unlocking', createUnlocking(db));
+  app.decorate('workers', createWorkers(settings));
+  app.addHook('onClose', async () => app.workers.stop());
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((request, reply) => replyWithError(refusal(404), request, reply));
   sweepWhileOpen(app);

@@ -1,13 +1,13 @@
 /**
  * A failure that its caller can act on. The API sends it as `{error: {code, message}}` and the command prints its
  * message alone, so the message must hold nothing secret. One that the command can print is given as
- * `{en, ja}`. `retryAfter` is in seconds.
+ * `{en, ja}`. `retryAfter` is in seconds. `details(language)` gives fields to send beside `error`.
  */
 export class AppError extends Error {
-  constructor(code, message, { status = 400, retryAfter, cause } = {}) {
+  constructor(code, message, { status = 400, retryAfter, details, cause } = {}) {
     const texts = typeof message === 'string' ? { en: message, ja: message } : message;
     super(texts.en, { cause });
-    Object.assign(this, { name: 'AppError', code, texts, status, retryAfter });
+    Object.assign(this, { name: 'AppError', code, texts, status, retryAfter, details });
   }
 }
 

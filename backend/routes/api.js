@@ -27,6 +27,7 @@ export async function apiRoutes(app) {
   app.addHook('onRequest', setApiHeaders);
   app.addHook('onRequest', endWhenStalled);
   app.decorateRequest('account', null);
+  app.decorateRequest('signedInAt', null);
   allowEmptyJson(app);
 
   app.get('/health', createHealthCheck(app));
@@ -38,5 +39,5 @@ export async function apiRoutes(app) {
   accountRoutes(app);
   syncRoutes(app);
   noticeRoutes(app);
-  adminRoutes(app);
+  app.register(adminRoutes);
 }

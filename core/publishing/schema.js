@@ -64,6 +64,10 @@ export const previewSchema = z.object({
 /** The body of a 422 reply to an upload. */
 export const refusedUploadSchema = z.object({ errors: z.array(problem), errorCount: z.number(), ...warnings });
 
+export const uploadQuerySchema = z.object({ hidden: z.enum(['include', 'skip']).optional() });
+
+export const discardQuerySchema = z.object({ id: z.string() });
+
 export const requestId = z.uuidv4().optional();
 
 /** As a path, a query or a body gives it. */

@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { AppError } from '../errors.js';
 import { addAccountCommands } from './account.js';
 import { addBackupCommands } from './backup.js';
+import { addHistoryCommands } from './history.js';
 import { explainInJapanese } from './japaneseHelp.js';
 import { LANGUAGE, say } from './language.js';
 import { addPasswordCommands } from './password.js';
@@ -17,6 +18,7 @@ function createProgram() {
   if (LANGUAGE === 'ja') explainInJapanese(program);
   addServeCommand(program);
   addProgramCommands(program);
+  addHistoryCommands(program);
   addPasswordCommands(program);
   addAccountCommands(program);
   addBackupCommands(program);

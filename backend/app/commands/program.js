@@ -3,9 +3,8 @@ import { Option } from 'commander';
 import { BUNDLED_PROGRAM_DIR, IS_CHECKOUT } from '../../config/paths.js';
 import { AppError } from '../errors.js';
 import { LANGUAGE, say } from './language.js';
-import { printNewPassword } from './password.js';
-import { ask } from './prompt.js';
 import { formatPreview } from './previewText.js';
+import { publishAsking } from './publishing.js';
 import { withDatabase } from './withDatabase.js';
 
 async function template(path) {
@@ -44,34 +43,6 @@ async function importWorkbook(path, { hidden }) {
     say({
       en: 'Attendees see nothing of it until you run "congress publish".',
       ja: `"congress publish" を実行するまで、参加者には表示されません。`,
-    }),
-  );
-}
-
-async function confirm(preview) {
-  const reasons = preview.concerns.map((concern) => say(concern.texts)).join('\n');
-  const hint = say({
-    en: 'Nothing was published. If this is what you mean, run "congress publish --yes".',
-    ja: '公開はしていません。この内容でよければ "congress publish --yes" を実行してください。',
-  });
-  if (!process.stdin.isTTY) throw new AppError('needs_confirmation', `${reasons}\n${hint}`);
-  console.log(formatPreview(preview));
-  const answer = await ask(say({ en: 'Publish anyway? [y/N] ', ja: 'このまま公開しますか？ [y/N] ' }));
-  if (/^\s*y(es)?\s*$/i.test(answer.normalize('NFKC'))) return;
-  throw new AppError('cancelled', { en: 'Nothing was published.', ja: '公開はしていません。' });
-}
-
-async function publishDraft(db, { yes }) {
-  const { previewPublish } = await import('../services/program/preview.js');
-  const { publish } = await import('../services/program/publishing.js');
-  const preview = await previewPublish(db);
-  if (preview.concerns.length > 0 && !yes) await confirm(preview);
-  const { edition } = await publish(db, { confirmed: preview.basis, showPassword: printNewPassword });
-  const congress = `${preview.congressName} (${edition.congressId})`;
-  console.log(
-    say({
-      en: `Published version ${edition.version} of ${congress}.`,
-      ja: `完了: ${congress} の第${edition.version}版を公開しました。`,
     }),
   );
 }
@@ -131,11 +102,11 @@ export function addProgramCommands(program) {
     .option(
       '-y, --yes',
       say({
-        en: 'do not ask, even if it replaces or moves the congress, or removes much of it',
-        ja: `大会の置き換え、会期の移動、大量の削除があっても確認しない`,
+        en: 'do not ask, even if it replaces or moves the congress, removes much of it or undoes same-day edits',
+        ja: `大会の置き換え、会期の移動、大量の削除、当日の変更の取り消しがあっても確認しない`,
       }),
     )
-    .action((options) => withDatabase((db) => publishDraft(db, options)));
+    .action((options) => withDatabase((db) => publishAsking(db, options)));
   program
     .command('bundle')
     .description(

@@ -72,6 +72,20 @@ async function describeStart(db, settings) {
   ].filter(Boolean);
 }
 
+/** The link that makes the first staff account, while there is none. A database that takes no writes gives none. */
+async function describeSetup(db, url) {
+  const { issueSetupKey } = await import('../services/accounts/firstAccount.js');
+  const key = await issueSetupKey(db).catch((error) => (error.code === 'database_unreachable' ? null : Promise.reject(error)));
+  if (!key) return [];
+  const link = `${url.replace(/\/\/(0\.0\.0\.0|\[::\]):/, '//localhost:')}/staff/setup?key=${key}`;
+  return [
+    say({
+      en: `There is no staff account yet. This link makes the first, once (from elsewhere, put the server's public address before /staff):\n  ${link}`,
+      ja: `スタッフのアカウントがまだありません。次のリンクから1回だけ作成できます（別の端末からは、/staff の前をサーバーの公開アドレスにします）:\n  ${link}`,
+    }),
+  ];
+}
+
 /** Lets requests under way finish. Their connections would then be kept alive, so they are closed as they go idle. */
 async function stop(app) {
   const idle = setInterval(() => app.server.closeIdleConnections(), 50);
@@ -92,7 +106,7 @@ async function serve(db, settings) {
   try {
     await app.currentProgram();
     const url = await listen(app, settings);
-    console.log([...notes, `Ready at ${url}`].join('\n'));
+    console.log([...notes, ...(await describeSetup(db, url)), `Ready at ${url}`].join('\n'));
     app.log.info({ signal: await stopping }, 'stopping');
   } finally {
     await stop(app);

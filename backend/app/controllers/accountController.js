@@ -1,9 +1,10 @@
-import { codeCheckSchema, codeRequestSchema } from '@congress/core/accounts/schema.js';
+import { codeCheckSchema, codeRequestSchema, firstAccountSchema } from '@congress/core/accounts/schema.js';
 import { CODE_MINUTES } from '@congress/core/accounts/signIn.js';
 import { parseInput } from '../errors.js';
 import { bearerToken, browserLanguage, callerOf } from '../middleware/caller.js';
 import { eraseAccount } from '../services/accounts/accounts.js';
 import { redeemCode, requestCode } from '../services/accounts/codes.js';
+import { makeFirstAccount } from '../services/accounts/firstAccount.js';
 import { revokeToken } from '../services/accounts/tokens.js';
 import { createMailer } from '../services/mail/mailer.js';
 import { signInMail } from '../services/mail/signInMail.js';
@@ -20,10 +21,12 @@ export function createCodeSender(app) {
   };
 }
 
-export async function signIn(request) {
-  const session = await redeemCode(request.server.db, parseInput(codeCheckSchema, request.body));
-  return { ...session, role: session.account.role };
-}
+const withRole = (session) => ({ ...session, role: session.account.role });
+
+export const signIn = async ({ server, body }) => withRole(await redeemCode(server.db, parseInput(codeCheckSchema, body)));
+
+export const signInFirst = async ({ server, body }) =>
+  withRole(await makeFirstAccount(server.db, parseInput(firstAccountSchema, body)));
 
 export async function signOut(request) {
   await revokeToken(request.server.db, bearerToken(request));

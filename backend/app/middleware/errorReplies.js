@@ -4,7 +4,7 @@ import { AppError } from '../errors.js';
 const REFUSALS = {
   400: ['invalid_request', 'The request is not well formed. Send JSON.'],
   404: ['not_found', 'There is nothing at this address.'],
-  413: ['too_large', 'The request is too large.'],
+  413: ['too_large', { en: 'The request is too large.', ja: '送信したデータが大きすぎます。' }],
   415: ['invalid_request', 'Send the body as application/json.'],
 };
 
@@ -20,8 +20,9 @@ function asAppError(error, request) {
 }
 
 export function replyWithError(error, request, reply) {
-  const { status, code, message, retryAfter } = asAppError(error, request);
+  const { status, code, texts, retryAfter, details } = asAppError(error, request);
+  const { language = 'en' } = request;
   if (retryAfter !== undefined) reply.header('retry-after', retryAfter);
   reply.removeHeader('content-encoding').removeHeader('etag');
-  reply.code(status).type('application/json').header('cache-control', 'no-store').send({ error: { code, message } });
+  reply.code(status).type('application/json').header('cache-control', 'no-store').send({ error: { code, message: texts[language] }, ...details?.(language) });
 }

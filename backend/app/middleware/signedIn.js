@@ -1,11 +1,21 @@
 // These run before the body is read, so a stranger cannot make the server parse a large one.
 import { AppError } from '../errors.js';
-import { accountOfToken } from '../services/accounts/tokens.js';
+import { authorizeAccessChange, authorizeOwner } from '../policies/accountPolicy.js';
+import { sessionOfToken } from '../services/accounts/tokens.js';
 import { bearerToken } from './caller.js';
 
 export async function requireAccount(request) {
-  request.account = await accountOfToken(request.server.db, bearerToken(request));
+  Object.assign(request, await sessionOfToken(request.server.db, bearerToken(request)));
 }
+
+/** For what is the person's own: their folder, and the account itself. */
+export async function requireOwner(request) {
+  await requireAccount(request);
+  authorizeOwner(request.account);
+}
+
+/** Comes after `requireRole`. */
+export const requireRecentSignIn = async (request) => authorizeAccessChange(request.signedInAt);
 
 export const requireRole =
   (...roles) =>

@@ -7,6 +7,7 @@ import * as plan from './004-plan.js';
 import * as dropPlan from './005-drop-plan.js';
 import * as access from './006-access.js';
 import * as folderBytes from './007-folder-bytes.js';
+import * as desk from './008-desk.js';
 
 export const MIGRATIONS = {
   '001-foundation': foundation,
@@ -16,4 +17,5 @@ export const MIGRATIONS = {
   '005-drop-plan': dropPlan,
   '006-access': access,
   '007-folder-bytes': folderBytes,
+  '008-desk': desk,
 };

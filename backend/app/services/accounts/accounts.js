@@ -21,19 +21,41 @@ export const grantRole = (db, email, { role, booth = '' }) =>
   writeTransaction(db, async (trx) => {
     const account = await ensureAccount(trx, email, { role, booth });
     await noteAccessChange(trx, 'role', account.id, { role, booth });
+    if (role === 'staff') await trx.deleteFrom('setupKeys').execute();
     return account;
   });
+
+/** The staff or exhibitor account of that email. */
+export async function findRoleHolder(db, email) {
+  const account = await db.selectFrom('accounts').select(ACCOUNT_COLUMNS).where('email', '=', email).executeTakeFirst();
+  if (account && account.role !== ATTENDEE.role) return account;
+  const texts = {
+    en: `${email} is neither staff nor an exhibitor.`,
+    ja: `${email} は事務局でも出展者でもありません。`,
+  };
+  throw new AppError('not_found', texts, { status: 404 });
+}
 
 /** The person stays an attendee: taking their role must not take their notes. */
 export const revokeRole = (db, email) =>
   writeTransaction(db, async (trx) => {
-    const account = await trx.selectFrom('accounts').select('role').where('email', '=', email).executeTakeFirst();
-    if (account && account.role !== ATTENDEE.role) return grantRole(trx, email, ATTENDEE);
+    await findRoleHolder(trx, email);
+    return grantRole(trx, email, ATTENDEE);
+  });
+
+export const hasStaff = async (db) =>
+  Boolean(await db.selectFrom('accounts').select('id').where('role', '=', 'staff').limit(1).executeTakeFirst());
+
+/** Writes `change(trx)`, unless that would leave nobody who can open the desk. */
+export const keepingStaff = (db, change) =>
+  writeTransaction(db, async (trx) => {
+    const result = await change(trx);
+    if (await hasStaff(trx)) return result;
     const texts = {
-      en: `${email} is neither staff nor an exhibitor.`,
-      ja: `${email} は事務局でも出展者でもありません。`,
+      en: 'This is the last staff account. Add another first.',
+      ja: '最後のスタッフアカウントです。先に別のスタッフを追加してください。',
     };
-    throw new AppError('not_found', texts, { status: 404 });
+    throw new AppError('last_staff', texts, { status: 409 });
   });
 
 export const listRoles = (db) =>

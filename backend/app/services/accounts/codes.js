@@ -12,8 +12,8 @@ import { writeTransaction } from '../../../database/transactions.js';
 import { AppError } from '../../errors.js';
 import { clearCounter, countEvent, readCounter, uncountEvent } from '../counters.js';
 import { admitPaced, countAtAddress } from '../pacing.js';
-import { ensureAccount } from './accounts.js';
-import { issueToken } from './tokens.js';
+import { ensureAccount, findRoleHolder } from './accounts.js';
+import { startSession } from './tokens.js';
 
 const HOUR = 60 * MINUTE;
 const REQUESTS_PER_INSTALL = 30;
@@ -40,11 +40,12 @@ async function storeCode(trx, email, source, code) {
     .execute();
 }
 
-async function refuseIfCapped(trx, email) {
+/** The refusal for an email that is capped, or undefined. */
+async function findCap(trx, email) {
   const { count, retryAfter } = await readCounter(trx, hourFailuresKey(email));
-  if (count < FAILURES_PER_HOUR) return;
+  if (count < FAILURES_PER_HOUR) return undefined;
   const message = 'Too many wrong codes. Ask the organizer for a code, or try again within an hour.';
-  throw new AppError('too_many_failures', message, { status: 429, retryAfter });
+  return new AppError('too_many_failures', message, { status: 429, retryAfter });
 }
 
 async function countRequest(trx, { key, limit }) {
@@ -69,7 +70,8 @@ export async function requestCode(db, email, { installId, address }, deliver) {
   const limits = requestLimits(email, installId);
   const addressKey = `code address ${address}`;
   const failures = await admitPaced(db, addressKey, async (trx) => {
-    await refuseIfCapped(trx, email);
+    const cap = await findCap(trx, email);
+    if (cap) throw cap;
     for (const limit of limits) await countRequest(trx, limit);
     await countAtAddress(trx, addressKey);
     return (await readCounter(trx, dayFailuresKey(email))).count;
@@ -89,12 +91,22 @@ export async function requestCode(db, email, { installId, address }, deliver) {
   return code.length;
 }
 
-/** A code for staff to pass on in person. It also lifts the email's cap on wrong codes. */
+/** A code for whoever runs the server to pass on in person. It also lifts the email's cap on wrong codes. */
 export async function issueStaffCode(db, email) {
   const code = makeCode(SHORT_CODE_LENGTH);
   await writeTransaction(db, async (trx) => {
     await clearCounter(trx, hourFailuresKey(email));
     await storeCode(trx, email, 'staff', code);
+  });
+  return code;
+}
+
+/** A code from the staff desk. It works despite the cap and leaves it in place, so it is no help in guessing a mailed one. */
+export async function issueDeskCode(db, email) {
+  const code = makeCode(SHORT_CODE_LENGTH);
+  await writeTransaction(db, async (trx) => {
+    await findRoleHolder(trx, email);
+    await storeCode(trx, email, 'desk', code);
   });
   return code;
 }
@@ -105,25 +117,28 @@ const matches = (code, { salt, hash }) => timingSafeEqual(Buffer.from(hashOf(cod
 export async function redeemCode(db, { email, code }) {
   // A wrong code returns rather than throws, so that its count is committed.
   const session = await writeTransaction(db, async (trx) => {
-    await refuseIfCapped(trx, email);
+    const cap = await findCap(trx, email);
     const open = await trx
       .updateTable('signInCodes')
       .set((row) => ({ tries: row('tries', '+', 1) }))
       .where('email', '=', email)
       .where('tries', '<', TRIES_PER_CODE)
       .where('expiresAt', '>', Date.now())
-      .returning(['salt', 'hash'])
+      .$if(Boolean(cap), (codes) => codes.where('source', '=', 'desk'))
+      .returning(['source', 'salt', 'hash'])
       .execute();
+    if (open.length === 0 && cap) throw cap;
     if (open.length === 0) return undefined;
     // Counted before it is checked, so that where a count cannot be stored, a right code fails as a wrong one does.
     await countEvent(trx, hourFailuresKey(email), { windowMs: HOUR });
     await countEvent(trx, dayFailuresKey(email), { windowMs: 24 * HOUR });
-    if (!open.some((row) => matches(code, row))) return undefined;
+    const right = open.filter((row) => matches(code, row));
+    if (right.length === 0) return undefined;
     await uncountEvent(trx, hourFailuresKey(email));
     await uncountEvent(trx, dayFailuresKey(email));
     await trx.deleteFrom('signInCodes').where('email', '=', email).execute();
-    const account = await ensureAccount(trx, email);
-    return { token: await issueToken(trx, account.id), account };
+    const deskOnly = right.some(({ source }) => source === 'desk');
+    return startSession(trx, await ensureAccount(trx, email), { deskOnly });
   });
   if (!session) throw new AppError('wrong_code', 'The code is wrong, used or expired.', { status: 401 });
   return session;

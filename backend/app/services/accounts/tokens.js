@@ -12,26 +12,36 @@ export function notSignedIn() {
   return new AppError('not_signed_in', 'Sign in first.', { status: 401 });
 }
 
-export async function issueToken(db, accountId) {
+export async function issueToken(db, accountId, { deskOnly = false } = {}) {
   const token = randomBytes(32).toString('base64url');
   const now = Date.now();
   await db.deleteFrom('signInTokens').where('accountId', '=', accountId).where('expiresAt', '<=', now).execute();
   await db
     .insertInto('signInTokens')
-    .values({ hash: hashOf(token), accountId, expiresAt: now + LIFETIME_MS })
+    .values({ hash: hashOf(token), accountId, issuedAt: now, expiresAt: now + LIFETIME_MS, deskOnly: Number(deskOnly) })
     .execute();
   return token;
 }
 
-/** The token's account, with the role that it has now. */
-export const accountOfToken = (db, token) =>
-  db
+const marked = (account, deskOnly) => (deskOnly ? { ...account, deskOnly: true } : account);
+
+/** `{token, account}`. A `deskOnly` sign-in has not shown that it is the owner of the account's mailbox. */
+export const startSession = async (trx, account, { deskOnly }) => ({
+  token: await issueToken(trx, account.id, { deskOnly }),
+  account: marked(account, deskOnly),
+});
+
+/** `{account, signedInAt}`, with the role that the account has now. */
+export async function sessionOfToken(db, token) {
+  const { issuedAt, deskOnly, ...account } = await db
     .selectFrom('signInTokens')
     .innerJoin('accounts', 'accounts.id', 'signInTokens.accountId')
-    .select(ACCOUNT_COLUMNS)
+    .select([...ACCOUNT_COLUMNS, 'issuedAt', 'deskOnly'])
     .where('hash', '=', hashOf(token))
     .where('expiresAt', '>', Date.now())
     .executeTakeFirstOrThrow(notSignedIn);
+  return { account: marked(account, deskOnly), signedInAt: issuedAt };
+}
 
 export const revokeToken = (db, token) =>
   writeTransaction(db, async (trx) => {

@@ -34,6 +34,7 @@ export async function repeatEndings(trx, { changes, withdrawn }) {
     await REPEAT[kind](trx, subject, value);
   const restored = new Set((await trx.selectFrom('notices').select('id').execute()).map(({ id }) => id));
   for (const id of withdrawn) if (restored.has(id)) await withdrawNotice(trx, { role: 'staff' }, id);
-  // The backup's codes may have been used since.
+  // The backup's codes and links may have been used since.
+  await trx.deleteFrom('setupKeys').execute();
   await trx.deleteFrom('signInCodes').execute();
 }

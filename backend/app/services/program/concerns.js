@@ -1,5 +1,6 @@
 import { SAMPLE_CONGRESS_ID } from '@congress/core/program/edition.js';
 import { FAR_DAYS, isFar, middleDay } from '@congress/core/publishing/move.js';
+import { versionIn } from './history.js';
 
 const MOST_REMOVED_UNASKED = 1 / 5;
 
@@ -63,3 +64,18 @@ export function findConcerns(before, after, lastDay) {
   if (!before || was === SAMPLE_CONGRESS_ID) return moves;
   return [...moves, ...(was === is ? removals(before, after) : [replacement(was, is)])];
 }
+
+/** The concern, if any, that these entries of the history would be undone. */
+export function undoing(edits) {
+  if (edits.length === 0) return [];
+  const list = (language) => edits.map(({ summary }) => `\n- ${summary[language].replace(/\p{Cc}+/gu, ' ')}`).join('');
+  const en = `This undoes ${edits.length === 1 ? 'a same-day edit' : `${edits.length} same-day edits`}:${list('en')}`;
+  return [concern('undoes_edits', en, `当日の変更${edits.length}件が取り消されます。${list('ja')}`)];
+}
+
+/** What a preview asks, as the API sends it. */
+export const questionsIn = ({ concerns, undoneEdits, basis }, language) => ({
+  concerns: concerns.map(({ code, texts }) => ({ code, message: texts[language] })),
+  undoneEdits: undoneEdits.map(versionIn(language)),
+  basis,
+});

@@ -1,21 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { abstractSchema, contentSchema } from '@congress/core/program/schema.js';
-import { localized } from '@congress/core/text/localized.js';
 import { writeTransaction } from '../../../database/transactions.js';
+import { AppError } from '../../errors.js';
 import { parseContent } from './editions.js';
-import { keepIdentities } from './identities.js';
+import { continuePublished, programRow } from './nextProgram.js';
 import { previewPublish } from './preview.js';
-import { refuseStrandedTalks } from './strandedTalks.js';
-
-/** A program as the draft and edition tables hold it. Parsing drops every field that is not on the public list. */
-export function programRow({ content, abstracts }) {
-  return {
-    congressId: content.congress.id,
-    congressName: localized(content.congress, 'name', 'ja'),
-    content: JSON.stringify(contentSchema.parse(content)),
-    abstracts: JSON.stringify(abstracts.map((abstract) => abstractSchema.parse(abstract))),
-  };
-}
 
 /** An image's name is the hash of its bytes, so one that is already stored stays as it is. */
 export async function storeImages(trx, images, { published }) {
@@ -28,27 +16,48 @@ export async function storeImages(trx, images, { published }) {
   }
 }
 
-/** The content as the next version of the published program, if that is the same congress's. */
-async function continuePublished(db, content) {
-  const row = await db
-    .selectFrom('edition')
-    .select('content')
-    .where('congressId', '=', content.congress.id)
-    .executeTakeFirst();
-  if (!row) return content;
-  const published = parseContent(row.content);
-  refuseStrandedTalks(published, content);
-  return keepIdentities(published, content);
+/** The bytes of an image of the draft or of any version. For staff alone. */
+export const readAnyImage = async (db, name) =>
+  (await db.selectFrom('images').select('bytes').where('name', '=', name).executeTakeFirst())?.bytes;
+
+async function clearDraft(trx) {
+  await trx.deleteFrom('draft').execute();
+  await trx.deleteFrom('images').where('published', '=', 0).execute();
 }
 
-/** Replaces the draft with what `readWorkbook` gave, and gives the preview of publishing it. */
-export async function saveDraft(db, { content, abstracts, images = [] }) {
-  const row = { id: randomUUID(), ...programRow({ content: await continuePublished(db, content), abstracts }) };
+/** Replaces the draft with what `readWorkbook` gave. */
+export async function storeDraft(db, { content, abstracts, images = [], warnings = [], startCells }, authorId = null) {
+  const edition = await db.selectFrom('edition').select('content').executeTakeFirst();
+  const next = continuePublished(edition && parseContent(edition.content), content, startCells);
+  const row = {
+    id: randomUUID(),
+    ...programRow({ content: next, abstracts }),
+    authorId,
+    importedAt: new Date().toISOString(),
+    // Whoever opens the draft reads them in their own language.
+    warnings: JSON.stringify(warnings.map(({ message, ...warning }) => warning)),
+  };
   await writeTransaction(db, async (trx) => {
-    await trx.deleteFrom('draft').execute();
-    await trx.deleteFrom('images').where('published', '=', 0).execute();
+    await clearDraft(trx);
     await trx.insertInto('draft').values(row).execute();
     await storeImages(trx, images, { published: false });
   });
+}
+
+/** The same, and gives the preview of publishing it. */
+export async function saveDraft(db, workbook) {
+  await storeDraft(db, workbook);
   return previewPublish(db);
 }
+
+/** Only the draft of that id, so that nobody discards a colleague's newer one unseen. */
+export const discardDraft = (db, id) =>
+  writeTransaction(db, async (trx) => {
+    const draft = await trx.selectFrom('draft').select('id').executeTakeFirst();
+    if (!draft || draft.id === id) return clearDraft(trx);
+    const texts = {
+      en: 'Someone has imported another workbook since. Nothing was discarded.',
+      ja: 'その後、別のブックが取り込まれています。何も破棄していません。',
+    };
+    throw new AppError('changed_meanwhile', texts, { status: 409 });
+  });

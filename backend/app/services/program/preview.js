@@ -1,35 +1,55 @@
 import { countChanges, diffPrograms } from '@congress/core/program/diff.js';
 import { SAMPLE_CONGRESS_ID } from '@congress/core/program/edition.js';
+import { findUndone } from '@congress/core/publishing/conflicts.js';
 import { middleDay } from '@congress/core/publishing/move.js';
 import { readTransaction } from '../../../database/transactions.js';
 import { readPassword } from '../unlock/passwords.js';
-import { countRecords, findConcerns } from './concerns.js';
+import { countRecords, findConcerns, undoing } from './concerns.js';
 import { findCorrections } from './corrections.js';
-import { noProgram, parseContent } from './editions.js';
+import { noProgram } from './editions.js';
+import { listVersions, noVersion, readVersion } from './history.js';
+import { continuePublished, parseProgram, programRow } from './nextProgram.js';
 
-const NAME_COLUMNS = ['congressId', 'congressName'];
-const PROGRAM_COLUMNS = [...NAME_COLUMNS, 'content', 'abstracts'];
+const PROGRAM_COLUMNS = ['congressId', 'congressName', 'content', 'abstracts'];
 const NONE = countChanges({ added: [], removed: [], withdrawn: [], moved: [] });
 
-/** Names one draft over one edition. */
-export const basisOf = (draft, edition) => `${draft?.id} ${edition?.version} ${edition?.publishedAt}`;
+/** Names one draft, or one version to go back to, over one edition. */
+export const basisOf = (source, edition) => `${source?.id} ${edition?.version} ${edition?.publishedAt}`;
 
-async function readRows(trx) {
-  const draft = await trx.selectFrom('draft').select('id').select(PROGRAM_COLUMNS).executeTakeFirst();
-  const columns = ['version', 'publishedAt', ...(draft ? PROGRAM_COLUMNS : NAME_COLUMNS)];
-  const edition = await trx.selectFrom('edition').select(columns).executeTakeFirst();
-  return { draft, edition, password: draft && (await readPassword(trx, draft.congressId)) };
+const readDraft = (trx) =>
+  trx
+    .selectFrom('draft')
+    .leftJoin('accounts', 'accounts.id', 'draft.authorId')
+    .select(['draft.id', 'importedAt', 'email as by', 'warnings', ...PROGRAM_COLUMNS])
+    .executeTakeFirst();
+
+async function readEarlier(trx, version) {
+  const row = await readVersion(trx, version);
+  if (!row) throw noVersion(version);
+  return { ...row, id: `version-${version}` };
 }
 
-const parseProgram = (row) => ({ ...parseContent(row.content), abstracts: JSON.parse(row.abstracts) });
+async function readRows(trx, version) {
+  const source = await (version ? readEarlier(trx, version) : readDraft(trx));
+  const edition = await trx.selectFrom('edition').selectAll().executeTakeFirst();
+  if (!source && !edition) throw noProgram();
+  const { congressId } = source ?? edition;
+  const edits = congressId === edition?.congressId ? await listVersions(trx, { congressId, kind: 'edit' }) : [];
+  return { source, edition, edits, password: await readPassword(trx, congressId) };
+}
+
+const flat = ({ content, abstracts }) => ({ ...content, abstracts });
 
 /** Ids mean nothing across congresses, so all of another congress counts as added. */
-function compare(before, after, lastDay) {
+function compare(published, next, { edits, password }) {
+  const [before, after] = [published && flat(published), flat(next)];
   const continues = before?.congress.id === after.congress.id;
   const diff = diffPrograms(continues ? before : { ...after, sessions: [], talks: [] }, after);
+  const undoneEdits = findUndone(edits, published, next);
   return {
     changes: { sessions: countChanges(diff.sessions), talks: countChanges(diff.talks) },
-    concerns: findConcerns(before, after, lastDay),
+    concerns: [...findConcerns(before, after, password?.lastDay), ...undoing(undoneEdits)],
+    undoneEdits,
     replacedDay: before && !continues ? middleDay(before) : undefined,
     replacesSample: !continues && before?.congress.id === SAMPLE_CONGRESS_ID,
     totals: countRecords(continues ? before : undefined, after),
@@ -38,27 +58,37 @@ function compare(before, after, lastDay) {
   };
 }
 
+/** Last year's password and tokens must not open this year's abstracts. */
+export const renewsPassword = ({ concerns }) => concerns.some(({ code }) => code === 'moves_congress');
+
 /**
- * What a publish would do: `{hasDraft, congressId, congressName, nextVersion, basis, changes, concerns}`, where `changes`
- * are counts. With a draft, every change is listed too.
+ * What publishing would do: of the kept `version` if one is named, else of the draft, else of the same content anew.
+ * Gives the `preview`, the `draft`'s row if it is that, the programs `before` and `after`, and `makeRow()`.
  */
-export async function previewPublish(db) {
-  const { draft, edition, password } = await readTransaction(db, readRows);
-  if (!draft && !edition) throw noProgram();
-  const { congressId, congressName } = draft ?? edition;
-  const nextVersion = (edition?.version ?? 0) + 1;
-  const effects = draft
-    ? compare(edition && parseProgram(edition), parseProgram(draft), password?.lastDay)
-    : { changes: { sessions: NONE, talks: NONE }, concerns: [] };
-  return {
+export async function propose(db, { version } = {}) {
+  const { source, edition, ...known } = await readTransaction(db, (trx) => readRows(trx, version));
+  const [before, after] = source ? [edition && parseProgram(edition), parseProgram(source)] : [];
+  if (version) after.content = continuePublished(before.content, after.content);
+  const effects = source
+    ? compare(before, after, known)
+    : { changes: { sessions: NONE, talks: NONE }, concerns: [], undoneEdits: [] };
+  const { congressId, congressName, content, abstracts } = source ?? edition;
+  const draft = version ? undefined : source;
+  const preview = {
     hasDraft: Boolean(draft),
     congressId,
     congressName,
-    nextVersion,
-    basis: basisOf(draft, edition),
+    nextVersion: (edition?.version ?? 0) + 1,
+    basis: basisOf(source, edition),
+    makesPassword: !known.password || renewsPassword(effects),
     ...effects,
   };
+  const makeRow = () => (version ? programRow(after) : { congressId, congressName, content, abstracts });
+  return { preview, source, draft, before, after, makeRow };
 }
 
-/** Last year's password and tokens must not open this year's abstracts. */
-export const renewsPassword = ({ concerns }) => concerns.some(({ code }) => code === 'moves_congress');
+/**
+ * `{hasDraft, congressId, congressName, nextVersion, basis, makesPassword, changes, concerns, undoneEdits}`, where
+ * `changes` are counts. Unless the content stays the same, every change is listed too.
+ */
+export const previewPublish = async (db, options) => (await propose(db, options)).preview;

@@ -1,17 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { isSample } from '@congress/core/program/edition.js';
-import { sql } from '../../../database/kysely.js';
 import { writeTransaction } from '../../../database/transactions.js';
 import { AppError } from '../../errors.js';
 import { endTokens, preparePassword, readPassword, replacePassword, storePassword } from '../unlock/passwords.js';
+import { questionsIn } from './concerns.js';
 import { readEdition } from './editions.js';
-import { basisOf, previewPublish, renewsPassword } from './preview.js';
-import { findReceipt, storeReceipt } from './receipts.js';
-import { waitForServers } from './servedProgram.js';
+import { cutUp, writeEdition } from './history.js';
+import { basisOf, propose, renewsPassword } from './preview.js';
+import { publishOnce, storeReceipt } from './receipts.js';
 
-const PROGRAM_COLUMNS = ['congressId', 'congressName', 'content', 'abstracts'];
-
-const conflict = (code, en, ja) => new AppError(code, { en, ja }, { status: 409 });
+const conflict = (code, en, ja, details) => new AppError(code, { en, ja }, { status: 409, details });
 const changedMeanwhile = () =>
   conflict(
     'changed_meanwhile',
@@ -19,26 +16,14 @@ const changedMeanwhile = () =>
     'ほかの人が取り込み・公開・パスワード設定を行いました。公開はしていません。確認してやり直してください。',
   );
 
-async function promoteDraft(trx, { version, publishedAt }) {
-  await trx.deleteFrom('edition').execute();
-  const stamp = [sql.lit(version).as('version'), sql.lit(publishedAt).as('publishedAt')];
-  await trx
-    .insertInto('edition')
-    .columns(['version', 'publishedAt', ...PROGRAM_COLUMNS])
-    .expression(trx.selectFrom('draft').select([...stamp, ...PROGRAM_COLUMNS]))
-    .execute();
-  await trx.deleteFrom('draft').execute();
-  await trx.updateTable('images').set({ published: 1 }).where('published', '=', 0).execute();
-}
-
-function refuseUnlessAgreed(preview, { orRepublish, basis, confirmed }) {
-  if (!preview.hasDraft && !orRepublish) {
+function refuseUnlessAgreed(preview, { version, orRepublish, basis, confirmed }) {
+  if (!preview.hasDraft && !version && !orRepublish) {
     const ja = '下書きがありません。先にワークブックを取り込んでください。';
     throw conflict('no_draft', 'There is no draft. Import a workbook first.', ja);
   }
   if (preview.concerns.length > 0 && !confirmed) {
     const join = (language) => preview.concerns.map(({ texts }) => texts[language]).join(' ');
-    throw conflict('needs_confirmation', join('en'), join('ja'));
+    throw conflict('needs_confirmation', join('en'), join('ja'), (language) => questionsIn(preview, language));
   }
   if ([basis, confirmed].some((seen) => seen && seen !== preview.basis)) throw changedMeanwhile();
 }
@@ -54,14 +39,15 @@ async function givePassword(trx, preview, hash) {
   return storePassword(trx, congressId, hash);
 }
 
-async function writeEdition(trx, { hasDraft, congressId, nextVersion, basis, replacedDay }) {
+/** Ends the draft if that is what is published, and refuses if anything has moved since the preview. */
+async function takeSource(trx, { preview: { hasDraft, basis, replacedDay }, source }, version) {
   const previous = await readEdition(trx);
-  const draft = await trx.selectFrom('draft').select('id').executeTakeFirst();
-  if (basisOf(draft, previous) !== basis) throw changedMeanwhile();
-  // Devices choose by this time, so it rises even if the clock was set back.
-  const time = Math.max(Date.now(), previous ? Date.parse(previous.publishedAt) + 1 : 0);
-  const stamp = { version: nextVersion, publishedAt: new Date(time).toISOString() };
-  await (hasDraft ? promoteDraft(trx, stamp) : trx.updateTable('edition').set(stamp).execute());
+  const present = version ? source : await trx.selectFrom('draft').select('id').executeTakeFirst();
+  if (basisOf(present, previous) !== basis) throw changedMeanwhile();
+  if (hasDraft) {
+    await trx.deleteFrom('draft').execute();
+    await trx.updateTable('images').set({ published: 1 }).where('published', '=', 0).execute();
+  }
   if (replacedDay) {
     await trx
       .updateTable('passwords')
@@ -69,17 +55,24 @@ async function writeEdition(trx, { hasDraft, congressId, nextVersion, basis, rep
       .where('congressId', '=', previous.congressId)
       .execute();
   }
-  return { ...stamp, congressId };
 }
 
-async function publishOnce(db, requestId, { showPassword, ...agreement }) {
-  const preview = await previewPublish(db);
-  refuseUnlessAgreed(preview, agreement);
-  const needsPassword = renewsPassword(preview) || !(await readPassword(db, preview.congressId));
-  const { password, hash } = needsPassword ? await preparePassword(preview.congressId, requestId) : {};
-  if (password) await showPassword?.(password);
+const originOf = ({ hasDraft }, { version, authorId }) =>
+  version
+    ? { kind: 'rollback', authorId, details: { to: version } }
+    : { kind: hasDraft ? 'upload' : 'republish', authorId };
+
+async function publishProposal(db, requestId, options) {
+  const proposal = await propose(db, options);
+  const { preview } = proposal;
+  refuseUnlessAgreed(preview, options);
+  const { password, hash } = preview.makesPassword ? await preparePassword(preview.congressId, requestId) : {};
+  if (password) await options.showPassword?.(password);
+  const row = proposal.makeRow();
+  const pieces = cutUp(row);
   return writeTransaction(db, async (trx) => {
-    const edition = await writeEdition(trx, preview);
+    await takeSource(trx, proposal, options.version);
+    const edition = await writeEdition(trx, row, originOf(preview, options), pieces);
     if (password) await givePassword(trx, preview, hash);
     await storeReceipt(trx, requestId, edition, isSample(edition) ? null : hash);
     return { edition, password };
@@ -88,17 +81,13 @@ async function publishOnce(db, requestId, { showPassword, ...agreement }) {
 
 /**
  * Publishes the draft as the next version. Gives `{edition, password}`, the password only if this publish made one.
+ * - `version`: publish this kept version anew instead, and leave the draft waiting.
+ * - `authorId`: the account that the history names.
  * - `orRepublish`: with no draft, publish the same content anew.
  * - `basis`: that of a preview. What it showed is published, or nothing.
  * - `confirmed`: the same, from a person who has also agreed to its concerns.
  * - `requestId`: a random UUID. Sent again, it publishes nothing more and gives the same result.
  * - `showPassword(password)`: awaited before a new password is stored.
  */
-export async function publish(db, { requestId = randomUUID(), ...options } = {}) {
-  const result = await publishOnce(db, requestId, options).catch(async (error) => {
-    // A repeat fails, at the latest on its receipt. So can a commit that went through, if the database's reply is lost.
-    return (await findReceipt(db, requestId)) ?? Promise.reject(error);
-  });
-  await waitForServers();
-  return result;
-}
+export const publish = (db, options = {}) =>
+  publishOnce(db, options.requestId, (requestId) => publishProposal(db, requestId, options));

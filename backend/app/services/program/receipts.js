@@ -1,6 +1,7 @@
 // A publish that is sent again under its request id gets its first result, so a lost reply loses nothing.
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { generatePassword, readPassword } from '../unlock/passwords.js';
+import { waitForServers } from './servedProgram.js';
 
 // A password that the publish made follows from the id, so the id itself is not kept.
 const hashOf = (requestId) => createHash('sha256').update(requestId).digest('base64url');
@@ -19,4 +20,14 @@ export async function findReceipt(db, requestId) {
   const edition = JSON.parse(receipt.edition);
   const holds = receipt.passwordHash === (await readPassword(db, edition.congressId))?.hash;
   return { edition, password: holds ? generatePassword(requestId) : undefined };
+}
+
+/** Gives `{edition, password}` from `publish(requestId)`, which stores its receipt, or else from an earlier receipt. */
+export async function publishOnce(db, requestId = randomUUID(), publish) {
+  const result = await publish(requestId).catch(async (error) => {
+    // A repeat fails, at the latest on its receipt. So can a commit that went through, if the database's reply is lost.
+    return (await findReceipt(db, requestId)) ?? Promise.reject(error);
+  });
+  await waitForServers();
+  return result;
 }

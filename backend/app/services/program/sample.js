@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { writeTransaction } from '../../../database/transactions.js';
 import { preparePassword, storePassword } from '../unlock/passwords.js';
 import { readEdition } from './editions.js';
+import { writeEdition } from './history.js';
 import { waitForServers } from './servedProgram.js';
 
 /** The sample congress, through the importer that any workbook goes through. */
@@ -22,16 +23,14 @@ export async function readSample() {
 /** Publishes the sample if nothing has been published. A waiting draft is left as it is. */
 export async function loadSampleIfEmpty(db) {
   if (await readEdition(db)) return;
-  const { programRow, storeImages } = await import('./drafts.js');
+  const { storeImages } = await import('./drafts.js');
+  const { programRow } = await import('./nextProgram.js');
   const sample = await readSample();
   const row = programRow(sample);
   const { hash } = await preparePassword(row.congressId);
   await writeTransaction(db, async (trx) => {
     if (await readEdition(trx)) return;
-    await trx
-      .insertInto('edition')
-      .values({ version: 1, publishedAt: new Date().toISOString(), ...row })
-      .execute();
+    await writeEdition(trx, row, { kind: 'sample' });
     await storeImages(trx, sample.images, { published: true });
     await storePassword(trx, row.congressId, hash);
   });

@@ -39,14 +39,26 @@ function describe([session, talks]) {
   };
 }
 
-/** Refuses the content `after` if it leaves talks of `before`, the same congress as published, behind their session. */
-export function refuseStrandedTalks(before, after) {
-  const lines = findStranded(openProgram(before), openProgram(after)).map(describe);
-  if (lines.length === 0) return;
-  lines.push({
-    en: 'Change their start and end in the talks sheet too, or empty both. Nothing was imported.',
-    ja: '演題シートの開始と終了も変更するか、両方を空欄にしてください。何も取り込んでいません。',
+const ADVICE = {
+  en: 'Change their start and end in the talks sheet too, or empty both. Nothing was imported.',
+  ja: '演題シートの開始と終了も変更するか、両方を空欄にしてください。何も取り込んでいません。',
+};
+
+/**
+ * Refuses the content `after` if it leaves talks of `before`, the same congress as published, behind their session.
+ * `startCells` has the place of each talk's start in the workbook, by id.
+ */
+export function refuseStrandedTalks(before, after, startCells) {
+  const stranded = findStranded(openProgram(before), openProgram(after));
+  if (stranded.length === 0) return;
+  const code = 'talks_left_behind';
+  const text = (language) => [...stranded.map(describe), ADVICE].map((line) => line[language]).join('\n');
+  const asError = ([session, talks], language) => ({
+    code,
+    ...startCells?.get(talks[0].id),
+    params: { sessionId: session.id, talkIds: talks.map(({ id }) => id) },
+    message: `${describe([session, talks])[language]} ${ADVICE[language]}`,
   });
-  const text = (language) => lines.map((line) => line[language]).join('\n');
-  throw new AppError('talks_left_behind', { en: text('en'), ja: text('ja') }, { status: 422 });
+  const details = (language) => ({ errors: stranded.map((one) => asError(one, language)), errorCount: stranded.length });
+  throw new AppError(code, { en: text('en'), ja: text('ja') }, { status: 422, details });
 }

@@ -55,7 +55,7 @@ export async function endTokens(trx, congressId) {
 }
 
 /** The published congress and the draft's, each once, as `{congressId, congressName, isPublished}`. */
-async function listCongresses(db) {
+export async function listCongresses(db) {
   const read = (table) => db.selectFrom(table).select(['congressId', 'congressName']).executeTakeFirst();
   const [published, drafted] = [await read('edition'), await read('draft')];
   return [
@@ -104,11 +104,14 @@ async function checkPassword(password) {
   }
 }
 
-/** Tokens issued under the old password stay valid. */
-export async function setPassword(db, congressId, typed) {
+/** Tokens issued under the old password stay valid. `alsoWrite(trx, hash)` is part of the same transaction. */
+export async function setPassword(db, congressId, typed, alsoWrite) {
   await checkPassword(normalizePassword(typed));
   const hash = await hashPassword(typed);
-  await writeTransaction(db, (trx) => replacePassword(trx, congressId, hash));
+  await writeTransaction(db, async (trx) => {
+ await replacePassword(trx, congressId, hash);
+ await alsoWrite?.(trx, hash);
+ });
   await waitForServers();
 }
 
