@@ -17,12 +17,13 @@ async function readSource(open, report, options) {
   if (awaitsChoice(report.problems())) return undefined;
   const images = createImageStore(source.findImage);
   const program = await readProgram(tables, { images, readDay: createDayReader(tables, sheets) });
-  return { ...program, images: images.list() };
+  const cellsOf = () => new Map(program.content.talks.map(({ id }, at) => [id, tables.talks[at].place('start')]));
+  return { ...program, images: images.list(), ...(options.withCells && { startCells: cellsOf() }) };
 }
 
-async function read(open, { language = 'en', hidden } = {}) {
+async function read(open, { language = 'en', ...options } = {}) {
   const report = createReport(language);
-  const program = await readSource(open, report, { hidden }).catch((error) => report.refuse({}, error));
+  const program = await readSource(open, report, options).catch((error) => report.refuse({}, error));
   const problems = report.problems();
   if (problems.errors.length > 0) return { content: null, abstracts: [], images: [], ...problems };
   return { ...program, content: contentSchema.parse(program.content), ...problems };
@@ -32,6 +33,7 @@ async function read(open, { language = 'en', hidden } = {}) {
  * Reads an .xlsx file or a folder of CSV files into `{content, abstracts, images, errors, warnings}`, all plain data.
  * A fault in the workbook never throws: it is listed in `errors`, and then `content` is null. The options are the
  * messages' `language`, 'en' or 'ja', and whether to 'include' or 'skip' `hidden` rows and sheets.
+ * `withCells` adds `startCells`: the place of each talk's start, by id.
  */
 export const readWorkbook = (path, options) => read(() => openPath(path), options);
 

@@ -58,9 +58,11 @@ export function openUpload(uploaded) {
   const unpacked = lone ? unpack(lone) : given;
   const files = (unpacked ?? []).filter(({ name }) => !name.split('/').some((part) => part !== '.' && isLitter(part)));
   const { folder = '.', ...sheets } = unpacked ? chooseSheets(files) : { workbook: lone };
+  const hasFolders = files.some(({ name }) => name.includes('/'));
   const byPath = new Map(files.map((file) => [pathKey(posix.normalize(file.name)), file]));
   async function findImage(name) {
-    const file = byPath.get(pathKey(posix.join(folder, name)));
+    // Files that were picked one by one come without their folders.
+    const file = byPath.get(pathKey(posix.join(folder, lone || hasFolders ? name : posix.basename(name))));
     if (!file) throw new Refusal('image_not_uploaded', { name });
     return file;
   }
