@@ -1,4 +1,11 @@
-import { createCodeSender, deleteAccount, showAccount, signIn, signInFirst, signOut } from '../app/controllers/accountController.js';
+import {
+  createCodeSender,
+  deleteAccount,
+  showAccount,
+  signIn,
+  signInFirst,
+  signOut,
+} from '../app/controllers/accountController.js';
 import { requireAccount, requireOwner } from '../app/middleware/signedIn.js';
 
 export function accountRoutes(app) {

@@ -3,7 +3,6 @@ import * as drafts from '../app/controllers/draftController.js';
 import * as publishing from '../app/controllers/publishingController.js';
 import { followAcceptLanguage } from '../app/middleware/language.js';
 import { requireRecentSignIn, requireRole } from '../app/middleware/signedIn.js';
-import { LIMITS } from '../app/services/workbook/limits.js';
 
 // An abstract in two languages, and a notice.
 const EDIT_BYTES = 256 * 1024;
@@ -12,7 +11,7 @@ const EDIT_BYTES = 256 * 1024;
 async function uploadRoute(app) {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
-  app.post('/admin/program/import', { bodyLimit: LIMITS.uploadBytes }, drafts.upload);
+  app.post('/admin/program/import', { bodyLimit: drafts.UPLOAD_BYTES }, drafts.upload);
 }
 
 /** The hooks cover every route here, so none can be added without them. */
@@ -22,7 +21,6 @@ export async function adminRoutes(app) {
   app.addHook('onRequest', requireRole('staff'));
 
   app.get('/admin/program/template', drafts.downloadTemplate);
-  app.get('/admin/program/workbook', drafts.downloadWorkbook);
   app.register(uploadRoute);
   app.get('/admin/draft/snapshot', drafts.showSnapshot);
   app.get('/admin/draft/abstracts', drafts.showAbstracts);

@@ -14,8 +14,8 @@ import { DATABASE_KINDS } from './support/databases.js';
 import { buildProgram, PASSWORD, range, tryPassword } from './support/programs.js';
 import { createTestApp } from './support/testApp.js';
 
-// A restore replaces the first two on purpose, and adds to the third.
-const NOT_RESTORED = ['epoch', 'signInCodes', 'accessChanges'];
+// A restore replaces the first three on purpose, and adds to the last.
+const NOT_RESTORED = ['epoch', 'signInCodes', 'setupKeys', 'accessChanges'];
 
 async function contentsOf(db) {
   const contents = {};

@@ -46,7 +46,7 @@ describe.each(DATABASE_KINDS)('uploading at the desk (%s)', (kind) => {
     await desk.upload(zipSheets(buildSheets()));
     const { password } = (await publish()).body;
     const sheets = withMap(buildSheets({ mark: 'B' }));
-    sheets.talks[0].authorsJa = '山田 太郎*';
+    sheets.talks[0].authors = '山田 太郎*';
     const form = new FormData();
     form.append('file', new Blob([await xlsxOf(sheets)]), 'プログラム.xlsx');
     form.append('file', new Blob([MAP]), encodeURIComponent('地図.png'));
@@ -66,7 +66,9 @@ describe.each(DATABASE_KINDS)('uploading at the desk (%s)', (kind) => {
     expect(await desk.get(`/admin/draft${imageUrl}`)).toEqual(Buffer.from(MAP));
     expect((await desk.get('/admin/draft/abstracts')).abstracts[0].bodyJa).toContain('secret B');
     const { token } = (await tryPassword(api, password)).body;
-    const outside = ['/program/snapshot', '/program/abstracts', imageUrl].map((path) => api.call('GET', path, { token }));
+    const outside = ['/program/snapshot', '/program/abstracts', imageUrl].map((path) =>
+      api.call('GET', path, { token }),
+    );
     expect(JSON.stringify((await Promise.all(outside)).map(({ body }) => body))).not.toMatch(/(セッション|secret) B/);
     expect((await outside[2]).status).toBe(404);
 

@@ -78,8 +78,13 @@ describe.each(DATABASE_KINDS)('the history (%s)', (kind) => {
     await api.publish(...buildProgram());
     await api.publish(...buildProgram({ sessions: 5 }));
     const congress = (...args) => runCommand(args, api);
-    expect(await congress('rollback', '1')).toMatchObject({ code: 1, stderr: expect.stringContaining('rollback 1 --yes') });
+    expect(await congress('rollback', '1')).toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('rollback 1 --yes'),
+    });
     expect((await congress('rollback', '1', '--yes')).stdout).toMatch(/removed s4[^]*Published version 3/);
-    expect((await congress('versions')).stdout).toMatch(/^3\t\S+\ttest-congress\t-\tRolled back to version 1\.\n2\t.*\n1\t/);
+    expect((await congress('versions')).stdout).toMatch(
+      /^3\t\S+\ttest-congress\t-\tRolled back to version 1\.\n2\t.*\n1\t/,
+    );
   });
 });

@@ -33,7 +33,7 @@ const joined = (parts, separator) => parts.filter(Boolean).join(separator);
 function createWriter(content, language, pick) {
   const program = openProgram(content);
   const nameOf = (record = {}) =>
-    joined([record.code, record.number, localized(record, 'title', language)], ' ') ||
+    joined([localized(record, 'code', language), record.number, localized(record, 'title', language)], ' ') ||
     localized(record, 'name', language) ||
     (record.floorLabel ?? '');
   const named = (kind) => (ids) =>

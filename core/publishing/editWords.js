@@ -18,7 +18,7 @@ const titleOf = (record, language) => plainText(localized(record, 'title', langu
 
 /** A session's code or a talk's number, with the start of its title. */
 export const itemName = (record, language) =>
-  cut(`${record.code ?? record.number} ${titleOf(record, language)}`.trim(), NAME_LENGTH);
+  cut(`${record.number ?? localized(record, 'code', language)} ${titleOf(record, language)}`.trim(), NAME_LENGTH);
 
 // Each gives a heading and a sentence.
 const WORDS = {

@@ -3,19 +3,6 @@ import { say } from './language.js';
 import { publishAsking } from './publishing.js';
 import { withDatabase } from './withDatabase.js';
 
-async function exportWorkbook(path) {
-  const { exportPublished } = await import('../services/program/exporting.js');
-  const { writeWorkbookFile } = await import('../services/workbook/template.js');
-  const { edition, bytes } = await withDatabase(exportPublished);
-  await writeWorkbookFile(path, bytes);
-  console.log(
-    say({
-      en: `Wrote version ${edition.version} of ${edition.congressId} to ${path}. It holds the abstracts, so keep it private.`,
-      ja: `${edition.congressId} の第${edition.version}版を ${path} に書き出しました。抄録を含むため、取り扱いに注意してください。`,
-    }),
-  );
-}
-
 // A title must not be able to move the terminal's cursor or add a column.
 const describe = ({ version, publishedAt, congressId, by, summary }) =>
   [version, publishedAt, congressId, by ?? '-', say(summary)]
@@ -33,15 +20,14 @@ async function listVersions() {
 function versionArgument(text) {
   if (/^[1-9]\d{0,8}$/.test(text)) return Number(text);
   throw new InvalidArgumentError(
-    say({ en: 'Give a number that "congress versions" lists.', ja: '"congress versions" に出る番号を指定してください。' }),
+    say({
+      en: 'Give a number that "congress versions" lists.',
+      ja: '"congress versions" に出る番号を指定してください。',
+    }),
   );
 }
 
 export function addHistoryCommands(program) {
-  program
-    .command('export <file.xlsx>')
-    .description(say({ en: 'write the published program as a workbook', ja: '公開中のプログラムをブックに書き出す' }))
-    .action(exportWorkbook);
   program
     .command('versions')
     .description(say({ en: 'list who published what and when', ja: 'いつ誰が何を公開したかを一覧する' }))

@@ -5,7 +5,7 @@ import { AppError } from '../errors.js';
 import { LANGUAGE, say } from './language.js';
 import { formatPreview } from './previewText.js';
 import { publishAsking } from './publishing.js';
-import { withDatabase } from './withDatabase.js';
+import { withDatabase, withOpenDatabase } from './withDatabase.js';
 
 async function template(path) {
   await (await import('../services/workbook/template.js')).writeTemplate(path);
@@ -20,7 +20,9 @@ async function template(path) {
 async function importWorkbook(path, { hidden }) {
   const { readWorkbook } = await import('../services/workbook/readWorkbook.js');
   const { formatReport } = await import('../services/workbook/reportText.js');
-  const workbook = await readWorkbook(path, { language: LANGUAGE, hidden });
+  const { readAnyImage, saveDraft } = await import('../services/program/drafts.js');
+  const storedImage = (name) => withOpenDatabase((db) => readAnyImage(db, name));
+  const workbook = await readWorkbook(path, { language: LANGUAGE, hidden, storedImage });
   if (workbook.errors.length > 0) {
     const report = formatReport(workbook, LANGUAGE);
     throw new AppError('invalid_workbook', {
@@ -29,7 +31,6 @@ async function importWorkbook(path, { hidden }) {
     });
   }
   if (workbook.warnings.length > 0) console.log(`${formatReport(workbook, LANGUAGE)}\n`);
-  const { saveDraft } = await import('../services/program/drafts.js');
   await withDatabase(async (db) => console.log(formatPreview(await saveDraft(db, workbook))));
   if (workbook.content.congress.id === SAMPLE_CONGRESS_ID) {
     console.log(

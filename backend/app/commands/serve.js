@@ -75,7 +75,9 @@ async function describeStart(db, settings) {
 /** The link that makes the first staff account, while there is none. A database that takes no writes gives none. */
 async function describeSetup(db, url) {
   const { issueSetupKey } = await import('../services/accounts/firstAccount.js');
-  const key = await issueSetupKey(db).catch((error) => (error.code === 'database_unreachable' ? null : Promise.reject(error)));
+  const key = await issueSetupKey(db).catch((error) =>
+    error.code === 'database_unreachable' ? null : Promise.reject(error),
+  );
   if (!key) return [];
   const link = `${url.replace(/\/\/(0\.0\.0\.0|\[::\]):/, '//localhost:')}/staff/setup?key=${key}`;
   return [

@@ -23,7 +23,8 @@ export function createCodeSender(app) {
 
 const withRole = (session) => ({ ...session, role: session.account.role });
 
-export const signIn = async ({ server, body }) => withRole(await redeemCode(server.db, parseInput(codeCheckSchema, body)));
+export const signIn = async ({ server, body }) =>
+  withRole(await redeemCode(server.db, parseInput(codeCheckSchema, body)));
 
 export const signInFirst = async ({ server, body }) =>
   withRole(await makeFirstAccount(server.db, parseInput(firstAccountSchema, body)));

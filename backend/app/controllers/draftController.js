@@ -2,7 +2,10 @@ import { discardQuerySchema, uploadQuerySchema } from '@congress/core/publishing
 import { parseInput } from '../errors.js';
 import { runJob, sendJob } from '../middleware/jobReplies.js';
 import { discardDraft, readAnyImage } from '../services/program/drafts.js';
+import { LIMITS } from '../services/workbook/limits.js';
 import { findImage } from './programController.js';
+
+export const UPLOAD_BYTES = LIMITS.uploadBytes;
 
 const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
@@ -12,8 +15,6 @@ const download = (job, fileName) => async (request, reply) => {
 };
 
 export const downloadTemplate = download('template', 'template.xlsx');
-
-export const downloadWorkbook = download('workbook', 'program.xlsx');
 
 export function upload(request, reply) {
   const input = { ...parseInput(uploadQuerySchema, request.query), contentType: request.headers['content-type'] };

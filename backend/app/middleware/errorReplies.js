@@ -24,5 +24,9 @@ export function replyWithError(error, request, reply) {
   const { language = 'en' } = request;
   if (retryAfter !== undefined) reply.header('retry-after', retryAfter);
   reply.removeHeader('content-encoding').removeHeader('etag');
-  reply.code(status).type('application/json').header('cache-control', 'no-store').send({ error: { code, message: texts[language] }, ...details?.(language) });
+  reply
+    .code(status)
+    .type('application/json')
+    .header('cache-control', 'no-store')
+    .send({ error: { code, message: texts[language] }, ...details?.(language) });
 }

@@ -21,7 +21,11 @@ async function keepEdition(db) {
 }
 
 export async function up(db) {
-  await db.schema.createTable('programPieces').addColumn('hash', 'text', key).addColumn('text', 'text', required).execute();
+  await db.schema
+    .createTable('programPieces')
+    .addColumn('hash', 'text', key)
+    .addColumn('text', 'text', required)
+    .execute();
 
   // A version outlives its author's account, so that is no foreign key. `content` and `abstracts` list pieces.
   await db.schema

@@ -78,7 +78,11 @@ describe.each(DATABASE_KINDS)('the desk on two server processes (%s)', (kind) =>
   test('killed during an edit: it is published once, with its notice', () =>
     killDuring(
       async (round, requestId) => {
-        const request = { requestId, basedOn: await desks[1].get('/program/version'), notice: { title: '遅延', body: '遅延' } };
+        const request = {
+          requestId,
+          basedOn: await desks[1].get('/program/version'),
+          notice: { title: '遅延', body: '遅延' },
+        };
         return (desk) => desk.edit({ kind: 'delay', type: 'session', id: 's0', minutes: 1 }, request);
       },
       async (round, again, first) => {
@@ -116,6 +120,7 @@ describe.each(DATABASE_KINDS)('the desk on two server processes (%s)', (kind) =>
   test('killed while the password is set: the one that staff are shown opens the abstracts', () =>
     killDuring(
       (_round, requestId) => (desk) => desk.post('/admin/passwords', { requestId }),
-      async (_round, again, first) => expect([(await tryPassword(api, again.password)).status, again]).toEqual([200, first]),
+      async (_round, again, first) =>
+        expect([(await tryPassword(api, again.password)).status, again]).toEqual([200, first]),
     ));
 });

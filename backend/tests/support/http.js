@@ -9,7 +9,8 @@ export const withBearer = (headers, token) => ({ ...headers, ...(token && { auth
  * Gives `{status, headers, body}`, the body parsed if it is plain JSON and a buffer otherwise.
  */
 export async function callServer(origin, method, path, { body, token, headers } = {}) {
-  const payload = typeof body === 'string' || body === undefined || body instanceof Uint8Array ? body : JSON.stringify(body);
+  const payload =
+    typeof body === 'string' || body === undefined || body instanceof Uint8Array ? body : JSON.stringify(body);
   const about = payload !== undefined && {
     'content-type': 'application/json',
     'content-length': Buffer.byteLength(payload),

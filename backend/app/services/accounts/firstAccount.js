@@ -18,7 +18,12 @@ const keep = (trx, hash, minutes) =>
     .execute();
 
 const holds = (trx, hash) =>
-  trx.selectFrom('setupKeys').select('hash').where('hash', '=', hash).where('expiresAt', '>', Date.now()).executeTakeFirst();
+  trx
+    .selectFrom('setupKeys')
+    .select('hash')
+    .where('hash', '=', hash)
+    .where('expiresAt', '>', Date.now())
+    .executeTakeFirst();
 
 /** A key for the link, or undefined if there is a staff account. Each server process prints its own. */
 export async function issueSetupKey(db) {

@@ -9,7 +9,8 @@ import { publish } from '../program/publishing.js';
 import { changePassword } from './passwords.js';
 import { previewReply } from './previewReply.js';
 
-const noDraft = () => new AppError('no_draft', { en: 'There is no draft.', ja: '下書きがありません。' }, { status: 404 });
+const noDraft = () =>
+  new AppError('no_draft', { en: 'There is no draft.', ja: '下書きがありません。' }, { status: 404 });
 
 /** One column of the draft, with the stamp that it would be published under. */
 async function readDraft(db, column) {
@@ -23,7 +24,6 @@ export const JOBS = {
   changePassword,
   upload: async (...given) => (await import('./uploads.js')).importUpload(...given),
   template: async () => (await import('../workbook/template.js')).templateBytes(),
-  workbook: async (db) => (await (await import('../program/exporting.js')).exportPublished(db)).bytes,
 
   async publish(db, { confirmed, ...options }) {
     const agreement = { orRepublish: true, confirmed: confirmed ? options.basis : undefined };
@@ -37,7 +37,10 @@ export const JOBS = {
     const rows = [await readVersion(db, version - 1), await readVersion(db, version)];
     const [before, after] = rows.map((row) => row && parseProgram(row));
     // What the first kept version changed is not known, unless it is the first of all.
-    return { ...versionIn(language)(entry), items: before || version === 1 ? listChanges(before, after, language) : [] };
+    return {
+      ...versionIn(language)(entry),
+      items: before || version === 1 ? listChanges(before, after, language) : [],
+    };
   },
 
   async draftSnapshot(db) {

@@ -42,7 +42,12 @@ function invalidWorkbook({ errors, warnings }) {
 /** Stores an upload as the draft, and gives its preview. */
 export async function importUpload(db, { contentType, hidden, language, authorId }, bytes) {
   const storedImage = (name) => readAnyImage(db, name);
-  const workbook = await readUpload(await toFiles(bytes, contentType), { language, hidden, storedImage, withCells: true });
+  const workbook = await readUpload(await toFiles(bytes, contentType), {
+    language,
+    hidden,
+    storedImage,
+    withCells: true,
+  });
   if (workbook.errors.length > 0) throw invalidWorkbook(workbook);
   // If the server has ended meanwhile, the worker learns it here, and does not replace a later draft.
   await nextTurn();

@@ -59,6 +59,9 @@ export function refuseStrandedTalks(before, after, startCells) {
     params: { sessionId: session.id, talkIds: talks.map(({ id }) => id) },
     message: `${describe([session, talks])[language]} ${ADVICE[language]}`,
   });
-  const details = (language) => ({ errors: stranded.map((one) => asError(one, language)), errorCount: stranded.length });
+  const details = (language) => ({
+    errors: stranded.map((one) => asError(one, language)),
+    errorCount: stranded.length,
+  });
   throw new AppError(code, { en: text('en'), ja: text('ja') }, { status: 422, details });
 }

@@ -109,9 +109,9 @@ export async function setPassword(db, congressId, typed, alsoWrite) {
   await checkPassword(normalizePassword(typed));
   const hash = await hashPassword(typed);
   await writeTransaction(db, async (trx) => {
- await replacePassword(trx, congressId, hash);
- await alsoWrite?.(trx, hash);
- });
+    await replacePassword(trx, congressId, hash);
+    await alsoWrite?.(trx, hash);
+  });
   await waitForServers();
 }
 

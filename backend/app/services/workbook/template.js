@@ -1,9 +1,7 @@
-import { rm, writeFile } from 'node:fs/promises';
-import { extname } from 'node:path';
 import writeXlsxFile from 'write-excel-file/node';
-import { AppError } from '../../errors.js';
 import { columnLetter, SHEETS } from './layout.js';
 import { EXAMPLES, HELP, REMARK } from './templateRows.js';
+import { writeWorkbookFile } from './workbookFile.js';
 
 const AS_TEXT = { type: String, format: '@' };
 const AS_TIME = { type: Number, format: '[h]:mm' };
@@ -32,20 +30,6 @@ const HELP_STYLE = {
   height: 64,
 };
 const FIRST_DATA_ROW = 3;
-const WRITE_FAULTS = {
-  EEXIST: {
-    en: 'already exists. Choose a new file name, such as program-2.xlsx',
-    ja: 'はすでにあります。program-2.xlsx など、別の名前を指定してください',
-  },
-  EISDIR: {
-    en: 'names a folder. Give a file name, such as program.xlsx',
-    ja: 'はフォルダーです。program.xlsx のようなファイル名を指定してください',
-  },
-  ENOENT: {
-    en: 'is in a folder that does not exist. Make the folder first',
-    ja: 'のフォルダーがありません。先にフォルダーを作ってください',
-  },
-};
 
 function buildSheet([kind, { names, columns }]) {
   // A column without a line of help is another way to write one that the template has.
@@ -72,26 +56,10 @@ function styleColumns(xml) {
 
 const COLUMN_STYLES = { files: { transform: { 'xl/worksheets/sheet{id}.xml': { transform: styleColumns } } } };
 
-/** Writes an .xlsx workbook for staff to fill in. It never replaces a file, which may be filled in already. */
-export async function writeTemplate(path) {
-  if (!/^(\.xlsx)?$/i.test(extname(path))) {
-    throw new AppError('invalid_path', {
-      en: 'The template is an Excel workbook. Give it a name that ends in .xlsx, such as program.xlsx.',
-      ja: 'ひな形は Excel のブックです。program.xlsx のように、.xlsx で終わる名前を指定してください。',
-    });
-  }
+/** An .xlsx workbook for staff to fill in. */
+export function templateBytes() {
   const options = { fontFamily: 'Yu Gothic', fontSize: 11, features: [COLUMN_STYLES] };
-  const bytes = await writeXlsxFile(Object.entries(SHEETS).map(buildSheet), options).toBuffer();
-  try {
-    await writeFile(path, bytes, { flag: 'wx' });
-  } catch (error) {
-    // Half a file would stand in the way of the next try.
-    if (error.syscall === 'write') await rm(path, { force: true });
-    const fault = WRITE_FAULTS[error.code];
-    if (!fault) throw error;
-    throw new AppError('invalid_path', {
-      en: `Nothing was written: "${path}" ${fault.en}.`,
-      ja: `何も書き出していません。「${path}」${fault.ja}。`,
-    });
-  }
+  return writeXlsxFile(Object.entries(SHEETS).map(buildSheet), options).toBuffer();
 }
+
+export const writeTemplate = async (path) => writeWorkbookFile(path, await templateBytes());
