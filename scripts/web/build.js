@@ -5,7 +5,7 @@ import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { ROOT, step } from '../shell.js';
-import { finishPage } from './page.js';
+import { DESK_SCRIPT, finishPage } from './page.js';
 
 const APP = join(ROOT, 'mobile');
 const DIST = join(APP, 'dist');
@@ -49,7 +49,7 @@ export async function writeServiceWorker(folder) {
     globDirectory: folder,
     globPatterns: ['**/*.{html,js,css,png,woff2,ttf}'],
     // A publish can change the icons and the manifest, so their stored copies serve only when the server cannot.
-    globIgnores: ['*.png'],
+    globIgnores: ['*.png', `**/${DESK_SCRIPT}*`],
     runtimeCaching: [{ urlPattern: BRANDED, handler: 'NetworkFirst', options: { networkTimeoutSeconds: 15 } }],
     swDest: join(folder, 'sw.js'),
     mode: 'production',

@@ -6,6 +6,8 @@ import { basename, dirname, join } from 'node:path';
 const { resolve } = createRequire(import.meta.url);
 
 const SCRIPTS = '/_expo/static/js/web';
+/** How the name of the staff desk's script starts. Attendees neither load it nor keep it offline. */
+export const DESK_SCRIPT = 'staffDesk-';
 const TEXT_FONTS = ['@fontsource-variable/montserrat/index.css', '@fontsource-variable/noto-sans-jp/index.css'];
 const ICON_FONT = '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
 
@@ -38,7 +40,7 @@ export function addFonts(add) {
 /** Names the scripts that the page does not load itself, for platform/scripts.web.js. */
 const lateScripts = (folder, html) =>
   readdirSync(join(folder, SCRIPTS))
-    .filter((name) => name.endsWith('.js') && !html.includes(name))
+    .filter((name) => name.endsWith('.js') && !html.includes(name) && !name.startsWith(DESK_SCRIPT))
     .map((name) => `<link rel="late-script" href="${SCRIPTS}/${name}">`)
     .join('');
 

@@ -21,7 +21,8 @@ export function watchReachability(listener) {
 /** Android reports that a text has grown, but not by how much. */
 const bytesSoFar = (loaded, xhr) => loaded || new TextEncoder().encode(xhr?.response).length;
 
-async function send(endpoint, { body, params, token, headers, bytes, onProgress, signal }) {
+async function send(endpoint, options) {
+  const { body, params, token, headers, bytes, file, onProgress, onSent, signal, stallMs = STALL_MS } = options;
   const baseURL = serverAddress();
   if (!baseURL) throw new ApiError('offline');
   const controller = new AbortController();
@@ -30,7 +31,11 @@ async function send(endpoint, { body, params, token, headers, bytes, onProgress,
   let settled = false;
   const progressed = () => {
     clearTimeout(timer);
-    if (!settled) timer = setTimeout(abort, STALL_MS);
+    if (!settled) timer = setTimeout(abort, stallMs);
+  };
+  const sent = ({ progress = 0 }) => {
+    progressed();
+    if (!settled) onSent?.(progress);
   };
   progressed();
   signal?.addEventListener('abort', abort);
@@ -41,9 +46,9 @@ async function send(endpoint, { body, params, token, headers, bytes, onProgress,
       params,
       data: body,
       headers: { Accept: 'application/json', ...(token && { Authorization: `Bearer ${token}` }), ...headers },
-      responseType: bytes ? 'arraybuffer' : 'text',
+      responseType: bytes || file ? 'arraybuffer' : 'text',
       signal: controller.signal,
-      onUploadProgress: body && progressed,
+      onUploadProgress: body && sent,
       onDownloadProgress: ({ loaded, total, event }) => {
         progressed();
         // A compressed reply counts its progress in uncompressed bytes.
@@ -75,14 +80,15 @@ function parseJson(text, status) {
   }
 }
 
-function read({ status, headers, data }, { schema, bytes }) {
+function read({ status, headers, data }, { schema, bytes, file }) {
+  const type = headers['content-type'];
+  if (file && status === 200 && !/^text\//.test(type)) return new Uint8Array(data);
   if (bytes) {
-    const type = headers['content-type'];
     if (status === 200 && /^image\//.test(type)) return new Uint8Array(data);
     throw /^application\/json/.test(type) && !isServerFault(status) ? new ApiError('invalid') : foreignReply(status);
   }
   if (status === 204 && !schema) return null;
-  const body = parseJson(data, status);
+  const body = parseJson(file ? new TextDecoder().decode(data) : data, status);
   if (status >= 300) {
     if (typeof body?.error?.code !== 'string') throw foreignReply(status);
     const { code, message } = body.error;
@@ -95,8 +101,9 @@ function read({ status, headers, data }, { schema, bytes }) {
 }
 
 /**
- * Calls one of `endpoints` and resolves to its JSON, checked by the zod `schema`, or to an image's `bytes`.
- * Other options: `body`, `params`, `token`, `headers`, `signal` and `onProgress(fraction)`. Rejects with an ApiError.
+ * Calls one of `endpoints` and resolves to its JSON, checked by the zod `schema`, or to an image's `bytes`, or to those
+ * of any `file`. Other options: `body`, `params`, `token`, `headers`, `signal`, `stallMs`, and `onSent(fraction)` and
+ * `onProgress(fraction)` for the two directions. Rejects with an ApiError.
  */
 export async function request(endpoint, options = {}) {
   let outcome = 'reached';

@@ -3,10 +3,13 @@ import { useSelector } from 'react-redux';
 import { storedImageSource } from '../platform/images.js';
 import { serverAddress } from '../platform/system.js';
 import { selectImagesStored } from '../store/offlineCopy/slice.js';
+import { selectSnapshot } from '../store/program/slice.js';
 
 /** A `source` for one of the program's images: the device's copy, or else the server's. Null while it is looked up. */
 export function useImageSource(url) {
   const imagesStored = useSelector(selectImagesStored);
+  // The images of a draft that staff look through are in memory alone.
+  const ofDraft = useSelector((state) => selectSnapshot(state).draft?.images[url]);
   const [found, setFound] = useState(null);
   useEffect(() => {
     let wanted = true;
@@ -17,5 +20,5 @@ export function useImageSource(url) {
       wanted = false;
     };
   }, [url, imagesStored]);
-  return found?.url === url ? found.source : null;
+  return ofDraft ?? (found?.url === url ? found.source : null);
 }

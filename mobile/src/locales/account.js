@@ -2,6 +2,7 @@ export default {
   ja: {
     title: '同期アカウント',
     why: 'サインインすると、お気に入り・タグ・メモをほかの端末と同期できます。同期しない場合、サインインは不要です。',
+    deskOnly: 'このサインインではフォルダは同期されません。同期するには、メールで届くコードでサインインしてください。',
     signInToSync: 'サインインして同期',
     signIn: 'サインイン',
     email: 'メールアドレス',
@@ -30,6 +31,7 @@ export default {
     },
     signOut: 'サインアウト',
     leave: {
+      plainQuestion: 'サインアウトしますか？',
       question: 'サインアウトして、フォルダをこの端末から消去しますか？',
       allSent: 'この端末での変更は、すべて {{email}} に送信済みです。',
       unsent: '未送信の変更が{{number}}件あります。{{email}} で再びサインインするまで、この端末に非表示で残ります。',
@@ -89,6 +91,7 @@ export default {
   en: {
     title: 'Sync account',
     why: 'Sign in to keep your favorites, tags and notes the same on all your devices. This is optional.',
+    deskOnly: 'This sign-in syncs no folder. To sync, sign in with a code sent by email.',
     signInToSync: 'Sign in to sync',
     signIn: 'Sign in',
     email: 'Email address',
@@ -117,6 +120,7 @@ export default {
     },
     signOut: 'Sign out',
     leave: {
+      plainQuestion: 'Sign out?',
       question: 'Sign out and take your folder off this device?',
       allSent: 'Every change made here has been sent to {{email}}.',
       unsent:

@@ -69,7 +69,7 @@ function Frame({ state, navigation, children }) {
 
 const framed = (props) => <Frame {...props} />;
 
-export const Navigator = memo(function Navigator({ onReady }) {
+export const Navigator = memo(function Navigator({ followsLinks = true, onReady }) {
   const colors = useColors();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }),
@@ -77,7 +77,12 @@ export const Navigator = memo(function Navigator({ onReady }) {
   );
   const [linking] = useState(() => ({ ...linkSource(), config: linkConfig, getStateFromPath: stateFromPath }));
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={NO_DOCUMENT_TITLE} onReady={onReady}>
+    <NavigationContainer
+      linking={followsLinks ? linking : undefined}
+      theme={theme}
+      documentTitle={NO_DOCUMENT_TITLE}
+      onReady={onReady}
+    >
       <Stack.Navigator layout={framed} screenLayout={guarded} screenOptions={OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.keys(PAGES).map((name) => (

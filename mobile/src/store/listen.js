@@ -1,5 +1,4 @@
 import { addListener, isAnyOf } from '@reduxjs/toolkit';
 
-/** A thunk that runs `effect(action)` after each of the given actions, and returns a function that stops it. */
-export const listen = (actionCreators, effect) => (dispatch) =>
-  dispatch(addListener({ matcher: isAnyOf(...actionCreators), effect }));
+/** Dispatched, this runs `effect(action)` after each of the given actions, and gives a function that stops it. */
+export const listen = (actionCreators, effect) => addListener({ matcher: isAnyOf(...actionCreators), effect });

@@ -33,11 +33,15 @@ const reducer = combineSlices(
   toastSlice,
 );
 
-export const createStore = () =>
+/** `guards` are middleware that see each action first. */
+export const createStore = (...guards) =>
   configureStore({
     reducer,
     devTools: __DEV__,
     // Both checks would walk the whole program at every action.
     middleware: (defaults) =>
-      defaults({ immutableCheck: false, serializableCheck: false }).prepend(createListenerMiddleware().middleware),
+      defaults({ immutableCheck: false, serializableCheck: false }).prepend(
+        ...guards,
+        createListenerMiddleware().middleware,
+      ),
   });

@@ -44,19 +44,20 @@ export function SyncSettings() {
   const navigation = useNavigation();
   const { account, owner, expired, lastSyncAt } = useSelector(selectSession);
   const isSyncing = useSelector(selectIsSyncing);
+  const why = account ? 'account.deskOnly' : expired ? 'account.problems.not_signed_in' : 'account.why';
   return (
     <Section title={t('account.title')}>
       <Card className="gap-2">
         {(account || owner) && <Text weight="semibold">{account?.email ?? owner}</Text>}
         {isSyncing && <Syncing lastSyncAt={lastSyncAt} />}
-        {!account && (
+        {!isSyncing && (
           <>
-            <Text tone="soft">{t(expired ? 'account.problems.not_signed_in' : 'account.why')}</Text>
+            <Text tone="soft">{t(why)}</Text>
             <Button kind="secondary" label={t('account.signInToSync')} onPress={() => navigation.navigate('SignIn')} />
           </>
         )}
         <FolderOffer withButton />
-        <LeaveAccount owner={owner} />
+        <LeaveAccount />
       </Card>
     </Section>
   );

@@ -4,9 +4,16 @@ import { useLayoutEffect } from 'react';
 export function ClassColors({ palette, scheme, children }) {
   useLayoutEffect(() => {
     const { style } = document.documentElement;
-    for (const [name, color] of Object.entries(palette)) style.setProperty(`--${name}`, color);
+    const meta = document.querySelector('meta[name="theme-color"]');
+    const [css, color] = [style.cssText, meta.content];
+    for (const [name, value] of Object.entries(palette)) style.setProperty(`--${name}`, value);
     style.colorScheme = scheme;
-    document.querySelector('meta[name="theme-color"]').content = palette.bar;
+    meta.content = palette.bar;
+    // A draft's colors lie over the app's only while it is looked through.
+    return () => {
+      style.cssText = css;
+      meta.content = color;
+    };
   }, [palette, scheme]);
   return children;
 }

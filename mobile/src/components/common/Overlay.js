@@ -4,7 +4,7 @@ import { OverlayArea } from './OverlayArea.js';
 import { View } from './views.js';
 
 // Without this, an iPhone shows a Modal upright however it is held.
-const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+export const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
 /** The dimmed layer under a sheet or a dialog. Tapping it, Escape and Android's Back all close it. */
 export function Overlay({ title, centered, onClose, children }) {

@@ -6,9 +6,9 @@ import { rearrangeFolders } from '../folder/folderThunks.js';
 import { moveFolder } from '../folder/moveFolder.js';
 import { readFolder } from '../folder/stored.js';
 import { selectCongressId } from '../program/slice.js';
-import { finishLeaving, signOut } from './leaving.js';
+import { finishLeaving, retiring, signOut } from './leaving.js';
 import { changeSession, TOKEN } from './session.js';
-import { accountChanged, selectFolderOwner, selectIsSyncing, selectSession } from './slice.js';
+import { accountChanged, selectFolderOwner, selectIsSyncing, selectSession, selectToken } from './slice.js';
 import { shelfOf } from './stored.js';
 import { syncNow, syncOrThrow } from './sync.js';
 
@@ -23,18 +23,28 @@ export const refreshOffer = () => async (dispatch, getState) => {
   dispatch(accountChanged({ offer: isOffered ? counts : null }));
 };
 
-export const signIn = (email, code) => async (dispatch, getState) => {
+/** Takes up a sign-in that the server has granted. One from the staff desk opens no folder. */
+export const enterSession =
+  ({ token, account }) =>
+  async (dispatch, getState) => {
+    const owner = account.deskOnly ? null : account.email;
+    // Whoever was here leaves before the token changes, so that no interruption can pair it with their folder.
+    await dispatch(finishLeaving());
+    const before = selectSession(getState());
+    const isRenewal = before.account?.id === account.id && before.owner === owner;
+    if (before.account ? !isRenewal : before.owner && before.owner !== owner) await dispatch(signOut());
+    await retiring(selectToken(getState()), async () => {
+      await writeSecret(TOKEN, token);
+      // With no cursor the whole folder is sent again, which the account needs if it was deleted and made anew.
+      await dispatch(changeSession(() => ({ account, owner, expired: null, cursors: {} })));
+    });
+    await dispatch(refreshOffer());
+    dispatch(syncNow());
+  };
+
+export const signIn = (email, code) => async (dispatch) => {
   await dispatch(finishLeaving());
-  const { token, account } = await verifyCode({ email, code });
-  // Whoever was here leaves before the token changes, so that no interruption can pair it with their folder.
-  await dispatch(finishLeaving());
-  const before = selectSession(getState());
-  if (before.account || (before.owner && before.owner !== account.email)) await dispatch(signOut());
-  await writeSecret(TOKEN, token);
-  // With no cursor the whole folder is sent again, which the account needs if it was deleted and made anew.
-  await dispatch(changeSession(() => ({ account, owner: account.email, expired: null, cursors: {} })));
-  await dispatch(refreshOffer());
-  dispatch(syncNow());
+  await dispatch(enterSession(await verifyCode({ email, code })));
 };
 
 export const closeOffer = () => changeSession(() => ({ asked: true }));

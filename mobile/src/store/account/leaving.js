@@ -34,6 +34,17 @@ async function revoke(token) {
   await changeRetired((tokens) => tokens.filter((other) => other !== token));
 }
 
+/** Runs `task`, which puts `token` out of use here, and then ends it on the server: now, or once that can be reached. */
+export async function retiring(token, task) {
+  // Full storage must not keep anyone signed in.
+  if (token) await changeRetired((tokens) => [...tokens, token]).catch(() => {});
+  try {
+    await task();
+  } finally {
+    if (token) revoke(token).catch(() => {});
+  }
+}
+
 /** Ends the tokens of sign-outs that the server has not heard of yet. */
 export const revokeRetiredTokens = () => async () => Promise.all((await readRetired()).map(revoke));
 
@@ -73,14 +84,8 @@ export const signOut =
   async (dispatch, getState) => {
     await dispatch(loadSession());
     const token = selectToken(getState());
-    // Full storage must not keep anyone signed in.
-    if (token) await changeRetired((tokens) => [...tokens, token]).catch(() => {});
-    try {
-      // After a 401 the account may be gone from the server, and this device alone may hold its folder.
-      await dispatch(leave({ keepCopy, stays: token ? 'unsent' : 'all' }));
-    } finally {
-      if (token) revoke(token).catch(() => {});
-    }
+    // After a 401 the account may be gone from the server, and this device alone may hold its folder.
+    await retiring(token, () => dispatch(leave({ keepCopy, stays: token ? 'unsent' : 'all' })));
   };
 
 /** The folder stays on this device, as nobody's. */

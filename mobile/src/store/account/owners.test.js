@@ -10,7 +10,7 @@ import { saveNote } from '../folder/notes.js';
 import { openNote } from '../folder/openNote.js';
 import { openStore, snapshotWith } from '../folder/testing/folderStore.js';
 import { rememberSearch, selectRecentSearches } from '../search/recent.js';
-import { acceptOffer, refreshOffer } from './joining.js';
+import { acceptOffer, enterSession, refreshOffer } from './joining.js';
 import { deleteAccount, finishLeaving, revokeRetiredTokens, signOut } from './leaving.js';
 import { loadSession } from './session.js';
 import { selectFolderOwner, selectOffer, selectSession, selectToken } from './slice.js';
@@ -188,4 +188,28 @@ describe('the one folder of release 1.2.1', () => {
     await store.dispatch(signOut());
     expect(await textsShown(store)).toEqual(['old']);
   });
+});
+
+test('a code from the staff desk opens no folder, not even that of its own account', async () => {
+  const store = await openAsHana();
+  const account = { ...selectSession(store.getState()).account, deskOnly: true };
+  await store.dispatch(enterSession({ token: server.issueToken(HANA), account }));
+  server.requests.length = 0;
+  await store.dispatch(syncNow());
+  expect(selectSession(store.getState())).toMatchObject({ account, owner: null });
+  expect([await textsShown(store), server.requests.filter(({ path }) => path === '/sync')]).toEqual([[], []]);
+
+  await signInAs(store, server, HANA);
+  expect(await textsShown(store)).toEqual(['sent', 'unsent']);
+});
+
+test('signing in again keeps the folder in view, and ends the earlier token', async () => {
+  const store = await openAsHana();
+  const headers = { authorization: `Bearer ${selectToken(store.getState())}` };
+  const owners = new Set();
+  store.subscribe(() => owners.add(selectFolderOwner(store.getState())));
+  await signInAs(store, server, HANA);
+  await store.dispatch(revokeRetiredTokens());
+  expect([[...owners], await textsShown(store)]).toEqual([[HANA], ['sent', 'unsent']]);
+  expect((await server.handle({ method: 'GET', url: '/account', headers })).status).toBe(401);
 });

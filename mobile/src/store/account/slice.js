@@ -15,6 +15,7 @@ export const accountSlice = createSlice({
 export const { accountChanged } = accountSlice.actions;
 export const selectSession = (state) => accountSlice.selectSlice(state).session;
 export const selectAccount = (state) => selectSession(state).account;
+export const selectIsStaff = (state) => selectAccount(state)?.role === 'staff';
 export const selectToken = (state) => accountSlice.selectSlice(state).token;
 export const selectSyncProblem = (state) => accountSlice.selectSlice(state).problem;
 export const selectOffer = (state) => accountSlice.selectSlice(state).offer;

@@ -68,9 +68,11 @@ export function expoModules() {
     ...globalThis.expo.modules,
     ExponentConstants: { executionEnvironment: 'bare', manifest: require('../../../app.config.js') },
     ExpoAsset: native(require('../../../../node_modules/expo-asset/mocks/ExpoAsset')),
+    ExpoDocumentPicker: native({ getDocumentAsync: async () => ({ canceled: true, assets: null }) }),
     ExpoFontLoader: native(require('../../../../node_modules/expo-font/mocks/ExpoFontLoader')),
     ExpoLinking: native(require('../../../../node_modules/expo-linking/mocks/ExpoLinking')),
     ExpoLocalization: native(require('../../../../node_modules/expo-localization/mocks/ExpoLocalization')),
+    ExpoSharing: native({ shareAsync: async () => {} }),
     FileSystem: native(require('../../../../node_modules/expo-file-system/mocks/FileSystem')),
   };
 }
