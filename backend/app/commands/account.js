@@ -28,6 +28,21 @@ function boothArgument(text) {
 // Quoted, so that a line break or a terminal code in a booth name stays text.
 const describe = ({ email, role, booth }) => [email, role, booth && JSON.stringify(booth)].join('\t').trim();
 
+/** A mistyped booth would keep an exhibitor's notices off their page, and nobody would be told. */
+async function warnOfUnlistedBooth(db, booth) {
+  const { readPublished } = await import('../services/program/editions.js');
+  const { exhibitorsAt } = await import('@congress/core/program/exhibitors.js');
+  const published = await readPublished(db);
+  const program = published && JSON.parse(published.snapshotJson);
+  if (!program?.exhibitors.length || exhibitorsAt(program, booth).length > 0) return;
+  console.log(
+    say({
+      en: "No exhibitor in the program has this name or booth, so its notices will not show on an exhibitor's page.",
+      ja: `この名前・小間番号の出展者はプログラムにありません。お知らせは出展者のページには表示されません。`,
+    }),
+  );
+}
+
 async function add(email, { role, booth }) {
   if (role === 'exhibitor' && !booth) {
     throw new AppError('invalid_request', {
@@ -41,7 +56,10 @@ async function add(email, { role, booth }) {
       ja: `スタッフにブースはありません。--booth を外してください。`,
     });
   const { grantRole } = await accounts();
-  console.log(describe(await withDatabase((db) => grantRole(db, email, { role, booth }))));
+  await withDatabase(async (db) => {
+    console.log(describe(await grantRole(db, email, { role, booth })));
+    if (booth) await warnOfUnlistedBooth(db, booth);
+  });
   console.log(
     say({
       en: 'They sign in with this email in the app, under Settings.',
