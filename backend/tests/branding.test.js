@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import { writeBundle } from '../app/services/program/bundle.js';
+import { runCommand } from './support/command.js';
 import { buildProgram } from './support/programs.js';
 import { createTestApp } from './support/testApp.js';
 
@@ -109,4 +110,15 @@ test("a bundle holds the logo and a store's icons, until the logo goes", async (
   await publish({});
   await writeBundle(api.db, dir);
   expect(await readdir(dir)).not.toContain('icons');
+});
+
+test('whoever adds an exhibitor is told when the program has no such booth', async () => {
+  const [content, abstracts] = buildProgram();
+  const texts = { nameJa: '医学書店', nameEn: '', url: '', descriptionJa: '', descriptionEn: '' };
+  const exhibitors = [{ id: 'books', booth: 'A-1', logoUrl: null, roomId: null, ...texts }];
+  await api.publish({ ...content, exhibitors }, abstracts);
+  const add = (booth) =>
+    runCommand(['account', 'add', 'booth@example.org', '--role', 'exhibitor', '--booth', booth], { env: api.env });
+  expect((await add('A-2')).stdout).toContain('No exhibitor in the program');
+  expect(await add('ａ－１')).toMatchObject({ code: 0, stdout: expect.not.stringContaining('No exhibitor') });
 });

@@ -1,4 +1,5 @@
 import { fold } from '../text/fold.js';
+import { localized } from '../text/localized.js';
 import { perProgram } from './lookups.js';
 
 function indexBy(exhibitors, fields) {
@@ -28,3 +29,11 @@ export function exhibitorsAt(program, booth) {
 /** The exhibitors that a notice is from. The organizer's are from none. */
 export const sendersOf = (program, notice) =>
   notice.senderType === 'exhibitor' ? exhibitorsAt(program, notice.senderName) : [];
+
+/** What a notice is labelled with. A booth's number alone tells attendees nothing, so its one exhibitor is named. */
+export function senderLabel(program, notice, language) {
+  const senders = sendersOf(program, notice);
+  if (senders.length !== 1) return notice.senderName;
+  const [sender] = senders;
+  return localized(sender, 'name', language) + (sender.booth && ` (${sender.booth})`);
+}

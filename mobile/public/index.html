@@ -126,12 +126,14 @@
           height: 99vh;
         }
         /* Covered screens, buttons, and the choices that were not made. */
-        #root :is(.layer[inert], [aria-busy], [aria-checked='false']) {
+        #root :is(.layer[inert], [aria-busy], [aria-checked='false']),
+        #root [role='group']:has([aria-checked]):not(:has([aria-checked='true'])) {
           display: none !important;
         }
         .some-lines {
           display: block;
         }
+        .rows > *,
         .scrolls-down button {
           break-inside: avoid;
         }

@@ -77,7 +77,8 @@ test("offline, the congress's name and logo head the app, and its contacts and g
 
 test("an exhibitor's page has its booth, text, site, own notices and hall", async () => {
   await launchApp({ snapshot, server, path: 'more/notices' });
-  fireEvent.press(await screen.findByText('Demo at noon'));
+  expect(await screen.findByText('Heart Medical (A-1)')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Demo at noon'));
   await press('button', 'About Heart Medical');
   expect(await screen.findByText('Booth A-1')).toBeOnTheScreen();
   expect(screen.getByText(HOSTILE)).toBeOnTheScreen();

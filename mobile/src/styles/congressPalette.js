@@ -1,5 +1,5 @@
 const { palettes } = require('./colors.js');
-const { legible, mix } = require('./contrast.js');
+const { legible, lit, mix } = require('./contrast.js');
 
 const [BLACK, WHITE] = ['#000000', '#FFFFFF'];
 const TEXTS = ['ink', 'soft', 'muted', 'danger'];
@@ -15,7 +15,9 @@ function congressPalette(scheme, color) {
   const tint = legible(mix(color, base.surface, dark ? 0.25 : 0.12), { toward: base.surface, against: named(TEXTS) });
   const against = [tint, ...named(GROUNDS)];
   // On a dark page, a color that only just passes looks disabled.
-  const brand = legible(color, dark ? { toward: WHITE, against, ratio: 6 } : { toward: BLACK, against });
+  const brand = dark
+    ? legible(mix(lit(color, 210), WHITE, 0.7), { toward: WHITE, against, ratio: 6 })
+    : legible(color, { toward: BLACK, against });
   const idle = mix(color, WHITE, 0.2);
   const bar = legible(dark ? mix(color, base.page, 0.45) : color, {
     toward: BLACK,

@@ -1,10 +1,18 @@
 const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
 
+const toHex = (values) => `#${values.map((value) => Math.round(value).toString(16).padStart(2, '0')).join('')}`;
+
 /** `share` of a color, from 0 to 1, on a ground. */
 function mix(color, ground, share) {
   const base = channels(ground);
-  const mixed = channels(color).map((value, index) => Math.round(value * share + base[index] * (1 - share)));
-  return `#${mixed.map((value) => value.toString(16).padStart(2, '0')).join('')}`;
+  return toHex(channels(color).map((value, index) => value * share + base[index] * (1 - share)));
+}
+
+/** The same hue, with its strongest channel at `level`. Mixing a dark color with white instead would turn it grey. */
+function lit(color, level) {
+  const values = channels(color);
+  const strongest = Math.max(...values);
+  return toHex(values.map((value) => (strongest ? value / strongest : 1) * level));
 }
 
 function luminance(hex) {
@@ -29,4 +37,4 @@ function legible(color, { toward, against, ratio = 4.6 }) {
   return toward;
 }
 
-module.exports = { contrast, legible, mix };
+module.exports = { contrast, legible, lit, mix };

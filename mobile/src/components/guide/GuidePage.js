@@ -6,6 +6,7 @@ import { LinkedText } from '../common/LinkedText.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 import { View } from '../common/views.js';
+import { KindName } from './KindName.js';
 import { ProgramImage } from './ProgramImage.js';
 
 // Guide text is plain. Japanese notices mark a heading with these brackets, on a line of its own.
@@ -52,9 +53,12 @@ export function GuidePage({ page, imageSizes, onZoom }) {
     .filter(Boolean);
   return (
     <Card className="gap-4">
-      <Text heading size="xl" weight="bold">
-        {title}
-      </Text>
+      <View>
+        <KindName name={page.kindName} pages={[page]} />
+        <Text heading size="xl" weight="bold" className="web:[word-break:auto-phrase]">
+          {title}
+        </Text>
+      </View>
       {page.imageUrls.map((url, index) => (
         <Picture key={index} url={url} size={imageSizes[url]} title={title} onZoom={() => onZoom(index)} />
       ))}

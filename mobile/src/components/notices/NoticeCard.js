@@ -1,10 +1,12 @@
 import { mayEdit, mayWithdraw } from '@congress/core/notices/notices.js';
+import { senderLabel } from '@congress/core/program/exhibitors.js';
 import { findLinks } from '@congress/core/text/links.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useEventTime } from '../../hooks/useEventTime.js';
 import { useLocale } from '../../hooks/useLocale.js';
+import { useProgram } from '../../hooks/useProgram.js';
 import { selectAccount } from '../../store/account/slice.js';
 import { selectIsUnread } from '../../store/notices/selectors.js';
 import { markRead } from '../../store/notices/thunks.js';
@@ -21,7 +23,8 @@ import { WithdrawButton } from './WithdrawButton.js';
 
 /** Tapping a notice shows all of it and marks it read. */
 export function NoticeCard({ notice, startsOpen = false }) {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
+  const program = useProgram();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const eventTime = useEventTime();
@@ -50,7 +53,7 @@ export function NoticeCard({ notice, startsOpen = false }) {
           <Badge tone={isExhibitor ? 'warning' : 'soft'} label={t(`notices.${notice.senderType}`)} />
           {isExhibitor && (
             <Text size="sm" weight="semibold" tone="soft" className="shrink">
-              {notice.senderName}
+              {senderLabel(program, notice, language)}
             </Text>
           )}
           <Text size="sm" tone="muted">
