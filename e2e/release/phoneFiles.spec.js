@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { button, expect, openTab, test } from '../support/test.js';
 import { block } from '../support/timeline.js';
 
-const { palettes } = createRequire(import.meta.url)('../../mobile/src/styles/colors.js');
+const { congressPalette } = createRequire(import.meta.url)('../../mobile/src/styles/congressPalette.js');
 
 const topOf = async (locator) => Math.round((await locator.boundingBox()).y);
 
@@ -34,7 +34,9 @@ test("the grid opens at now, and its header, axis and titles follow the phones' 
 test("NativeWind's phone runtime styles the app, and follows a change to dark", async ({ page, sample }) => {
   await page.goto(`${sample.url}/more`);
   const heading = page.getByRole('heading', { name: 'More' });
-  for (const [colorScheme, { brand }] of Object.entries(palettes)) {
+  const { congress } = (await sample.call('GET', '/program/snapshot')).body;
+  for (const colorScheme of ['light', 'dark']) {
+    const { brand } = congressPalette(colorScheme, congress.color);
     await page.emulateMedia({ colorScheme });
     const channels = brand.match(/\w\w/g).map((hex) => parseInt(hex, 16));
     await expect(heading).toHaveAttribute('style', new RegExp(`color: rgb\\(${channels.join(', ')}\\)`));

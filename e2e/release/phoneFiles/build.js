@@ -1,4 +1,4 @@
-import { mkdirSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ROOT } from '../../../scripts/shell.js';
 import { exportWeb, writeServiceWorker } from '../../../scripts/web/build.js';
@@ -6,24 +6,16 @@ import { addFonts } from '../../../scripts/web/page.js';
 
 export const PHONE_FILES_DIR = join(ROOT, 'mobile/dist-phone-files');
 
-const SCRIPTS = '/_expo/static/js/web';
+const WEB_STYLES = /<style[^]*?<\/style>|<link [^>]*\.css"[^>]*>/g;
 
-/** None of the web page's CSS, which a phone does not have either. */
-const page = (fonts, scripts) => `<!doctype html>
-<html lang="ja">
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<link rel="icon" href="/favicon.png">
-<link rel="stylesheet" href="${fonts}">
+/** In place of all the web page's CSS, which a phone does not have either. */
+const phoneStyles = (fonts) => `<link rel="stylesheet" href="${fonts}">
 <style>
   html, body, #root { height: 100%; margin: 0; overflow: hidden }
   #root { display: flex }
   /* A phone takes a covered tab off the screen. In a browser the library only lays it underneath. */
   [style*="z-index: -1"]:has(> [aria-hidden="true"]) { visibility: hidden }
-</style>
-<div id="root"></div>
-${scripts.map((name) => `<script src="${SCRIPTS}/${name}" defer></script>`).join('\n')}
-</html>`;
+</style>`;
 
 /** Gives the text fonts the family names that they have on a phone. */
 function addFont(name, content) {
@@ -40,10 +32,8 @@ export async function buildPhoneFiles() {
     EXPO_OVERRIDE_METRO_CONFIG: config,
     CONGRESS_TRIAL_BUILD: '1',
   });
-  const exported = readFileSync(join(PHONE_FILES_DIR, 'index.html'), 'utf8');
-  const scripts = readdirSync(join(PHONE_FILES_DIR, SCRIPTS))
-    .filter((name) => exported.includes(name))
-    .sort((a, b) => exported.indexOf(a) - exported.indexOf(b));
-  writeFileSync(join(PHONE_FILES_DIR, 'index.html'), page(addFonts(addFont).text, scripts));
+  const page = join(PHONE_FILES_DIR, 'index.html');
+  const bare = readFileSync(page, 'utf8').replace(WEB_STYLES, '');
+  writeFileSync(page, bare.replace('</head>', `${phoneStyles(addFonts(addFont).text)}</head>`));
   await writeServiceWorker(PHONE_FILES_DIR);
 }
