@@ -23,7 +23,7 @@ test.beforeEach(({ page }) => page.addInitScript(translateAsChromeDoes));
 test('on a translated page, search results follow each keystroke', async ({ page, sample }) => {
   await page.goto(`${sample.url}/search`);
   const field = page.getByRole('searchbox').or(page.getByRole('textbox'));
-  for (const query of ['心', '心不', '心不全', 'heart', '運動', '心']) {
+  for (const query of ['hea', 'heart', 'exerc', '心', 'hea']) {
     await field.fill(query);
     await expect(page.getByTestId('hit').first().locator('font font')).toHaveText(query, { ignoreCase: true });
   }

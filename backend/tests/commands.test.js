@@ -88,7 +88,7 @@ test('the preview shows that corrected words were read', async () => {
   sheets.talks[0].abstractJa = '訂正';
   sheets.talks[1].authors = '山田 太郎';
   const { stdout } = await congress(['import', await writeCsvWorkbook(join(storage.dataDir, 'workbook'), sheets)]);
-  expect(stdout.split('\n').slice(3, -2)).toEqual([
+  expect(stdout.slice(stdout.indexOf('Sessions:')).split('\n').slice(0, -2)).toEqual([
     'Sessions: 0 added, 0 removed, 1 with a new time, 0 with a new room, 1 corrected',
     '  moved s1 訂正: 2027-07-17 09:00–10:00 会場 s1 -> 2027-07-17 09:30–10:00 会場 s1',
     '  corrected s1',

@@ -19,7 +19,7 @@ async function start(kind) {
   api = await createTestApp({ kind });
   closers.push(api.close);
   const [content, abstracts] = buildProgram();
-  const floorMaps = [{ id: 'f', floorLabel: '1F', imageUrl: `/images/${IMAGE.name}` }];
+  const floorMaps = [{ id: 'f', floorLabel: '1F', floorLabelEn: '', imageUrl: `/images/${IMAGE.name}` }];
   await api.publish({ ...content, floorMaps }, abstracts, [IMAGE]);
   await api.setPassword(PASSWORD);
 }

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { withinMs } from '../../database/outage.js';
+import { DatabaseOutage, withinMs } from '../../database/outage.js';
 import { writeTransaction } from '../../database/transactions.js';
 
 const PATIENCE_MS = 2000;
@@ -17,6 +17,8 @@ export function createWriteCheck(db) {
   let writing;
   return () => {
     writing ??= tryWriting(db).finally(() => (writing = undefined));
-    return withinMs(PATIENCE_MS, writing);
+    return withinMs(PATIENCE_MS, writing).catch((error) => {
+      throw error instanceof DatabaseOutage ? error : new DatabaseOutage(error);
+    });
   };
 }
