@@ -1,3 +1,4 @@
+import { applyPatch, sinceOf } from '@congress/core/program/patch.js';
 import { snapshotSchema } from '@congress/core/program/schema.js';
 import { PROGRAM_FORMAT } from '@congress/core/program/upgrade.js';
 import { DATABASE_KINDS } from './support/databases.js';
@@ -49,6 +50,11 @@ describe.each(DATABASE_KINDS)('on %s', (kind) => {
       expect(await server.congress(['publish'])).toMatchObject({ code: 0 });
       const next = await get('/program/snapshot');
       expect([next.version, next.format, next.talks[1].titleJa]).toEqual([3, PROGRAM_FORMAT, '在宅での運動指導の実際']);
+
+      const [held, unlock] = [stored('abstracts'), secrets['congress-1.unlock']];
+      const { patch } = await get(`/program/abstracts?since=${sinceOf(held)}`, unlock);
+      expect(JSON.stringify(patch)).not.toContain(held.abstracts[0].bodyJa);
+      expect(applyPatch(held, patch)).toEqual(await get('/program/abstracts', unlock));
     } finally {
       await server.stop();
     }

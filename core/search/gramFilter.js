@@ -57,15 +57,17 @@ export function openFilter({ blocks, shared, hasTitles, grams }, bits) {
   return { blocks, shared, hasTitles, common, bits };
 }
 
-/** A generator that pauses after each text. `records` is from `layOutRecords`. */
-export function* buildFilter(records) {
+/** A generator that pauses after each text. `records` is from `layOutRecords`. A `model` filter lends its rows. */
+export function* buildFilter(records, model) {
   const count = countOf(records);
   const blocks = Math.ceil(count / BLOCK);
   const meanLength = records.text.length / (count || 1);
-  const shared = Math.max(MIN_SHARED_ROWS, Math.ceil(SHARED_ROWS_PER_CHARACTER * meanLength));
+  const shared = model?.shared ?? Math.max(MIN_SHARED_ROWS, Math.ceil(SHARED_ROWS_PER_CHARACTER * meanLength));
   // Even an empty title has its BREAK, so one record tells for all of its type.
   const hasTitles = count > 0 && titleEndAt(records, 0) > 0;
-  const grams = yield* commonGrams(records, MAX_COMMON_ROWS / rowsPerCommon(hasTitles));
+  const grams = model
+    ? [...model.common.keys()]
+    : yield* commonGrams(records, MAX_COMMON_ROWS / rowsPerCommon(hasTitles));
   const rows = shared + rowsPerCommon(hasTitles) * grams.length;
   const filter = openFilter({ blocks, shared, hasTitles, grams }, new Int32Array(rows * blocks));
   const { common, bits } = filter;

@@ -4,10 +4,11 @@ import { affiliationsOf } from '../people/affiliations.js';
 import { nameGroups } from '../people/nameIndex.js';
 import { FIELDS } from './fields.js';
 import { buildNames } from './names.js';
+import { rebuildSegment } from './reuse.js';
 import { buildSegment } from './segment.js';
 
 /** Part of a stored index's key. Raise it with any change to folding, to the fields or to a segment's shape. */
-export const INDEX_FORMAT = 4;
+export const INDEX_FORMAT = 5;
 
 const NO_ABSTRACT = { bodyJa: '', bodyEn: '' };
 
@@ -38,12 +39,16 @@ export function* indexProgram(program) {
 
 /**
  * Its one segment lines up with the program's talks, so it is good for that edition of the program only.
- * `abstractOf(talkId)` gives `{bodyJa, bodyEn}` or nothing.
+ * `abstractOf(talkId)` gives `{bodyJa, bodyEn}` or nothing. What an `earlier` index holds is not read again.
  */
-export function* indexAbstracts(program, abstractOf) {
+export function* indexAbstracts(program, abstractOf, earlier) {
   // Stored abstracts can be older than the program, and still hold that of a talk withdrawn since.
-  const fieldsOf = (talk) => FIELDS.abstract((talk.hasAbstract && abstractOf(talk.id)) || NO_ABSTRACT);
-  return { abstract: yield* buildSegment(talksInOrder(program), fieldsOf) };
+  const textOf = (talk) => (talk.hasAbstract && abstractOf(talk.id)) || NO_ABSTRACT;
+  const reading = {
+    fieldsOf: (talk) => FIELDS.abstract(textOf(talk)),
+    sourceOf: (talk) => [textOf(talk).bodyJa, textOf(talk).bodyEn],
+  };
+  return { abstract: yield* rebuildSegment(earlier?.abstract, talksInOrder(program), reading) };
 }
 
 export function* indexNotices(notices) {

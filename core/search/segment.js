@@ -6,9 +6,9 @@ import { layOutRecords } from './records.js';
 /**
  * A generator that returns a segment: the loose text of some records, a filter over it, a table of their `codes` if they
  * have any, and `links` from people if they have those. `fieldsOf(record)` is as in fields.js, and `personPlaces` gives
- * each person's place by id. It pauses often, so that a caller can spread the work over frames.
+ * each person's place by id. `filterModel` is as in `buildFilter`. It pauses often, so that a caller can spread the work over frames.
  */
-export function* buildSegment(records, fieldsOf, personPlaces) {
+export function* buildSegment(records, fieldsOf, personPlaces, filterModel) {
   const codes = [];
   const people = [];
   const laidOut = yield* layOutRecords(records, (record) => {
@@ -19,7 +19,7 @@ export function* buildSegment(records, fieldsOf, personPlaces) {
   });
   return {
     ...laidOut,
-    filter: yield* buildFilter(laidOut),
+    filter: yield* buildFilter(laidOut, filterModel),
     ...(codes.some(Boolean) && { codes: yield* buildCodes(codes) }),
     ...(people.some((places) => places.length > 0) && { links: buildLinks(people, personPlaces.size) }),
   };

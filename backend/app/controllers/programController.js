@@ -8,7 +8,8 @@ export async function showVersion(request, reply) {
 }
 
 export async function showSnapshot(request, reply) {
-  return sendPublic(request, reply, (await request.server.currentProgram()).snapshot);
+  const program = await request.server.currentProgram();
+  return sendPublic(request, reply, await program.bodySince('snapshot', request.query.since));
 }
 
 /** The bytes that `read(name)` has for the request's image, whose type is set on the reply. */

@@ -20,5 +20,5 @@ export async function showAbstracts(request, reply) {
   const { currentProgram, unlocking } = request.server;
   const program = await currentProgram();
   unlocking.requireToken(program, bearerToken(request));
-  return sendPrivate(request, reply, program.abstracts);
+  return sendPrivate(request, reply, await program.bodySince('abstracts', request.query.since));
 }

@@ -1,4 +1,5 @@
 import { editionOf } from '../../program/edition.js';
+import { replySince } from './patches.js';
 import { ok, refuse } from './replies.js';
 
 const MAX_FAILURES = 5;
@@ -29,11 +30,11 @@ export function createUnlock(state) {
     return ok(headers.prefer === 'return=minimal' ? reply : { ...reply, abstracts: state.abstracts });
   }
 
-  function showAbstracts({ token }) {
+  function showAbstracts({ token, query }) {
     if (!state.snapshot || congressByToken.get(token) !== state.snapshot.congress.id) {
       return refuse(401, 'invalid_token');
     }
-    return ok({ ...editionOf(state.snapshot), abstracts: state.abstracts });
+    return ok(replySince(state, 'abstracts', query.since));
   }
 
   return {

@@ -2,6 +2,7 @@ import { abstractsReplySchema, versionSchema } from '@congress/core/program/sche
 import * as z from 'zod';
 import { request } from './client.js';
 import { endpoints } from './endpoints.js';
+import { requestPatched } from './patched.js';
 
 const grantSchema = versionSchema.extend({ token: z.string().min(1) });
 const abstractsSchema = abstractsReplySchema.extend(versionSchema.shape);
@@ -14,5 +15,5 @@ export const requestToken = (password, installId) =>
     schema: grantSchema,
   });
 
-export const fetchAbstracts = (token, { signal, onProgress }) =>
-  request(endpoints.programAbstracts, { token, signal, onProgress, schema: abstractsSchema });
+export const fetchAbstracts = (token, { held, signal, onProgress }) =>
+  requestPatched(endpoints.programAbstracts, held, { token, signal, onProgress, schema: abstractsSchema });

@@ -6,10 +6,10 @@ import { STORAGE_FORMAT } from '../constants/storage.js';
 const folderOf = (name) => new Directory(Paths.cache, STORAGE_FORMAT, 'search', name);
 const filesOf = (name) => ['key', 'text', 'bytes'].map((part) => new File(folderOf(name), part));
 
-/** `{text, bytes}`, or null unless what is stored was written with this key. */
-export async function readIndex(name, key) {
+/** `{text, bytes}`, or null unless what is stored was written with a key that `fits`. */
+export async function readIndex(name, fits) {
   const [keyFile, textFile, bytesFile] = filesOf(name);
-  if (!keyFile.exists || (await keyFile.text()) !== key) return null;
+  if (!keyFile.exists || !fits(await keyFile.text())) return null;
   const [text, bytes] = await Promise.all([textFile.text(), bytesFile.bytes()]);
   return { text, bytes };
 }

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { withinMs } from '../../../database/outage.js';
 import { noProgram, readImage, readPublished, withFields } from './editions.js';
+import { createPatches } from './patches.js';
 import { prepareBody } from './preparedBody.js';
 
 // How long a server answers from memory before it asks the database whether another process has published.
@@ -26,11 +27,11 @@ function prepare(db, { edition, snapshotJson, abstractsJson }) {
   }
   // One that cannot be read now is read when it is asked for.
   loadImages().catch(() => {});
+  const wholes = { snapshot: prepareBody(snapshotJson), abstracts: prepareBody(abstractsJson) };
   return {
     edition,
     version: prepareBody(Buffer.from(JSON.stringify(edition))),
-    snapshot: prepareBody(snapshotJson),
-    abstracts: prepareBody(abstractsJson),
+    bodySince: createPatches(db, edition, wholes),
     abstractsWithToken(token) {
       if (unlocked?.token !== token) unlocked = { token, body: prepareBody(withFields({ token }, abstractsJson)) };
       return unlocked.body;

@@ -57,7 +57,8 @@ const download = (signal) => async (dispatch, getState) => {
   if (!token) return 'revoked';
   const onProgress = (fraction) => signal.aborted || dispatch(downloadProgressed(fraction));
   onProgress(0);
-  const set = await unlessAborted(signal, fetchAbstracts(token, { signal, onProgress }));
+  const held = loaded && { ...loaded.edition, abstracts: [...loaded.byTalk.values()] };
+  const set = await unlessAborted(signal, fetchAbstracts(token, { held, signal, onProgress }));
   if (set.congressId !== congressId) return 'invalid';
   dispatch(abstractsLoaded(set));
   workOf(getState).unsaved = set;

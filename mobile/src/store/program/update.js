@@ -23,7 +23,7 @@ const check = () => async (dispatch, getState) => {
 
   if (work.unsaved) work.unsaved = !(await save(before));
   if (before && !improvesOn(await fetchEdition(), before)) return 'current';
-  const snapshot = await fetchSnapshot();
+  const snapshot = await fetchSnapshot(before?.partial ? null : before);
   // A cache on the way gave an older program than the server has just named.
   if (!improvesOn(editionOf(snapshot), before)) return 'invalid';
 

@@ -13,7 +13,7 @@ import {
   setUpWorld,
   world,
 } from '../abstracts/testing/world.js';
-import { selectDownloadProblem } from '../abstracts/slice.js';
+import { selectAbstracts, selectDownloadProblem } from '../abstracts/slice.js';
 import { replaceDocument } from '../../platform/documents.js';
 import { lockAgain } from '../abstracts/unlock.js';
 import { cameToForeground } from '../connection.js';
@@ -95,6 +95,38 @@ test('a program that an earlier release stored is downloaded again, once and wit
   const downloads = callsTo('/program/snapshot');
   expect(await (await restart({ offline: false })).run(checkForUpdate())).toBe('current');
   expect(callsTo('/program/snapshot')).toBe(downloads);
+});
+
+test('a device two versions behind downloads neither an unchanged session nor an unchanged abstract', async () => {
+  const publish = (version, bodyJa) =>
+    world.server.publish(edition(version)[0], [
+      { talkId: 't0', bodyJa: 'unchanged', bodyEn: '' },
+      { talkId: 't1', bodyJa, bodyEn: '' },
+    ]);
+  publish(2, 'first');
+  await openUnlocked();
+  publish(3, 'corrected');
+  publish(4, 'corrected');
+  const received = [];
+  for (const path of ['/program/snapshot', '/program/abstracts']) {
+    world.faults[path] = ({ data }) => void received.push(data);
+  }
+  const app = await restart({ offline: false });
+  expect([...shown(app), received.length]).toEqual([4, 'corrected', 2]);
+  expect(received.join()).not.toMatch(/unchanged|"s1"/);
+  const next = await restart();
+  expect([next.select(selectSnapshot), next.select(selectAbstracts).byTalk.size]).toEqual([edition(4)[0], 2]);
+});
+
+test('a patch that does not fit is followed by the whole', async () => {
+  const app = await openUnlocked();
+  world.server.publish(...edition(2));
+  const spoil = (reply, { params }) => {
+    const patch = { fields: {}, lists: { sessions: [{ from: 0, count: 9 }], abstracts: [{ from: 0, count: 9 }] } };
+    return params ? { ...reply, data: JSON.stringify({ ...params, patch }) } : reply;
+  };
+  world.faults = { '/program/snapshot': spoil, '/program/abstracts': spoil };
+  expect([await app.run(checkForUpdate()), ...shown(app)]).toEqual(['updated', 2, 'secret 2']);
 });
 
 test('checks at the same time share one download', async () => {

@@ -24,7 +24,7 @@ export function abstractIndexOf(program, abstracts) {
     const request = {
       name: 'abstracts',
       editions: [editionOf(program), abstracts.edition],
-      steps: indexAbstracts(program, (id) => abstracts.byTalk.get(id)),
+      stepsFrom: (earlier) => indexAbstracts(program, (id) => abstracts.byTalk.get(id), earlier),
       isWanted: () => abstractLoad === mine,
     };
     mine.load = track(programIndexOf(program).done.then(() => loadIndex(request)));
