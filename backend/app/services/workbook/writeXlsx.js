@@ -7,8 +7,14 @@ const TEXT = '@';
 const TIME = '[h]:mm';
 // As Text, 1-2 does not become a date, nor 001 the number 1.
 const CODES = ['id', 'sessionId', 'number', 'code', 'board', 'booth', 'color'];
-const FORMATS = { ...Object.fromEntries(CODES.map((field) => [field, TEXT])), date: 'yyyy/m/d', start: TIME, end: TIME };
-const WIDE = /^(title|name|author|affiliation|abstract|body|chairs|note|image|description|sponsor|keywords|contact|url)/;
+const FORMATS = {
+  ...Object.fromEntries(CODES.map((field) => [field, TEXT])),
+  date: 'yyyy/m/d',
+  start: TIME,
+  end: TIME,
+};
+const WIDE =
+  /^(title|name|author|affiliation|abstract|body|chairs|note|image|description|sponsor|keywords|contact|url)/;
 const HEADER_STYLE = { fontWeight: 'bold', textColor: '#FFFFFF', backgroundColor: '#215878' };
 const HELP_STYLE = {
   fontSize: 9,
