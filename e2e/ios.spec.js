@@ -24,7 +24,7 @@ test.describe('on a small iPhone', () => {
     await expect(block(page, 'KL1')).not.toBeFocused();
 
     await page.goto(`${sample.url}/sessions/KL1`);
-    await hint(page, /favorite/i).click();
+    await button(page, 'Favorite').click();
     await page.keyboard.press('Escape');
     await openTab(page, 'Timeline');
     await expect(block(page, 'KL1')).toBeVisible();

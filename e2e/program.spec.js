@@ -1,6 +1,6 @@
 import { writeCsvWorkbook } from '../backend/tests/support/workbooks.js';
 import { sharedData } from '../core/testing/sharedData.js';
-import { expect, expectAccessible, openTab, test } from './support/test.js';
+import { button, expect, expectAccessible, openTab, test } from './support/test.js';
 
 const pill = (page, name) => page.getByRole('checkbox', { name, exact: typeof name === 'string' });
 const listed = (page) =>
@@ -26,6 +26,42 @@ test('acceptance check 3: filters combine, and Clear filters restores the list',
 
   await page.getByRole('button', { name: 'Clear filters' }).click();
   await expect(page.getByText(`${sessions.length} sessions`)).toBeVisible();
+});
+
+test('labels filter and explain themselves, and stars from rows mark the timeline, all without a signal', async ({
+  page,
+  context,
+  sample,
+}) => {
+  await page.goto(`${sample.url}/sessions`);
+  await page.getByTestId('session-KL1').waitFor();
+  await context.setOffline(true);
+  await pill(page, 'Booking required').click();
+  await pill(page, /^Day 2/).click();
+  await expect.poll(() => listed(page)).toEqual(['HS4', 'HS5', 'HS6']);
+  await expect(page.getByTestId('session-HS6')).toContainText('Cancelled');
+  await page.getByTestId('session-HS4').click();
+  await button(page, 'Booking required').click();
+  await expect(page.getByRole('dialog')).toContainText('Places are limited');
+  await page.getByRole('button', { name: /sessions with this label$/ }).click();
+  await expect(pill(page, /^Day 2/)).not.toBeChecked();
+
+  await page.getByTestId('star-session-HS1').click();
+  await button(page, 'Tags').click();
+  await button(page, 'Done').click();
+  await openTab(page, 'Timeline');
+  await page.getByTestId('block-EL1').click();
+  await page.getByTestId(/^star-talk-/).click();
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('block-EL1')).toHaveAccessibleName(/, 1 starred talk$/);
+  const subject = await page.getByTestId('block-EL1').locator('.some-lines').boundingBox();
+  const mark = await page.getByTestId('block-EL1').getByTestId('star-mark').boundingBox();
+  expect(mark.y + mark.height).toBeLessThanOrEqual(subject.y);
+
+  await page.getByRole('switch', { name: 'Highlight my plan' }).click();
+  await expect(page.getByTestId('block-KL1')).toHaveCSS('background-color', 'rgb(240, 242, 244)');
+  await expect(page.getByTestId('block-EL1')).not.toHaveCSS('background-color', 'rgb(240, 242, 244)');
+  await expectAccessible(page);
 });
 
 test('a room chosen in the sheet comes into view, and stays there when it is turned off', async ({ page, sample }) => {
@@ -117,9 +153,9 @@ test('at 320 px and 200% text, a 100-character title wraps and every action can 
       (node) => node.scrollWidth <= node.clientWidth && node.scrollHeight <= node.clientHeight + 1,
     ),
   ).toBe(true);
-  for (const button of await page.getByRole('button').all()) {
-    await button.click({ trial: true });
-    const { x, width } = await button.boundingBox();
+  for (const control of await page.getByRole('button').all()) {
+    await control.click({ trial: true });
+    const { x, width } = await control.boundingBox();
     expect(x + width).toBeLessThanOrEqual(320);
   }
 });

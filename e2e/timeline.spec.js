@@ -72,6 +72,9 @@ test.describe('hard cases', () => {
     const line = await page.getByTestId('timeline').getByText('15:00', { exact: true }).boundingBox();
     expect(Math.abs((await block(page, 'three').boundingBox()).y - line.y)).toBeLessThanOrEqual(1);
 
+    const widthOf = async (id) => (await block(page, id).boundingBox()).width;
+    expect([await widthOf('short'), await widthOf('flash7'), await widthOf('three')]).toEqual([112, 112, 112]);
+
     for (const id of ['early', 'short', 'after', 'flash7', 'poster1', 'poster2', 'poster3']) {
       const { width, height } = await block(page, id).boundingBox();
       expect([width >= 80, height >= 24]).toEqual([true, true]);
@@ -130,7 +133,10 @@ test('a session near its end still shows its title when the timeline opens', asy
   await page.goto(sample.url);
   const room = await page.getByTestId('timeline').getByText('Room 1', { exact: true }).boundingBox();
   expect((await block(page, 'SY1').boundingBox()).y).toBeLessThan(room.y);
-  expect((await block(page, 'SY1').getByText('10:00–11:30').boundingBox()).y).toBeGreaterThan(room.y + room.height);
+  const title = await block(page, 'SY1')
+    .getByText(/^Rethinking/)
+    .boundingBox();
+  expect(title.y).toBeGreaterThan(room.y + room.height);
 });
 
 test('zoom goes from three rooms to one and to six, and the legend leads to a category', async ({ page, sample }) => {

@@ -1,5 +1,6 @@
 import { perProgram } from '../program/lookups.js';
 import { MINUTE, dayOf, offsetOf } from '../time/clock.js';
+import { timeAxis } from './axis.js';
 
 export const ROW_MINUTES = 15;
 export const MIN_BLOCK = 24;
@@ -55,20 +56,39 @@ function assignLanes(blocks) {
   return most;
 }
 
+/** From the start of each item to that of the one which follows it in its room, where that is under `length` ms. */
+function closeStarts(items, length) {
+  const starts = [];
+  const recentByRoom = new Map();
+  for (const item of items) {
+    const { roomIds } = item.session;
+    for (const roomId of roomIds.length ? roomIds : [null]) {
+      const recent = (recentByRoom.get(roomId) ?? []).filter(({ start }) => item.start - start < length);
+      const before = recent.filter(({ start, end }) => start < item.start && end <= item.start).pop();
+      if (before) starts.push({ from: before.start, to: item.start });
+      recentByRoom.set(roomId, item.end - item.start < length ? [...recent, item] : recent);
+    }
+  }
+  return starts;
+}
+
 const overlapsInTime = (a, b) => a.top + EPSILON < b.top + b.height && b.top + EPSILON < a.top + a.height;
 
 /**
  * Places one day's sessions. Rooms in use become columns, `columnWidth` wide or as wide as their lanes need, and
  * stretched to fill `minWidth`. A session with no room is a band across all columns; where that would cover another
  * session, it goes in a first column whose `room` is null, and `shaded` marks its time across the grid.
+ * Where an item is too short for its block and another follows it, the time axis stretches, so the column need not.
  */
 export function layOutDay(program, day, { minuteHeight, columnWidth, laneWidth, minBlockHeight, minWidth }) {
   const { items, start, end } = timelineDays(program).get(day);
-  const topOf = (instant) => ((instant - start) / MINUTE) * minuteHeight;
+  const least = Math.max(minBlockHeight, MIN_BLOCK);
+  const stretches = closeStarts(items, (least / minuteHeight) * MINUTE);
+  const { topOf, instantAt } = timeAxis(start, minuteHeight, stretches, least);
   const spans = items.map((item) => ({
     session: item.session,
     top: topOf(item.start),
-    height: Math.max(topOf(item.end) - topOf(item.start), minBlockHeight, MIN_BLOCK),
+    height: Math.max(topOf(item.end) - topOf(item.start), least),
   }));
 
   const byRoom = new Map();
@@ -108,8 +128,8 @@ export function layOutDay(program, day, { minuteHeight, columnWidth, laneWidth, 
   return {
     start,
     end,
-    minuteHeight,
     topOf,
+    instantAt,
     width,
     height: spans.reduce((most, span) => Math.max(most, span.top + span.height), topOf(end)),
     columns,

@@ -43,9 +43,10 @@ test('no two blocks overlap, and each lies at its time, in its room, large enoug
       );
       expect(overlapping).toEqual([]);
       for (const { session, top, height, width } of blocks) {
-        const minutesTo = (time) => (Date.parse(time) - layout.start) / MINUTE;
-        expect(top).toBeCloseTo(minutesTo(session.start) * scale.minuteHeight);
-        expect(top + height + 0.01).toBeGreaterThan(minutesTo(session.end) * scale.minuteHeight);
+        const [start, end] = [Date.parse(session.start), Date.parse(session.end)];
+        expect(layout.instantAt(top)).toBe(start);
+        expect(top + height + 0.01).toBeGreaterThan(layout.topOf(end));
+        expect(height + 0.01).toBeGreaterThan(((end - start) / MINUTE) * scale.minuteHeight);
         expect(Math.min(width, height) + 0.01).toBeGreaterThan(MIN_BLOCK);
         expect(top >= 0 && top + height <= layout.height + 0.01).toBe(true);
       }
@@ -58,6 +59,26 @@ test('no two blocks overlap, and each lies at its time, in its room, large enoug
         ).toBe(true);
       }
     }),
+  );
+});
+
+test('items that follow each other share one lane, however short, and only their stretch of the axis grows', () => {
+  fc.assert(
+    fc.property(
+      fc.array(fc.integer({ min: 1, max: 30 }), { minLength: 1, maxLength: 20 }),
+      anyScale,
+      (lengths, scale) => {
+        let minutes = 600;
+        const run = lengths.map((length, n) =>
+          buildSession(`s${n}`, { start: timeAt(minutes), end: timeAt((minutes += length)), roomIds: ['A'] }),
+        );
+        const sessions = [between('first', '09:00', '10:00', ['A']), ...run, between('last', '22:00', '23:00', ['A'])];
+        const [{ blocks, width }] = layOutDay(programOf(sessions), DAY_1, { ...scale, minWidth: 0 }).columns;
+        expect(width).toBeCloseTo(scale.columnWidth);
+        expect(blocks[0].height).toBeCloseTo(60 * scale.minuteHeight);
+        expect(blocks[blocks.length - 1].height).toBeCloseTo(60 * scale.minuteHeight);
+      },
+    ),
   );
 });
 

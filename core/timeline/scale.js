@@ -32,6 +32,6 @@ export function carryPosition({ x, y }, from, to) {
   const [was, now] = [from.columns[index], to.columns.find((column) => column.room === from.columns[index]?.room)];
   return {
     x: now ? now.left + (Math.max(0, x - was.left) / was.width) * now.width : 0,
-    y: (y / from.minuteHeight) * to.minuteHeight,
+    y: to.topOf(from.instantAt(y)),
   };
 }

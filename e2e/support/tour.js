@@ -23,6 +23,13 @@ async function planAndRead({ page, press, tab, choose, type, text, see }) {
   await tab('Timeline');
   await page.getByTestId('block-SY1').click();
   await see('session', page.getByTestId('talk-SY1-4'));
+  await page.getByRole('button', { name: /^(Instructor credits|指導士単位)$/ }).click();
+  await see('label', page.getByRole('dialog'));
+  await press('common.close');
+  await page.getByTestId('star-talk-SY1-2').click();
+  await see('starred from a row', text('program.star.added'));
+  await page.getByTestId('star-talk-SY1-2').press('Enter');
+  await press('common.dismiss');
   await press('folder.favorite');
   await type('folder.tags.name', '必見 Must see');
   await press('folder.tags.add');

@@ -1,6 +1,7 @@
 import { at, buildPerson, buildSession, buildSnapshot, buildTalk } from '@congress/core/testing/snapshots.js';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { launchApp, settle } from './support/app.js';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { palettes } from '../src/styles/colors.js';
+import { launchApp, setClock, settle } from './support/app.js';
 
 const label = (id, nameEn, descriptionEn = '') => ({
   id,
@@ -68,4 +69,44 @@ test("a row's star takes one tap, can be undone either way, and leads to the tag
   await launchApp({ path: '/folder' });
   expect(await screen.findByRole('heading', { name: /^Must see/ })).toBeTruthy();
   expect(listed()).toEqual(['lunch']);
+});
+
+test('a session explains its labels, estimates its talks and marks the one under way; its block shows her stars', async () => {
+  setClock(at('09:25'));
+  await launchApp({ snapshot });
+  expect(screen.queryByRole('switch')).toBeNull();
+  expect(screen.getByTestId('block-off')).toHaveTextContent(/^Cancelled/);
+  expect(within(screen.getByTestId('block-lunch')).getAllByTestId('label-mark')).toHaveLength(2);
+
+  await press('Frailty, 09:00–10:00, B, Credits');
+  expect(screen.getByTestId('under-way')).toHaveTextContent(/O2\s+·\s+about 09:20.*About now/);
+  await press('Add to favorites: Talk O3');
+  await press('Credits');
+  expect(screen.getByText('Scan your <b>card</b> at the door.')).toBeTruthy();
+  await press('Show the 2 sessions with this label');
+  expect(listed()).toEqual(['lunch', 'oral']);
+
+  await press('Timeline', 'tab');
+  expect(screen.getByTestId('block-oral')).toHaveAccessibleName(/, 1 starred talk$/);
+  await press('Highlight my plan', 'switch');
+  await launchApp();
+  const dimmed = { backgroundColor: palettes.light.sunken };
+  expect(screen.getByTestId('block-lunch')).toHaveStyle(dimmed);
+  expect(screen.getByTestId('block-oral')).not.toHaveStyle(dimmed);
+});
+
+test('details show a description, a board and keywords as text, and offer no calendar for what is cancelled', async () => {
+  await launchApp({ snapshot, path: '/sessions/lunch' });
+  expect(screen.getByText('Lunch is <b>served</b>. javascript:alert(1)')).toBeTruthy();
+  expect(screen.queryByRole('link')).toBeNull();
+
+  await launchApp({ path: '/talks/Y1' });
+  expect(screen.getByText('Cancelled')).toBeTruthy();
+  expect(screen.queryByRole('button', { name: 'Add to calendar' })).toBeNull();
+
+  await launchApp({ path: '/talks/P1' });
+  expect(screen.getByText('B-12')).toBeTruthy();
+  expect(screen.getByText('<u>gait</u>')).toBeTruthy();
+  await press('sarcopenia');
+  expect(await screen.findByDisplayValue('sarcopenia')).toBeTruthy();
 });

@@ -15,9 +15,10 @@ export const filtersSlice = createSlice({
     dayBegan(state, { payload: today }) {
       if (state.days.every((day) => day < today)) state.days.length = 0;
     },
+    labelChosen: (_, { payload: id }) => ({ ...NO_FILTERS, labelIds: [id] }),
     filtersCleared: () => NO_FILTERS,
   },
 });
 
-export const { dayBegan, filterToggled, filtersCleared } = filtersSlice.actions;
+export const { dayBegan, filterToggled, labelChosen, filtersCleared } = filtersSlice.actions;
 export const selectFilters = createSelector([selectProgram, filtersSlice.selectSlice], knownFilters);

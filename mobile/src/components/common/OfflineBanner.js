@@ -12,16 +12,22 @@ function describeAge(t, minutes) {
   return t('shell.age.days', { count: Math.floor(minutes / (24 * 60)) });
 }
 
-/** Offline is normal in a congress hall, so this is calm and covers nothing. */
-export function OfflineBanner() {
+export function OfflineText(props) {
   const { t } = useLocale();
   const minutes = Math.floor((useNow() - Date.parse(useProgram().publishedAt)) / MINUTE);
   return (
+    <Text size="xs" weight="medium" tone="soft" {...props}>
+      {t('shell.offline.banner', { age: describeAge(t, minutes) })}
+    </Text>
+  );
+}
+
+/** Offline is normal in a congress hall, so this is calm and covers nothing. */
+export function OfflineBanner() {
+  return (
     <View className="flex-row items-center justify-center gap-1.5 bg-sunken px-3 py-1">
       <Icon name="cloud-offline-outline" size={14} tone="soft" />
-      <Text size="xs" weight="medium" tone="soft" className="shrink">
-        {t('shell.offline.banner', { age: describeAge(t, minutes) })}
-      </Text>
+      <OfflineText className="shrink" />
     </View>
   );
 }

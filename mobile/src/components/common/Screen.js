@@ -11,7 +11,7 @@ import { setPageTitle } from '../../platform/system.js';
 import { selectIsOffline } from '../../store/connection.js';
 import { IconButton } from './IconButton.js';
 import { latePart } from './latePart.js';
-import { OfflineBanner } from './OfflineBanner.js';
+import { OfflineBanner, OfflineText } from './OfflineBanner.js';
 import { Text } from './Text.js';
 import { View } from './views.js';
 
@@ -19,9 +19,10 @@ const Logo = latePart('Logo');
 
 /**
  * Every screen's frame. A tab has no `back`, and shows the congress's logo there. Without a `title` it bears the
- * congress's name. `pageTitle` names the browser's tab, where it differs from `title`.
+ * congress's name. `pageTitle` names the browser's tab, where it differs from `title`. A `compact` screen has a
+ * banner of its own, and says that it is offline under its title.
  */
-export function Screen({ title, pageTitle = title, subtitle, actions, back = true, children }) {
+export function Screen({ title, pageTitle = title, subtitle, actions, back = true, compact = false, children }) {
   const { t, text, language } = useLocale();
   const { congress } = useProgram();
   const navigation = useNavigation();
@@ -44,7 +45,13 @@ export function Screen({ title, pageTitle = title, subtitle, actions, back = tru
             </View>
           )}
           <View className="flex-1 py-1">
-            <Text heading={1} size={narrow ? 'base' : 'lg'} weight="bold" tone="brand" numberOfLines={2}>
+            <Text
+              heading={1}
+              size={narrow ? 'base' : 'lg'}
+              weight="bold"
+              tone="brand"
+              numberOfLines={compact && (offline || narrow) ? 1 : 2}
+            >
               {title ?? name}
             </Text>
             {subtitle ? (
@@ -52,11 +59,12 @@ export function Screen({ title, pageTitle = title, subtitle, actions, back = tru
                 {subtitle}
               </Text>
             ) : null}
+            {offline && compact && <OfflineText numberOfLines={1} />}
           </View>
           {actions}
         </View>
       </View>
-      {offline && <OfflineBanner />}
+      {offline && !compact && <OfflineBanner />}
       {children}
     </View>
   );

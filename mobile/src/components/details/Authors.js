@@ -14,7 +14,7 @@ export function Authors({ talk }) {
     numbered && positions.length > 0 && `${positions.map((position) => position + 1).join(',')})`;
   return (
     <View>
-      <View className="flex-row flex-wrap gap-x-4">
+      <View className="flex-row flex-wrap gap-x-3">
         {talk.authorIds.map((id, index) => (
           <PersonLink
             key={id}
@@ -24,11 +24,13 @@ export function Authors({ talk }) {
           />
         ))}
       </View>
-      {talk.affiliations.map((_, position) => (
-        <Text key={position} selectable size="sm" tone="soft">
-          {`${numbered ? `${position + 1}) ` : ''}${talkAffiliation(talk, position, language)}`}
-        </Text>
-      ))}
+      <View className="flex-row flex-wrap gap-x-3 gap-y-0.5">
+        {talk.affiliations.map((_, position) => (
+          <Text key={position} selectable size="xs" tone="soft" className="max-w-full">
+            {`${numbered ? `${position + 1}) ` : ''}${talkAffiliation(talk, position, language)}`}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }

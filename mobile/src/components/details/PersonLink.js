@@ -3,13 +3,13 @@ import { useLocale } from '../../hooks/useLocale.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 
-/** A name that opens the person. `role` comes before it and `detail` after it. */
-export function PersonLink({ person, role, detail }) {
+/** A name that opens the person. `role` comes before it and `detail` after it, cut short if `oneLine`. */
+export function PersonLink({ person, role, detail, oneLine = false }) {
   const { text } = useLocale();
   const navigation = useNavigation();
   return (
     <Touchable
-      className="min-h-11 max-w-full flex-row flex-wrap content-center items-center gap-x-2 py-1"
+      className={`min-h-7 max-w-full flex-row content-center items-center gap-x-1.5 ${oneLine ? '' : 'flex-wrap'}`}
       onPress={() => navigation.push('Person', { id: person.id })}
     >
       {role ? (
@@ -17,11 +17,16 @@ export function PersonLink({ person, role, detail }) {
           {role}
         </Text>
       ) : null}
-      <Text weight="semibold" tone="brand" className="max-w-full">
+      <Text size="sm" weight="semibold" tone="brand" className="max-w-full">
         {text(person, 'name')}
       </Text>
       {detail ? (
-        <Text size="sm" tone="muted" className="max-w-full">
+        <Text
+          size="xs"
+          tone="muted"
+          numberOfLines={oneLine ? 1 : undefined}
+          className={oneLine ? 'flex-1' : 'max-w-full'}
+        >
           {detail}
         </Text>
       ) : null}

@@ -14,9 +14,9 @@ export function RoomLink({ room }) {
     ? { label: t('details.onMap', { room: name }), onPress: () => navigation.push('FloorMap', { roomId: room.id }) }
     : { onPress: () => navigation.push('Room', { id: room.id }) };
   return (
-    <Touchable className="min-h-11 flex-row items-center gap-2" {...link}>
-      <Icon name="location-outline" size={20} />
-      <Text weight="semibold" tone="brand" className="shrink">
+    <Touchable className="min-h-11 max-w-full flex-row items-center gap-1.5" {...link}>
+      <Icon name="location-outline" size={18} />
+      <Text size="sm" weight="semibold" tone="brand" className="shrink">
         {name}
       </Text>
       <Icon name={isOnMap(room) ? 'map-outline' : 'chevron-forward'} size={16} />

@@ -1,11 +1,11 @@
-import { useIsNarrow } from '../../hooks/useIsNarrow.js';
+import { isCancelled } from '@congress/core/program/lookups.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { RichText } from '../common/RichText.js';
 
 /** A session's or a talk's title, with the other language's below it where there is one. */
-export function Title({ record }) {
+export function Title({ target }) {
+  const { record } = target;
   const { text } = useLocale();
-  const narrow = useIsNarrow();
   const title = text(record, 'title');
   const other = title === record.titleJa ? record.titleEn : record.titleJa;
   return (
@@ -14,11 +14,11 @@ export function Title({ record }) {
         heading
         selectable
         source={title}
-        size={narrow ? 'lg' : 'xl'}
+        size="lg"
         weight="bold"
-        className={record.withdrawn ? 'line-through' : ''}
+        className={isCancelled(target) ? 'line-through' : ''}
       />
-      {other && other !== title ? <RichText selectable source={other} size="sm" tone="muted" /> : null}
+      {other && other !== title ? <RichText selectable source={other} size="xs" tone="muted" /> : null}
     </>
   );
 }

@@ -14,7 +14,6 @@ import { selectFavorite } from '../../store/folder/stars.js';
 import { CalendarButton } from '../calendar/CalendarButton.js';
 import { Badge } from '../common/Badge.js';
 import { Button } from '../common/Button.js';
-import { ButtonRow } from '../common/ButtonRow.js';
 import { Text } from '../common/Text.js';
 import { View } from '../common/views.js';
 import { NoteCard } from './NoteCard.js';
@@ -36,7 +35,7 @@ function UpdatedNotice({ favorite }) {
 
   return (
     wasUpdated && (
-      <View className="gap-1">
+      <View className="gap-1 px-3 pb-2 roomy:px-4">
         <Badge tone="warning" label={t('folder.updated')} />
         <Text size="sm" tone="soft">
           {t('folder.movedHint')}
@@ -46,7 +45,7 @@ function UpdatedNotice({ favorite }) {
   );
 }
 
-/** What a user can do with a session or talk, and their notes on it. `target` is of resolveTarget. */
+/** The foot of a session's or a talk's card: what a user can do with it, and their notes. `target` is of resolveTarget. */
 export function TargetActions({ target }) {
   const { type, id } = target;
   const { t } = useLocale();
@@ -68,27 +67,31 @@ export function TargetActions({ target }) {
   }
 
   return (
-    <View className="gap-2">
+    <View>
       {favorite && <UpdatedNotice key={favorite.id} favorite={favorite} />}
-      <ButtonRow>
+      <View className="flex-row flex-wrap justify-around border-t border-line">
         <Button
-          kind={favorite ? 'primary' : 'secondary'}
+          compact
+          kind="plain"
           icon={favorite ? 'star' : 'star-outline'}
           label={t(favorite ? 'folder.starred' : 'folder.favorite')}
           onPress={starAndPick}
         />
         {!isCancelled(target) && (
-          <CalendarButton icon="calendar-outline" label={t('calendar.add')} run={addToCalendar} />
+          <CalendarButton compact kind="plain" icon="calendar-outline" label={t('calendar.add')} run={addToCalendar} />
         )}
         <Button
-          kind="secondary"
+          compact
+          kind="plain"
           icon="create-outline"
           label={t('folder.addNote')}
           onPress={() => openNote({ targetType: type, targetId: id })}
         />
-      </ButtonRow>
+      </View>
       {notes.map((note) => (
-        <NoteCard key={note.id} note={note} />
+        <View key={note.id} className="px-3 pb-3 roomy:px-4">
+          <NoteCard note={note} />
+        </View>
       ))}
       {isPicking && favorite && <TagPicker favorite={favorite} onClose={() => setPicking(false)} />}
     </View>

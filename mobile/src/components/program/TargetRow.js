@@ -37,7 +37,7 @@ export function TargetRow({ target, eyebrow, withDay = true, extraLabel, classNa
   const sponsor = !talk && sponsorText(session, locale);
   const marks = talk
     ? [talk.board && `${t('details.board')} ${talk.board}`]
-    : [session.code, ...session.labelIds.map((labelId) => text(program.label(labelId), 'name'))];
+    : [text(session, 'code'), ...session.labelIds.map((labelId) => text(program.label(labelId), 'name'))];
   const spoken = [tags, status, name, speakers, time, place, sponsor, ...marks];
 
   return (
@@ -49,7 +49,7 @@ export function TargetRow({ target, eyebrow, withDay = true, extraLabel, classNa
     >
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         {status ? <Badge tone="danger" label={status} /> : null}
-        {!talk && <CategoryLabel category={program.category(session.categoryId)} code={session.code} />}
+        {!talk && <CategoryLabel brief session={session} />}
         {talk?.board ? <BoardNumber board={talk.board} /> : null}
         {tags ? (
           <Text size="sm" weight="bold" tone="brand" className="max-w-full">

@@ -14,7 +14,10 @@ export function timeText(program, { talk, start, end }, { language }) {
   return time ? formatTime(time, language) : formatSpan(start, end);
 }
 
-export const sponsorText = ({ sponsor }, { t }) => sponsor && `${t('details.sponsor')}${sponsor}`;
+export function sponsorText(session, { t, text }) {
+  const sponsor = text(session, 'sponsor');
+  return sponsor && `${t('details.sponsor')}${sponsor}`;
+}
 
 /** Who gives a session's only talk, as in a lecture or a seminar. */
 export function soleSpeakers(program, { talkIds }, { text, language }) {

@@ -11,8 +11,8 @@ import { RoomBlocks, RoomName, columnKey } from './RoomColumn.js';
 import { TimeLabels, TimeLines } from './TimeAxis.js';
 import { useGridPosition } from './useGridPosition.js';
 
-/** One day of the timeline in an area of `size`. `useGridPosition` says where it opens. */
-export function DayGrid({ program, day, zoom, size, now, NowLine, onOpen, ...opening }) {
+/** One day of the timeline in an area of `size`. `useGridPosition` says where it opens. It `dims` what has no star. */
+export function DayGrid({ program, day, zoom, size, now, NowLine, dims, onOpen, ...opening }) {
   const { t } = useLocale();
   const fontScale = useFontScale();
   const gutterWidth = Math.round(8 + 34 * fontScale);
@@ -30,7 +30,7 @@ export function DayGrid({ program, day, zoom, size, now, NowLine, onOpen, ...ope
 
   const nowTime = layout.start <= now && now < layout.end ? congressTime(program, now) : null;
   const nowTop = nowTime && layout.topOf(now);
-  const blockProps = { nowTop, program, fontScale, onOpen };
+  const blockProps = { nowTop, program, fontScale, dims, onOpen };
   return (
     <GridScroller
       ref={scroller}

@@ -1,16 +1,15 @@
 import { plainText } from '@congress/core/text/markup.js';
 import { formatSpan } from '@congress/core/time/clock.js';
 import { memo } from 'react';
+import { useSelector } from 'react-redux';
 import { useColors } from '../../hooks/useColors.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useStarred } from '../../hooks/useStarred.js';
+import { selectStarredTalkCount } from '../../store/folder/sessionStars.js';
 import { categoryColors } from '../../styles/categoryColors.js';
-import { textSizes } from '../../styles/type.js';
-import { Icon } from '../common/Icon.js';
-import { RichText } from '../common/RichText.js';
-import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
-import { View } from '../common/views.js';
+import { BlockContent } from './BlockContent.js';
+import { StarMark } from './BlockMarks.js';
 import { Pinned } from './GridScroller.js';
 
 // Each pinned title adds work to every scrolled frame. So a block keeps its title in view only if it can fill the
@@ -21,29 +20,31 @@ const TITLE_HEIGHT = 100;
 // A browser gives a pinned title a layer. Painted among the others, it would split them into as many layers again.
 const PAINTED_LAST = 'web:z-10';
 
-export const SessionBlock = memo(function SessionBlock({ block, isRunning, program, fontScale, onOpen }) {
+export const SessionBlock = memo(function SessionBlock({ block, isRunning, program, fontScale, dims, onOpen }) {
   const { t, text, rooms } = useLocale();
   const colors = useColors();
   const { session, top, left, width, height } = block;
   const starred = useStarred('session', session.id);
+  const talks = useSelector((state) => selectStarredTalkCount(state, session.id));
+  const isHers = starred || talks > 0;
+  const dimmed = dims && !isHers;
   const { color } = program.category(session.categoryId);
-  const { tint, ink } = categoryColors(color, colors);
-  const title = text(session, 'title');
-  const span = formatSpan(session.start, session.end);
+  const isGrey = dimmed || session.cancelled;
+  const { tint, ink } = isGrey ? { tint: colors.sunken, ink: colors.muted } : categoryColors(color, colors);
+  const labels = session.labelIds.map(program.label);
+  const spoken = [
+    plainText(text(session, 'title')),
+    session.cancelled && t('details.cancelled'),
+    formatSpan(session.start, session.end),
+    rooms(session.roomIds.map(program.room)),
+    text(session, 'code'),
+    ...labels.map((label) => text(label, 'name')),
+    talks > 0 && t('program.starredTalks', { count: talks }),
+    starred && t('common.starred'),
+  ];
 
-  const size = width / fontScale < 100 ? 'xs' : 'sm';
-  const lines = Math.max(1, Math.floor((height - 5) / (textSizes[size].line * fontScale)));
-  const showsTime = lines > 2 && width / fontScale > 76;
-  const content = (
-    <>
-      {showsTime && (
-        <Text size="xs" weight="medium" numberOfLines={1} style={{ color: ink }}>
-          {span}
-        </Text>
-      )}
-      <RichText source={title} size={size} weight="semibold" numberOfLines={lines - (showsTime ? 1 : 0)} />
-    </>
-  );
+  const star = isHers && <StarMark starred={starred} talks={talks} />;
+  const content = <BlockContent {...{ block, labels, star, ink, dimmed, fontScale }} />;
   const isBand = !block.lanes;
   const pin = isBand
     ? { axis: 'x', from: 0, room: width }
@@ -56,19 +57,12 @@ export const SessionBlock = memo(function SessionBlock({ block, isRunning, progr
   return (
     <Touchable
       testID={`block-${session.id}`}
-      label={[plainText(title), span, rooms(session.roomIds.map(program.room)), starred && t('common.starred')]
-        .filter(Boolean)
-        .join(', ')}
+      label={spoken.filter(Boolean).join(', ')}
       onPress={() => onOpen(session.id)}
-      className={`absolute rounded-sm border-b-2 border-l-4 border-r-2 border-b-page border-r-page py-0.5 pl-1 native:overflow-hidden web:overflow-clip ${starred && lines <= 2 ? 'pr-4' : 'pr-0.5'} ${pin ? PAINTED_LAST : ''}`}
-      style={{ top, left, width, height, backgroundColor: tint, borderLeftColor: color }}
+      className={`absolute rounded-sm border-b-2 border-l-4 border-r-2 border-b-page border-r-page py-0.5 pl-1 pr-0.5 native:overflow-hidden web:overflow-clip ${pin ? PAINTED_LAST : ''}`}
+      style={{ top, left, width, height, backgroundColor: tint, borderLeftColor: isGrey ? colors.line : color }}
     >
       {pin ? <Pinned {...pin}>{content}</Pinned> : content}
-      {starred && (
-        <View className="absolute right-0.5 top-0.5">
-          <Icon name="star" size={14} tone="star" />
-        </View>
-      )}
     </Touchable>
   );
 });

@@ -8,8 +8,8 @@ import { View } from '../common/views.js';
 function rowsOf(layout, step) {
   const rows = [];
   for (let minutes = 0; layout.start + minutes * MINUTE < layout.end; minutes += step) {
-    const top = minutes * layout.minuteHeight;
-    rows.push({ top, instant: layout.start + minutes * MINUTE, onHour: minutes % 60 === 0 });
+    const instant = layout.start + minutes * MINUTE;
+    rows.push({ top: layout.topOf(instant), instant, onHour: minutes % 60 === 0 });
   }
   return rows;
 }

@@ -1,38 +1,44 @@
-import { roleIn } from '@congress/core/people/roles.js';
 import { resolveTarget } from '@congress/core/program/lookups.js';
 import { plainText } from '@congress/core/text/markup.js';
+import { Badge } from '../../components/common/Badge.js';
 import { Card } from '../../components/common/Card.js';
+import { LinkedText } from '../../components/common/LinkedText.js';
 import { Screen } from '../../components/common/Screen.js';
 import { ScrollPage } from '../../components/common/ScrollPage.js';
 import { Section } from '../../components/common/Section.js';
 import { Text } from '../../components/common/Text.js';
-import { chairAffiliation } from '../../components/details/affiliations.js';
-import { PersonLink } from '../../components/details/PersonLink.js';
+import { View } from '../../components/common/views.js';
+import { Chairs } from '../../components/details/Chairs.js';
+import { HeadCard } from '../../components/details/HeadCard.js';
+import { SessionLabels } from '../../components/details/SessionLabels.js';
 import { ShareButton } from '../../components/details/ShareButton.js';
-import { TalkCard } from '../../components/details/TalkCard.js';
-import { Title } from '../../components/details/Title.js';
+import { TalkList } from '../../components/details/TalkList.js';
 import { WhenAndWhere } from '../../components/details/WhenAndWhere.js';
-import { TargetActions } from '../../components/folder/TargetActions.js';
 import { CategoryLabel } from '../../components/program/CategoryLabel.js';
-import { useGrowingCount } from '../../hooks/useGrowingCount.js';
+import { sponsorText } from '../../components/program/targetTexts.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { NotFoundScreen } from '../NotFoundScreen.js';
 
-function Talks({ program, session: { talkIds } }) {
-  const count = useGrowingCount(talkIds.length);
-  return talkIds.slice(0, count).map((id) => <TalkCard key={id} talk={program.talk(id)} />);
-}
-
 export function SessionScreen({ route }) {
-  const { t, text, language } = useLocale();
+  const locale = useLocale();
+  const { t, text } = locale;
   const program = useProgram();
   const target = resolveTarget(program, 'session', route.params.id);
   if (!target) return <NotFoundScreen />;
 
   const { session } = target;
-  const title = text(session, 'title');
-  const note = text(session, 'note');
+  const [title, note, description] = ['title', 'note', 'description'].map((field) => text(session, field));
+  const sponsor = sponsorText(session, locale);
+  const badges = (
+    <>
+      <View className="max-w-full flex-row flex-wrap gap-x-2 gap-y-1">
+        {session.cancelled && <Badge tone="danger" label={t('details.cancelled')} />}
+        <CategoryLabel session={session} />
+      </View>
+      <SessionLabels session={session} />
+    </>
+  );
   return (
     <Screen
       title={t('details.session')}
@@ -40,40 +46,24 @@ export function SessionScreen({ route }) {
       actions={<ShareButton title={title} collection="sessions" id={session.id} />}
     >
       <ScrollPage>
-        <Card className="gap-2">
-          <CategoryLabel category={program.category(session.categoryId)} />
-          <Title record={session} />
+        <HeadCard target={target} badges={badges}>
           <WhenAndWhere target={target} />
-          {note ? (
-            <Text selectable size="sm" tone="soft">
-              {note}
+          <Chairs session={session} />
+          {sponsor ? (
+            <Text selectable size="sm" tone="soft" className="py-1">
+              {sponsor}
             </Text>
           ) : null}
-          <TargetActions target={target} />
-        </Card>
-        {session.chairIds.length > 0 && (
-          <Section title={t('details.chairs')}>
-            <Card flush className="px-4 py-1">
-              {session.chairIds.map((id, index) => {
-                const person = program.person(id);
-                const { role, affiliation } = session.chairDetails[index];
-                return (
-                  <PersonLink
-                    key={id}
-                    person={person}
-                    role={roleIn(role, language)}
-                    detail={chairAffiliation(affiliation, person, language)}
-                  />
-                );
-              })}
+          {note ? <LinkedText text={note} size="sm" tone="soft" className="py-1" /> : null}
+        </HeadCard>
+        {session.talkIds.length > 0 && <TalkList session={session} />}
+        {description ? (
+          <Section title={t('details.about')}>
+            <Card>
+              <LinkedText text={description} />
             </Card>
           </Section>
-        )}
-        {session.talkIds.length > 0 && (
-          <Section title={t('details.talks')}>
-            <Talks program={program} session={session} />
-          </Section>
-        )}
+        ) : null}
       </ScrollPage>
     </Screen>
   );

@@ -2,24 +2,32 @@ import { DEFAULT_ZOOM } from '@congress/core/timeline/scale.js';
 import { currentDay } from '@congress/core/timeline/today.js';
 import { useCallback, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { HintBar } from '../../components/common/HintBar.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { latePart } from '../../components/common/latePart.js';
 import { Screen } from '../../components/common/Screen.js';
 import { View } from '../../components/common/views.js';
 import { NowBanner } from '../../components/now/NowBanner.js';
 import { DayGrid } from '../../components/timeline/DayGrid.js';
-import { TimelineHint } from '../../components/timeline/TimelineHint.js';
+import { DimSwitch, HintButton } from '../../components/timeline/HeaderActions.js';
 import { TimelineToolbar } from '../../components/timeline/TimelineToolbar.js';
+import { useTimelineHint } from '../../components/timeline/useTimelineHint.js';
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { useVisit } from '../../hooks/useVisit.js';
+import { selectHasStars } from '../../store/folder/sessionStars.js';
+import { changeSetting, selectSetting } from '../../store/settings.js';
 
 const CategoryLegend = latePart('CategoryLegend');
 const NowLine = latePart('NowLine');
 
 /** About what the header, the toolbar and the tab bar take. */
 const BARS = 150;
+
+const DIMS = 'timelineDims';
 
 /** The grid's area, guessed from the window so that the first frame need not wait for a measurement. */
 function useGridSize() {
@@ -33,6 +41,7 @@ function useGridSize() {
 
 export function TimelineScreen({ navigation }) {
   const { t } = useLocale();
+  const dispatch = useDispatch();
   const program = useProgram();
   const now = useNow();
   const today = currentDay(program, now);
@@ -45,6 +54,11 @@ export function TimelineScreen({ navigation }) {
   const [zoom, setZoom] = useState(DEFAULT_ZOOM);
   const [showsLegend, setShowsLegend] = useState(false);
   const [size, onLayout] = useGridSize();
+  const hasStars = useSelector(selectHasStars);
+  const dims = useSelector((state) => Boolean(selectSetting(state, DIMS))) && hasStars;
+  const hint = useTimelineHint();
+  // There is one line of banner, which on a congress day says what is on.
+  const hintHasLine = !useIsNarrow() && !today;
 
   const [places] = useState(() => new Map());
   const place = places.get(day);
@@ -61,12 +75,15 @@ export function TimelineScreen({ navigation }) {
   return (
     <Screen
       back={false}
+      compact
       actions={
-        <IconButton icon="color-palette-outline" label={t('program.legend')} onPress={() => setShowsLegend(true)} />
+        <>
+          {hint && !hintHasLine && <HintButton hint={hint} />}
+          {hasStars && <DimSwitch isOn={dims} onChange={(isOn) => dispatch(changeSetting(DIMS, isOn))} />}
+        </>
       }
     >
-      <NowBanner />
-      <TimelineHint />
+      {hint && hintHasLine ? <HintBar {...hint} /> : <NowBanner />}
       <TimelineToolbar
         days={program.days}
         day={day}
@@ -77,9 +94,16 @@ export function TimelineScreen({ navigation }) {
         onZoom={setZoom}
       />
       <View className="flex-1" onLayout={onLayout}>
+        <View className="absolute left-0 top-0 z-30">
+          <IconButton
+            icon="information-circle-outline"
+            label={t('program.legend')}
+            onPress={() => setShowsLegend(true)}
+          />
+        </View>
         <DayGrid
           key={`${day} ${visit}`}
-          {...{ program, day, zoom, size, now, NowLine, place }}
+          {...{ program, day, zoom, size, now, NowLine, dims, place }}
           opensAtNow={day === today && (place?.visit !== visit || place.leftOn !== today)}
           onMove={remember}
           onOpen={openSession}
