@@ -21,6 +21,7 @@ export async function adminRoutes(app) {
   app.addHook('onRequest', requireRole('staff'));
 
   app.get('/admin/program/template', drafts.downloadTemplate);
+  app.get('/admin/program/workbook', drafts.downloadWorkbook);
   app.register(uploadRoute);
   app.get('/admin/draft/snapshot', drafts.showSnapshot);
   app.get('/admin/draft/abstracts', drafts.showAbstracts);

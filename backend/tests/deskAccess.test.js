@@ -36,7 +36,7 @@ describe.each(DATABASE_KINDS)('who may use the desk (%s)', (kind) => {
     ];
     await removeRole(api, 'former@example.org');
     const staffRoutes = routes.filter(([, url]) => url.startsWith('/admin'));
-    expect(staffRoutes.filter(([method]) => method !== 'HEAD')).toHaveLength(20);
+    expect(staffRoutes.filter(([method]) => method !== 'HEAD')).toHaveLength(21);
     for (const [method, url] of staffRoutes) {
       const replies = await Promise.all(tokens.map((token) => api.call(method, url.replace(/:\w+/, 't0'), { token })));
       expect([method, url, ...replies.map(({ status }) => status)]).toEqual([method, url, 401, 401, 403, 403, 403]);

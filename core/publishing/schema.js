@@ -66,6 +66,8 @@ export const refusedUploadSchema = z.object({ errors: z.array(problem), errorCou
 
 export const uploadQuerySchema = z.object({ hidden: z.enum(['include', 'skip']).optional() });
 
+export const downloadQuerySchema = z.object({ format: z.enum(['xlsx', 'zip']).default('xlsx') });
+
 export const discardQuerySchema = z.object({ id: z.string() });
 
 export const requestId = z.uuidv4().optional();

@@ -3,6 +3,17 @@ import { say } from './language.js';
 import { publishAsking } from './publishing.js';
 import { withDatabase } from './withDatabase.js';
 
+async function exportWorkbook(path) {
+  const { savePublished } = await import('../services/program/exporting.js');
+  const { version, congressId, imageCount } = await withDatabase((db) => savePublished(db, path));
+  console.log(
+    say({
+      en: `Wrote version ${version} of ${congressId} to ${path}${imageCount ? ', with its images beside it' : ''}. It holds the abstracts, so keep it private.`,
+      ja: `${congressId} の第${version}版を ${path} に書き出しました。${imageCount ? '画像は同じフォルダーにあります。' : ''}抄録を含むため、取り扱いに注意してください。`,
+    }),
+  );
+}
+
 // A title must not be able to move the terminal's cursor or add a column.
 const describe = ({ version, publishedAt, congressId, by, summary }) =>
   [version, publishedAt, congressId, by ?? '-', say(summary)]
@@ -28,6 +39,10 @@ function versionArgument(text) {
 }
 
 export function addHistoryCommands(program) {
+  program
+    .command('export <file.xlsx>')
+    .description(say({ en: 'write the published program as a workbook', ja: '公開中のプログラムをブックに書き出す' }))
+    .action(exportWorkbook);
   program
     .command('versions')
     .description(say({ en: 'list who published what and when', ja: 'いつ誰が何を公開したかを一覧する' }))

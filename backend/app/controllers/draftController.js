@@ -1,4 +1,4 @@
-import { discardQuerySchema, uploadQuerySchema } from '@congress/core/publishing/schema.js';
+import { discardQuerySchema, downloadQuerySchema, uploadQuerySchema } from '@congress/core/publishing/schema.js';
 import { parseInput } from '../errors.js';
 import { runJob, sendJob } from '../middleware/jobReplies.js';
 import { discardDraft, readAnyImage } from '../services/program/drafts.js';
@@ -7,14 +7,18 @@ import { findImage } from './programController.js';
 
 export const UPLOAD_BYTES = LIMITS.uploadBytes;
 
-const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+const TYPES = { xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet', zip: 'application/zip' };
 
-const download = (job, fileName) => async (request, reply) => {
-  const bytes = await runJob(request, job);
-  return reply.type(XLSX).header('content-disposition', `attachment; filename="${fileName}"`).send(bytes);
-};
+const sendFile = (reply, name, format, bytes) =>
+  reply.type(TYPES[format]).header('content-disposition', `attachment; filename="${name}.${format}"`).send(bytes);
 
-export const downloadTemplate = download('template', 'template.xlsx');
+export const downloadTemplate = async (request, reply) =>
+  sendFile(reply, 'template', 'xlsx', await runJob(request, 'template'));
+
+export async function downloadWorkbook(request, reply) {
+  const { format } = parseInput(downloadQuerySchema, request.query);
+  return sendFile(reply, 'program', format, await runJob(request, 'workbook', { format }));
+}
 
 export function upload(request, reply) {
   const input = { ...parseInput(uploadQuerySchema, request.query), contentType: request.headers['content-type'] };

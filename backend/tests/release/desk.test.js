@@ -7,7 +7,7 @@ import { startServe } from '../support/command.js';
 import { DATABASE_KINDS } from '../support/databases.js';
 import { openDesk, retitle, zipSheets } from '../support/desk.js';
 import { callServer } from '../support/http.js';
-import { buildSheets, range, tally, tryPassword } from '../support/programs.js';
+import { buildProgram, buildSheets, range, tally, tryPassword } from '../support/programs.js';
 import { createTestApp } from '../support/testApp.js';
 
 jest.setTimeout(300_000);
@@ -25,6 +25,7 @@ describe.each(DATABASE_KINDS)('the desk on two server processes (%s)', (kind) =>
 
   beforeEach(async () => {
     api = await createTestApp({ kind });
+    await api.publish(...buildProgram());
     servers = await Promise.all([start(), start()]);
     const tokens = [await tokenFor(api, 'a@example.org', STAFF), await tokenFor(api, 'b@example.org', STAFF)];
     desks = tokens.map((token, i) => openDesk({ call: (...request) => callServer(servers[i].url, ...request) }, token));
@@ -86,7 +87,7 @@ describe.each(DATABASE_KINDS)('the desk on two server processes (%s)', (kind) =>
         return (desk) => desk.edit({ kind: 'delay', type: 'session', id: 's0', minutes: 1 }, request);
       },
       async (round, again, first) => {
-        expect([again.version, again]).toEqual([round + 2, first]);
+        expect([again.version, again]).toEqual([round + 3, first]);
         expect((await desks[1].get('/program/snapshot')).sessions[0].start).toContain(`T09:0${round + 1}`);
         expect((await desks[1].get('/notices')).notices).toHaveLength(round + 1);
       },
@@ -109,13 +110,20 @@ describe.each(DATABASE_KINDS)('the desk on two server processes (%s)', (kind) =>
     await killDuring(async (round, requestId) => {
       const { basis } = (await desks[1].upload(workbook(`v${round}`))).body;
       return (desk) => desk.post('/admin/program/bump', { basis, requestId });
-    }, once(2));
+    }, once(3));
     await killDuring(
-      (round, requestId) => (desk) => desk.post('/admin/program/rollback', { version: round + 1, requestId }),
-      once(6),
+      (round, requestId) => (desk) => desk.post('/admin/program/rollback', { version: round + 2, requestId }),
+      once(7),
     );
     expect((await titles())[0]).toBe('セッション v2');
   });
+
+  test('killed while a role is given: it is given once', () =>
+    killDuring(
+      (round) => (desk) => desk.post('/admin/accounts', { email: `${round}@example.org`, role: 'staff' }),
+      async (round, again, first) =>
+        expect([(await desks[1].get('/admin/accounts')).accounts.length, again]).toEqual([round + 3, first]),
+    ));
 
   test('killed while the password is set: the one that staff are shown opens the abstracts', () =>
     killDuring(

@@ -24,6 +24,7 @@ export const JOBS = {
   changePassword,
   upload: async (...given) => (await import('./uploads.js')).importUpload(...given),
   template: async () => (await import('../workbook/template.js')).templateBytes(),
+  workbook: async (...given) => (await import('../program/exporting.js')).exportPublished(...given),
 
   async publish(db, { confirmed, ...options }) {
     const agreement = { orRepublish: true, confirmed: confirmed ? options.basis : undefined };

@@ -31,5 +31,6 @@ process.on('message', async (message) => {
 });
 
 // It ends with the server, and no sooner: Ctrl+C reaches both, and the server lets calls under way finish.
+if (!process.connected) process.exit();
 process.on('disconnect', () => process.exit());
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
