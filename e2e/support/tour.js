@@ -137,10 +137,24 @@ async function work({ server, press, more, type, text, see }) {
   await see('own notices', text('notices.edit'));
   await more('notices.title');
   await see('notices', text('notices.edit'));
-  await more('shell.more.settings');
-  await text('account.publishing.title').click();
-  await press('account.publishing.check');
-  await see('publish', text('account.publishing.noDraft'));
+}
+
+async function runTheDesk({ page, press, more, text, see }) {
+  await more('account.desk');
+  await see('staff desk', text('staff.menu.sample'));
+  const landmarks = {
+    upload: text('staff.upload.kinds'),
+    draft: text('staff.draft.noneHint'),
+    password: text('staff.password.sample'),
+    sheet: page.getByRole('img'),
+    history: page.getByTestId('version-1'),
+    accounts: page.getByTestId(/^account-/),
+  };
+  for (const [name, landmark] of Object.entries(landmarks)) {
+    await press(`staff.menu.${name}.title`);
+    await see(`desk ${name}`, landmark);
+    await press('common.back');
+  }
 }
 
 async function receiveUpdate({ page, server, press, more, tab, choose, text, see }) {
@@ -178,5 +192,5 @@ export async function tour({ page, server, language, look }) {
   await page.clock.setSystemTime(new Date('2027-07-17T10:30:00+09:00'));
   await page.goto(server.url);
   const user = { ...controls(page, language), server, see };
-  for (const part of [browse, planAndRead, lookUp, work, receiveUpdate]) await part(user);
+  for (const part of [browse, planAndRead, lookUp, work, runTheDesk, receiveUpdate]) await part(user);
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { areas } from '../src/locales/areas.js';
+import staff from '../src/locales/staff.js';
 import { categoryColors } from '../src/styles/categoryColors.js';
 import { palettes } from '../src/styles/colors.js';
 import { congressPalette } from '../src/styles/congressPalette.js';
@@ -10,7 +11,8 @@ const flatten = (texts, prefix) =>
   Object.entries(texts).flatMap(([key, text]) =>
     typeof text === 'string' ? [[`${prefix}.${key}`, text]] : flatten(text, `${prefix}.${key}`),
   );
-const entriesIn = (language) => Object.entries(areas).flatMap(([name, area]) => flatten(area[language], name));
+const entriesIn = (language) =>
+  Object.entries({ ...areas, staff }).flatMap(([name, area]) => flatten(area[language], name));
 const keysIn = (language) => [...new Set(entriesIn(language).map(([key]) => key.replace(/_(one|other)$/, '')))].sort();
 
 test('every text exists in both languages', () => {

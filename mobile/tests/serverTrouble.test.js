@@ -38,12 +38,13 @@ test('staff sign in past a mail outage and a crowd, and publish once although re
   expect(server.requests.at(-1).headers['x-install-id']).toEqual(expect.any(String));
   await press('Sign in');
 
-  await press('Publish the program');
-  await press('Show what would change');
+  server.setDraft(snapshot);
+  await press('Staff desk');
+  await press('Review and publish');
   lostReplies = 2;
-  await press('Publish version 2');
-  await screen.findByText(/may or may not be published/, {}, RETRIED);
-  await press('Publish version 2');
+  await press('Publish as version 2');
+  await screen.findByText(/may or may not be done/, {}, RETRIED);
+  await press('Publish as version 2');
   expect(screen.getByText('Version 2 is published')).toBeTruthy();
   expect((await handle({ method: 'GET', url: '/program/version' })).body.version).toBe(2);
 });

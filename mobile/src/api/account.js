@@ -1,5 +1,4 @@
 import { accountSchema, codeSentSchema, sessionSchema } from '@congress/core/accounts/schema.js';
-import { previewSchema, publishedSchema } from '@congress/core/publishing/schema.js';
 import { syncReplySchema } from '@congress/core/folder/schema.js';
 import { request } from './client.js';
 import { endpoints } from './endpoints.js';
@@ -11,5 +10,3 @@ export const fetchAccount = (token) => request(endpoints.account, { token, schem
 export const revokeToken = (token) => request(endpoints.signOut, { token, body: {} });
 export const eraseAccount = (token) => request(endpoints.deleteAccount, { token });
 export const sendSync = (token, body) => request(endpoints.sync, { token, body, schema: syncReplySchema });
-export const fetchPreview = (token) => request(endpoints.previewProgram, { token, schema: previewSchema });
-export const sendPublish = (token, body) => request(endpoints.publishProgram, { token, body, schema: publishedSchema });

@@ -17,6 +17,4 @@ export const endpoints = {
   publishNotice: call('POST', '/notices'),
   editNotice: (id) => call('PUT', notice(id)),
   withdrawNotice: (id) => call('POST', `${notice(id)}/withdraw`),
-  previewProgram: call('GET', '/admin/program/preview'),
-  publishProgram: call('POST', '/admin/program/bump'),
 };

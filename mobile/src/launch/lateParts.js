@@ -8,7 +8,6 @@ import { CategoryLegend } from '../components/timeline/CategoryLegend.js';
 import { NowLine } from '../components/timeline/NowLine.js';
 import { UnreadBadge } from '../navigation/UnreadBadge.js';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen.js';
-import { PublishProgramScreen } from '../screens/account/PublishProgramScreen.js';
 import { SignInScreen } from '../screens/account/SignInScreen.js';
 import { PersonScreen } from '../screens/details/PersonScreen.js';
 import { SessionScreen } from '../screens/details/SessionScreen.js';
@@ -35,6 +34,7 @@ import { CategoryScreen, RoomScreen } from '../screens/program/SelectionScreens.
 import { AffiliationScreen } from '../screens/search/AffiliationScreen.js';
 import { SearchScreen } from '../screens/search/SearchScreen.js';
 import { ChangesScreen } from '../screens/updates/ChangesScreen.js';
+import { LateDesk, LateEditSheet } from './deskParts.js';
 
 export const parts = {
   Program: () => ProgramScreen,
@@ -60,14 +60,16 @@ export const parts = {
   NoticeComposer: () => NoticeComposerScreen,
   Settings: () => SettingsScreen,
   SignIn: () => SignInScreen,
-  PublishProgram: () => PublishProgramScreen,
   DeleteAccount: () => DeleteAccountScreen,
   Privacy: () => PrivacyScreen,
   Install: () => InstallScreen,
   Changes: () => ChangesScreen,
+  Staff: () => LateDesk,
+  StaffPage: () => LateDesk,
   NotFound: () => NotFoundScreen,
   CategoryLegend: () => CategoryLegend,
   Logo: () => Logo,
+  EditSheet: () => LateEditSheet,
   NowLine: () => NowLine,
   TagPickerHost: () => TagPickerHost,
   ToastHost: () => ToastHost,

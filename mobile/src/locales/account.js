@@ -55,17 +55,8 @@ export default {
     staffSignIn: '事務局・出展者のサインイン',
     staffWhy: '事務局に登録したメールアドレスを入力してください。',
     noRole: 'このアカウントは事務局・出展者として登録されていません。事務局にお問い合わせください。',
-    publishing: {
-      title: 'プログラムを公開',
-      check: '変更内容を確認',
-      noDraft: '下書きはありません。同じ内容を新しいバージョンとして公開します。',
-      counts:
-        '{{kind}}: 追加 {{added}}、削除 {{removed}}、取り下げ {{withdrawn}}、時間変更 {{newTime}}、会場変更 {{newRoom}}',
-      alsoText: '題名・人名・抄録の修正は件数に含まれませんが、あわせて公開されます。',
-      publish: 'バージョン {{version}} を公開',
-      done: 'バージョン {{version}} を公開しました',
-      password: 'ポケットプログラムのパスワード: {{password}}（再表示できません。必ず控えてください）',
-    },
+    desk: '事務局デスク',
+    edit: '当日の変更',
     problems: {
       wrong_code: 'コードが正しくないか、有効期限が切れています。5回間違えた場合は、新しいコードが必要です。',
       too_many_failures:
@@ -79,11 +70,6 @@ export default {
       forbidden: 'このアカウントにはこの操作の権限がありません。',
       edited_meanwhile: '編集中にお知らせが変更されたため、公開していません。',
       withdrawn: 'このお知らせは取り下げられています。',
-      needs_confirmation:
-        '別の学術集会への置き換え、会期の大きな変更、または大幅な削除を含みます。サーバーで congress publish を実行してください。',
-      changed_meanwhile: '確認後にプログラムが変更されました。もう一度確認してください。',
-      publish_unconfirmed:
-        '応答がないため、公開されたかどうか確認できません。もう一度公開を押してください。二重に公開されることはありません。',
       rejected: 'アカウントの上限などにより、一部を同期できませんでした。この端末には残っています。',
       server: 'サーバーで問題が発生しました。しばらくしてからお試しください。',
     },
@@ -145,17 +131,8 @@ export default {
     staffSignIn: 'Staff and exhibitor sign-in',
     staffWhy: 'Use the email address that the organizer registered for you.',
     noRole: 'This account is not registered as staff or an exhibitor. Ask the organizer.',
-    publishing: {
-      title: 'Publish the program',
-      check: 'Show what would change',
-      noDraft: 'There is no draft. The same content will be published as a new version.',
-      counts:
-        '{{kind}}: {{added}} added, {{removed}} removed, {{withdrawn}} withdrawn, {{newTime}} at a new time, {{newRoom}} in a new room',
-      alsoText: 'Corrections to titles, names and abstracts are not counted here, and are published too.',
-      publish: 'Publish version {{version}}',
-      done: 'Version {{version}} is published',
-      password: 'Pocket-program password: {{password}} (write it down: it is not shown again)',
-    },
+    desk: 'Staff desk',
+    edit: 'Same-day edit',
     problems: {
       wrong_code: 'The code is wrong or has expired. After 5 tries you need a new one.',
       too_many_failures:
@@ -168,11 +145,6 @@ export default {
       forbidden: 'This account is not allowed to do that.',
       edited_meanwhile: 'The notice was changed while you were editing, so your text has not been published.',
       withdrawn: 'This notice has been withdrawn.',
-      needs_confirmation:
-        'This replaces the congress, moves it by over 180 days or removes much of it. Run “congress publish” on the server to confirm.',
-      changed_meanwhile: 'The program changed after you looked. Check what would change again.',
-      publish_unconfirmed:
-        'No clear reply came, so it may or may not be published. Press Publish again: it will not be published twice.',
       rejected: 'Some items could not be synced; the account may be full. They are safe on this device.',
       server: 'The server had a problem. Try again in a moment.',
     },

@@ -30,16 +30,17 @@ export const PAGES = {
   NoticeComposer: 'more/notices/write',
   Settings: 'more/settings',
   SignIn: 'more/sign-in',
-  PublishProgram: 'more/publish',
   DeleteAccount: 'more/delete-account',
   Privacy: 'more/privacy',
   Install: 'more/install',
   Changes: 'more/changes',
+  Staff: 'staff',
+  StaffPage: 'staff/:page',
   NotFound: '*',
 };
 
 // The tab to lay under a page that a link opens, by the start of the page's address. Otherwise it is the Timeline.
-const HOME_TABS = { more: 'More', people: 'More', exhibitors: 'More', folder: 'Folder' };
+const HOME_TABS = { more: 'More', people: 'More', exhibitors: 'More', staff: 'More', folder: 'Folder' };
 
 const tabState = (name) => ({ routes: [{ name }] });
 

@@ -38,11 +38,7 @@ export function StaffSettings() {
           />
           <MenuRow icon="megaphone-outline" title={t('notices.own')} onPress={open('OwnNotices')} />
           {account.role === 'staff' && (
-            <MenuRow
-              icon="cloud-upload-outline"
-              title={t('account.publishing.title')}
-              onPress={open('PublishProgram')}
-            />
+            <MenuRow icon="briefcase-outline" title={t('account.desk')} onPress={open('Staff')} />
           )}
         </Card>
       )}

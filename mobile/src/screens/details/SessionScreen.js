@@ -1,5 +1,6 @@
 import { resolveTarget } from '@congress/core/program/lookups.js';
 import { plainText } from '@congress/core/text/markup.js';
+import { EditButton } from '../../components/account/EditButton.js';
 import { Badge } from '../../components/common/Badge.js';
 import { Card } from '../../components/common/Card.js';
 import { LinkedText } from '../../components/common/LinkedText.js';
@@ -43,7 +44,12 @@ export function SessionScreen({ route }) {
     <Screen
       title={t('details.session')}
       pageTitle={plainText(title)}
-      actions={<ShareButton title={title} collection="sessions" id={session.id} />}
+      actions={
+        <>
+          <EditButton type="session" id={session.id} />
+          <ShareButton title={title} collection="sessions" id={session.id} />
+        </>
+      }
     >
       <ScrollPage>
         <HeadCard target={target} badges={badges}>

@@ -1,6 +1,7 @@
 import { resolveTarget } from '@congress/core/program/lookups.js';
 import { plainText } from '@congress/core/text/markup.js';
 import { AbstractPanel } from '../../components/abstracts/AbstractPanel.js';
+import { EditButton } from '../../components/account/EditButton.js';
 import { Badge } from '../../components/common/Badge.js';
 import { Card } from '../../components/common/Card.js';
 import { IconButton } from '../../components/common/IconButton.js';
@@ -70,6 +71,7 @@ export function TalkScreen({ route, navigation }) {
     <View className="flex-row">
       {step(-1, 'chevron-up', t('details.previous'))}
       {step(1, 'chevron-down', t('details.next'))}
+      <EditButton type="talk" id={talk.id} />
       <ShareButton title={title} collection="talks" id={talk.id} />
     </View>
   );

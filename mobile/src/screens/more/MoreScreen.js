@@ -10,6 +10,7 @@ import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { browserKind } from '../../platform/browser.js';
 import { serverAddress } from '../../platform/system.js';
+import { selectIsStaff } from '../../store/account/slice.js';
 import { selectUnreadCount } from '../../store/notices/selectors.js';
 import { selectOfflineStatus } from '../../store/offlineCopy/slice.js';
 
@@ -20,6 +21,7 @@ export function MoreScreen({ navigation }) {
   const program = useProgram();
   const unread = useSelector(selectUnreadCount);
   const offline = useSelector(selectOfflineStatus);
+  const isStaff = useSelector(selectIsStaff);
   const browser = browserKind();
   const row = (route, icon, title, count) => (
     <MenuRow icon={icon} title={title} count={count} onPress={() => navigation.push(route)} />
@@ -27,6 +29,7 @@ export function MoreScreen({ navigation }) {
   return (
     <Screen back={false} title={t('shell.tabs.More')}>
       <ScrollPage>
+        {isStaff && <Card flush>{row('Staff', 'briefcase-outline', t('account.desk'))}</Card>}
         <Card flush>
           {row('Now', 'play-circle-outline', t('now.title'))}
           {row('People', 'people-outline', t('people.title'))}

@@ -11,9 +11,6 @@ const EXPLAINED = [
   'forbidden',
   'withdrawn',
   'edited_meanwhile',
-  'needs_confirmation',
-  'changed_meanwhile',
-  'publish_unconfirmed',
 ];
 
 /** The key of the text that tells the user about an error, with a text of its own for each refusal above. */

@@ -3,6 +3,7 @@ import { editionOf } from '@congress/core/program/edition.js';
 import { perProgram } from '@congress/core/program/lookups.js';
 import { indexAbstracts, indexProgram } from '@congress/core/search/programIndex.js';
 import { removeIndex } from '../../platform/searchCache.js';
+import { inSlices } from '../../utils/inSlices.js';
 import { loadIndex } from './indexCache.js';
 
 /** A load has a promise that it is `done`, and from then on its `index`. */
@@ -11,20 +12,27 @@ function track(promise) {
   return load;
 }
 
-export const programIndexOf = perProgram((program) =>
-  track(loadIndex({ name: 'program', editions: [editionOf(program), program.partial], steps: indexProgram(program) })),
-);
+// The indexes of a draft that staff look through stay in memory, apart from the device's own.
+export const programIndexOf = perProgram((program) => {
+  const steps = indexProgram(program);
+  const editions = [editionOf(program), program.partial];
+  return track(program.draft ? inSlices(steps, () => true) : loadIndex({ name: 'program', editions, steps }));
+});
+
+const ofDraft = perProgram(() => ({}));
 
 let abstractLoad = null;
 
 /** `abstracts` is from `selectAbstracts`. Only the latest pair is kept, and a build for an earlier one stops. */
 export function abstractIndexOf(program, abstracts) {
+  const stepsFrom = (earlier) => indexAbstracts(program, (id) => abstracts.byTalk.get(id), earlier);
+  if (program.draft) return (ofDraft(program).load ??= track(inSlices(stepsFrom(null), () => true)));
   if (abstractLoad?.program !== program || abstractLoad.abstracts !== abstracts) {
     const mine = (abstractLoad = { program, abstracts });
     const request = {
       name: 'abstracts',
       editions: [editionOf(program), abstracts.edition],
-      stepsFrom: (earlier) => indexAbstracts(program, (id) => abstracts.byTalk.get(id), earlier),
+      stepsFrom,
       isWanted: () => abstractLoad === mine,
     };
     mine.load = track(programIndexOf(program).done.then(() => loadIndex(request)));

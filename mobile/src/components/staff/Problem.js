@@ -1,0 +1,25 @@
+import { RECENT_MINUTES } from '@congress/core/accounts/signIn.js';
+import { useState } from 'react';
+import { useLocale } from '../../hooks/useLocale.js';
+import { signIn } from '../../store/account/joining.js';
+import { describeProblem, needsSignIn } from '../../store/staff/problems.js';
+import { SignInForm } from '../account/SignInForm.js';
+import { Message } from '../common/Message.js';
+import { Sheet } from '../common/Sheet.js';
+
+/** Says why a call of `useDeskCall` failed. Where a sign-in is all that it lacks, asks for one and then makes it again. */
+export function Problem({ failure }) {
+  const { t } = useLocale();
+  const [declined, setDeclined] = useState(null);
+  if (!failure) return null;
+  const { error, retry } = failure;
+  if (!needsSignIn(error)) return <Message tone="danger">{describeProblem(error)}</Message>;
+
+  const why = t(`staff.signInAgain.${error.code}`, { minutes: RECENT_MINUTES });
+  if (declined === failure) return <Message tone="warning">{why}</Message>;
+  return (
+    <Sheet title={t('staff.signInAgain.title')} onClose={() => setDeclined(failure)}>
+      <SignInForm why={why} redeem={signIn} action={{ label: t('account.signIn') }} onDone={retry} />
+    </Sheet>
+  );
+}

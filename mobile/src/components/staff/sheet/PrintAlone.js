@@ -1,0 +1,2 @@
+/** Only a browser prints. */
+export const PrintAlone = () => null;
