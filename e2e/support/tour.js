@@ -64,7 +64,7 @@ async function planAndRead({ page, press, tab, choose, type, text, see }) {
   await press('common.close');
 }
 
-async function lookUp({ page, press, tab, more, choose, type, text, see }) {
+async function lookUp({ page, press, tab, more, type, text, see }) {
   await tab('Search');
   await see('search', text('search.introTitle'));
   await type('search.field', '循環器');
