@@ -18,7 +18,8 @@ async function send(url, method, body) {
 /** Runs the driver on a display of its own. The browser keeps its files under `home`. */
 function startDriver(port, home) {
   const folders = Object.fromEntries(['DATA', 'CACHE', 'CONFIG'].map((name) => [`XDG_${name}_HOME`, join(home, name)]));
-  const driver = spawn('xvfb-run', ['--auto-servernum', 'WebKitWebDriver', '--host=127.0.0.1', `--port=${port}`], {
+  const display = ['--auto-servernum', `--auth-file=${home}.xauth`];
+  const driver = spawn('xvfb-run', [...display, 'WebKitWebDriver', '--host=127.0.0.1', `--port=${port}`], {
     // A process group, so that the display, the driver and the browser end together.
     detached: true,
     stdio: 'ignore',
