@@ -124,3 +124,25 @@ describe('a session with timed talks', () => {
     expect((await draft(next)).diff.talks.moved.map(({ id }) => id)).toEqual(['t1']);
   });
 });
+
+test('the preview tells of a cancellation, a new sponsor and board, and the exhibitors', async () => {
+  const programWith = (first, second, board, exhibitors) => ({
+    sessions: [buildSession('s1', first), buildSession('s2', second)],
+    talks: [buildTalk('t1', 's2', { board })],
+    exhibitors,
+  });
+  const exhibitor = { id: 'e', nameJa: 'A社', nameEn: '', booth: '1', url: '', descriptionJa: '', descriptionEn: '' };
+  await release(programWith({}, {}, '1', []));
+  const preview = await draft(
+    programWith({ cancelled: true }, { sponsor: 'A社' }, '2', [{ ...exhibitor, logoUrl: null, roomId: null }]),
+  );
+  expect(formatPreview(preview).split('\n')).toEqual(
+    expect.arrayContaining([
+      expect.stringMatching(/^Sessions: .*1 cancelled/),
+      '  cancelled s1 s1',
+      '  changed s2 sponsor: (none) -> A社',
+      '  changed t1 board: 1 -> 2',
+      'Also changed: exhibitors',
+    ]),
+  );
+});

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { SAMPLE_CONGRESS_ID } from '@congress/core/program/edition.js';
 import { plainText } from '@congress/core/text/markup.js';
+import { snapshotSchema as earlierSchema } from '../../fixtures/1.2.1/programSchema.js';
 import { readWorkbook } from '../app/services/workbook/readWorkbook.js';
 import { writeSampleWorkbook } from '../database/seeders/sample/index.js';
 
@@ -50,6 +51,22 @@ test('holds the awkward cases of a real program', () => {
   expect(people.some((person) => person.nameJa.startsWith('山﨑'))).toBe(true);
   expect(people.some((person) => !person.nameKana && !person.nameJa.match(/[a-z]/))).toBe(true);
   expect(sample.abstracts.some(({ bodyJa }) => bodyJa.includes('ふらつき'))).toBe(true);
+});
+
+test("shows all that a congress's workbook can hold", () => {
+  const { congress, labels, exhibitors, sessions, talks, guidePages } = sample.content;
+  const count = (records, field) => records.filter((record) => record[field]?.length ?? record[field]).length;
+  expect(congress).toMatchObject({ color: '#14606E', logoUrl: expect.stringMatching(/png$/) });
+  expect([labels.length, count(exhibitors, 'booth'), count(guidePages, 'kindName')]).toEqual([5, 9, 2]);
+  expect(sessions.filter((session) => session.cancelled).map(({ id }) => id)).toEqual(['HS6']);
+  expect(['sponsor', 'descriptionJa', 'talkMinutes'].map((field) => count(sessions, field))).toEqual([13, 8, 30]);
+  expect(count(talks, 'board')).toBe(240);
+});
+
+test('an installed app of release 1.2.1 accepts it', () => {
+  const snapshot = earlierSchema.parse({ version: 1, publishedAt: '2027-06-01T00:00:00.000Z', ...sample.content });
+  expect(snapshot.guidePages.map(({ kind }) => kind)).toEqual(['overview', 'access', 'overview', 'overview']);
+  expect(snapshot.sessions).toHaveLength(135);
 });
 
 test('writes whole abstracts of a usual length', () => {

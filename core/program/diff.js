@@ -1,5 +1,5 @@
 import { findEdits } from './edits.js';
-import { openProgram, resolveTarget } from './lookups.js';
+import { isCancelled, openProgram, resolveTarget } from './lookups.js';
 
 const NO_ENTRIES = { added: [], removed: [], withdrawn: [], moved: [], edited: [] };
 
@@ -15,7 +15,8 @@ const named = ({ id, nameJa, nameEn }) => ({ id, nameJa, nameEn });
 const describe = ({ type, id, record, start, end, rooms }) => ({
   type,
   id,
-  number: record.number ?? '',
+  number: record.number ?? record.code,
+  ...(record.codeEn && { numberEn: record.codeEn }),
   titleJa: record.titleJa,
   titleEn: record.titleEn,
   start,
@@ -30,6 +31,8 @@ const roomKey = (target) =>
     .sort()
     .join('\n');
 
+const isOff = (record) => record.withdrawn || record.cancelled;
+
 function diffKind(before, after, type, field) {
   const changes = { added: [], removed: [], withdrawn: [], moved: [], edited: [] };
   for (const { id } of after[field]) {
@@ -37,9 +40,11 @@ function diffKind(before, after, type, field) {
     const was = resolveTarget(before, type, id);
     if (!was) {
       changes.added.push(describe(now));
-    } else if (now.record.withdrawn) {
-      if (!was.record.withdrawn) changes.withdrawn.push(describe(now));
-    } else if (was.record.withdrawn) {
+    } else if (isCancelled(now)) {
+      // A cancelled session speaks for its talks, unless one has only now come into it.
+      const isNews = isOff(now.record) ? !isOff(was.record) : !isCancelled(was) && was.session.id !== now.session.id;
+      if (isNews) changes.withdrawn.push(describe(now));
+    } else if (isOff(was.record)) {
       changes.added.push(describe(now));
     } else {
       const newTime = !sameInstant(was.start, now.start) || !sameInstant(was.end, now.end);
@@ -65,8 +70,8 @@ const renamedRooms = (before, after) =>
 
 /**
  * What changed between two snapshots, for the import preview and the app's "What changed".
- * Gives `{sessions, talks}`, each `{added, removed, withdrawn, moved, edited}`, and `rooms: {renamed}`. An item is in
- * one group at most, and a moved or edited one has the `edits` of `findEdits`. Entries need neither snapshot.
+ * Gives `{sessions, talks}`, each `{added, removed, withdrawn, moved, edited}`, and `rooms: {renamed}`. A cancelled session is `withdrawn`.
+ * An item is in one group at most, and a moved or edited one has the `edits` of `findEdits`. Entries need neither snapshot.
  */
 export function diffPrograms(beforeSnapshot, afterSnapshot) {
   const before = openProgram(beforeSnapshot);

@@ -17,6 +17,13 @@ test.each([
   ['sessions', { session: { titleEn: 'English only' } }, ['title', 's1', 'English only']],
   ['sessions', { session: { chairIds: ['佐藤'] } }, ['chairs', '佐藤 / 鈴木', '佐藤']],
   ['sessions', { session: { noteJa: '中止' } }, ['note', '', '中止']],
+  ['sessions', { session: { code: '口述1' } }, ['code', '', '口述1']],
+  ['sessions', { session: { sponsorEn: 'A Inc.' } }, ['sponsor', '', 'A Inc.']],
+  ['sessions', { session: { descriptionJa: '趣旨' } }, ['description', '', '趣旨']],
+  ['sessions', { session: { talkMinutes: 8 } }, ['talkMinutes', '', '8']],
+  ['sessions', { session: { labelIds: ['l'] }, labels: [{ id: 'l', nameJa: '単位' }] }, ['labels', '', '単位']],
+  ['talks', { talk: { board: '12' } }, ['board', '', '12']],
+  ['talks', { talk: { keywords: ['心不全', '栄養'] } }, ['keywords', '', '心不全 / 栄養']],
   ['talks', { talk: { number: 'O-2' } }, ['number', 't1', 'O-2']],
   ['talks', { talk: { authorIds: ['林', '田中'] } }, ['speakers', '山田', '林']],
   ['talks', { talk: { authorIds: ['山田'] } }, ['coauthors', '田中', '']],
@@ -25,6 +32,20 @@ test.each([
   const diff = diffTo(changes);
   expect(diff[kind].edited.map(written)).toEqual([[edit]]);
   expect(hasChanges({ ...diff, [kind]: { ...diff[kind], edited: [] } })).toBe(false);
+});
+
+test('a cancelled session is listed once, without its talks, and as added when it is on again', () => {
+  const cancelled = programWith({ session: { cancelled: true, code: '口述1', start: at('09:30') } });
+  const off = withAllGroups(diffPrograms(programWith(), cancelled));
+  expect(off.sessions.withdrawn).toMatchObject([{ id: 's1', number: '口述1' }]);
+  expect(hasChanges({ ...off, sessions: { ...off.sessions, withdrawn: [] } })).toBe(false);
+  expect(hasChanges(withAllGroups(diffPrograms(cancelled, cancelled)))).toBe(false);
+  expect(diffPrograms(cancelled, programWith()).sessions.added).toMatchObject([{ id: 's1' }]);
+});
+
+test('a talk that is put into a cancelled session is listed as withdrawn', () => {
+  const withTalkIn = (sessionId) => programWith({ session: { cancelled: true }, talk: { sessionId } });
+  expect(diffPrograms(withTalkIn('s2'), withTalkIn('s1')).talks.withdrawn).toMatchObject([{ id: 't1' }]);
 });
 
 test('a session that is both moved and retitled is listed once, with both', () => {

@@ -1,7 +1,10 @@
 // What changed in a session or a talk, other than when and where it happens.
 import { localized } from '../text/localized.js';
 
-const nameOf = (record, field = 'name') => ({ nameJa: record[`${field}Ja`], nameEn: record[`${field}En`] });
+const nameOf = (record, field = 'name') => ({
+  nameJa: record[`${field}Ja`] ?? record[field],
+  nameEn: record[`${field}En`] ?? '',
+});
 const ofText = (field) => (_, record) => [nameOf(record, field)];
 const ofPeople = (field) => (program, record) => record[field].map((id) => nameOf(program.person(id)));
 const ofCoauthors = (program, { authorIds, speakerIds }) =>
@@ -14,10 +17,20 @@ const FIELDS = {
     title: { read: ofText('title') },
     chairs: { read: ofPeople('chairIds'), ids: (session) => session.chairIds },
     note: { read: ofText('note') },
+    code: { read: ofText('code') },
+    labels: {
+      read: (program, { labelIds }) => labelIds.map((id) => nameOf(program.label(id))),
+      ids: (session) => session.labelIds,
+    },
+    sponsor: { read: ofText('sponsor') },
+    description: { read: ofText('description') },
+    talkMinutes: { read: (_, { talkMinutes }) => [{ nameJa: String(talkMinutes ?? ''), nameEn: '' }] },
   },
   talk: {
     title: { read: ofText('title') },
-    number: { read: (_, { number }) => [{ nameJa: number, nameEn: '' }] },
+    number: { read: ofText('number') },
+    board: { read: ofText('board') },
+    keywords: { read: (_, { keywords }) => keywords.map((nameJa) => ({ nameJa, nameEn: '' })) },
     session: {
       read: (program, talk) => [nameOf(program.session(talk.sessionId), 'title')],
       ids: (talk) => [talk.sessionId],

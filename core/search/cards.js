@@ -41,11 +41,13 @@ function scheduled(type, id, context, marker) {
   const category = program.category(session.categoryId);
   const people = (talk ? [...talk.speakerIds, ...talk.authorIds] : session.chairIds).map(program.person);
   const place = plain(rooms.map((room) => localized(room, 'name', language)).join(' / '));
+  const code = talk ? talk.number : localized(session, 'code', language) || localized(category, 'name', language);
   const card = {
     start,
     end,
     color: category.color,
-    label: marker.markKey(marker.mark(plain(talk ? talk.number : localized(category, 'name', language))), type, id),
+    stand: marker.mark(plain(talk?.board)),
+    label: marker.markKey(marker.mark(plain(code)), type, id),
     title: marker.mark(parseMarkup(localized(record, 'title', language))),
     // A talk is not found by its room, so a mark there would mislead.
     place: talk ? place : marker.mark(place),
@@ -67,6 +69,7 @@ const RECORDS = {
   affiliation: (id, { program }) => affiliationsOf(program).get(id),
   room: (id, { program }) => program.room(id),
   category: (id, { program }) => program.category(id),
+  exhibitor: (id, { program }) => program.exhibitor(id),
   guide: (id, { program }) => program.guidePages.find((page) => page.id === id),
   notice: (id, { notices }) => notices.find((notice) => notice.id === id),
 };
@@ -99,6 +102,14 @@ const CARDS = {
     ...named(category, language, marker),
     count: countSessions(program, (session) => session.categoryId === category.id),
   }),
+  exhibitor(exhibitor, { program, language }, marker) {
+    const room = program.room(exhibitor.roomId);
+    return {
+      ...named(exhibitor, language, marker),
+      stand: marker.markKey(marker.mark(plain(exhibitor.booth)), 'exhibitor', exhibitor.id),
+      place: plain(room && localized(room, 'name', language)),
+    };
+  },
   guide(page, { language }, marker) {
     const title = marker.mark(plain(localized(page, 'title', language)));
     marker.quote(plain(localized(page, 'body', language)));
@@ -113,7 +124,7 @@ const CARDS = {
 /**
  * The card of one result of `search`. `context` is `{program, language, abstractOf?, notices?}` with the `words` and
  * `isKeyed` that `search` gave. Every card has its `record`, a `title` and `excerpts`; texts are runs for `RichText`, in
- * which matches are flagged `hit`.
+ * which matches are flagged `hit`. A `stand` is a poster's board or an exhibitor's booth.
  */
 export function resultCard(type, id, context) {
   const { program, language, abstractOf } = context;

@@ -1,4 +1,4 @@
-// Talk numbers as people recall them: O7-1, o 07 1 and 07-1 are all O07-1.
+// Talk numbers, boards, booths and sessions' codes as people recall them: O7-1, o 07 1 and 07-1 are all O07-1.
 import { fold } from '../text/fold.js';
 import { buildTable, rowsBeginning } from './keyTable.js';
 import { NONE, withPlace } from './masks.js';
@@ -14,9 +14,11 @@ const keyOf = (folded) =>
 
 const foldCode = (code) => fold(code.trim().replace(/\s+/g, '-'));
 
-/** A generator that returns the table of a segment whose records have these codes. */
+/** A generator that returns the table of a segment whose records have these lists of codes. */
 export const buildCodes = (codes) =>
-  buildTable(codes.map((code, place) => [keyOf(foldCode(code)), place]).filter(([key]) => key !== ''));
+  buildTable(
+    codes.flatMap((own, place) => own.map((code) => [keyOf(foldCode(code)), place])).filter(([key]) => key !== ''),
+  );
 
 /** What a typed text may be the code of. Print makes the O of "oral" look like a zero. */
 export function codeKeysOf(typed) {

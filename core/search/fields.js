@@ -1,9 +1,10 @@
 // What is searched in each type of record. `titles` outrank `details`. A record is also found through any form of the
-// name of one of its `personIds`, and comes first when the query is its `code`.
+// name of one of its `personIds`, and comes first when the query is one of its `codes`.
 import { affiliationNamed, affiliationsOfPerson } from '../people/affiliations.js';
 import { plainText } from '../text/markup.js';
 
 const namesOf = (record) => [record.nameJa, record.nameEn];
+const descriptionsOf = (record) => [record.descriptionJa, record.descriptionEn];
 const titlesOf = (record) => [plainText(record.titleJa), plainText(record.titleEn)];
 const bodiesOf = (record) => [plainText(record.bodyJa), plainText(record.bodyEn)];
 
@@ -17,12 +18,17 @@ const named = (record) => ({ titles: namesOf(record) });
 export const FIELDS = {
   session: (session, program) => ({
     personIds: session.chairIds,
-    titles: titlesOf(session),
+    codes: [session.code, session.codeEn],
+    titles: [session.code, session.codeEn, ...titlesOf(session)],
     details: [
       ...peopleNames(program, session.chairIds),
       ...session.chairDetails.flatMap((chair) => withEnglish(program, chair.affiliation)),
       plainText(session.noteJa),
       plainText(session.noteEn),
+      ...session.labelIds.flatMap((id) => namesOf(program.label(id))),
+      session.sponsor,
+      session.sponsorEn,
+      ...descriptionsOf(session),
       ...namesOf(program.category(session.categoryId)),
       ...session.roomIds.flatMap((id) => namesOf(program.room(id))),
     ],
@@ -30,10 +36,12 @@ export const FIELDS = {
   talk(talk, program) {
     const personIds = [...new Set([...talk.authorIds, ...talk.speakerIds])];
     return {
-      code: talk.number,
+      codes: [talk.number, talk.board],
       personIds,
       titles: [talk.number, ...titlesOf(talk)],
       details: [
+        talk.board,
+        ...talk.keywords,
         ...peopleNames(program, personIds),
         ...talk.affiliationsEn,
         ...talk.affiliations.flatMap((name) => withEnglish(program, name)),
@@ -48,7 +56,12 @@ export const FIELDS = {
   affiliation: (affiliation) => ({ titles: spellingsOf(affiliation) }),
   room: named,
   category: named,
-  guide: (page) => ({ titles: [page.titleJa, page.titleEn], details: [page.bodyJa, page.bodyEn] }),
+  exhibitor: (exhibitor) => ({
+    codes: [exhibitor.booth],
+    titles: namesOf(exhibitor),
+    details: [exhibitor.booth, ...descriptionsOf(exhibitor)],
+  }),
+  guide: (page) => ({ titles: [page.titleJa, page.titleEn], details: [page.bodyJa, page.bodyEn, page.kindName] }),
   notice: (notice) => ({ titles: [notice.title], details: [notice.body, notice.senderName] }),
   abstract: (abstract) => ({ details: bodiesOf(abstract) }),
 };

@@ -8,7 +8,7 @@ import { rebuildSegment } from './reuse.js';
 import { buildSegment } from './segment.js';
 
 /** Part of a stored index's key. Raise it with any change to folding, to the fields or to a segment's shape. */
-export const INDEX_FORMAT = 5;
+export const INDEX_FORMAT = 6;
 
 const NO_ABSTRACT = { bodyJa: '', bodyEn: '' };
 
@@ -22,6 +22,7 @@ export const RECORDS = {
   affiliation: (program) => [...affiliationsOf(program).values()].sort((a, b) => b.personIds.size - a.personIds.size),
   room: (program) => program.rooms,
   category: (program) => program.categories,
+  exhibitor: (program) => program.exhibitors,
   guide: (program) => program.guidePages,
 };
 

@@ -6,7 +6,7 @@ import { planQuery } from './query.js';
 import { bestPlaces, groupRank } from './ranking.js';
 import { idAt } from './records.js';
 
-const TYPES = ['session', 'talk', 'person', 'affiliation', 'room', 'category', 'guide', 'notice'];
+const TYPES = ['session', 'talk', 'person', 'affiliation', 'room', 'category', 'exhibitor', 'guide', 'notice'];
 const NO_GROUPS = [];
 const NAMED_RANK = -1;
 const REST_RANK = 100;

@@ -12,15 +12,15 @@ export function* buildSegment(records, fieldsOf, personPlaces, filterModel) {
   const codes = [];
   const people = [];
   const laidOut = yield* layOutRecords(records, (record) => {
-    const { titles = [], details = [], code = '', personIds = [] } = fieldsOf(record);
-    codes.push(code);
+    const { titles = [], details = [], codes: own = [], personIds = [] } = fieldsOf(record);
+    codes.push(own.filter(Boolean));
     people.push(personIds.map((id) => personPlaces.get(id)));
     return [titles, [...new Set(details)].filter(Boolean)];
   });
   return {
     ...laidOut,
     filter: yield* buildFilter(laidOut, filterModel),
-    ...(codes.some(Boolean) && { codes: yield* buildCodes(codes) }),
+    ...(codes.some((own) => own.length > 0) && { codes: yield* buildCodes(codes) }),
     ...(people.some((places) => places.length > 0) && { links: buildLinks(people, personPlaces.size) }),
   };
 }

@@ -51,12 +51,14 @@ export function bruteForceSearch(snapshot, { abstracts = [], notices = [] } = {}
     records.map((record) => ({
       key: `${type}:${record.id}`,
       fields: fieldsOf(record).map(naiveLetters),
-      code: codeOf(record.number ?? ''),
+      codes: [record.number, record.board, record.booth, record.code, record.codeEn].map((code) => codeOf(code ?? '')),
       personIds: type === 'person' ? [record.id] : (record.chairIds ?? record.authorIds ?? []),
     }));
   const records = [
     ...of('session', snapshot.sessions, (s) => [
       ...[s.titleJa, s.titleEn, s.noteJa, s.noteEn].map(untagged),
+      ...[s.code, s.codeEn, s.sponsor, s.sponsorEn, s.descriptionJa, s.descriptionEn],
+      ...s.labelIds.flatMap((id) => names(find(snapshot.labels, id))),
       ...peopleNames(s.chairIds),
       ...s.chairDetails.flatMap((chair) => withEnglish(chair.affiliation)),
       ...names(find(snapshot.categories, s.categoryId)),
@@ -64,6 +66,8 @@ export function bruteForceSearch(snapshot, { abstracts = [], notices = [] } = {}
     ]),
     ...of('talk', snapshot.talks, (t) => [
       t.number,
+      t.board,
+      ...t.keywords,
       ...[t.titleJa, t.titleEn].map(untagged),
       ...peopleNames(t.authorIds),
       ...t.affiliations.flatMap(withEnglish),
@@ -77,7 +81,8 @@ export function bruteForceSearch(snapshot, { abstracts = [], notices = [] } = {}
     ...of('affiliation', affiliations, spellings),
     ...of('room', snapshot.rooms, names),
     ...of('category', snapshot.categories, names),
-    ...of('guide', snapshot.guidePages, (g) => [g.titleJa, g.titleEn, g.bodyJa, g.bodyEn]),
+    ...of('exhibitor', snapshot.exhibitors, (e) => [...names(e), e.booth, e.descriptionJa, e.descriptionEn]),
+    ...of('guide', snapshot.guidePages, (g) => [g.titleJa, g.titleEn, g.bodyJa, g.bodyEn, g.kindName]),
     ...of('notice', notices, (n) => [n.title, n.body, n.senderName]),
   ];
 
@@ -94,9 +99,9 @@ export function bruteForceSearch(snapshot, { abstracts = [], notices = [] } = {}
       }))
       .filter((word) => !word.isTitle);
     const exact = codesOf(words.map((word) => (word.whole.length > 0 && word.stem) || word.text).join(' '));
-    const holds = ({ fields, code, personIds }, word) =>
+    const holds = ({ fields, codes, personIds }, word) =>
       personIds.some((id) => word.whole.includes(id) || word.begun.includes(id)) ||
-      word.codes.some((one) => code.startsWith(one)) ||
+      word.codes.some((one) => codes.some((code) => code.startsWith(one))) ||
       fields.some(
         (field) =>
           word.spellings.some((one) => naiveMatches(one, field).length > 0) ||
@@ -104,7 +109,9 @@ export function bruteForceSearch(snapshot, { abstracts = [], notices = [] } = {}
       );
     return records
       .filter(
-        (record) => words.length > 0 && (exact.includes(record.code) || words.every((word) => holds(record, word))),
+        (record) =>
+          words.length > 0 &&
+          (record.codes.some((code) => exact.includes(code)) || words.every((word) => holds(record, word))),
       )
       .map((record) => record.key)
       .sort();

@@ -47,11 +47,21 @@ export const congress = fc
       }),
       { minLength: 3 },
     ),
-    session: fc.record({ titleJa: rich, titleEn: rich, noteJa: text, chairIds: personIds }),
+    session: fc.record({
+      titleJa: rich,
+      titleEn: rich,
+      noteJa: text,
+      code: or(text, number),
+      sponsor: text,
+      descriptionEn: text,
+      chairIds: personIds,
+    }),
     talks: fc.array(
       fc.record({
         fields: fc.record({
           number: or(text, number),
+          board: or(fc.constant(''), number),
+          keywords: fc.array(word, { maxLength: 2 }),
           titleJa: rich,
           titleEn: rich,
           authorIds: personIds,
@@ -63,16 +73,29 @@ export const congress = fc
       { maxLength: 35, size: 'max' },
     ),
     terms: fc.array(fc.array(word, { minLength: 2, maxLength: 3 }), { maxLength: 4 }),
+    exhibitors: fc.array(fc.record({ nameJa: text, booth: number, descriptionJa: text }), { maxLength: 2 }),
     place: fc.record({ nameJa: text, nameEn: text }),
     notices: fc.array(fc.record({ title: text, body: long, senderName: text }), { maxLength: 3 }),
   })
-  .map(({ people, session, talks, place, notices, terms }) => ({
+  .map(({ people, session, talks, place, notices, terms, exhibitors }) => ({
     snapshot: buildSnapshot({
       terms,
+      labels: [
+        { id: 'label', nameJa: place.nameJa, nameEn: '', color: '#215878', descriptionJa: '', descriptionEn: '' },
+      ],
+      exhibitors: exhibitors.map((fields, n) => ({
+        id: `e${n}`,
+        nameEn: '',
+        descriptionEn: '',
+        url: '',
+        logoUrl: null,
+        roomId: null,
+        ...fields,
+      })),
       people: people.map((fields, n) => buildPerson(`p${n}`, fields)),
       rooms: [buildRoom('hall', place)],
       categories: [buildCategory('oral', { nameJa: place.nameEn })],
-      sessions: [buildSession('s', session)],
+      sessions: [buildSession('s', { ...session, labelIds: ['label'] })],
       talks: talks.map(({ fields, affiliation: [ja, en] }, n) =>
         buildTalk(`t${n}`, 's', {
           ...fields,

@@ -45,10 +45,11 @@ function describeKind(title, kind, preview) {
     (part) => preview[part][kind],
   );
   const { added, removed, withdrawn, newTime, newRoom } = counts;
+  const calledOff = kind === 'sessions' ? 'cancelled' : 'withdrawn';
   const tally = {
     added,
     removed,
-    ...(withdrawn > 0 && { withdrawn }),
+    ...(withdrawn > 0 && { [calledOff]: withdrawn }),
     newTime,
     newRoom,
     ...(corrected.length > 0 && { corrected: corrected.length }),
@@ -56,7 +57,7 @@ function describeKind(title, kind, preview) {
   return [
     describeTally(title, tally),
     ...list('removed', diff.removed),
-    ...list('withdrawn', diff.withdrawn),
+    ...list(calledOff, diff.withdrawn),
     ...list('moved', diff.moved, (entry) => `${label(entry)}: ${place(entry.before)} -> ${place(entry)}`),
     ...(total.before > 0 ? list('added', diff.added) : []),
     ...listCorrected(corrected),

@@ -2,13 +2,16 @@
 import { isDeepStrictEqual } from 'node:util';
 
 const OTHER_PARTS = {
-  congress: 'congress name',
+  congress: 'congress',
   eventTimeZone: 'time zone',
   rooms: 'rooms',
   categories: 'categories',
+  labels: 'labels',
   people: 'people',
   floorMaps: 'floor maps',
   guidePages: 'guide',
+  exhibitors: 'exhibitors',
+  terms: 'terms',
 };
 
 /** The ids of records in both lists whose `wording(record, its counterpart)` differs. */
@@ -18,7 +21,7 @@ function reworded(before, after, key, wording = (record) => record) {
   return after.filter((record) => differs(earlier.get(record[key]), record)).map((record) => record[key]);
 }
 
-function sessionWording({ start, end, roomId, roomIds, talkIds, ...wording }, counterpart) {
+function sessionWording({ start, end, roomId, roomIds, talkIds, cancelled, ...wording }, counterpart) {
   const shared = new Set(counterpart.talkIds);
   return { ...wording, talkOrder: talkIds.filter((id) => shared.has(id)) };
 }

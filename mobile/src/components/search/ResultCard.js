@@ -9,6 +9,7 @@ import { StarCard } from '../program/StarCard.js';
 import { statusText } from '../program/targetTexts.js';
 
 const plain = (text) => text && [{ text }];
+const bold = (runs) => runs?.map((run) => ({ ...run, b: true }));
 const joined = (parts) =>
   parts.filter((runs) => runs?.length).flatMap((runs, place) => (place > 0 ? [{ text: ' · ' }, ...runs] : runs));
 
@@ -18,12 +19,17 @@ const MARGINS = 'mx-3 mb-2 roomy:mx-4';
 export const ResultCard = memo(function ResultCard({ type, id, context, onOpen }) {
   const locale = useLocale();
   const { t, when } = locale;
-  const { record, title, label, start, end, place, alias, byline, count, excerpts } = resultCard(type, id, context);
+  const { record, title, label, stand, start, end, place, alias, byline, count, excerpts } = resultCard(
+    type,
+    id,
+    context,
+  );
   const size = count !== undefined && t(type === 'affiliation' ? 'search.people' : 'search.sessions', { count });
   const target = (type === 'session' || type === 'talk') && resolveTarget(context.program, type, id);
   const status = target && statusText(target, locale);
   const heading = joined([
-    label?.map((run) => ({ ...run, b: true })),
+    bold(label),
+    stand?.length > 0 && bold([{ text: `${t(`search.stand.${type}`)} ` }, ...stand]),
     plain(status),
     plain(start && when(start, end)),
     place,

@@ -14,6 +14,8 @@ const EDIT_ICONS = {
   chairs: 'person-outline',
   speakers: 'person-outline',
   coauthors: 'people-outline',
+  labels: 'pricetag-outline',
+  board: 'easel-outline',
 };
 
 function Edit({ field, before, after }) {
@@ -47,7 +49,7 @@ export function ChangeCard({ group, entry }) {
     <Card className="gap-1" onPress={exists ? () => navigation.push(ROUTES[entry.type], { id: entry.id }) : undefined}>
       {entry.number !== '' && (
         <Text size="xs" weight="bold" tone="muted">
-          {entry.number}
+          {text(entry, 'number')}
         </Text>
       )}
       <RichText

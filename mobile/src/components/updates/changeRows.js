@@ -2,6 +2,7 @@ import { countChanges, countEdits } from '@congress/core/program/diff.js';
 
 // As `[group, kind]`. What can send someone to the wrong room comes first.
 const GROUPS = [
+  ['withdrawn', 'sessions'],
   ['moved', 'sessions'],
   ['moved', 'talks'],
   ['renamed', 'rooms'],
@@ -20,7 +21,12 @@ const inTimeOrder = (entries) => [...entries].sort((a, b) => Date.parse(a.start)
 /** `{kind, counts}` for each kind that changed, where `counts` are `[name, number]`. */
 const countLines = ({ sessions, talks, rooms, abstracts }) =>
   Object.entries({
-    sessions: { ...countChanges(sessions), ...countEdits(sessions) },
+    sessions: {
+      cancelled: sessions.withdrawn.length,
+      ...countChanges(sessions),
+      withdrawn: 0,
+      ...countEdits(sessions),
+    },
     talks: { ...countChanges(talks), ...countEdits(talks) },
     rooms: { renamed: rooms.renamed.length },
     abstracts: { corrected: abstracts.corrected.length },

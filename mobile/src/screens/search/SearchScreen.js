@@ -23,6 +23,7 @@ const DESTINATIONS = {
   affiliation: ({ nameJa, nameEn }) => ['Affiliation', { name: nameJa || nameEn }],
   room: ({ id }) => ['Room', { id }],
   category: ({ id }) => ['Category', { id }],
+  exhibitor: ({ id }) => ['Exhibitor', { id }],
   guide: ({ id }) => ['Guide', { id }],
   notice: ({ id }) => ['Notices', { id }],
 };
