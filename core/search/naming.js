@@ -4,8 +4,10 @@ import { peopleCalled } from './names.js';
 
 const MAX_WORDS = 8;
 const NOBODY = [];
-const KANJI_AND_KANA =
-  /^([\u3400-\u9fff\uf900-\ufaff々]+)([ぁ-ー]{2,})$|^([ぁ-ー]{2,})([\u3400-\u9fff\uf900-\ufaff々]+)$/;
+// The last two ranges are the halves of a kanji such as 𠮷.
+const KANJI = '([\\u3400-\\u9fff\\uf900-\\ufaff々\\ud840-\\ud8bf\\udc00-\\udfff]+)';
+const KANA = '([ぁ-ー]{2,})';
+const KANJI_AND_KANA = new RegExp(`^${KANJI}${KANA}$|^${KANA}${KANJI}$`);
 
 const inBoth = (people, others) => {
   if (people.length === 0 || others.length === 0) return NOBODY;

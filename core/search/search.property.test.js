@@ -29,7 +29,7 @@ test('talks rank by literal before equivalent, whole word before piece, and then
     fc.property(congress, fc.array(pairs, { minLength: 8, maxLength: 8 }), ({ snapshot: full, abstracts }, typed) => {
       const bare = { authorIds: [], speakerIds: [], affiliations: [], affiliationsEn: [], hasAbstract: true };
       const snapshot = { ...full, people: full.people.map((p) => ({ ...p, nameJa: '林', nameKana: '', nameEn: '' })) };
-      snapshot.talks = full.talks.map((talk) => ({ ...talk, ...bare, number: '' }));
+      snapshot.talks = full.talks.map((talk) => ({ ...talk, ...bare, number: '', board: '', keywords: [] }));
       const { find } = searchable(snapshot, { abstracts });
       for (const words of typed) {
         const merits = (place) => {
@@ -71,8 +71,8 @@ test('every card marks every word of the query, or what stands for it', () => {
       for (const one of typed) {
         const { words, isKeyed } = ask(one);
         const keys = find(one).map((key) => key.split(':'));
-        cards(one, language, 10).forEach(({ record, title, label, alias, place, byline, excerpts }, n) => {
-          const lines = [title, label, alias, place, byline, ...excerpts.map((excerpt) => excerpt.runs)];
+        cards(one, language, 10).forEach(({ record, title, label, stand, alias, place, byline, excerpts }, n) => {
+          const lines = [title, label, stand, alias, place, byline, ...excerpts.map((excerpt) => excerpt.runs)];
           const marked = lines
             .map((runs = []) => naiveLetters(runs.map((run) => (run.hit ? run.text : '|')).join('')).bare)
             .join('|');
