@@ -5,6 +5,7 @@ import { resolveTarget } from '../program/lookups.js';
 import { localized } from '../text/localized.js';
 import { parseMarkup, plainText } from '../text/markup.js';
 import { closestForms } from '../text/match.js';
+import { isUnder } from './codes.js';
 import { FIELDS, personNames } from './fields.js';
 import { createMarker } from './marker.js';
 
@@ -35,6 +36,15 @@ function byline(marker, people, usual, { language, words, isKeyed }) {
   return [...named.values()].flatMap((runs, place) => (place > 0 ? [...comma, ...runs] : runs));
 }
 
+/** Whether the query names a talk by its board, in a word or as a whole. */
+function namesBoard({ number, board }, words) {
+  const typed = words.map((word) => word.typed);
+  return (
+    Boolean(board) &&
+    (!number || [...typed, typed.join(' ')].some((text) => /\p{N}/u.test(text) && isUnder(board, text)))
+  );
+}
+
 function scheduled(type, id, context, marker) {
   const { program, language } = context;
   const { record, session, talk, start, end, rooms } = resolveTarget(program, type, id);
@@ -42,11 +52,12 @@ function scheduled(type, id, context, marker) {
   const people = (talk ? [...talk.speakerIds, ...talk.authorIds] : session.chairIds).map(program.person);
   const place = plain(rooms.map((room) => localized(room, 'name', language)).join(' / '));
   const code = talk ? talk.number : localized(session, 'code', language) || localized(category, 'name', language);
+  const board = marker.mark(plain(talk?.board));
   const card = {
     start,
     end,
     color: category.color,
-    stand: marker.mark(plain(talk?.board)),
+    stand: talk && namesBoard(talk, context.words) ? marker.markKey(board, type, id) : board,
     label: marker.markKey(marker.mark(plain(code)), type, id),
     title: marker.mark(parseMarkup(localized(record, 'title', language))),
     // A talk is not found by its room, so a mark there would mislead.

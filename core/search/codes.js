@@ -27,6 +27,9 @@ export function codeKeysOf(typed) {
   return (/^0[^.]/.test(folded) ? [folded, `o${folded.slice(1)}`] : [folded]).map(keyOf).filter(Boolean);
 }
 
+/** Whether a typed text is this code, or one that it is under. */
+export const isUnder = (code, typed) => codeKeysOf(typed).some((key) => keyOf(foldCode(code)).startsWith(key));
+
 /** The set of the records with one of these codes or, unless `isExact`, with a code under it, as O07-1 is under O7. */
 export function recordsCoded({ codes, filter }, keys, isExact) {
   let found = NONE;

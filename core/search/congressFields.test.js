@@ -39,6 +39,7 @@ test.each([
 test("a card has the session's code, the poster's board or the exhibitor's booth", () => {
   expect(bracketed(cards('単位', 'en')[0].label)).toBe('Symposium 1');
   expect(bracketed(cards('A-12')[0].stand)).toBe('【A-12】');
+  expect([cards('a-012')[0].label, cards('a-012')[0].stand].map(bracketed)).toEqual(['P1-1', '【A-12】']);
   const [{ title, stand, place }] = cards('青波');
   expect([title, stand, place].map(bracketed)).toEqual(['【青波】器械', 'E-1', '展示ホール']);
 });
