@@ -6,7 +6,7 @@ import { Card } from '../common/Card.js';
 import { RichText } from '../common/RichText.js';
 import { LabelBadges } from '../program/LabelBadge.js';
 import { StarCard } from '../program/StarCard.js';
-import { statusText } from '../program/targetTexts.js';
+import { soleSpeakers, statusText, timeText } from '../program/targetTexts.js';
 
 const plain = (text) => text && [{ text }];
 const bold = (runs) => runs?.map((run) => ({ ...run, b: true }));
@@ -18,12 +18,8 @@ const MARGINS = 'mx-3 mb-2 roomy:mx-4';
 /** Each line is one text with no icon, since every keystroke redraws a screenful of these. */
 export const ResultCard = memo(function ResultCard({ type, id, context, onOpen }) {
   const locale = useLocale();
-  const { t, when } = locale;
-  const { record, title, label, stand, start, end, place, alias, byline, count, excerpts } = resultCard(
-    type,
-    id,
-    context,
-  );
+  const { t, day } = locale;
+  const { record, title, label, stand, place, alias, byline, count, excerpts } = resultCard(type, id, context);
   const size = count !== undefined && t(type === 'affiliation' ? 'search.people' : 'search.sessions', { count });
   const target = (type === 'session' || type === 'talk') && resolveTarget(context.program, type, id);
   const status = target && statusText(target, locale);
@@ -31,10 +27,11 @@ export const ResultCard = memo(function ResultCard({ type, id, context, onOpen }
     bold(label),
     stand?.length > 0 && bold([{ text: `${t(`search.stand.${type}`)} ` }, ...stand]),
     plain(status),
-    plain(start && when(start, end)),
+    plain(target && `${day(target.start)} ${timeText(context.program, target, locale)}`),
     place,
   ]);
-  const details = joined([alias, byline, plain(size)]);
+  const speakers = type === 'session' && soleSpeakers(context.program, record, locale);
+  const details = joined([alias, plain(speakers), byline, plain(size)]);
 
   const Frame = target ? StarCard : Card;
   const frame = target
