@@ -2,6 +2,7 @@ import { applyPatch, sinceOf } from '@congress/core/program/patch.js';
 import { snapshotSchema } from '@congress/core/program/schema.js';
 import { PROGRAM_FORMAT } from '@congress/core/program/upgrade.js';
 import { DATABASE_KINDS } from './support/databases.js';
+import { openDesk } from './support/desk.js';
 import { fixturePath, layEarlierDatabase, readFixture, renewSignIns } from './support/earlierRelease.js';
 import { startLiveServer } from './support/liveServer.js';
 import { tryPassword } from './support/programs.js';
@@ -55,6 +56,16 @@ describe.each(DATABASE_KINDS)('on %s', (kind) => {
       const { patch } = await get(`/program/abstracts?since=${sinceOf(held)}`, unlock);
       expect(JSON.stringify(patch)).not.toContain(held.abstracts[0].bodyJa);
       expect(applyPatch(held, patch)).toEqual(await get('/program/abstracts', unlock));
+
+      const desk = openDesk(server, tokens.staff);
+      expect((await desk.get('/admin/program/versions')).versions).toMatchObject([
+        { kind: 'upload' },
+        { kind: 'earlier' },
+      ]);
+      expect((await desk.post('/admin/passwords')).body.error.code).toBe('sign_in_again');
+      expect(await server.congress(['rollback', '2', '--yes'])).toMatchObject({ code: 0 });
+      expect(await get('/program/snapshot')).toEqual({ ...snapshot, version: 4, publishedAt: expect.any(String) });
+      expect((await desk.upload(await desk.get('/admin/program/workbook'))).body.items).toEqual([]);
     } finally {
       await server.stop();
     }

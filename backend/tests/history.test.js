@@ -82,7 +82,9 @@ describe.each(DATABASE_KINDS)('the history (%s)', (kind) => {
       code: 1,
       stderr: expect.stringContaining('rollback 1 --yes'),
     });
-    expect((await congress('rollback', '1', '--yes')).stdout).toMatch(/removed s4[^]*Published version 3/);
+    expect((await congress('rollback', '1', '--yes')).stdout).toMatch(
+      /^Database.*\nPublishing it[^]*removed s4[^]*Published version 3/,
+    );
     expect((await congress('versions')).stdout).toMatch(
       /^3\t\S+\ttest-congress\t-\tRolled back to version 1\.\n2\t.*\n1\t/,
     );

@@ -75,7 +75,9 @@ export function formatPreview({ congressId, congressName, nextVersion, replacesS
   const { sessions, talks, abstracts } = totals;
   const { renamed } = preview.diff.rooms;
   return [
-    oneLine(WORDS.draft(`${congressName} (${congressId})`, sessions.after, talks.after, abstracts.after)),
+    ...(preview.hasDraft
+      ? [oneLine(WORDS.draft(`${congressName} (${congressId})`, sessions.after, talks.after, abstracts.after))]
+      : []),
     WORDS.makes(nextVersion, replacesSample),
     ...describeKind('Sessions', 'sessions', preview),
     ...describeKind('Talks', 'talks', preview),
