@@ -38,6 +38,25 @@ const unusedPermissions = [
   'android.permission.USE_BIOMETRIC',
   'android.permission.USE_FINGERPRINT',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // And these from expo-notifications', for push messages and for counts on the icon. Reminders need neither.
+  'android.permission.WAKE_LOCK',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
 module.exports = {
@@ -69,6 +88,8 @@ module.exports = {
     package: applicationId,
     versionCode: buildNumber,
     adaptiveIcon: { foregroundImage: `${brand.icons}/adaptive-icon.png`, backgroundColor: brand.iconGround },
+    // Without this, Android may hold a reminder back until its talk is over.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: unusedPermissions,
   },
   web: { output: 'single' },
@@ -88,5 +109,6 @@ module.exports = {
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-localization', { supportedLocales: ['ja', 'en'] }],
     './plugins/withStorageSize.js',
+    './plugins/withoutPush.js',
   ],
 };

@@ -1,5 +1,7 @@
 import { idFromName } from '../folder/edits.js';
-import { isCancelled, resolveTarget } from '../program/lookups.js';
+import { isCancelled } from '../program/lookups.js';
+import { slotOf } from '../schedule/slots.js';
+import { formatStart } from '../schedule/talkTimes.js';
 import { localized } from '../text/localized.js';
 import { plainText } from '../text/markup.js';
 
@@ -11,31 +13,43 @@ const hexOf = (name) => idFromName(name).replace(/-/g, '');
 export const eventKey = (congressId, targetType, targetId) => hexOf(['event', congressId, targetType, targetId]);
 
 /** Changes whenever the event needs rewriting. */
-export const digestOf = ({ title, location, notes, start, end }) => hexOf([title, location, notes, start, end]);
+export const digestOf = ({ title, location, notes, start, end, alarmMinutes }) =>
+  hexOf([title, location, notes, start, end, ...(alarmMinutes ? [alarmMinutes] : [])]);
 
 export const plainTitle = (record, language) =>
   plainText(localized(record, 'title', language)).replace(/\s*\n\s*/g, ' ');
 
-/** The calendar event for what resolveTarget gives. It is made from the public program alone, and all of it is plain text. */
-function eventFor(program, { type, id, session, talk, start, end, rooms }, language) {
+const ESTIMATED = { ja: '（時刻は目安です）', en: ' (estimated)' };
+
+/** The calendar event for what slotOf gives. It is made from the public program alone, and all of it is plain text. */
+function eventFor(program, slot, language) {
+  const { type, id, session, talk, start, end, estimated, rooms } = slot;
+  const timeLine = estimated && formatStart(slot, language) + ESTIMATED[language];
   const talkLine = talk && `${talk.number} ${plainTitle(talk, language)}`.trim();
   return {
     key: eventKey(program.congress.id, type, id),
     title: plainTitle(session, language),
     location: rooms.map((room) => localized(room, 'name', language)).join(' / '),
-    notes: [talkLine, localized(program.congress, 'name', language)].filter(Boolean).join('\n'),
+    notes: [talkLine, timeLine, localized(session, 'code', language), localized(program.congress, 'name', language)]
+      .filter(Boolean)
+      .join('\n'),
     start,
     end,
     timeZone: program.eventTimeZone,
   };
 }
 
-/** Which events should exist: a Map from a favorite's id to its event. Every calendar follows this alone. */
-export function wantedEvents(program, favorites, language) {
+/**
+ * Which events should exist: a Map from a favorite's id to its event. Every calendar follows this alone. `alarms` has
+ * the minutes of warning, by favorite's id, for those that should ring.
+ */
+export function wantedEvents(program, favorites, language, alarms) {
   const events = new Map();
   for (const { id, deleted, targetType, targetId } of favorites) {
-    const target = !deleted && resolveTarget(program, targetType, targetId);
-    if (target && !isCancelled(target)) events.set(id, eventFor(program, target, language));
+    const target = !deleted && slotOf(program, targetType, targetId);
+    if (target && !isCancelled(target)) {
+      events.set(id, { ...eventFor(program, target, language), alarmMinutes: alarms?.get(id) });
+    }
   }
   return events;
 }

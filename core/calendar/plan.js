@@ -6,13 +6,13 @@
 // `eventId`, `unchanged` and `written` are what the ledger remembers. A step is planned even where it remembers nothing,
 // since a reply may have been lost, or another device may have made the event.
 //
-// Each planner takes the favorites, tombstones included, and `{program, language, destination, ledger, owner}`.
+// Each planner takes the favorites, tombstones included, and `{program, language, destination, ledger, owner, alarms}`.
 import { digestOf, eventKey, plainTitle, wantedEvents } from './events.js';
 import { entryOf } from './ledger.js';
 
 /** Brings the favorites' events up to date. With `mayAdd`, those that the calendar lacks are made. */
 export function planSaves(favorites, context, { mayAdd }) {
-  const wanted = wantedEvents(context.program, favorites, context.language);
+  const wanted = wantedEvents(context.program, favorites, context.language, context.alarms);
   return favorites.flatMap((favorite) => {
     const event = wanted.get(favorite.id);
     if (!event) return [];

@@ -1,5 +1,5 @@
-import { createNote, editRecord, idFromName } from './edits.js';
-import { lengthOf, MAX_NOTE_LENGTH } from './records.js';
+import { createNote, deleteRecord, editRecord, idFromName } from './edits.js';
+import { isBlank, lengthOf, MAX_NOTE_LENGTH } from './records.js';
 
 /** Past this a draft is not stored at all: Android cannot read back a value of more than about 2 MB. */
 export const MAX_DRAFT_LENGTH = 100_000;
@@ -36,11 +36,14 @@ export const releaseStrayOverflow = (notes) =>
 /**
  * The records that store an editor's draft `{id, targetType, targetId, target, text, baseText}`. `baseText` is what
  * the editor last showed or saved. If the note holds other text by now, from another tab or device, that is kept as a copy.
+ * Clearing a note deletes it, and typing on brings it back.
  */
 export function saveDraft(notes, { text, baseText, ...fields }, now = Date.now()) {
   const stored = notes[fields.id];
   const storedText = stored ? wholeText(stored) : '';
   if (text === storedText) return [];
+  if (isBlank(text))
+    return storedText && storedText === baseText ? [{ ...deleteRecord(stored, now), overflow: '' }] : [];
   if (!stored) return [newNote(fields, text, now)];
 
   const edited = editRecord(stored, split(text), now);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { deleteRecord } from './edits.js';
+import { createNote, deleteRecord } from './edits.js';
 import { saveDraft, wholeText } from './notes.js';
 import { lengthOf } from './records.js';
 
@@ -47,4 +47,14 @@ test('however two editors take turns, all that either typed is in some note', ()
       expect(Object.values(notes).map(wholeText)).toEqual(expect.arrayContaining(shown.filter(Boolean)));
     }),
   );
+});
+
+test('clearing a note deletes it, unless it holds text that the user has not seen', () => {
+  const note = createNote({ text: 'first' });
+  const draft = (text, baseText) => ({ id: note.id, text, baseText });
+  const [cleared] = saveDraft({ [note.id]: note }, draft(' \n', 'first'));
+  expect(cleared).toMatchObject({ deleted: true, text: '' });
+  expect(saveDraft({ [note.id]: cleared }, draft('again', ''))).toMatchObject([{ deleted: false, text: 'again' }]);
+  expect(saveDraft({ [note.id]: note }, draft('', 'older'))).toEqual([]);
+  expect(saveDraft({}, draft(' ', ''))).toEqual([]);
 });

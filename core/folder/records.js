@@ -5,7 +5,7 @@
 // and `rivals`, the server's versions that it was not made on.
 //
 //   tag       name, color, createdAt, mergedInto (on a deleted tag: the same-named tag that took its place)
-//   favorite  targetType 'session' | 'talk', targetId, tagIds, target
+//   favorite  targetType 'session' | 'talk', targetId, tagIds, target, chosenOver (the favorites that it won a clash with)
 //   note      targetType 'session' | 'talk' | 'none', targetId, text, target, copyOf (the note that this text lost to)
 //
 // `target` is what the item was last known as (see describeTarget), or null. Any other field, such as a favorite's
@@ -16,6 +16,7 @@ export const KINDS = ['tags', 'favorites', 'notes'];
 export const MAX_TAGS = 30;
 /** On one favorite. Merging can give a folder more tags than a user may create. */
 export const MAX_TAG_IDS = 200;
+export const MAX_CHOSEN_OVER = 500;
 export const MAX_TAG_NAME = 20;
 export const MAX_NOTE_LENGTH = 5000;
 
@@ -23,7 +24,7 @@ const COMMON_FIELDS = ['id', 'updatedAt', 'deleted', 'history'];
 
 export const SYNCED_FIELDS = {
   tags: [...COMMON_FIELDS, 'name', 'color', 'createdAt', 'mergedInto'],
-  favorites: [...COMMON_FIELDS, 'targetType', 'targetId', 'tagIds', 'target'],
+  favorites: [...COMMON_FIELDS, 'targetType', 'targetId', 'tagIds', 'target', 'chosenOver'],
   notes: [...COMMON_FIELDS, 'targetType', 'targetId', 'text', 'target', 'copyOf'],
 };
 
@@ -32,6 +33,8 @@ export const byKind = (make) => ({ tags: make('tags'), favorites: make('favorite
 
 /** Limits count characters as people do: 𠮷 is one. */
 export const lengthOf = (text) => Array.from(text).length;
+
+export const isBlank = (text) => !/\S/.test(text);
 
 /** Tags whose names give the same key are the same tag. */
 export const tagNameKey = (name) => name.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { MAX_HISTORY } from './history.js';
-import { byKind, lengthOf, MAX_NOTE_LENGTH, MAX_TAG_IDS, MAX_TAG_NAME } from './records.js';
+import { byKind, lengthOf, MAX_CHOSEN_OVER, MAX_NOTE_LENGTH, MAX_TAG_IDS, MAX_TAG_NAME } from './records.js';
 
 const id = z.string().regex(/^[A-Za-z0-9][\w.:-]{0,63}$/, 'An id has up to 64 letters, digits and hyphens.');
 const instant = z.iso
@@ -45,6 +45,7 @@ const FIELDS = {
     targetId,
     tagIds: z.array(id).max(MAX_TAG_IDS).default([]),
     target,
+    chosenOver: z.array(id).max(MAX_CHOSEN_OVER).optional(),
   },
   notes: {
     targetType: z.enum(['session', 'talk', 'none']).default('none'),

@@ -3,6 +3,10 @@ import { lengthOf, MAX_TAG_NAME, MAX_TAGS } from './records.js';
 
 export const cleanTagName = (typed) => typed.normalize('NFC').trim().replace(/\s+/g, ' ');
 
+/** The tag that a typed name means, if the folder has one. */
+export const tagNamed = (tags, typed) =>
+  Object.values(tags).find((tag) => !tag.deleted && fold(tag.name) === fold(cleanTagName(typed)));
+
 /**
  * Why a tag cannot have this name: 'empty', 'tooLong', 'duplicate' or 'tooMany'; or null if it can.
  * `renamedId` is the tag being edited, if it is not a new one.

@@ -1,5 +1,6 @@
 // How a favorite or a note stands to the program of the day.
 import { isCancelled, resolveTarget } from '../program/lookups.js';
+import { slotOf } from '../schedule/slots.js';
 import { describeTarget } from './records.js';
 
 /** When and where, as one comparable text. A favorite's `seen` is the one that the user last looked at. */
@@ -11,18 +12,18 @@ const resolve = (program, { targetType, targetId }) =>
 const seenPlace = (favorite) => favorite.seen ?? (favorite.target && placeOf(favorite.target));
 
 /**
- * What to show for a record's target: `{status, title, number, start, end, rooms}`, where `title` has titleJa and
- * titleEn, and `status` is 'live', 'withdrawn', 'cancelled' or 'removed'. A removed item shows as last known.
+ * What to show for a record's target: `{status, title, number, speakerIds, start, end, estimated}`, where `title` has
+ * titleJa and titleEn, and `status` is 'live', 'withdrawn', 'cancelled' or 'removed'. A removed item shows as last known.
  */
 export function presentTarget(program, record) {
-  const live = resolve(program, record);
+  const live = slotOf(program, record.targetType, record.targetId);
   if (live) {
-    const { record: title, start, end, rooms } = live;
+    const { record: title, talk, start, end, estimated } = live;
     const status = title.withdrawn ? 'withdrawn' : isCancelled(live) ? 'cancelled' : 'live';
-    return { status, title, number: title.number ?? '', start, end, rooms };
+    return { status, title, number: talk?.number ?? '', speakerIds: talk?.speakerIds ?? [], start, end, estimated };
   }
   const last = record.target ?? { titleJa: record.targetId, titleEn: '', start: null, end: null };
-  return { status: 'removed', title: last, number: '', start: last.start, end: last.end, rooms: [] };
+  return { status: 'removed', title: last, number: '', speakerIds: [], start: last.start, end: last.end };
 }
 
 /** Whether a favorite's time or room differs from what the user last saw. */

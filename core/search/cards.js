@@ -1,5 +1,6 @@
 // What a result shows. A card first marks the query in the lines that it always has, then adds an excerpt for each
 // word not yet seen, so that it is plain why the record was found.
+import { presentTarget } from '../folder/targets.js';
 import { affiliationsOf, affiliationsOfPerson } from '../people/affiliations.js';
 import { resolveTarget } from '../program/lookups.js';
 import { localized } from '../text/localized.js';
@@ -12,6 +13,9 @@ import { createMarker } from './marker.js';
 const MAX_NAMES = 4;
 
 const plain = (text) => (text ? [{ text }] : []);
+
+/** What stands for the title of a note that belongs to no session or talk. */
+const openingOf = (text) => /^.{1,40}/u.exec(text.trim())?.[0];
 
 /** Those whom the query names, with the reading or other name that it used, and then the `usual` people. */
 function byline(marker, people, usual, { language, words, isKeyed }) {
@@ -83,6 +87,7 @@ const RECORDS = {
   exhibitor: (id, { program }) => program.exhibitor(id),
   guide: (id, { program }) => program.guidePages.find((page) => page.id === id),
   notice: (id, { notices }) => notices.find((notice) => notice.id === id),
+  note: (id, { notes }) => notes.find((note) => note.id === id),
 };
 
 const CARDS = {
@@ -130,10 +135,21 @@ const CARDS = {
     title: marker.mark(plain(notice.title)),
     byline: marker.mark(plain(notice.senderName)),
   }),
+  // Its text follows as an excerpt.
+  note(note, { program, language }, marker) {
+    if (note.targetType === 'none') return { title: marker.mark(plain(openingOf(note.text))) };
+    const { title, number, speakerIds } = presentTarget(program, note);
+    const speakers = speakerIds.map((id) => localized(program.person(id), 'name', language));
+    return {
+      label: plain(number),
+      title: parseMarkup(localized(title, 'title', language)),
+      byline: plain(speakers.join(language === 'ja' ? '、' : ', ')),
+    };
+  },
 };
 
 /**
- * The card of one result of `search`. `context` is `{program, language, abstractOf?, notices?}` with the `words` and
+ * The card of one result of `search`. `context` is `{program, language, abstractOf?, notices?, notes?}` with the `words` and
  * `isKeyed` that `search` gave. Every card has its `record`, a `title` and `excerpts`; texts are runs for `RichText`, in
  * which matches are flagged `hit`. A `stand` is a poster's board or an exhibitor's booth.
  */

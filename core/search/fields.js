@@ -1,5 +1,6 @@
 // What is searched in each type of record. `titles` outrank `details`. A record is also found through any form of the
 // name of one of its `personIds`, and comes first when the query is one of its `codes`.
+import { wholeText } from '../folder/notes.js';
 import { affiliationNamed, affiliationsOfPerson } from '../people/affiliations.js';
 import { plainText } from '../text/markup.js';
 
@@ -63,5 +64,6 @@ export const FIELDS = {
   }),
   guide: (page) => ({ titles: [page.titleJa, page.titleEn], details: [page.bodyJa, page.bodyEn, page.kindName] }),
   notice: (notice) => ({ titles: [notice.title], details: [notice.body, notice.senderName] }),
+  note: (note) => ({ titles: [], details: [wholeText(note)] }),
   abstract: (abstract) => ({ details: bodiesOf(abstract) }),
 };

@@ -1,4 +1,4 @@
-// The three sources change at different times, so each has an index of its own: an object of segments by name.
+// The sources change at different times, so each has an index of its own: an object of segments by name.
 // The builders are generators, as in segment.js.
 import { affiliationsOf } from '../people/affiliations.js';
 import { nameGroups } from '../people/nameIndex.js';
@@ -54,4 +54,9 @@ export function* indexAbstracts(program, abstractOf, earlier) {
 
 export function* indexNotices(notices) {
   return { notice: yield* buildSegment(notices, FIELDS.notice) };
+}
+
+/** The user's own. */
+export function* indexNotes(notes) {
+  return { note: yield* buildSegment(notes, FIELDS.note) };
 }

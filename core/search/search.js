@@ -6,7 +6,7 @@ import { planQuery } from './query.js';
 import { bestPlaces, groupRank } from './ranking.js';
 import { idAt } from './records.js';
 
-const TYPES = ['session', 'talk', 'person', 'affiliation', 'room', 'category', 'exhibitor', 'guide', 'notice'];
+const TYPES = ['session', 'talk', 'person', 'affiliation', 'room', 'category', 'exhibitor', 'guide', 'notice', 'note'];
 const NO_GROUPS = [];
 const NAMED_RANK = -1;
 const REST_RANK = 100;
@@ -58,7 +58,7 @@ function keyTest(segments, plan) {
 
 /**
  * Finds the records that hold every word of a query. `segments` is the indexes of programIndex.js merged into one
- * object, with or without abstracts and notices. `terms` is the program's, and `within`, from narrowing.js, has for each
+ * object, with or without abstracts, notices and notes. `terms` is the program's, and `within`, from narrowing.js, has for each
  * type to search the set to keep to.
  *
  * Gives `groups` of `{key, type, isRest, count, ids(limit)}`, the best first, and the `words` and `isKeyed` that their

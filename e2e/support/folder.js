@@ -35,6 +35,18 @@ export function storeFolder(page, folder) {
   return page.evaluate((entries) => entries.forEach(([key, text]) => localStorage.setItem(key, text)), pairs);
 }
 
+/** Stars the sessions and talks of these ids in the page's storage for `server`. */
+export async function storeStars(page, server, ids) {
+  await page.goto(`${server.url}/program/version`);
+  const program = openProgram(await (await fetch(`${server.url}/program/snapshot`)).json());
+  const favorites = ids.map((targetId) => {
+    const targetType = program.talk(targetId) ? 'talk' : 'session';
+    const target = describeTarget(resolveTarget(program, targetType, targetId));
+    return saveFavorite(undefined, { targetType, targetId, target });
+  });
+  await storeFolder(page, { congressId: program.congress.id, tags: [], favorites, notes: [] });
+}
+
 export const openSegment = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 export const noteInput = (page) => page.getByRole('textbox', { name: 'Note text' });

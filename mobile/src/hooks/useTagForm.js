@@ -16,7 +16,6 @@ export function useTagForm(tag) {
     const outcome = await dispatch(saveTag({ id: tag?.id, name, color }));
     saving.current = null;
     setProblem(outcome.problem);
-    if (outcome.tag) setName('');
     return outcome.tag;
   }
 
@@ -31,5 +30,10 @@ export function useTagForm(tag) {
       setProblem(null);
     },
   };
-  return { field, isChanged: name.trim() !== (tag?.name ?? ''), submit: (color) => (saving.current ??= save(color)) };
+  return {
+    field,
+    name,
+    isChanged: name.trim() !== (tag?.name ?? ''),
+    submit: (color) => (saving.current ??= save(color)),
+  };
 }

@@ -3,6 +3,7 @@
 import { UnlockSheet } from '../components/abstracts/UnlockSheet.js';
 import { Logo } from '../components/common/Logo.js';
 import { ToastHost } from '../components/common/ToastHost.js';
+import { ReminderBanner } from '../components/day/ReminderBanner.js';
 import { TagPickerHost } from '../components/folder/TagPickerHost.js';
 import { CategoryLegend } from '../components/timeline/CategoryLegend.js';
 import { NowLine } from '../components/timeline/NowLine.js';
@@ -15,7 +16,9 @@ import { TalkScreen } from '../screens/details/TalkScreen.js';
 import { ExhibitorScreen } from '../screens/exhibitors/ExhibitorScreen.js';
 import { ExhibitorsScreen } from '../screens/exhibitors/ExhibitorsScreen.js';
 import { FolderScreen } from '../screens/folder/FolderScreen.js';
+import { GapScreen } from '../screens/folder/GapScreen.js';
 import { NoteEditorScreen } from '../screens/folder/NoteEditorScreen.js';
+import { ReportScreen } from '../screens/folder/ReportScreen.js';
 import { FloorMapScreen } from '../screens/guide/FloorMapScreen.js';
 import { GuideScreen } from '../screens/guide/GuideScreen.js';
 import { PictureScreen } from '../screens/guide/PictureScreen.js';
@@ -50,6 +53,8 @@ export const parts = {
   Category: () => CategoryScreen,
   Now: () => NowScreen,
   NoteEditor: () => NoteEditorScreen,
+  Gap: () => GapScreen,
+  Report: () => ReportScreen,
   Guide: () => GuideScreen,
   Picture: () => PictureScreen,
   FloorMap: () => FloorMapScreen,
@@ -71,6 +76,7 @@ export const parts = {
   Logo: () => Logo,
   EditSheet: () => LateEditSheet,
   NowLine: () => NowLine,
+  ReminderBanner: () => ReminderBanner,
   TagPickerHost: () => TagPickerHost,
   ToastHost: () => ToastHost,
   UnlockSheet: () => UnlockSheet,

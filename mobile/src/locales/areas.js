@@ -2,6 +2,7 @@ import abstracts from './abstracts.js';
 import account from './account.js';
 import calendar from './calendar.js';
 import common from './common.js';
+import day from './day.js';
 import details from './details.js';
 import exhibitors from './exhibitors.js';
 import folder from './folder.js';
@@ -12,6 +13,8 @@ import now from './now.js';
 import people from './people.js';
 import privacy from './privacy.js';
 import program from './program.js';
+import reminders from './reminders.js';
+import report from './report.js';
 import search from './search.js';
 import shell from './shell.js';
 import updates from './updates.js';
@@ -22,6 +25,7 @@ export const areas = {
   account,
   calendar,
   common,
+  day,
   details,
   exhibitors,
   folder,
@@ -32,6 +36,8 @@ export const areas = {
   people,
   privacy,
   program,
+  reminders,
+  report,
   search,
   shell,
   updates,

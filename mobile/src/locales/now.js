@@ -22,6 +22,8 @@ export default {
     },
     bannerRunning: '開催中のセッション {{count}}件',
     bannerBreak: '休憩中・次は {{time}} から',
+    bannerNext: '次 {{item}}',
+    bannerShort: '開催中',
     bannerToday: '本日は {{time}} から',
   },
   en: {
@@ -48,6 +50,8 @@ export default {
     bannerRunning_one: '{{count}} session is on now',
     bannerRunning_other: '{{count}} sessions are on now',
     bannerBreak: 'Break: sessions resume at {{time}}',
+    bannerNext: 'Next: {{item}}',
+    bannerShort: 'Now',
     bannerToday: 'Today starts at {{time}}',
   },
 };

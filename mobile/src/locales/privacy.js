@@ -10,7 +10,7 @@ export default {
     sections: {
       device: {
         title: 'この端末に保存するもの',
-        body: 'プログラム、お知らせ、ロックを解除した抄録、お気に入り、タグ、メモ、最近の検索語、設定、サインインの情報を保存します。検索は端末の中で行います。抄録のパスワードは、確認のためサーバーに送るだけで、端末には保存しません。\nサインインしなければ、お気に入りやメモをサーバーに送ることはありません。端末自体のバックアップには含まれることがあります。アプリを削除するか、ブラウザのサイトデータを消去すると消えます。',
+        body: 'プログラム、お知らせ、ロックを解除した抄録、お気に入り、タグ、メモ、最近の検索語、設定、サインインの情報を保存します。検索、リマインダーの通知、出張報告の作成は端末の中で行います。リマインダーをオンにすると、お気に入りの題名がロック画面に表示されることがあります。抄録のパスワードは、確認のためサーバーに送るだけで、端末には保存しません。\nサインインしなければ、お気に入りやメモをサーバーに送ることはありません。端末自体のバックアップには含まれることがあります。アプリを削除するか、ブラウザのサイトデータを消去すると消えます。',
       },
       everyone: {
         title: 'サーバーが受け取るもの',
@@ -50,7 +50,7 @@ export default {
     sections: {
       device: {
         title: 'What stays on this device',
-        body: 'The program, notices, unlocked abstracts, your favorites, tags and notes, recent searches, settings and your sign-in. Searches run on the device. The abstracts’ password is sent to the server to be checked, and is not kept on the device.\nUnless you sign in, your favorites and notes are never sent to the server. The device’s own backups may include them. Removing the app, or clearing the site’s data in your browser, erases them.',
+        body: 'The program, notices, unlocked abstracts, your favorites, tags and notes, recent searches, settings and your sign-in. Searches, reminders and the trip report are made on the device. With reminders on, a favorite’s title may show on the lock screen. The abstracts’ password is sent to the server to be checked, and is not kept on the device.\nUnless you sign in, your favorites and notes are never sent to the server. The device’s own backups may include them. Removing the app, or clearing the site’s data in your browser, erases them.',
       },
       everyone: {
         title: 'What the server learns of everyone',

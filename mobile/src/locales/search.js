@@ -38,6 +38,7 @@ export default {
       exhibitor: '出展者をすべて表示（{{count}}件）',
       guide: 'ご案内をすべて表示（{{count}}件）',
       notice: 'お知らせをすべて表示（{{count}}件）',
+      note: 'メモをすべて表示（{{count}}件）',
     },
     showFewer: 'すべての結果に戻る',
     stand: { talk: 'パネル', exhibitor: '小間' },
@@ -54,6 +55,7 @@ export default {
       exhibitor: '出展者',
       guide: 'ご案内',
       notice: 'お知らせ',
+      note: '自分のメモ',
     },
   },
   en: {
@@ -97,6 +99,7 @@ export default {
       exhibitor: 'Show all {{count}} exhibitors',
       guide: 'Show all {{count}} guide pages',
       notice: 'Show all {{count}} notices',
+      note: 'Show all {{count}} notes',
     },
     showFewer: 'Back to all results',
     stand: { talk: 'Board', exhibitor: 'Booth' },
@@ -115,6 +118,7 @@ export default {
       exhibitor: 'Exhibitors',
       guide: 'Guide pages',
       notice: 'Notices',
+      note: 'My notes',
     },
   },
 };

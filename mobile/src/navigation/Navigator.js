@@ -7,6 +7,7 @@ import {
 import { memo, useCallback, useEffect, useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { AboveKeyboard } from '../components/common/AboveKeyboard.js';
+import { DoubleTapGuard } from '../components/common/DoubleTapGuard.js';
 import { ErrorBoundary } from '../components/common/ErrorBoundary.js';
 import { latePart, lateScreen } from '../components/common/latePart.js';
 import { View } from '../components/common/views.js';
@@ -16,11 +17,14 @@ import { TimelineScreen } from '../screens/timeline/TimelineScreen.js';
 import { listen } from '../store/listen.js';
 import { changesRequested } from '../store/program/changesSlice.js';
 import { createBottomTabNavigator, createStackNavigator } from './navigators.js';
+import { pushOnce } from './pushOnce.js';
 import { PAGES, TABS, linkConfig, stateFromPath } from './routes.js';
 import { TabBar } from './TabBar.js';
+import { useBackClosesOverlay } from './useBackClosesOverlay.js';
 
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
+const ReminderBanner = latePart('ReminderBanner');
 const TagPickerHost = latePart('TagPickerHost');
 const ToastHost = latePart('ToastHost');
 const UnlockSheet = latePart('UnlockSheet');
@@ -48,6 +52,7 @@ function Tabs() {
 function Frame({ state, navigation, children }) {
   const dispatch = useDispatch();
   useEffect(() => dispatch(listen([changesRequested], () => navigation.navigate('Changes'))), [dispatch, navigation]);
+  useBackClosesOverlay();
   const showTab = useCallback(
     (screen) => navigation.dispatch(StackActions.popTo('Tabs', { screen, merge: true })),
     [navigation],
@@ -57,9 +62,11 @@ function Frame({ state, navigation, children }) {
       <AboveKeyboard>
         <View role="main" className="flex-1">
           {children}
+          <DoubleTapGuard key={state.routes[state.index].key} />
           <ToastHost />
         </View>
       </AboveKeyboard>
+      <ReminderBanner onOpen={navigation.push} />
       <TabBar current={getFocusedRouteNameFromRoute(state.routes[0]) ?? 'Timeline'} onSelect={showTab} />
       <UnlockSheet />
       <TagPickerHost />
@@ -83,7 +90,7 @@ export const Navigator = memo(function Navigator({ followsLinks = true, onReady 
       documentTitle={NO_DOCUMENT_TITLE}
       onReady={onReady}
     >
-      <Stack.Navigator layout={framed} screenLayout={guarded} screenOptions={OPTIONS}>
+      <Stack.Navigator UNSTABLE_router={pushOnce} layout={framed} screenLayout={guarded} screenOptions={OPTIONS}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.keys(PAGES).map((name) => (
           <Stack.Screen key={name} name={name} component={screens[name]} />

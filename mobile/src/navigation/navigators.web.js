@@ -15,6 +15,7 @@ function Layer({ shown, descriptor }) {
   if (shown && !wasShown) setWasShown(true);
   return (
     <div
+      data-layer
       aria-hidden={!shown}
       inert={!shown}
       className="layer absolute inset-0 flex flex-col"

@@ -20,6 +20,8 @@ export const PAGES = {
   Category: 'categories/:id',
   Now: 'now',
   NoteEditor: 'folder/notes/:id',
+  Gap: 'folder/free',
+  Report: 'folder/report',
   Guide: 'more/guide',
   Picture: 'more/guide/picture',
   FloorMap: 'more/map',

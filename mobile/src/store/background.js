@@ -5,6 +5,7 @@ import { startFolder } from './folder/start.js';
 import { startOfflineCopy } from './offlineCopy/start.js';
 import { startPolling } from './polling.js';
 import { loadTimeZone } from './program/timeZone.js';
+import { startReminders } from './reminders/reminders.js';
 import { startSearch } from './search/start.js';
 import { watchConnection } from './watchConnection.js';
 
@@ -17,6 +18,7 @@ export const startBackgroundWork = () => (dispatch) => {
     startPolling,
     startAccount,
     startCalendars,
+    startReminders,
     startSearch,
     startOfflineCopy,
     loadTimeZone,

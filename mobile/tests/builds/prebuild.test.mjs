@@ -72,6 +72,11 @@ describe('iOS', () => {
     ]);
   });
 
+  test('it is not entitled to push notifications', () => {
+    expect(plist.parse(read('ios/Congress/Congress.entitlements'))).not.toHaveProperty('aps-environment');
+    expect(info.UIBackgroundModes).toBeUndefined();
+  });
+
   test("the folder is in the phone's backup", () => {
     expect(info.RCTAsyncStorageExcludeFromBackup).toBe(false);
   });
@@ -90,6 +95,8 @@ describe('Android', () => {
   const FROM_GRADLE = {
     'androidx.biometric:biometric': ['USE_BIOMETRIC', 'USE_FINGERPRINT'],
     'com.android.installreferrer': ['BIND_GET_INSTALL_REFERRER_SERVICE'],
+    'com.google.firebase:firebase-messaging': ['RECEIVE', 'WAKE_LOCK'],
+    'me.leolin:ShortcutBadger': ['READ_APP_BADGE', 'READ_SETTINGS', 'WRITE_SETTINGS'],
   };
   const shortName = (permission) => permission.split('.').pop();
   const textOf = (path) => (existsSync(path) ? readFileSync(path, 'utf8') : '');
@@ -112,7 +119,7 @@ describe('Android', () => {
     expect(Number(/versionCode (\d+)/.exec(gradle)[1])).toBeGreaterThanOrEqual(startedAt);
   });
 
-  test('it asks for the calendar and the network only', () => {
+  test('it asks for the calendar, the network and reminders only', () => {
     const asked = new Set(permissionsOfPackages());
     for (const { $ } of manifest.manifest['uses-permission']) {
       asked[$['tools:node'] === 'remove' ? 'delete' : 'add'](shortName($['android:name']));
@@ -121,9 +128,22 @@ describe('Android', () => {
       'ACCESS_NETWORK_STATE',
       'ACCESS_WIFI_STATE',
       'INTERNET',
+      'POST_NOTIFICATIONS',
       'READ_CALENDAR',
+      'RECEIVE_BOOT_COMPLETED',
+      'SCHEDULE_EXACT_ALARM',
       'WRITE_CALENDAR',
     ]);
+  });
+
+  test('it neither starts the push library nor listens to it', () => {
+    const { service, provider } = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
+    const removed = [...service, ...provider].filter(({ $ }) => $['tools:node'] === 'remove');
+    expect(removed.map(({ $ }) => shortName($['android:name']))).toEqual([
+      'ExpoFirebaseMessagingService',
+      'FirebaseInitProvider',
+    ]);
+    expect(read('android/app/build.gradle')).not.toContain('google-services');
   });
 
   test("it opens its links and Google's redirect, and has its Japanese name and font", () => {

@@ -5,6 +5,8 @@ export const createDevice = () => ({
   secrets: new Map(),
   files: new Map(),
   folders: new Set(),
+  /** `answer` is what the user says when asked for `permission`. */
+  notifications: { answer: 'granted', permission: undefined, scheduled: new Map(), shown: new Map() },
   language: 'en',
   url: null,
   /** Called as `(operation, name)` before each write. Throw from it for a full disk or a kill. */

@@ -8,6 +8,9 @@ jest.mock('@react-native-async-storage/async-storage', () => require('./device.j
 jest.mock('@react-native-community/netinfo', () => require('./device.js').netInfo);
 jest.mock('expo-secure-store', () => require('./device.js').secureStore);
 jest.mock('expo-file-system', () => require('./fileSystem.js'));
+jest.mock('expo-notifications', () => require('./notifications.js'));
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-splash-screen', () => ({ hide() {} }));
 jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} }));
 jest.mock('expo-localization', () => ({

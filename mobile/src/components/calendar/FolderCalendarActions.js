@@ -13,6 +13,7 @@ export function FolderCalendarActions() {
   return (
     <ButtonRow>
       <Button
+        compact
         kind="secondary"
         icon="sync-outline"
         label={t('calendar.sync')}
@@ -20,6 +21,7 @@ export function FolderCalendarActions() {
         onPress={() => whileBusy(() => dispatch(syncCalendars()))}
       />
       <CalendarButton
+        compact
         icon="calendar-outline"
         label={t('calendar.exportAll')}
         run={(destination) => dispatch(exportToCalendar(destination))}

@@ -1,7 +1,7 @@
 import { Text } from './Text.js';
 import { View } from './views.js';
 
-const GROUNDS = { warning: 'bg-warning-tint', danger: 'bg-danger-tint', soft: 'bg-sunken' };
+const GROUNDS = { brand: 'bg-brand-tint', warning: 'bg-warning-tint', danger: 'bg-danger-tint', soft: 'bg-sunken' };
 
 export function Badge({ label, tone = 'soft' }) {
   return (

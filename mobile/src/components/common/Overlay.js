@@ -1,14 +1,17 @@
 import { Modal, Pressable } from 'react-native';
 import { useInsets } from '../../platform/safeArea.js';
+import { DoubleTapGuard } from './DoubleTapGuard.js';
+import { useOpenOverlay } from './openOverlays.js';
 import { OverlayArea } from './OverlayArea.js';
 import { View } from './views.js';
 
 // Without this, an iPhone shows a Modal upright however it is held.
 export const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
-/** The dimmed layer under a sheet or a dialog. Tapping it, Escape and Android's Back all close it. */
+/** The dimmed layer under a sheet or a dialog. Tapping it, Escape, and Android's or the browser's Back all close it. */
 export function Overlay({ title, centered, onClose, children }) {
   const insets = useInsets();
+  useOpenOverlay(onClose);
   return (
     <Modal
       transparent
@@ -26,6 +29,7 @@ export function Overlay({ title, centered, onClose, children }) {
           <View className="h-6" />
           {children}
           <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+          <DoubleTapGuard />
         </View>
       </OverlayArea>
     </Modal>

@@ -1,8 +1,8 @@
+import { talkAffiliation } from '@congress/core/people/talkAffiliations.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { Text } from '../common/Text.js';
 import { View } from '../common/views.js';
-import { talkAffiliation } from './affiliations.js';
 import { PersonLink } from './PersonLink.js';
 
 /** The authors as a printed program sets them: numbers after each name point into the affiliations below. */

@@ -1,9 +1,9 @@
+import { chairAffiliation } from '@congress/core/people/talkAffiliations.js';
 import { roleIn } from '@congress/core/people/roles.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { Text } from '../common/Text.js';
 import { View } from '../common/views.js';
-import { chairAffiliation } from './affiliations.js';
 import { PersonLink } from './PersonLink.js';
 
 export function Chairs({ session }) {

@@ -1,3 +1,4 @@
+import { authorAffiliations } from '@congress/core/people/talkAffiliations.js';
 import { isCancelled } from '@congress/core/program/lookups.js';
 import { formatTime, talkTime } from '@congress/core/schedule/talkTimes.js';
 import { plainText } from '@congress/core/text/markup.js';
@@ -13,7 +14,6 @@ import { Touchable } from '../common/Touchable.js';
 import { View } from '../common/views.js';
 import { StarButton } from '../folder/StarButton.js';
 import { BoardNumber } from '../program/BoardNumber.js';
-import { authorAffiliations } from './affiliations.js';
 import { PersonLink } from './PersonLink.js';
 
 // An English title is about twice as wide as its Japanese one.

@@ -1,45 +1,27 @@
-import { groupByDay, groupByTag } from '@congress/core/folder/views.js';
-import { useMemo, useRef } from 'react';
+import { currentDay } from '@congress/core/timeline/today.js';
+import { useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useIsCramped } from '../../hooks/useIsCramped.js';
 import { useLocale } from '../../hooks/useLocale.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useProgram } from '../../hooks/useProgram.js';
+import { useVisit } from '../../hooks/useVisit.js';
+import { selectDay } from '../../store/folder/day.js';
 import { unstar } from '../../store/folder/favorites.js';
-import { selectFavoriteEntries, selectTagRecords } from '../../store/folder/selectors.js';
+import { selectTagRecords } from '../../store/folder/selectors.js';
 import { changeSetting, selectSetting } from '../../store/settings.js';
 import { FolderCalendarActions } from '../calendar/FolderCalendarActions.js';
 import { EmptyState } from '../common/EmptyState.js';
-import { List } from '../common/List.js';
 import { Pill } from '../common/Pill.js';
-import { Text } from '../common/Text.js';
+import { ScrollPage } from '../common/ScrollPage.js';
 import { View } from '../common/views.js';
-import { FavoriteRow } from './FavoriteRow.js';
-import { TagName } from './TagName.js';
+import { DayList } from '../day/DayList.js';
+import { NowButton } from '../now/NowButton.js';
+import { TaggedList } from './TaggedList.js';
 
 const DOUBLE_TAP_MS = 700;
 
-const GROUPINGS = { byTag: groupByTag, byTime: groupByDay };
-
-const rowsOf = (groups) =>
-  groups.flatMap((group) => [
-    { key: group.key, group },
-    ...group.entries.map((entry) => ({ key: `${group.key}/${entry.favorite.id}`, entry })),
-  ]);
-
-function GroupHeading({ group }) {
-  const { t, day } = useLocale();
-  const withoutTag = () => t(group.tag === null ? 'folder.untagged' : 'folder.removed');
-  return (
-    <View className="px-3 pb-2 pt-3 roomy:px-4">
-      {group.tag ? (
-        <TagName tag={group.tag} heading weight="bold" />
-      ) : (
-        <Text heading weight="bold">
-          {group.day ? day(group.day) : withoutTag()}
-        </Text>
-      )}
-    </View>
-  );
-}
+const LISTS = { byTag: TaggedList, byTime: DayList };
 
 /** The next row slides under the finger, so the second half of a double tap would remove that one too. */
 function useRemoval() {
@@ -52,65 +34,70 @@ function useRemoval() {
   };
 }
 
-export function FavoriteList() {
+/** Until she chooses, someone who has never made a tag sees her day while the congress is on. */
+function selectGrouping(state, isCongressDay) {
+  const usesTags = Object.keys(selectTagRecords(state)).length > 0;
+  return selectSetting(state, 'folderGrouping') ?? (isCongressDay && !usesTags ? 'byTime' : 'byTag');
+}
+
+function GroupingBar({ grouping, onNow }) {
   const { t } = useLocale();
   const dispatch = useDispatch();
-  const entries = useSelector(selectFavoriteEntries);
-  const tags = useSelector(selectTagRecords);
-  const grouping = useSelector((state) => selectSetting(state, 'folderGrouping')) ?? 'byTag';
-  const rows = useMemo(() => rowsOf(GROUPINGS[grouping](entries, tags)), [grouping, entries, tags]);
-  const remove = useRemoval();
-  const renderRow = ({ item: { group, entry } }) =>
-    group ? (
-      <GroupHeading group={group} />
-    ) : (
-      <View className="px-3 pb-2 roomy:px-4">
-        <FavoriteRow favorite={entry.favorite} tags={entry.tags} onRemove={remove} />
+  return (
+    <View className="w-full max-w-reading flex-row flex-wrap justify-between gap-x-2 self-center px-3 pt-1 roomy:px-4">
+      <View role="radiogroup" aria-label={t('folder.grouping')} className="max-w-full flex-row flex-wrap gap-x-2">
+        {Object.keys(LISTS).map((name) => (
+          <Pill
+            key={name}
+            role="radio"
+            label={t(`folder.${name}`)}
+            selected={name === grouping}
+            onPress={() => dispatch(changeSetting('folderGrouping', name))}
+          />
+        ))}
       </View>
-    );
+      {onNow && <NowButton onPress={onNow} />}
+    </View>
+  );
+}
 
-  // Where the buttons would fill the first screen, or there is nothing to export, they come last.
-  const actionsFirst = !useIsCramped() && rows.length > 0;
+export function FavoriteList() {
+  const { t } = useLocale();
+  const items = useSelector(selectDay);
+  const isCongressDay = Boolean(currentDay(useProgram(), useNow()));
+  const grouping = useSelector((state) => selectGrouping(state, isCongressDay));
+  const [visit, goToNow] = useVisit();
+  const remove = useRemoval();
+  const cramped = useIsCramped();
+
+  if (items.length === 0) {
+    return (
+      <ScrollPage>
+        <EmptyState icon="star-outline" title={t('folder.empty.title')} hint={t('folder.empty.hint')} />
+        <FolderCalendarActions />
+      </ScrollPage>
+    );
+  }
+
+  const Favorites = LISTS[grouping];
+  const followsNow = grouping === 'byTime' && isCongressDay;
+  const bar = <GroupingBar grouping={grouping} onNow={followsNow ? goToNow : undefined} />;
   const actions = (
-    <View className="px-3 pt-3 roomy:px-4">
+    <View className="px-3 pt-1 roomy:px-4">
       <FolderCalendarActions />
     </View>
   );
-  const header = (
-    <>
-      {actionsFirst && actions}
-      {rows.length > 0 && (
-        <View
-          role="radiogroup"
-          aria-label={t('folder.grouping')}
-          className="flex-row flex-wrap gap-x-2 px-3 pt-2 roomy:px-4"
-        >
-          {Object.keys(GROUPINGS).map((name) => (
-            <Pill
-              key={name}
-              role="radio"
-              label={t(`folder.${name}`)}
-              selected={name === grouping}
-              onPress={() => dispatch(changeSetting('folderGrouping', name))}
-            />
-          ))}
-        </View>
-      )}
-    </>
-  );
-
+  // Where they would fill the first screen, the bar scrolls away and the buttons come last.
   return (
-    <List
-      data={rows}
-      rowHeight={160}
-      renderItem={renderRow}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => (row.group ? 'heading' : 'favorite')}
-      ListHeaderComponent={header}
-      ListFooterComponent={actionsFirst ? null : actions}
-      ListEmptyComponent={
-        <EmptyState icon="star-outline" title={t('folder.empty.title')} hint={t('folder.empty.hint')} />
-      }
-    />
+    <>
+      {!cramped && bar}
+      <Favorites
+        key={followsNow ? visit : undefined}
+        items={items}
+        onRemove={remove}
+        ListHeaderComponent={cramped ? bar : actions}
+        ListFooterComponent={cramped ? actions : null}
+      />
+    </>
   );
 }

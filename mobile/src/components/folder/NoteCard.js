@@ -25,9 +25,7 @@ export function NoteCard({ note, showTarget }) {
       onPress={() => openNote({ id: note.id })}
     >
       {showTarget && note.targetType !== 'none' && <TargetSummary record={note} />}
-      <Text numberOfLines={3} tone={preview ? 'ink' : 'muted'}>
-        {preview || t('folder.notes.blank')}
-      </Text>
+      <Text numberOfLines={3}>{preview}</Text>
       {note.isDraft && <Badge tone="danger" label={t('folder.notes.notSaved')} />}
       {Boolean(note.overflow) && <Badge tone="warning" label={t('folder.notes.overLimit')} />}
       {Boolean(note.copyOf) && <Badge tone="warning" label={t('folder.notes.copy')} />}

@@ -1,4 +1,5 @@
 import { liveTagIds } from '@congress/core/folder/records.js';
+import { tagNamed } from '@congress/core/folder/tags.js';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -26,8 +27,9 @@ export function TagPicker({ favorite, onClose }) {
   const choose = (tag, isOn) => dispatch(setFavoriteTag(targetType, targetId, tag.id, isOn));
 
   async function addTag() {
-    const tag = await form.submit(nextTagColor(tags));
+    const tag = tagNamed(tags, form.name) ?? (await form.submit(nextTagColor(tags)));
     if (!tag) return false;
+    form.field.onChangeText('');
     setAdded(added + 1);
     return choose(tag, true);
   }

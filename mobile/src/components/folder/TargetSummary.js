@@ -1,4 +1,5 @@
 import { presentTarget } from '@congress/core/folder/targets.js';
+import { formatTime } from '@congress/core/schedule/talkTimes.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { Badge } from '../common/Badge.js';
@@ -6,10 +7,13 @@ import { RichText } from '../common/RichText.js';
 import { Text } from '../common/Text.js';
 import { View } from '../common/views.js';
 
-/** The title and time of the session or talk that a favorite or a note points at, greyed if the program has lost it. */
+/** The title, number, speaker and time of the session or talk that a favorite or a note points at, greyed if the program has lost it. */
 export function TargetSummary({ record }) {
-  const { t, text, when } = useLocale();
-  const { status, title, start, end } = presentTarget(useProgram(), record);
+  const { t, text, day, language } = useLocale();
+  const program = useProgram();
+  const shown = presentTarget(program, record);
+  const { status, title, number, speakerIds, start } = shown;
+  const byline = [number, ...speakerIds.map((id) => text(program.person(id), 'name'))].filter(Boolean).join('  ·  ');
   return (
     <View className="shrink gap-1">
       <RichText
@@ -19,9 +23,14 @@ export function TargetSummary({ record }) {
         tone={status === 'live' ? 'brand' : 'muted'}
         numberOfLines={2}
       />
+      {byline ? (
+        <Text size="sm" tone="soft">
+          {byline}
+        </Text>
+      ) : null}
       {start && (
         <Text size="sm" tone="muted">
-          {when(start, end)}
+          {`${day(start)} ${formatTime(shown, language)}`}
         </Text>
       )}
       {status !== 'live' && <Badge label={t(status === 'removed' ? 'folder.removed' : `details.${status}`)} />}

@@ -1,17 +1,9 @@
+import { download } from '../download.web.js';
 import { readValue, writeValue } from '../keyValue.js';
 import { opensCalendarFiles } from './fileSupport.js';
 
-const KEEP_URL_MS = 60_000;
 const SEQUENCE_KEY = 'calendar/sequence';
 const SEQUENCE_EPOCH = Date.UTC(2020, 0);
-
-function download(name, text) {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: 'text/calendar;charset=utf-8' }));
-  link.download = name;
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), KEEP_URL_MS);
-}
 
 /** Rises with every file. Counting minutes also puts it above that of an earlier file from another browser. */
 async function nextSequence() {
@@ -40,7 +32,8 @@ export const deviceCalendar = {
         step.mayAdd || (step.eventId && !step.unchanged) ? offer(step) : { eventId: step.eventId },
       remove: async (step) => (step.eventId ? offer(step) : {}),
       async close() {
-        if (steps.length > 0) download(`${program.congress.id}.ics`, writeIcs(steps, await nextSequence()));
+        if (steps.length > 0)
+          download(`${program.congress.id}.ics`, writeIcs(steps, await nextSequence()), 'text/calendar;charset=utf-8');
       },
     };
   },

@@ -25,6 +25,7 @@ export function writeIcs(steps, sequence) {
     start: new Date(event.start),
     // The format wants an end after the start, or none.
     end: event.end === event.start ? null : new Date(event.end),
+    alarms: event.alarmMinutes ? [{ type: 'display', trigger: event.alarmMinutes * 60 }] : [],
   }));
   const prodId = { company: 'congress-companion', product: 'folder' };
   return `${ical({ prodId, events }).toString()}\r\n`;

@@ -5,6 +5,7 @@ import { Card } from '../../components/common/Card.js';
 import { Screen } from '../../components/common/Screen.js';
 import { ScrollPage } from '../../components/common/ScrollPage.js';
 import { Text } from '../../components/common/Text.js';
+import { StarAllButton } from '../../components/day/StarAllButton.js';
 import { ShareButton } from '../../components/details/ShareButton.js';
 import { TargetRow } from '../../components/program/TargetRow.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -40,6 +41,7 @@ export function PersonScreen({ route }) {
           )}
           {affiliation ? <Text tone="soft">{affiliation}</Text> : null}
         </Card>
+        <StarAllButton person={person} appearances={appearances} />
         {appearances.map((target) => (
           <TargetRow
             key={`${target.type} ${target.id}`}

@@ -26,6 +26,7 @@ const DESTINATIONS = {
   exhibitor: ({ id }) => ['Exhibitor', { id }],
   guide: ({ id }) => ['Guide', { id }],
   notice: ({ id }) => ['Notices', { id }],
+  note: ({ id }) => ['NoteEditor', { id }],
 };
 
 export function SearchScreen({ route, navigation }) {

@@ -9,6 +9,7 @@ import { selectFolderOwner } from '../account/slice.js';
 import { selectFolder } from '../folder/folderSlice.js';
 import { loadWholeFolder } from '../folder/folderThunks.js';
 import { selectCongressId, selectProgram } from '../program/slice.js';
+import { selectAlarms } from '../reminders/setting.js';
 import { markGoogleExpired, selectGoogleConnected } from './google.js';
 import { addToLedger, readLedger } from './ledgers.js';
 
@@ -26,7 +27,8 @@ export const makePlan = (destination, plan) => async (dispatch, getState) => {
   if (selectCongressId(state) !== congressId) return dispatch(makePlan(destination, plan));
   // The ledger outlives a sign-out, so it holds no address.
   const owner = selectFolderOwner(state) && idFromName(['owner', selectFolderOwner(state)]);
-  const context = { program: selectProgram(state), language: i18n.language, destination, ledger, owner };
+  const alarms = destination === 'device' ? selectAlarms(state) : undefined;
+  const context = { program: selectProgram(state), language: i18n.language, destination, ledger, owner, alarms };
   return { steps: plan(Object.values(selectFolder(state).favorites), context), context };
 };
 

@@ -34,11 +34,11 @@ beforeEach(async () => {
   await store.dispatch(star('talk', 't2'));
 });
 
-test('two talks of one session, exported twice, moved and synced, are two events at the new time', async () => {
+test('two talks of one session, exported twice, moved and synced, are two events at their new times', async () => {
   await Promise.all(['device', 'device', 'google'].map((destination) => store.dispatch(exportToCalendar(destination))));
   store.dispatch(programOpened(snapshotWith({ start: at('09:30') })));
   await store.dispatch(syncCalendars());
-  expect([startsIn('device'), startsIn('google')]).toEqual(Array(2).fill([at('09:30'), at('09:30')]));
+  expect([startsIn('device'), startsIn('google')]).toEqual(Array(2).fill([at('09:30'), at('09:45')]));
 
   await store.dispatch(syncCalendars());
   expect(toast().text).toBe('Your calendar is up to date');

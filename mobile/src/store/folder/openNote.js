@@ -1,4 +1,5 @@
 import { wholeText } from '@congress/core/folder/notes.js';
+import { isBlank } from '@congress/core/folder/records.js';
 import { isSamePlace, placeOf, selectFolder } from './folderSlice.js';
 import { deleteNote, saveNote } from './notes.js';
 
@@ -39,9 +40,9 @@ export function openNote({ dispatch, getState }, identity, onChange) {
     isSaving = true;
     const saved = await dispatch(saveNote({ ...identity, id, text: sent, baseText, place }));
     isSaving = false;
-    if (saved) baseText = sent;
+    if (saved) baseText = isBlank(sent) ? '' : sent;
     if (view.text !== sent) await flush();
-    else show({ status: saved ? 'saved' : 'failed' });
+    else show({ status: saved ? (baseText ? 'saved' : 'new') : 'failed' });
   }
 
   return {

@@ -1,8 +1,7 @@
 import { KINDS } from '@congress/core/folder/records.js';
 import { isUnsent } from '@congress/core/folder/syncDevice.js';
-import { listFavorites, listNotes, listTags } from '@congress/core/folder/views.js';
+import { listNotes, listTags } from '@congress/core/folder/views.js';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectProgram } from '../program/slice.js';
 import { selectFolder } from './folderSlice.js';
 
 const part = (name) => (state) => selectFolder(state)[name];
@@ -11,14 +10,9 @@ export const selectTagRecords = part('tags');
 
 export const selectTags = createSelector([selectTagRecords], listTags);
 
-export const selectFavoriteEntries = createSelector(
-  [selectProgram, part('favorites'), selectTagRecords],
-  (program, favorites, tags) => listFavorites(program, { favorites, tags }),
-);
-
 /** Notes that could not be written come first, flagged `isDraft`, in place of their stored versions. */
 export const selectNotes = createSelector([part('notes'), part('drafts')], (notes, drafts) => [
-  ...Object.values(drafts).map((draft) => ({ ...notes[draft.id], ...draft, isDraft: true })),
+  ...Object.values(drafts).map((draft) => ({ ...notes[draft.id], ...draft, overflow: '', isDraft: true })),
   ...listNotes(notes).filter((note) => !drafts[note.id]),
 ]);
 

@@ -1,0 +1,2 @@
+// A phone's Back reaches the Modal itself.
+export function useBackClosesOverlay() {}

@@ -1,0 +1,112 @@
+import { at, buildPerson, buildSession, buildSnapshot, buildTalk } from '@congress/core/testing/snapshots.js';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { printAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import { star, unstar } from '../src/store/folder/favorites.js';
+import { folderSwitched } from '../src/store/folder/folderSlice.js';
+import { saveNote } from '../src/store/folder/notes.js';
+import { programOpened } from '../src/store/program/slice.js';
+import { launchApp, setClock, settle } from './support/app.js';
+import { device } from './support/device.js';
+
+const edition = (changes = {}) =>
+  buildSnapshot({
+    people: [buildPerson('sato', { nameEn: 'Hanako Sato' })],
+    sessions: [
+      buildSession('A', { roomIds: ['East'] }),
+      buildSession('B', { roomIds: ['West'] }),
+      buildSession('lunch', { start: at('12:00'), end: at('13:00') }),
+      buildSession('late', { start: at('16:00'), end: at('17:00'), chairIds: ['sato'] }),
+    ].map((session) => ({ ...session, ...changes[session.id] })),
+    talks: [
+      buildTalk('A-1', 'A'),
+      buildTalk('A-2', 'A', { authorIds: ['sato'] }),
+      buildTalk('B-1', 'B', { authorIds: ['other', 'sato'] }),
+      buildTalk('B-2', 'B'),
+    ].map((talk) => ({ ...talk, ...changes[talk.id] })),
+  });
+
+async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await settle();
+}
+
+async function open(path, ids) {
+  const store = await launchApp({ snapshot: edition(), path });
+  for (const id of ids) await act(() => store.dispatch(star(id.includes('-') ? 'talk' : 'session', id)));
+  return store;
+}
+
+const scheduled = () =>
+  [...device().notifications.scheduled.values()]
+    .sort((a, b) => a.trigger.date - b.trigger.date)
+    .map(({ trigger, content }) => `${new Date(trigger.date).toISOString().slice(11, 16)}Z ${content.body}`);
+const expectScheduled = (expected) => waitFor(() => expect(scheduled()).toEqual(expected));
+
+beforeEach(() => setClock(at('08:40')));
+
+test("a speaker's duties become her day, where a clash is settled for good and a gap offers what is on", async () => {
+  await open('/people/sato', ['B-2']);
+  await press('Add all duties to favorites (2)');
+  await press('Added. Show my day');
+  expect(await screen.findAllByText('Clash')).toHaveLength(2);
+  expect(screen.queryByTestId('day-talk-B-1')).toBeNull();
+  expect(screen.getByTestId('day-talk-A-2')).toHaveTextContent(/about 09:30.*Next, in 50 min.*Hanako Sato.*East/);
+
+  await press('Choose: B-2');
+  await launchApp();
+  expect(await screen.findByTestId('next-banner')).toHaveTextContent(/Next: about 09:30 · West · B-2/);
+  fireEvent.press(screen.getByTestId('next-banner'));
+  expect(within(await screen.findByTestId('day-talk-A-2')).getByText('Set aside')).toBeTruthy();
+  expect(screen.queryByText('Clash')).toBeNull();
+
+  await press(/Free 10:00–16:00/);
+  expect(await screen.findByTestId('session-lunch')).toBeTruthy();
+});
+
+test('reminders are off until asked for, and follow the stars, the program and whose folder is shown', async () => {
+  const store = await open('/folder', ['A-2', 'lunch', 'late']);
+  expect([scheduled(), device().notifications.permission]).toEqual([[], undefined]);
+  await press('Reminders');
+  await press('10 minutes before', 'radio');
+  await expectScheduled(['00:20Z about 09:30 · East · A-2', '02:50Z 12:00 · hall', '06:50Z 16:00 · hall']);
+
+  await act(() => store.dispatch(unstar('session', 'lunch')));
+  await expectScheduled(['00:20Z about 09:30 · East · A-2', '06:50Z 16:00 · hall']);
+  const update = (changes) => act(async () => store.dispatch(programOpened(edition(changes))));
+  await update({ 'A-2': { withdrawn: true }, late: { start: at('16:30') } });
+  await expectScheduled(['07:20Z 16:30 · hall']);
+  await update({ late: { cancelled: true } });
+  await expectScheduled(['00:20Z about 09:30 · East · A-2']);
+
+  const { scheduled: pending, shown } = device().notifications;
+  pending.forEach((request, id) => shown.set(id, request));
+  await act(async () => store.dispatch(folderSwitched('another')));
+  await expectScheduled([]);
+  await waitFor(() => expect(shown.size).toBe(0));
+});
+
+test('refused permission gives a message, and changes nothing', async () => {
+  device().notifications.answer = 'denied';
+  await open('/folder', ['lunch']);
+  await press('Reminders');
+  await press('5 minutes before', 'radio');
+  expect(await screen.findByText(/Allow notifications in system settings/)).toBeTruthy();
+  expect(screen.getByRole('radio', { name: 'Off' })).toBeChecked();
+  await press('Done');
+  expect([scheduled(), Boolean(screen.getByTestId('session-lunch'))]).toEqual([[], true]);
+});
+
+test('the report goes to the share sheet, the printer and a file, with a note as text', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  const store = await open('/folder', ['A-2']);
+  const note = { id: 'n1', targetType: 'talk', targetId: 'A-2', text: '=1+1 <b>', baseText: '' };
+  await act(() => store.dispatch(saveNote(note)));
+  device().folders.add('file:///cache');
+  await press('Report');
+  for (const way of ['Share', 'Print', 'Excel']) await press(way);
+  expect(share.mock.calls[0][0].message).toMatch(/about 09:30 {2}A-2 {2}A-2\nSpeaker: Hanako Sato\n[^]*> =1\+1 <b>\n/);
+  expect(printAsync.mock.calls[0][0].html).toContain('=1+1 &lt;b&gt;');
+  expect([...device().files.get(shareAsync.mock.calls[0][0]).slice(0, 2)]).toEqual([0x50, 0x4b]);
+});
