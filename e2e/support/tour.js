@@ -28,7 +28,7 @@ async function planAndRead({ page, press, tab, choose, type, text, see }) {
   await press('common.close');
   await page.getByTestId('star-talk-SY1-2').click();
   await see('starred from a row', text('program.star.added'));
-  await page.getByTestId('star-talk-SY1-2').press('Enter');
+  await page.getByTestId('star-talk-SY1-2').last().press('Enter');
   await press('common.dismiss');
   await press('folder.favorite');
   await type('folder.tags.name', '必見 Must see');
