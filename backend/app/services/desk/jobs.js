@@ -2,9 +2,8 @@
 // and the spreadsheet writer load only when a job needs them.
 import { listChanges } from '@congress/core/publishing/changeList.js';
 import { AppError } from '../../errors.js';
-import { parseContent, readEdition } from '../program/editions.js';
+import { parseContent, parseProgram, readEdition } from '../program/editions.js';
 import { listVersions, noVersion, readVersion, versionIn } from '../program/history.js';
-import { parseProgram } from '../program/nextProgram.js';
 import { publish } from '../program/publishing.js';
 import { changePassword } from './passwords.js';
 import { previewReply } from './previewReply.js';

@@ -14,6 +14,12 @@ export const withFields = (fields, json) =>
 /** A `content` column, which any release may have written, in today's shape. */
 export const parseContent = (json) => upgradeProgram(JSON.parse(json));
 
+/** The program of a draft's or an edition's row. One that was read without its abstracts has none. */
+export const parseProgram = (row) => ({
+  content: parseContent(row.content),
+  abstracts: JSON.parse(row.abstracts ?? '[]'),
+});
+
 const TODAYS_START = `{"format":${PROGRAM_FORMAT},`;
 
 /** The same as bytes. Content of today's format is served without being parsed. */

@@ -2,8 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { exportArchive, exportWorkbook } from '../workbook/export/exportWorkbook.js';
 import { writeWorkbookFile } from '../workbook/workbookFile.js';
-import { noProgram, readImage } from './editions.js';
-import { parseProgram } from './nextProgram.js';
+import { noProgram, parseProgram, readImage } from './editions.js';
 
 async function readWhole(db) {
   const row = await db.selectFrom('edition').selectAll().executeTakeFirstOrThrow(noProgram);

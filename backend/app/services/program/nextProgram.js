@@ -1,7 +1,6 @@
 // The checks that an upload, a same-day edit and a rollback all pass.
 import { abstractSchema, contentSchema } from '@congress/core/program/schema.js';
 import { localized } from '@congress/core/text/localized.js';
-import { parseContent } from './editions.js';
 import { keepIdentities } from './identities.js';
 import { refuseStrandedTalks } from './strandedTalks.js';
 
@@ -21,9 +20,3 @@ export function programRow({ content, abstracts }) {
     ...(abstracts && { abstracts: JSON.stringify(abstracts.map((abstract) => abstractSchema.parse(abstract))) }),
   };
 }
-
-/** The reverse. A row that was read without its abstracts has none. */
-export const parseProgram = (row) => ({
-  content: parseContent(row.content),
-  abstracts: JSON.parse(row.abstracts ?? '[]'),
-});

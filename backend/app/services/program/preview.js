@@ -1,14 +1,12 @@
 import { countChanges, diffPrograms } from '@congress/core/program/diff.js';
 import { SAMPLE_CONGRESS_ID } from '@congress/core/program/edition.js';
-import { findUndone } from '@congress/core/publishing/conflicts.js';
 import { middleDay } from '@congress/core/publishing/move.js';
 import { readTransaction } from '../../../database/transactions.js';
 import { readPassword } from '../unlock/passwords.js';
 import { countRecords, findConcerns, undoing } from './concerns.js';
 import { findCorrections } from './corrections.js';
-import { noProgram } from './editions.js';
+import { noProgram, parseProgram } from './editions.js';
 import { listVersions, noVersion, readVersion } from './history.js';
-import { continuePublished, parseProgram, programRow } from './nextProgram.js';
 
 const PROGRAM_COLUMNS = ['congressId', 'congressName', 'content', 'abstracts'];
 const NONE = countChanges({ added: [], removed: [], withdrawn: [], moved: [] });
@@ -40,12 +38,16 @@ async function readRows(trx, version) {
 
 const flat = ({ content, abstracts }) => ({ ...content, abstracts });
 
+// Loading the libraries for time zones and schemas takes as long as the rest of a publish, which seldom needs them.
+const findUndone = async (edits, ...programs) =>
+  edits.length > 0 ? (await import('@congress/core/publishing/conflicts.js')).findUndone(edits, ...programs) : [];
+
 /** Ids mean nothing across congresses, so all of another congress counts as added. */
-function compare(published, next, { edits, password }) {
+async function compare(published, next, { edits, password }) {
   const [before, after] = [published && flat(published), flat(next)];
   const continues = before?.congress.id === after.congress.id;
   const diff = diffPrograms(continues ? before : { ...after, sessions: [], talks: [] }, after);
-  const undoneEdits = findUndone(edits, published, next);
+  const undoneEdits = await findUndone(edits, published, next);
   return {
     changes: { sessions: countChanges(diff.sessions), talks: countChanges(diff.talks) },
     concerns: [...findConcerns(before, after, password?.lastDay), ...undoing(undoneEdits)],
@@ -68,9 +70,10 @@ export const renewsPassword = ({ concerns }) => concerns.some(({ code }) => code
 export async function propose(db, { version } = {}) {
   const { source, edition, ...known } = await readTransaction(db, (trx) => readRows(trx, version));
   const [before, after] = source ? [edition && parseProgram(edition), parseProgram(source)] : [];
-  if (version) after.content = continuePublished(before.content, after.content);
+  const checks = version && (await import('./nextProgram.js'));
+  if (version) after.content = checks.continuePublished(before.content, after.content);
   const effects = source
-    ? compare(before, after, known)
+    ? await compare(before, after, known)
     : { changes: { sessions: NONE, talks: NONE }, concerns: [], undoneEdits: [] };
   const { congressId, congressName, content, abstracts } = source ?? edition;
   const draft = version ? undefined : source;
@@ -83,7 +86,7 @@ export async function propose(db, { version } = {}) {
     makesPassword: !known.password || renewsPassword(effects),
     ...effects,
   };
-  const makeRow = () => (version ? programRow(after) : { congressId, congressName, content, abstracts });
+  const makeRow = () => (version ? checks.programRow(after) : { congressId, congressName, content, abstracts });
   return { preview, source, draft, before, after, makeRow };
 }
 

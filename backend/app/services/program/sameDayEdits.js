@@ -5,9 +5,9 @@ import { EditRefusal } from '@congress/core/publishing/refusal.js';
 import { writeTransaction } from '../../../database/transactions.js';
 import { AppError } from '../../errors.js';
 import { publishNotice } from '../notices/notices.js';
-import { noProgram } from './editions.js';
+import { noProgram, parseProgram } from './editions.js';
 import { listVersions, readVersion, writeEdition } from './history.js';
-import { continuePublished, parseProgram, programRow } from './nextProgram.js';
+import { continuePublished, programRow } from './nextProgram.js';
 import { publishOnce, storeReceipt } from './receipts.js';
 import { readTyped } from './typedEdits.js';
 
