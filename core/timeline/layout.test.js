@@ -115,6 +115,15 @@ test('zooming keeps the time and the room in view', () => {
   expect(columnRange(from, 0, 348, 2)).toEqual([0, 5]);
 });
 
+test('an update keeps the time and the room in view, though the day starts earlier and a room is emptied', () => {
+  const allDay = (rooms) => [...rooms].map((room) => between(room, '09:00', '18:00', [room]));
+  const from = layOut(programOf(allDay('ABCDEFGH')));
+  const to = layOut(programOf([...allDay('BCDEFGH'), between('early', '07:30', '08:30', ['B'])]));
+  const noon = Date.parse(at('12:00'));
+  const moved = carryPosition({ x: from.columns[3].left, y: from.topOf(noon) }, from, to);
+  expect(moved).toEqual({ x: to.columns[2].left, y: to.topOf(noon) });
+});
+
 test('a range widens on both sides until it holds enough blocks, or every column', () => {
   const layout = { columns: [3, 1, 2, 2, 5, 1].map((length) => ({ blocks: Array.from({ length }) })) };
   expect(widenRange(layout, [2, 3], 4)).toEqual([2, 3]);

@@ -28,8 +28,10 @@ export function timelineScale(zoom, viewWidth, fontScale) {
 
 /** The scroll position in layout `to` that has the same time at the top, and the same room at the left, as in `from`. */
 export function carryPosition({ x, y }, from, to) {
-  const index = from.columns.findIndex((column) => column.left + column.width > x + 1);
-  const [was, now] = [from.columns[index], to.columns.find((column) => column.room === from.columns[index]?.room)];
+  // By id, since the layouts may be of two versions. If a room has gone, the next one takes its place.
+  const columnIn = ({ room }) => to.columns.find((column) => column.room?.id === room?.id);
+  const was = from.columns.find((column) => column.left + column.width > x + 1 && columnIn(column));
+  const now = was && columnIn(was);
   return {
     x: now ? now.left + (Math.max(0, x - was.left) / was.width) * now.width : 0,
     y: to.topOf(from.instantAt(y)),

@@ -4,11 +4,11 @@ import { indexNotices } from '@congress/core/search/programIndex.js';
 import { search } from '@congress/core/search/search.js';
 import { finish } from '@congress/core/search/segment.js';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useReducer } from 'react';
+import { useEffect, useMemo, useReducer, useState } from 'react';
 import { useSelector } from 'react-redux';
 import {
   selectAbstracts,
-  selectAbstractsAreStale,
+  selectAbstractsStayStale,
   selectAbstractsRead,
   selectIsUnlocked,
 } from '../store/abstracts/slice.js';
@@ -29,9 +29,32 @@ function useLoad(load) {
   return index;
 }
 
+/** The last `value` that was not undefined. */
+function useLatest(value) {
+  const [latest, setLatest] = useState(value);
+  if (value !== undefined && value !== latest) setLatest(value);
+  return value ?? latest;
+}
+
+/** After an update it is the earlier program's, until the new one is ready. */
 export function useProgramIndex(wanted = true) {
   const program = useProgram();
-  return useLoad(wanted ? programIndexOf(program) : null);
+  return useLatest(useLoad(wanted ? programIndexOf(program) : null));
+}
+
+/** The program and the abstracts with their indexes. After an update the earlier ones stay until all is ready again. */
+function useIndexed() {
+  const program = useProgram();
+  const abstracts = useSelector(selectAbstracts);
+  const programIndex = useLoad(programIndexOf(program));
+  const abstractIndex = useLoad(abstracts && abstractIndexOf(program, abstracts));
+  const current = useMemo(
+    () => ({ program, abstracts, programIndex, abstractIndex }),
+    [program, abstracts, programIndex, abstractIndex],
+  );
+  const ready = useLatest(programIndex && (!abstracts || abstractIndex) ? current : undefined);
+  // Locking takes the abstracts away at once.
+  return ready && Boolean(ready.abstracts) === Boolean(abstracts) ? ready : current;
 }
 
 function selectAbstractsGap(state) {
@@ -46,15 +69,12 @@ function selectAbstractsGap(state) {
  */
 export function useSearch(query, filters) {
   const { language } = useLocale();
-  const program = useProgram();
-  const abstracts = useSelector(selectAbstracts);
+  const { program, abstracts, programIndex, abstractIndex } = useIndexed();
   const notices = useSelector(selectVisibleNotices);
   const notes = useSelector(selectNotes);
   const gap = useSelector(selectAbstractsGap);
-  const areStale = useSelector(selectAbstractsAreStale);
+  const areStale = useSelector(selectAbstractsStayStale);
 
-  const programIndex = useProgramIndex();
-  const abstractIndex = useLoad(abstracts && abstractIndexOf(program, abstracts));
   const noticeIndex = useMemo(() => finish(indexNotices(notices)), [notices]);
   // A note changes with every few keys while it is typed, and this screen is then covered.
   const noteIndex = useLoad(useIsFocused() && notes.length > 0 ? noteIndexOf(notes) : null);

@@ -2,6 +2,7 @@
 // Each part's module runs when the part is first shown.
 import { UnlockSheet } from '../components/abstracts/UnlockSheet.js';
 import { Logo } from '../components/common/Logo.js';
+import { Banners } from '../components/banners/Banners.js';
 import { ToastHost } from '../components/common/ToastHost.js';
 import { ReminderBanner } from '../components/day/ReminderBanner.js';
 import { TagPickerHost } from '../components/folder/TagPickerHost.js';
@@ -72,6 +73,7 @@ export const parts = {
   Staff: () => LateDesk,
   StaffPage: () => LateDesk,
   NotFound: () => NotFoundScreen,
+  Banners: () => Banners,
   CategoryLegend: () => CategoryLegend,
   Logo: () => Logo,
   EditSheet: () => LateEditSheet,

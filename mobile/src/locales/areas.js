@@ -1,5 +1,6 @@
 import abstracts from './abstracts.js';
 import account from './account.js';
+import banners from './banners.js';
 import calendar from './calendar.js';
 import common from './common.js';
 import day from './day.js';
@@ -23,6 +24,7 @@ import updates from './updates.js';
 export const areas = {
   abstracts,
   account,
+  banners,
   calendar,
   common,
   day,

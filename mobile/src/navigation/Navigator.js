@@ -26,6 +26,7 @@ const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
 const ReminderBanner = latePart('ReminderBanner');
 const TagPickerHost = latePart('TagPickerHost');
+const Banners = latePart('Banners');
 const ToastHost = latePart('ToastHost');
 const UnlockSheet = latePart('UnlockSheet');
 
@@ -65,6 +66,7 @@ function Frame({ state, navigation, children }) {
           <DoubleTapGuard key={state.routes[state.index].key} />
           <ToastHost />
         </View>
+        <Banners route={state.routes[state.index]} navigation={navigation} />
       </AboveKeyboard>
       <ReminderBanner onOpen={navigation.push} />
       <TabBar current={getFocusedRouteNameFromRoute(state.routes[0]) ?? 'Timeline'} onSelect={showTab} />

@@ -4,6 +4,7 @@ import { startCalendars } from './calendar/start.js';
 import { startFolder } from './folder/start.js';
 import { startOfflineCopy } from './offlineCopy/start.js';
 import { startPolling } from './polling.js';
+import { startStarredChanges } from './program/starredChanges.js';
 import { loadTimeZone } from './program/timeZone.js';
 import { startReminders } from './reminders/reminders.js';
 import { startSearch } from './search/start.js';
@@ -15,6 +16,7 @@ export const startBackgroundWork = () => (dispatch) => {
     watchConnection,
     startFolder,
     startAbstracts,
+    startStarredChanges,
     startPolling,
     startAccount,
     startCalendars,

@@ -11,6 +11,7 @@ import { noticesSlice } from './notices/slice.js';
 import { offlineCopySlice } from './offlineCopy/slice.js';
 import { changesSlice } from './program/changesSlice.js';
 import { programSlice } from './program/slice.js';
+import { starredChangesSlice } from './program/starredChangesSlice.js';
 import { settingsSlice } from './settings.js';
 import { tagPickerSlice } from './tagPicker.js';
 import { toastSlice } from './toasts.js';
@@ -28,6 +29,7 @@ const reducer = combineSlices(
   offlineCopySlice,
   changesSlice,
   programSlice,
+  starredChangesSlice,
   settingsSlice,
   tagPickerSlice,
   toastSlice,

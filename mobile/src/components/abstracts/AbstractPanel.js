@@ -30,7 +30,7 @@ function Content({ talk, query }) {
   return (
     <>
       <AbstractReader key={talk.id} abstract={abstract} query={query} />
-      <DownloadStatus />
+      <DownloadStatus quiet />
     </>
   );
 }

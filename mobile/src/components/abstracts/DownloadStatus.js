@@ -25,14 +25,14 @@ export function DownloadProgress({ fraction }) {
   );
 }
 
-/** The download's progress, or why it is not complete. While there is neither, `children`. */
-export function DownloadStatus({ children = null }) {
+/** The download's progress, or why it is not complete. While there is neither, `children`. A `quiet` one shows no progress. */
+export function DownloadStatus({ quiet = false, children = null }) {
   const { t } = useLocale();
   const dispatch = useDispatch();
   const progress = useSelector(selectDownloadProgress);
   const problem = useSelector(selectDownloadProblem);
   const hasAbstracts = useSelector((state) => selectAbstracts(state) !== null);
-  if (progress !== null) return <DownloadProgress fraction={progress} />;
+  if (progress !== null) return quiet ? children : <DownloadProgress fraction={progress} />;
   if (!problem) return children;
 
   const isRevoked = problem === 'revoked';

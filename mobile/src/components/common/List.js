@@ -22,18 +22,22 @@ function Cell({ onLayout, ...props }) {
 
 /**
  * A virtualized list no wider than is good to read. Rows bring their own side padding. `rowHeight` is a typical row's,
- * in px, which only the web's list needs.
+ * in px, which only the web's list needs. The rows in view stay where they are when others come or go above them, until
+ * `subject` says that the list is of something else.
  */
-export function List({ rowHeight: _, ...props }) {
-  // Holding the rows in view would hide one that is added at the top. But above a list that opens midway lie rows of
-  // guessed height, and each would jolt it when measured. Held before the first drag, it could lose its opening row.
-  const [holdsRows, setHoldsRows] = useState(false);
+export function List({ rowHeight: _, subject = '', ...props }) {
+  // At the top, holding the rows would hide one that is added there. Held before the first drag, a list that opens
+  // midway could lose its opening row.
+  const [draggedOn, setDraggedOn] = useState(null);
+  const [isAtTop, setAtTop] = useState(!props.initialScrollIndex);
+  const holdsRows = draggedOn === subject && !isAtTop;
   return (
     <View className="w-full max-w-reading flex-1 self-center">
       <FlashList
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={holdsRows ? undefined : FREE_POSITION}
-        onScrollBeginDrag={props.initialScrollIndex ? () => setHoldsRows(true) : undefined}
+        onScrollBeginDrag={() => setDraggedOn(subject)}
+        onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y <= 0)}
         CellRendererComponent={Cell}
         {...props}
       />

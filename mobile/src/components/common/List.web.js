@@ -2,6 +2,7 @@ import { startTransition, useEffect, useImperativeHandle, useLayoutEffect, useRe
 import { Virtualizer } from 'virtua';
 import { usePrinting } from '../../hooks/usePrinting.js';
 import { afterPaint } from '../../platform/afterPaint.js';
+import { useRowInPlace } from './useRowInPlace.web.js';
 
 /** In px beyond each edge, so that neither a swipe nor the Tab key outruns the drawing. */
 const SPARE = 400;
@@ -26,6 +27,8 @@ export function List({
   ListFooterComponent: footer,
 }) {
   const list = useRef(null);
+  const area = useRef(null);
+  useRowInPlace({ list, area, data, keyExtractor });
   const [opensAt] = useState(initialScrollIndex);
   const [painted, setPainted] = useState(false);
   useEffect(() => afterPaint(() => startTransition(() => setPainted(true))), []);
@@ -74,7 +77,12 @@ export function List({
     return Array.from({ length: count }, (_, row) => drawRow(_, first + row));
   };
   const onScreen = (
-    <div data-testid={testID} className="view scrolls-down block" style={printing ? { display: 'none' } : undefined}>
+    <div
+      ref={area}
+      data-testid={testID}
+      className="view scrolls-down block"
+      style={printing ? { display: 'none' } : undefined}
+    >
       {stickyHeaderIndices?.includes(stuck) && (
         <div aria-hidden className="sticky top-0 z-10 h-0">
           <div className={COLUMN}>{rowAt(stuck)}</div>

@@ -1,4 +1,4 @@
-import { mayEdit, mayWithdraw } from '@congress/core/notices/notices.js';
+import { isCorrected, mayEdit, mayWithdraw } from '@congress/core/notices/notices.js';
 import { senderLabel } from '@congress/core/program/exhibitors.js';
 import { findLinks } from '@congress/core/text/links.js';
 import { useNavigation } from '@react-navigation/native';
@@ -22,7 +22,7 @@ import { SenderLinks } from '../exhibitors/SenderLinks.js';
 import { WithdrawButton } from './WithdrawButton.js';
 
 /** Tapping a notice shows all of it and marks it read. */
-export function NoticeCard({ notice, startsOpen = false }) {
+export function NoticeCard({ notice, startsOpen = false, onOpen }) {
   const { t, language } = useLocale();
   const program = useProgram();
   const dispatch = useDispatch();
@@ -40,24 +40,30 @@ export function NoticeCard({ notice, startsOpen = false }) {
 
   function toggle() {
     setOpenId(isOpen ? null : notice.id);
+    if (!isOpen) onOpen?.();
     if (isUnread) dispatch(markRead(notice));
   }
 
   return (
-    <Card className="gap-2">
+    <Card
+      className={`gap-2 ${isExhibitor ? '' : notice.urgent ? 'border-l-4 border-danger' : 'border-l-4 border-brand'}`}
+    >
       <Touchable aria-expanded={isOpen} className="gap-1" onPress={toggle}>
         <View className="flex-row flex-wrap items-center gap-2">
           {isUnread && (
             <View accessible role="img" aria-label={t('notices.unread')} className="h-2 w-2 rounded-full bg-danger" />
           )}
-          <Badge tone={isExhibitor ? 'warning' : 'soft'} label={t(`notices.${notice.senderType}`)} />
+          {notice.urgent && <Badge tone="danger" label={t('notices.urgent')} />}
+          <Badge tone={isExhibitor ? 'soft' : 'brand'} label={t(`notices.${notice.senderType}`)} />
           {isExhibitor && (
             <Text size="sm" weight="semibold" tone="soft" className="shrink">
               {senderLabel(program, notice, language)}
             </Text>
           )}
-          <Text size="sm" tone="muted">
-            {eventTime(notice.publishedAt)}
+          <Text size="sm" tone={isCorrected(notice) ? 'warning' : 'muted'} className="shrink">
+            {isCorrected(notice)
+              ? t('notices.corrected', { when: eventTime(notice.updatedAt) })
+              : eventTime(notice.publishedAt)}
           </Text>
         </View>
         <View className="flex-row items-center gap-2">

@@ -1,14 +1,16 @@
-import { checkNoticeField, NOTICE_LIMITS, undoesAnotherEdit } from '@congress/core/notices/notices.js';
+import { checkNoticeField, mayMarkUrgent, NOTICE_LIMITS, undoesAnotherEdit } from '@congress/core/notices/notices.js';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { v4 as randomId } from 'uuid';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { useLocale } from '../../hooks/useLocale.js';
+import { selectAccount } from '../../store/account/slice.js';
 import { selectVisibleNotices } from '../../store/notices/selectors.js';
 import { publishNotice } from '../../store/notices/thunks.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
+import { ChoiceRow } from '../common/ChoiceRow.js';
 import { ConfirmDialog } from '../common/ConfirmDialog.js';
 import { Message } from '../common/Message.js';
 import { Text } from '../common/Text.js';
@@ -24,9 +26,11 @@ export function NoticeForm({ notice }) {
     id: notice?.id ?? randomId(),
     title: notice?.title ?? '',
     body: notice?.body ?? '',
+    urgent: Boolean(notice?.urgent),
     basedOn: notice?.updatedAt ?? null,
   }));
   const [draft, setDraft] = useState(start);
+  const offersUrgency = mayMarkUrgent(useSelector(selectAccount)) || draft.urgent;
   const [isChecked, setChecked] = useState(false);
   const [isDone, setDone] = useState(false);
   const [leaving, setLeaving] = useState(null);
@@ -34,7 +38,7 @@ export function NoticeForm({ notice }) {
   const latest = useSelector(selectVisibleNotices).find(({ id }) => id === start.id);
   const newer = latest && undoesAnotherEdit(latest, start) && !isDone && !busy ? latest : null;
 
-  const isChanged = draft.title !== start.title || draft.body !== start.body;
+  const isChanged = ['title', 'body', 'urgent'].some((field) => draft[field] !== start[field]);
   usePreventRemove(isChanged && !isDone, ({ data }) => setLeaving(data.action));
   useEffect(() => {
     if (isDone) navigation.popTo('OwnNotices');
@@ -59,6 +63,13 @@ export function NoticeForm({ notice }) {
           onChangeText={(text) => setDraft((last) => ({ ...last, [field]: text }))}
         />
       ))}
+      {offersUrgency && (
+        <ChoiceRow
+          label={t('notices.markUrgent')}
+          checked={draft.urgent}
+          onPress={() => setDraft((last) => ({ ...last, urgent: !last.urgent }))}
+        />
+      )}
       {problem && <Message tone="danger">{problem}</Message>}
       <Button label={t('notices.publish')} busy={busy} onPress={() => publish(start.basedOn)} />
       {newer && (

@@ -14,6 +14,7 @@ import { NameRow } from './NameRow.js';
 // A list this short is quicker to scroll than to jump in.
 const MIN_ROWS_TO_JUMP = 12;
 const NO_MARKS = { words: [] };
+const keyOf = (row) => (row.person ? `person ${row.person.id}` : `heading ${row.group}`);
 const kindOf = (row) => (row.person ? 'person' : 'heading');
 
 const Heading = memo(function Heading({ group }) {
@@ -27,8 +28,8 @@ const Heading = memo(function Heading({ group }) {
   );
 });
 
-/** People in index order. `only`, if given, is the set of ids to list, and `marks` is from `searchPeople`. */
-export function NameList({ only, marks = NO_MARKS }) {
+/** People in index order. `only`, if given, is the set of ids to list, and `marks` is from `searchPeople` for the `filter`. */
+export function NameList({ filter, only, marks = NO_MARKS }) {
   const { t, language } = useLocale();
   const program = useProgram();
   const navigation = useNavigation();
@@ -39,7 +40,7 @@ export function NameList({ only, marks = NO_MARKS }) {
 
   useLayoutEffect(() => {
     if (list.current.getAbsoluteLastScrollOffset() > 0) list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [marks]);
+  }, [filter]);
 
   return (
     <>
@@ -53,6 +54,8 @@ export function NameList({ only, marks = NO_MARKS }) {
         ref={list}
         testID="names"
         data={rows}
+        subject={filter}
+        keyExtractor={keyOf}
         rowHeight={80}
         getItemType={kindOf}
         renderItem={({ item }) =>

@@ -21,7 +21,8 @@ const SessionCard = memo(function SessionCard({ id, program }) {
   return <TargetRow target={resolveTarget(program, 'session', id)} withDay={false} className="mx-3 my-1" />;
 });
 
-const keyOf = (row) => row.key;
+// A session at a new time is a new row, or a list that keeps it in view would follow it there.
+const keyOf = (row) => `${row.key} ${row.session?.start}`;
 const typeOf = (row) => (row.session ? 'session' : 'heading');
 
 /** Sorted sessions under sticky time headings. With `fromNow` it opens at the current time. Other props go to the List. */

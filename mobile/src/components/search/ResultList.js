@@ -70,6 +70,7 @@ export function ResultList({ query, groups, context, header, empty, onOpen }) {
         <View className="w-full max-w-reading self-center">{renderRow(rows[0])}</View>
         <List
           data={rows.slice(1)}
+          keyExtractor={(row) => row.id}
           renderItem={({ item }) => renderRow(item)}
           keyboardDismissMode={DISMISS_KEYBOARD}
           ListFooterComponent={header}

@@ -40,10 +40,15 @@ export function useGridPosition({ layout, view, now, place, opensAtNow, onMove }
     const before = previous.current;
     previous.current = { layout, view };
     const nearsBottom = atNow > position.current.y + view.height - 2 * nowMargin(view);
-    const needsNow = followsNow.current && (before.view !== view || nearsBottom);
+    // Neither an update nor a banner below the grid is a reason to move it.
+    const isRescaled =
+      before.layout.minuteHeight !== layout.minuteHeight ||
+      before.view.width !== view.width ||
+      nowMargin(before.view) !== nowMargin(view);
+    const needsNow = followsNow.current && (isRescaled || nearsBottom);
     if (before.layout === layout && !needsNow) return;
     const carried = carryPosition(position.current, before.layout, layout);
-    position.current = within(layout, view, followsNow.current ? { ...carried, y: atNow } : carried);
+    position.current = within(layout, view, needsNow ? { ...carried, y: atNow } : carried);
     scroller.current.scrollTo(position.current);
     setX(position.current.x);
   }, [layout, view, atNow]);

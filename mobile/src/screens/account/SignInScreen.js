@@ -8,6 +8,8 @@ import { signIn } from '../../store/account/joining.js';
 export function SignInScreen({ route, navigation }) {
   const { t } = useLocale();
   const forStaff = route.params?.as === 'staff';
+  // The composer is still open below, with its text.
+  const isComposing = () => navigation.getState().routes.some(({ name }) => name === 'NoticeComposer');
   return (
     <Screen title={t('account.signIn')} subtitle={forStaff && t('account.staffTitle')}>
       <ScrollPage>
@@ -15,7 +17,7 @@ export function SignInScreen({ route, navigation }) {
           why={t(forStaff ? 'account.staffWhy' : 'account.why')}
           redeem={signIn}
           action={{ label: t('account.signIn') }}
-          onDone={() => navigation.popTo('Settings')}
+          onDone={() => (isComposing() ? navigation.goBack() : navigation.popTo('Settings'))}
         />
         <Button kind="plain" label={t('privacy.title')} onPress={() => navigation.push('Privacy')} />
       </ScrollPage>

@@ -8,8 +8,8 @@ import { IconButton } from '../../components/common/IconButton.js';
 import { MenuRow } from '../../components/common/MenuRow.js';
 import { Message } from '../../components/common/Message.js';
 import { Pill } from '../../components/common/Pill.js';
+import { ReadingPage } from '../../components/common/ReadingPage.js';
 import { Screen } from '../../components/common/Screen.js';
-import { ScrollPage } from '../../components/common/ScrollPage.js';
 import { Section } from '../../components/common/Section.js';
 import { Text } from '../../components/common/Text.js';
 import { View } from '../../components/common/views.js';
@@ -76,6 +76,17 @@ export function TalkScreen({ route, navigation }) {
     </View>
   );
 
+  const head = (
+    <>
+      {talk.withdrawn && <Message tone="warning">{t('details.withdrawnNote')}</Message>}
+      {session.cancelled && <Message tone="warning">{t('details.talkCancelledNote')}</Message>}
+      <HeadCard target={target} badges={<TalkBadges target={target} />}>
+        <Authors talk={talk} />
+        <WhenAndWhere target={target} />
+      </HeadCard>
+    </>
+  );
+
   return (
     <Screen
       title={t('details.talk')}
@@ -83,13 +94,7 @@ export function TalkScreen({ route, navigation }) {
       pageTitle={plainText(title)}
       actions={actions}
     >
-      <ScrollPage key={talk.id}>
-        {talk.withdrawn && <Message tone="warning">{t('details.withdrawnNote')}</Message>}
-        {session.cancelled && <Message tone="warning">{t('details.talkCancelledNote')}</Message>}
-        <HeadCard target={target} badges={<TalkBadges target={target} />}>
-          <Authors talk={talk} />
-          <WhenAndWhere target={target} />
-        </HeadCard>
+      <ReadingPage key={talk.id} head={head}>
         <AbstractPanel talk={talk} query={route.params.q} />
         {talk.keywords.length > 0 && (
           <Section title={t('details.keywords')}>
@@ -101,7 +106,7 @@ export function TalkScreen({ route, navigation }) {
           </Section>
         )}
         <SessionLink session={session} navigation={navigation} />
-      </ScrollPage>
+      </ReadingPage>
     </Screen>
   );
 }

@@ -21,7 +21,11 @@ export function NameIndexScreen() {
   return (
     <Screen title={t('people.title')} subtitle={t('search.people', { count: only?.size ?? people.length })}>
       <FieldBar label={t('people.filter')} onChangeText={setFilter} />
-      {isFiltered && !index ? <Skeleton /> : <NameList only={only} marks={isFiltered ? found : undefined} />}
+      {isFiltered && !index ? (
+        <Skeleton />
+      ) : (
+        <NameList filter={filter} only={only} marks={isFiltered ? found : undefined} />
+      )}
     </Screen>
   );
 }

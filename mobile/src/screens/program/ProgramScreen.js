@@ -79,6 +79,7 @@ export function ProgramScreen() {
         // A new list starts at the top and draws one screenful. Filters inside it must not be drawn anew, or lose focus.
         key={fixed ? `${visit} ${choice}` : visit}
         sessions={sessions}
+        subject={choice}
         // Filters that scroll with the list must be seen when it first opens.
         fromNow={shown.revisited || (fixed && !filtering)}
         ListHeaderComponent={

@@ -1,6 +1,6 @@
 import { editionOf, supersedes } from '@congress/core/program/edition.js';
 import { createSlice } from '@reduxjs/toolkit';
-import { selectCongressId, selectSnapshot } from '../program/slice.js';
+import { programOpened, selectCongressId, selectSnapshot } from '../program/slice.js';
 
 const LOCKED = {
   // The congress that this device has unlocked.
@@ -12,6 +12,8 @@ const LOCKED = {
   progress: null,
   // One of `problemOf`, or 'revoked'.
   problem: null,
+  // From a new program's arrival until its abstracts have come, or failed to.
+  catchingUp: false,
 };
 
 export const abstractsSlice = createSlice({
@@ -34,8 +36,10 @@ export const abstractsSlice = createSlice({
       reducer: (state, { payload }) => ({ ...state, read: true, loaded: payload }),
     },
     downloadProgressed: (state, { payload }) => ({ ...state, progress: payload, problem: null }),
-    downloadEnded: (state, { payload = null }) => ({ ...state, progress: null, problem: payload }),
+    downloadEnded: (state, { payload = null }) => ({ ...state, progress: null, problem: payload, catchingUp: false }),
   },
+  extraReducers: (builder) =>
+    builder.addCase(programOpened, (state) => (state.loaded ? { ...state, catchingUp: true } : state)),
 });
 
 export const { unlockFound, abstractsLocked, abstractsLoaded, downloadProgressed, downloadEnded } =
@@ -60,3 +64,6 @@ export function selectAbstractsAreStale(state) {
   const loaded = selectAbstracts(state);
   return Boolean(loaded) && supersedes(editionOf(selectSnapshot(state)), loaded.edition);
 }
+
+/** The same, once the app has tried for newer ones. A note that came and went with each update would move the page. */
+export const selectAbstractsStayStale = (state) => selectAbstractsAreStale(state) && !current(state).catchingUp;

@@ -8,7 +8,15 @@ export const selectVisibleNotices = createSelector(
   (notices, congressId) => notices.filter((notice) => notice.congressId === congressId),
 );
 
-export const selectIsUnread = (state, notice) => selectNoticeState(state).read[notice.id] !== notice.updatedAt;
+const isUnread = (read, notice) => read[notice.id] !== notice.updatedAt;
 
-export const selectUnreadCount = (state) =>
-  selectVisibleNotices(state).filter((notice) => selectIsUnread(state, notice)).length;
+export const selectIsUnread = (state, notice) => isUnread(selectNoticeState(state).read, notice);
+
+export const selectUnread = createSelector(
+  [selectVisibleNotices, (state) => selectNoticeState(state).read],
+  (notices, read) => notices.filter((notice) => isUnread(read, notice)),
+);
+
+export const selectUnreadCount = (state) => selectUnread(state).length;
+
+export const selectUnreadUrgent = createSelector([selectUnread], (unread) => unread.filter(({ urgent }) => urgent));

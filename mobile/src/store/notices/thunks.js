@@ -24,7 +24,9 @@ function cacheOf({ notices, cursor }) {
 
 async function restore(dispatch) {
   const [cache, read] = await Promise.all([CACHE_KEY, READ_KEY].map((key) => readValue(key).catch(() => null)));
-  dispatch(noticesChanged({ ...cache, read: read ?? {}, loaded: true }));
+  dispatch(
+    noticesChanged({ ...cache, notices: mergeNotices(cache?.notices ?? [], {}), read: read ?? {}, loaded: true }),
+  );
 }
 
 const take = (reply, whole) => async (dispatch, getState) => {
@@ -45,13 +47,15 @@ export const refreshNotices = () => (dispatch, getState) =>
   });
 
 /** Adds to the marks on disk: another browser tab may have made some, and the cache may lack older notices. */
-export const markRead = (notice) => (dispatch, getState) => {
-  const mark = { [notice.id]: notice.updatedAt };
-  dispatch(noticesChanged({ read: { ...selectNoticeState(getState()).read, ...mark } }));
-  return inMarkingTurn(async () => writeValue(READ_KEY, { ...(await readValue(READ_KEY)), ...mark })).catch(() => {});
-};
+export const markRead =
+  (...notices) =>
+  (dispatch, getState) => {
+    const mark = Object.fromEntries(notices.map(({ id, updatedAt }) => [id, updatedAt]));
+    dispatch(noticesChanged({ read: { ...selectNoticeState(getState()).read, ...mark } }));
+    return inMarkingTurn(async () => writeValue(READ_KEY, { ...(await readValue(READ_KEY)), ...mark })).catch(() => {});
+  };
 
-/** `draft` is `{id, title, body, basedOn}`. A retry has the same id, and so makes no second notice. */
+/** `draft` is `{id, title, body, urgent, basedOn}`. A retry has the same id, and so makes no second notice. */
 export const publishNotice = (draft, isNew) => async (dispatch, getState) => {
   const notice = await dispatch(withToken((token) => sendNotice(token, draft, isNew))).catch(async (error) => {
     // The form shows the other edit.

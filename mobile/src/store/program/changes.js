@@ -5,6 +5,7 @@ import { readDocument, replaceDocument } from '../../platform/documents.js';
 import { showToast } from '../toasts.js';
 import { changesRequested, selectUpdates, updatesLoaded } from './changesSlice.js';
 import { selectProgram, selectSnapshot } from './slice.js';
+import { tellCorrectedAbstracts } from './starredChanges.js';
 
 // Several updates are kept, since a second one can arrive before anyone has looked at the first.
 const KEPT_UPDATES = 10;
@@ -61,6 +62,7 @@ export function recordUpdate(before, after) {
  */
 export const recordCorrectedAbstracts = (before, after) => async (dispatch, getState) => {
   const abstracts = diffAbstracts(selectProgram(getState()), before.byTalk, after.byTalk);
-  if (abstracts.corrected.length > 0)
-    await dispatch(addToUpdate({ from: before.edition, to: after.edition }, { abstracts }));
+  if (abstracts.corrected.length === 0) return;
+  await dispatch(addToUpdate({ from: before.edition, to: after.edition }, { abstracts }));
+  await dispatch(tellCorrectedAbstracts(abstracts.corrected.map(({ id }) => id)));
 };

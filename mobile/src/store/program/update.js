@@ -4,6 +4,7 @@ import { perStore } from '../../utils/perStore.js';
 import { problemOf } from '../problems.js';
 import { recordUpdate } from './changes.js';
 import { programOpened, selectSnapshot } from './slice.js';
+import { tellStarredChanges } from './starredChanges.js';
 import { improvesOn, storeSnapshot } from './stored.js';
 
 // `unsaved` is true while a browser shows a program that it had no room to keep.
@@ -33,6 +34,7 @@ const check = () => async (dispatch, getState) => {
   work.unsaved = !saved;
   dispatch(programOpened(snapshot));
   if (before && !supersedes(editionOf(snapshot), editionOf(before))) return 'current';
+  if (before?.congress.id === snapshot.congress.id) await dispatch(tellStarredChanges(before));
   if (before) await dispatch(recordUpdate(before, snapshot));
   return 'updated';
 };
