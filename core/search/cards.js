@@ -51,15 +51,13 @@ function namesBoard({ number, board }, words) {
 
 function scheduled(type, id, context, marker) {
   const { program, language } = context;
-  const { record, session, talk, start, end, rooms } = resolveTarget(program, type, id);
+  const { record, session, talk, rooms } = resolveTarget(program, type, id);
   const category = program.category(session.categoryId);
   const people = (talk ? [...talk.speakerIds, ...talk.authorIds] : session.chairIds).map(program.person);
   const place = plain(rooms.map((room) => localized(room, 'name', language)).join(' / '));
   const code = talk ? talk.number : localized(session, 'code', language) || localized(category, 'name', language);
   const board = marker.mark(plain(talk?.board));
   const card = {
-    start,
-    end,
     color: category.color,
     stand: talk && namesBoard(talk, context.words) ? marker.markKey(board, type, id) : board,
     label: marker.markKey(marker.mark(plain(code)), type, id),

@@ -110,3 +110,16 @@ test('details show a description, a board and keywords as text, and offer no cal
   await press('sarcopenia');
   expect(await screen.findByDisplayValue('sarcopenia')).toBeTruthy();
 });
+
+test.each([
+  ['/now', 'talk-O2'],
+  ['/search?q=Diet', 'session-lunch'],
+  ['/people/yamada', 'talk-L1'],
+])('on %s a row is starred in one tap', async (path, item) => {
+  setClock(at('09:25'));
+  await launchApp({ snapshot, path });
+  fireEvent.press(await screen.findByTestId(`star-${item}`));
+  expect(await screen.findByRole('button', { name: /^Remove from favorites: / })).toBe(
+    screen.getByTestId(`star-${item}`),
+  );
+});

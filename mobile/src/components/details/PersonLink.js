@@ -3,13 +3,13 @@ import { useLocale } from '../../hooks/useLocale.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 
-/** A name that opens the person. `role` comes before it and `detail` after it, cut short if `oneLine`. */
-export function PersonLink({ person, role, detail, oneLine = false }) {
+/** A name that opens the person, after `role` and before `detail`. A `brief` detail stays beside it, in two lines. */
+export function PersonLink({ person, role, detail, brief = false }) {
   const { text } = useLocale();
   const navigation = useNavigation();
   return (
     <Touchable
-      className={`min-h-7 max-w-full flex-row content-center items-center gap-x-1.5 ${oneLine ? '' : 'flex-wrap'}`}
+      className={`min-h-7 max-w-full flex-row content-center items-center gap-x-1.5 ${brief ? '' : 'flex-wrap'}`}
       onPress={() => navigation.push('Person', { id: person.id })}
     >
       {role ? (
@@ -21,12 +21,7 @@ export function PersonLink({ person, role, detail, oneLine = false }) {
         {text(person, 'name')}
       </Text>
       {detail ? (
-        <Text
-          size="xs"
-          tone="muted"
-          numberOfLines={oneLine ? 1 : undefined}
-          className={oneLine ? 'flex-1' : 'max-w-full'}
-        >
+        <Text size="xs" tone="muted" numberOfLines={brief ? 2 : undefined} className={brief ? 'flex-1' : 'max-w-full'}>
           {detail}
         </Text>
       ) : null}

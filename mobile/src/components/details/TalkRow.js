@@ -14,6 +14,7 @@ import { Touchable } from '../common/Touchable.js';
 import { View } from '../common/views.js';
 import { StarButton } from '../folder/StarButton.js';
 import { BoardNumber } from '../program/BoardNumber.js';
+import { underWayText } from '../program/targetTexts.js';
 import { PersonLink } from './PersonLink.js';
 
 // An English title is about twice as wide as its Japanese one.
@@ -42,7 +43,7 @@ export const TalkRow = memo(function TalkRow({ talk, session, isFirst, isUnderWa
               {[talk.number, time && formatTime(time, language)].filter(Boolean).join('  ·  ')}
             </Text>
             {talk.withdrawn && <Badge tone="danger" label={t('details.withdrawn')} />}
-            {isUnderWay && <Badge tone="danger" label={t(time.estimated ? 'details.aboutNow' : 'now.underWay')} />}
+            {isUnderWay && <Badge tone="danger" label={underWayText(time, { t })} />}
           </View>
           <RichText
             source={title}
@@ -56,7 +57,7 @@ export const TalkRow = memo(function TalkRow({ talk, session, isFirst, isUnderWa
             key={id}
             person={program.person(id)}
             detail={authorAffiliations(talk, id, language)}
-            oneLine={!narrow}
+            brief={!narrow}
           />
         ))}
       </View>

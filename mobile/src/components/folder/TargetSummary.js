@@ -13,7 +13,9 @@ export function TargetSummary({ record }) {
   const program = useProgram();
   const shown = presentTarget(program, record);
   const { status, title, number, speakerIds, start } = shown;
-  const byline = [number, ...speakerIds.map((id) => text(program.person(id), 'name'))].filter(Boolean).join('  ·  ');
+  const byline = [number || text(title, 'code'), ...speakerIds.map((id) => text(program.person(id), 'name'))]
+    .filter(Boolean)
+    .join('  ·  ');
   return (
     <View className="shrink gap-1">
       <RichText

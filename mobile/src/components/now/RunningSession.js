@@ -1,16 +1,18 @@
 import { talksAt } from '@congress/core/now/whatsOn.js';
 import { resolveTarget } from '@congress/core/program/lookups.js';
 import { formatStart, talkTime } from '@congress/core/schedule/talkTimes.js';
+import { plainText } from '@congress/core/text/markup.js';
 import { useNavigation } from '@react-navigation/native';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
-import { Icon } from '../common/Icon.js';
 import { ProgressBar } from '../common/ProgressBar.js';
 import { RichText } from '../common/RichText.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 import { View } from '../common/views.js';
+import { StarButton } from '../folder/StarButton.js';
 import { TargetRow } from '../program/TargetRow.js';
+import { underWayText } from '../program/targetTexts.js';
 import { lengthUntil } from './lengthUntil.js';
 
 // Posters can all share one slot. The session lists the rest.
@@ -20,24 +22,24 @@ function TalkLine({ talk, isUnderWay }) {
   const { t, text, language } = useLocale();
   const navigation = useNavigation();
   const program = useProgram();
-  const status = isUnderWay
-    ? t('now.underWay')
-    : t('now.nextTalk', { time: formatStart(talkTime(program, talk), language) });
+  const time = talkTime(program, talk);
+  const status = isUnderWay ? underWayText(time, { t }) : t('now.nextTalk', { time: formatStart(time, language) });
   const speakers = talk.speakerIds.map((id) => text(program.person(id), 'name'));
+  const title = text(talk, 'title');
   return (
-    <Touchable
-      testID={isUnderWay ? 'talk-under-way' : 'talk-upcoming'}
-      onPress={() => navigation.push('Talk', { id: talk.id })}
-      className={`ml-3 min-h-11 flex-row items-center gap-2 border-l-2 py-2 pl-3 pr-1 ${isUnderWay ? 'border-danger' : 'border-line'}`}
-    >
-      <View className="flex-1">
+    <View className={`ml-3 flex-row border-l-2 ${isUnderWay ? 'border-danger' : 'border-line'}`}>
+      <Touchable
+        testID={isUnderWay ? 'talk-under-way' : 'talk-upcoming'}
+        onPress={() => navigation.push('Talk', { id: talk.id })}
+        className="min-h-11 flex-1 py-2 pl-3"
+      >
         <Text size="sm" weight="bold" tone={isUnderWay ? 'danger' : 'muted'}>
           {[status, talk.number, ...speakers].filter(Boolean).join(' · ')}
         </Text>
-        <RichText source={text(talk, 'title')} size="sm" tone={isUnderWay ? 'ink' : 'soft'} />
-      </View>
-      <Icon name="chevron-forward" size={16} tone="muted" />
-    </Touchable>
+        <RichText source={title} size="sm" tone={isUnderWay ? 'ink' : 'soft'} />
+      </Touchable>
+      <StarButton type="talk" id={talk.id} name={plainText(title)} />
+    </View>
   );
 }
 

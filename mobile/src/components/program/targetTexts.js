@@ -14,6 +14,9 @@ export function timeText(program, { talk, start, end }, { language }) {
   return time ? formatTime(time, language) : formatSpan(start, end);
 }
 
+/** For a talk whose `time`, of talkTime, has come. An estimate claims less. */
+export const underWayText = (time, { t }) => t(time.estimated ? 'details.aboutNow' : 'now.underWay');
+
 export function sponsorText(session, { t, text }) {
   const sponsor = text(session, 'sponsor');
   return sponsor && `${t('details.sponsor')}${sponsor}`;
