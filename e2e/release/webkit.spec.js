@@ -15,7 +15,6 @@ const test = base.extend({
 const text = (words) => `//*[text()[contains(., "${words}")]]`;
 const control = (role, label) => `//*[@role="${role}"][@aria-label="${label}"]`;
 const field = (label) => `//*[self::input or self::textarea][@aria-label="${label}"]`;
-const STAR = '//*[@role="button"][contains(translate(@aria-label, "F", "f"), "favorite")]';
 const BLOCK = '//*[starts-with(@data-testid, "block-")]';
 const RESULT = '//*[@data-testid="result-talk"]';
 const NOTE = 'Ask about the ramp protocol';
@@ -66,7 +65,7 @@ test('in WebKit, what a first visit unlocks, stars and notes is there with the s
     await page.see(text('Saved'));
     await look('note');
     await page.click(control('button', 'Back'));
-    await page.click(STAR);
+    await page.click(control('button', 'Favorite'));
     await page.see(text('In favorites'));
   });
 
