@@ -31,7 +31,7 @@ export default {
         title: '当日の変更',
         detail: '遅延・会場変更・交代・取り下げ',
         how: '変更するセッションまたは演題を開き、右上の工具のボタンを押してください。',
-        go: 'タイムテーブルを開く',
+        go: '日程表を開く',
       },
       notices: { title: 'お知らせ', detail: '参加者へのお知らせを書く' },
       password: { title: 'パスワード', detail: '抄録のパスワードを設定する' },
@@ -52,6 +52,8 @@ export default {
         'まだ取り込まれていません。下の箇所をExcelで直して保存し、もう一度選んでください。画像を選び直す必要はありません。',
       hidden: {
         question: '非表示の行やシートがあります。プログラムに含めますか？',
+        rows: '「{{sheet}}」シートの {{rows}} 行目',
+        sheet: '「{{sheet}}」シート全体',
         include: '含めて取り込む',
         skip: '除いて取り込む',
       },
@@ -216,6 +218,7 @@ export default {
         vacate: '後任なしで外す',
         staysAuthor: '共同演者として残す',
         known: 'プログラムに登録済みの方',
+        asTyped: '入力どおり「{{name}}」として掲載します。',
       },
       fields: {
         titleJa: 'タイトル（日本語）',
@@ -228,7 +231,7 @@ export default {
         affiliation: '所属（任意）',
       },
       tooLong: '{{max}}文字以内で入力してください。',
-      markup: '斜体は <i>…</i>、上付きは <sup>…</sup>、下付きは <sub>…</sub> で囲みます。',
+      markup: '斜体は <i>…</i>、上付きは <sup>…</sup>、下付きは <sub>…</sub> で囲みます。<BR> は改行です。',
       abstractNow: 'いま公開されている抄録:',
       noClash: '新たな重複はありません。',
       notice: {
@@ -304,6 +307,8 @@ export default {
         'Nothing has been taken in yet. Correct these in Excel, save, and choose the file again. The images need not be chosen again.',
       hidden: {
         question: 'Some rows or sheets are hidden. Are they part of the program?',
+        rows: 'Sheet “{{sheet}}”, rows: {{rows}}',
+        sheet: 'All of the sheet “{{sheet}}”',
         include: 'Include them',
         skip: 'Skip them',
       },
@@ -469,6 +474,7 @@ export default {
         vacate: 'Remove without a successor',
         staysAuthor: 'Stays a co-author',
         known: 'Already in the program',
+        asTyped: 'The program will say “{{name}}”, as typed.',
       },
       fields: {
         titleJa: 'Japanese title',
@@ -481,7 +487,8 @@ export default {
         affiliation: 'Affiliation (optional)',
       },
       tooLong: 'Write at most {{max}} characters.',
-      markup: 'Write <i>…</i> for italics, <sup>…</sup> for a superscript and <sub>…</sub> for a subscript.',
+      markup:
+        'Write <i>…</i> for italics, <sup>…</sup> for a superscript and <sub>…</sub> for a subscript. <BR> is a line break.',
       abstractNow: 'The abstract that is published now:',
       noClash: 'This makes no new clash.',
       notice: {

@@ -11,15 +11,12 @@ import { ScrollPage } from '../common/ScrollPage.js';
 export function DeskPage({ title, children }) {
   const { t, language } = useLocale();
   const dispatch = useDispatch();
-  const Switch = useIsNarrow() ? IconButton : Button;
-  const otherLanguage = (
-    <Switch
-      {...(Switch === Button && { kind: 'plain' })}
-      icon="language-outline"
-      label={t('staff.otherLanguage')}
-      onPress={() => dispatch(changeSetting('language', language === 'ja' ? 'en' : 'ja'))}
-    />
-  );
+  const switching = {
+    icon: 'language-outline',
+    label: t('staff.otherLanguage'),
+    onPress: () => dispatch(changeSetting('language', language === 'ja' ? 'en' : 'ja')),
+  };
+  const otherLanguage = useIsNarrow() ? <IconButton {...switching} /> : <Button kind="plain" {...switching} />;
   return (
     <Screen title={title} actions={otherLanguage}>
       <ScrollPage>{children}</ScrollPage>

@@ -16,7 +16,7 @@ export function chosenNotice({ isWanted, urgent, own }, offered) {
 /** `choice` is `{isWanted, urgent, own}`. `own` is a rewording, `{title, body, from}`, of the offered body `from`. */
 export function NoticeOffer({ offered, choice: { isWanted, urgent, own }, change }) {
   const { t } = useLocale();
-  const useOffered = <Button kind="plain" label={t('staff.edit.notice.reset')} onPress={() => change({ own: null })} />;
+  const reset = <Button kind="plain" label={t('staff.edit.notice.reset')} onPress={() => change({ own: null })} />;
   return (
     <View className="gap-1">
       <ChoiceRow
@@ -29,7 +29,7 @@ export function NoticeOffer({ offered, choice: { isWanted, urgent, own }, change
           {own ? (
             <>
               {own.from !== offered.body && (
-                <Message tone="warning" action={useOffered}>
+                <Message tone="warning" action={reset}>
                   {t('staff.edit.notice.outdated')}
                 </Message>
               )}

@@ -4,6 +4,7 @@ import { fold } from '@congress/core/text/fold.js';
 import { useLocale } from '../../../hooks/useLocale.js';
 import { useProgram } from '../../../hooks/useProgram.js';
 import { ChoiceRow } from '../../common/ChoiceRow.js';
+import { Message } from '../../common/Message.js';
 import { Text } from '../../common/Text.js';
 import { View } from '../../common/views.js';
 import { TextFields } from './TextFields.js';
@@ -76,7 +77,10 @@ export function PersonFields({ target: { talk, session }, values, change }) {
             </Choices>
           )}
           {!knownId && typed.nameJa.trim() !== '' && (
-            <TextFields names={['nameKana', 'nameEn', 'affiliation']} {...typing} />
+            <>
+              <Message>{t('staff.edit.person.asTyped', { name: typed.nameJa.trim() })}</Message>
+              <TextFields names={['nameKana', 'nameEn', 'affiliation']} {...typing} />
+            </>
           )}
         </>
       )}

@@ -26,7 +26,7 @@ export function AbstractFields({ values, change }) {
   const { t } = useLocale();
   return (
     <>
-      <TextFields multiline names={['bodyJa', 'bodyEn']} max={EDIT_LIMITS.abstract} {...{ values, change }} />
+      <TextFields multiline rows={10} names={['bodyJa', 'bodyEn']} max={EDIT_LIMITS.abstract} {...{ values, change }} />
       <Text size="sm" tone="muted">
         {t('staff.edit.markup')}
       </Text>

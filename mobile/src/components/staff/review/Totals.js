@@ -2,7 +2,7 @@ import { useLocale } from '../../../hooks/useLocale.js';
 import { Text } from '../../common/Text.js';
 import { View } from '../../common/views.js';
 
-/** How many sessions, talks and abstracts there would be, over how many there are. */
+/** How many sessions, talks and abstracts there would be, over how many the same congress has now. */
 export function Totals({ totals }) {
   const { t } = useLocale();
   return (
@@ -15,9 +15,11 @@ export function Totals({ totals }) {
           <Text size="2xl" weight="bold" tone="brand">
             {String(after)}
           </Text>
-          <Text size="xs" tone="muted">
-            {t('staff.totals.now', { number: before })}
-          </Text>
+          {before > 0 && (
+            <Text size="xs" tone="muted">
+              {t('staff.totals.now', { number: before })}
+            </Text>
+          )}
         </View>
       ))}
     </View>

@@ -37,7 +37,7 @@ export function PocketSheet({ names, address, svg, password }) {
             size={index === 0 ? 'xl' : 'sm'}
             weight="bold"
             tone="brand"
-            className="max-w-full text-center web:[word-break:auto-phrase]"
+            className="max-w-full text-center"
           >
             {name}
           </Text>

@@ -2,39 +2,14 @@ import { useState } from 'react';
 import { useLocale } from '../../../hooks/useLocale.js';
 import { combineFiles, uploadWorkbook } from '../../../store/staff/workbooks.js';
 import { Button } from '../../common/Button.js';
-import { ButtonRow } from '../../common/ButtonRow.js';
-import { Card } from '../../common/Card.js';
-import { Message } from '../../common/Message.js';
 import { Text } from '../../common/Text.js';
 import { View } from '../../common/views.js';
 import { Problem } from '../Problem.js';
 import { useDeskCall } from '../useDeskCall.js';
 import { DropZone } from './DropZone.js';
-import { Findings } from './Findings.js';
+import { Refusal } from './Refusal.js';
 
 const NOTHING = { files: [], hidden: undefined, faults: null };
-
-const isAboutHidden = ({ code }) => code === 'hidden_rows' || code === 'hidden_sheet';
-
-function HiddenQuestion({ busy, onAnswer }) {
-  const { t } = useLocale();
-  return (
-    <Card className="gap-2">
-      <Text weight="bold">{t('staff.upload.hidden.question')}</Text>
-      <ButtonRow>
-        {['include', 'skip'].map((answer) => (
-          <Button
-            key={answer}
-            kind="secondary"
-            label={t(`staff.upload.hidden.${answer}`)}
-            disabled={busy}
-            onPress={() => onAnswer(answer)}
-          />
-        ))}
-      </ButtonRow>
-    </Card>
-  );
-}
 
 /** Sends files as soon as they are chosen. It keeps them while they have faults, and calls `onDraft` once they have none. */
 export function UploadPanel({ onDraft }) {
@@ -73,14 +48,7 @@ export function UploadPanel({ onDraft }) {
         </View>
       )}
       <Problem failure={failure} />
-      {faults && (
-        <>
-          <Message tone="danger">{t('staff.upload.refused')}</Message>
-          {faults.errors.some(isAboutHidden) && <HiddenQuestion busy={busy} onAnswer={send} />}
-          <Findings kind="errors" findings={faults.errors} count={faults.errorCount} />
-          <Findings kind="warnings" findings={faults.warnings} count={faults.warningCount} />
-        </>
-      )}
+      {faults && <Refusal faults={faults} onAnswer={send} />}
     </>
   );
 }
