@@ -1,3 +1,6 @@
+import { join } from 'node:path';
+import { buildSheets } from '../../backend/tests/support/programs.js';
+import { writeCsvWorkbook } from '../../backend/tests/support/workbooks.js';
 import { controls } from './controls.js';
 import { expect } from './test.js';
 
@@ -139,12 +142,24 @@ async function work({ server, press, more, type, text, see }) {
   await see('notices', text('notices.edit'));
 }
 
-async function runTheDesk({ page, press, more, text, see }) {
+async function runTheDesk({ page, server, press, tab, more, text, see }) {
+  await tab('Timeline');
+  await page.getByTestId('block-SY1').click();
+  await press('account.edit');
+  await see('same-day edits', text('staff.edit.kinds.delay'));
+  await press('staff.edit.kinds.delay');
+  await page.getByRole('dialog').getByRole('radio').first().click();
+  await see('delay', text('staff.edit.notice.reword'));
+  await press('common.close');
+
+  const sheets = buildSheets();
+  sheets.talks[0].authors = '山田 太郎 佐藤 花子';
+  await server.congress(['import', await writeCsvWorkbook(join(server.dataDir, 'draft'), sheets)]);
   await more('account.desk');
-  await see('staff desk', text('staff.menu.sample'));
+  await see('staff desk', text('staff.draft.waiting'));
   const landmarks = {
     upload: text('staff.upload.kinds'),
-    draft: text('staff.draft.noneHint'),
+    draft: text('staff.findings.readAs'),
     password: text('staff.password.sample'),
     sheet: page.getByRole('img'),
     history: page.getByTestId('version-1'),

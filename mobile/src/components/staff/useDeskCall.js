@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useBusy } from '../../hooks/useBusy.js';
+import { useIsMounted } from '../../hooks/useIsMounted.js';
 import { useLocale } from '../../hooks/useLocale.js';
 
 /**
@@ -11,6 +12,7 @@ import { useLocale } from '../../hooks/useLocale.js';
 export function useDeskCall() {
   const dispatch = useDispatch();
   const [busy, whileBusy] = useBusy();
+  const isMounted = useIsMounted();
   const [failure, setFailure] = useState(null);
   const attempt = (thunk, then, onError) =>
     whileBusy(async () => {
@@ -19,7 +21,8 @@ export function useDeskCall() {
         const result = await dispatch(thunk);
         then?.(result);
       } catch (error) {
-        setFailure({ error, retry: () => attempt(thunk, then, onError) });
+        // A sign-in can replace the page, and nobody would then see the result, such as a new password.
+        setFailure({ error, retry: () => isMounted() && attempt(thunk, then, onError) });
         onError?.(error);
       }
     });

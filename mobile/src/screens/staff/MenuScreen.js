@@ -56,7 +56,7 @@ export function MenuScreen({ navigation }) {
       {isSample(editionOf(program)) && <Message>{t('staff.menu.sample')}</Message>}
       <MenuCards cards={cards} />
       <View className="flex-row flex-wrap items-center justify-end gap-2">
-        <Text size="sm" tone="soft" className="shrink grow basis-40 px-1">
+        <Text size="sm" tone="soft" className="min-w-0 shrink grow basis-40 px-1">
           {email}
         </Text>
         <SignOutButton />

@@ -31,7 +31,7 @@ export const enterSession =
     // Whoever was here leaves before the token changes, so that no interruption can pair it with their folder.
     await dispatch(finishLeaving());
     const before = selectSession(getState());
-    const isRenewal = before.account?.id === account.id && before.owner === owner;
+    const isRenewal = before.account?.id === account.id && [null, owner].includes(before.owner);
     if (before.account ? !isRenewal : before.owner && before.owner !== owner) await dispatch(signOut());
     await retiring(selectToken(getState()), async () => {
       await writeSecret(TOKEN, token);

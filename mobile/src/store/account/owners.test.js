@@ -199,8 +199,11 @@ test('a code from the staff desk opens no folder, not even that of its own accou
   expect(selectSession(store.getState())).toMatchObject({ account, owner: null });
   expect([await textsShown(store), server.requests.filter(({ path }) => path === '/sync')]).toEqual([[], []]);
 
+  // Whoever renews it by mail stays signed in throughout, and so at the desk's page.
+  const emails = new Set();
+  store.subscribe(() => emails.add(selectSession(store.getState()).account?.email));
   await signInAs(store, server, HANA);
-  expect(await textsShown(store)).toEqual(['sent', 'unsent']);
+  expect([[...emails], await textsShown(store)]).toEqual([[HANA], ['sent', 'unsent']]);
 });
 
 test('signing in again keeps the folder in view, and ends the earlier token', async () => {

@@ -38,12 +38,15 @@ function Choices({ label, children }) {
 
 /** Who is replaced as a session's chair or a talk's speaker, and by whom: somebody in the program, or a newcomer. */
 export function PersonFields({ target: { talk, session }, values, change }) {
-  const { t, text } = useLocale();
+  const { t, text, language } = useLocale();
   const program = useProgram();
   const { replaces, knownId, typed, isVacated, staysAuthor } = values;
   const holders = (talk ? talk.speakerIds : session.chairIds).map(program.person);
   const suggested = suggest(program, talk, typed.nameJa);
-  const named = (person) => [text(person, 'name'), person.affiliation].filter(Boolean).join(' · ');
+  const named = (person) =>
+    [text(person, 'name'), (language === 'en' && person.affiliationEn) || person.affiliation]
+      .filter(Boolean)
+      .join(' · ');
   const typing = {
     values: typed,
     max: EDIT_LIMITS.name,

@@ -8,7 +8,7 @@ export function Subject({ target: { record, start, end, rooms: places } }) {
   const { text, when, rooms } = useLocale();
   return (
     <View>
-      <RichText weight="semibold" source={[record.code ?? record.number, text(record, 'title')].join(' ').trim()} />
+      <RichText weight="semibold" source={[record.number, text(record, 'title')].join(' ').trim()} />
       <Text size="sm" tone="soft">
         {[when(start, end), rooms(places)].filter(Boolean).join(' · ')}
       </Text>

@@ -58,7 +58,7 @@ function Item({ item: { kindLabel, name, change, fields } }) {
     <>
       <View className="flex-row flex-wrap items-center gap-x-2">
         <Badge tone={TONES[change]} label={t(`staff.changes.${change}`)} />
-        <Text size="sm" tone="muted" className="shrink">
+        <Text size="sm" tone="muted" className="min-w-0 shrink">
           {kindLabel}
         </Text>
       </View>

@@ -11,7 +11,7 @@ export function VersionLine({ kept: { version, kind, summary, publishedAt, by },
   return (
     <View className="shrink grow gap-1">
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <Text weight="bold" tone="brand" className="shrink">
+        <Text weight="bold" tone="brand" className="min-w-0 shrink">
           {t('staff.version', { version })}
         </Text>
         <View className="max-w-full flex-row flex-wrap gap-1">

@@ -11,7 +11,7 @@ const inBoth = (key) => LANGUAGES.map((lng) => i18n.t(key, { lng }));
 function Step({ number, texts: [japanese, english] }) {
   return (
     <View className="flex-row gap-3">
-      <Text size="2xl" weight="bold" tone="brand">
+      <Text size="2xl" weight="bold" tone="brand" className="min-w-4 text-center">
         {String(number)}
       </Text>
       <View className="flex-1">
@@ -55,7 +55,7 @@ export function PocketSheet({ names, address, svg, password }) {
       {STEPS.map((step, index) => (
         <Step key={step} number={index + 1} texts={inBoth(`staff.sheet.steps.${step}`)} />
       ))}
-      <View className="min-h-24 items-center rounded border-2 border-ink p-3">
+      <View className="min-h-24 items-center gap-1 rounded border-2 border-ink p-3">
         <Text size="sm" weight="semibold" tone="soft" className="max-w-full text-center">
           {inBoth('staff.sheet.password').join(' / ')}
         </Text>

@@ -21,10 +21,10 @@ function Reading({ written, reading }) {
       </Text>
       {reading.map(({ name, affiliations, speaker, role }, index) => (
         <View key={index} className="flex-row flex-wrap items-center gap-x-2">
-          <Text size="sm" weight="bold" className="shrink">
+          <Text size="sm" weight="bold" className="min-w-0 shrink">
             {name}
           </Text>
-          <Text size="sm" tone="soft" className="shrink">
+          <Text size="sm" tone="soft" className="min-w-0 shrink">
             {affiliations.join(' / ')}
           </Text>
           {speaker || role ? <Badge tone="warning" label={role || t('staff.findings.speaker')} /> : null}
@@ -42,7 +42,7 @@ function Finding({ finding: { sheet, cell, row, column, message, params }, tone 
       {sheet || spot ? (
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Badge tone={tone} label={[sheet, spot].filter(Boolean).join('  ')} />
-          <Text size="sm" tone="muted" className="shrink">
+          <Text size="sm" tone="muted" className="min-w-0 shrink">
             {column}
           </Text>
         </View>

@@ -40,7 +40,7 @@ export function UploadPanel({ onDraft }) {
       <DropZone sent={sent} onFiles={add} />
       {files.length > 0 && !busy && (
         <View className="flex-row flex-wrap items-center justify-end gap-x-2 pl-1">
-          <Text size="sm" tone="soft" className="shrink grow basis-32">
+          <Text size="sm" tone="soft" className="min-w-0 shrink grow basis-32">
             {files.map(({ name }) => name).join(', ')}
           </Text>
           {failure && <Button kind="plain" label={t('common.retry')} onPress={() => send(hidden)} />}
