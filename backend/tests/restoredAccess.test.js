@@ -60,6 +60,22 @@ describe.each(DATABASE_KINDS)('access after a restore (%s)', (kind) => {
     }
   });
 
+  test('a program prepared on another server keeps its own password, and earlier tokens do not open it', async () => {
+    await api.revokeTokens();
+    const { token } = (await tryPassword(api, PASSWORD)).body;
+    const other = await createTestApp();
+    const { password } = await other.publish(...buildProgram({ mark: 'next year' }));
+    const file = join(api.dataDir, 'other.backup');
+    await backUp(other.db, file).finally(other.close);
+
+    await restore(api.db, file, api);
+    expect([
+      await api.call('GET', '/program/abstracts', { token }),
+      await tryPassword(api, PASSWORD),
+      await tryPassword(api, password),
+    ]).toMatchObject([401, 401, 200].map((status) => ({ status })));
+  });
+
   test('an account that the replaced database merely lacks comes back, and the command says what goes back', async () => {
     const early = await backUpAs('early.backup');
     const token = await tokenFor(api, 'staff@example.org', STAFF);

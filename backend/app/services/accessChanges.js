@@ -14,7 +14,7 @@ export const noteAccessChange = (trx, kind, subject, value = null) =>
 
 export const readAccessChanges = (trx) => trx.selectFrom('accessChanges').selectAll().execute();
 
-/** Adds those of another database's changes that this one does not know, and gives them as `{kind, subject, value}`. */
+/** Adds those of another database's changes that this one does not know, and gives them with `value` parsed. */
 export async function adoptAccessChanges(trx, changes) {
   const nameOf = ({ kind, subject }) => `${kind} ${subject}`;
   const known = new Map((await readAccessChanges(trx)).map((change) => [nameOf(change), change.madeAt]));

@@ -2,9 +2,14 @@
 import { adoptAccessChanges, readAccessChanges } from '../accessChanges.js';
 import { removeAccount } from '../accounts/accounts.js';
 import { withdrawNotice } from '../notices/notices.js';
+import { readEdition } from '../program/editions.js';
 
-const updatePassword = (column) => (trx, congressId, value) =>
-  trx.updateTable('passwords').set(column, value).where('congressId', '=', congressId).execute();
+// A change that the backup lacks, though it published later, was made on another server: as when next year's program is
+// prepared elsewhere under the same id. Last year's password and tokens must not open it.
+const updatePassword = (column) => async (trx, congressId, value, madeAt) => {
+  if (madeAt < Date.parse((await readEdition(trx))?.publishedAt)) return;
+  await trx.updateTable('passwords').set(column, value).where('congressId', '=', congressId).execute();
+};
 
 const REPEAT = {
   password: updatePassword('hash'),
@@ -30,8 +35,8 @@ export const readEndings = async (trx) => ({
 
 /** Call it afterwards. */
 export async function repeatEndings(trx, { changes, withdrawn }) {
-  for (const { kind, subject, value } of await adoptAccessChanges(trx, changes))
-    await REPEAT[kind](trx, subject, value);
+  for (const { kind, subject, value, madeAt } of await adoptAccessChanges(trx, changes))
+    await REPEAT[kind](trx, subject, value, madeAt);
   const restored = new Set((await trx.selectFrom('notices').select('id').execute()).map(({ id }) => id));
   for (const id of withdrawn) if (restored.has(id)) await withdrawNotice(trx, { role: 'staff' }, id);
   // The backup's codes and links may have been used since.
