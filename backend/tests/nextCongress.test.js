@@ -4,6 +4,7 @@ import { saveDraft } from '../app/services/program/drafts.js';
 import { refusal, STAFF, tokenFor } from './support/accounts.js';
 import { runCommand, startCommand } from './support/command.js';
 import { DATABASE_KINDS } from './support/databases.js';
+import { openDesk } from './support/desk.js';
 import { buildProgram, PASSWORD, tryPassword } from './support/programs.js';
 import { createTestApp } from './support/testApp.js';
 
@@ -44,6 +45,17 @@ describe.each(DATABASE_KINDS)('the next congress (%s)', (kind) => {
   ])('the same id %s', async (_title, days, moves) => {
     const { concerns } = await draft(programOn(days));
     expect(concerns.map(({ code }) => code)).toEqual(moves ? ['moves_congress'] : []);
+  });
+
+  test('a talk that comes back does not get the abstract that its id had last year', async () => {
+    const desk = openDesk(api, await tokenFor(api, 'staff@example.org', STAFF));
+    const withdraw = (withdrawn) => desk.edit({ kind: 'withdraw', type: 'talk', id: 't1', withdrawn });
+    await withdraw(true);
+    const [content, abstracts] = programOn(['2028-07-15'], { abstracts: 1 });
+    const talks = content.talks.map((talk) => ({ ...talk, withdrawn: talk.id === 't1' }));
+    await api.publish({ ...content, talks }, abstracts);
+    expect((await withdraw(false)).status).toBe(200);
+    expect((await desk.get('/admin/program/abstracts/t1')).bodyJa).toBe('');
   });
 
   test("in last year's workbook it asks, and a yes ends the old password and tokens", async () => {

@@ -1,6 +1,7 @@
 import { applyEdit, findAbstract, findItem } from '@congress/core/publishing/applyEdit.js';
 import { changedMeanwhile, marksOf } from '@congress/core/publishing/conflicts.js';
 import { describeEdit } from '@congress/core/publishing/editWords.js';
+import { isFar, middleDay } from '@congress/core/publishing/move.js';
 import { EditRefusal } from '@congress/core/publishing/refusal.js';
 import { writeTransaction } from '../../../database/transactions.js';
 import { AppError } from '../../errors.js';
@@ -31,10 +32,14 @@ async function refuseIfChanged(trx, current, edit, { version, publishedAt }) {
 }
 
 /** The abstract that a talk had when an edit last withdrew it, if one did. */
-async function lostAbstract(trx, congressId, talkId) {
+async function lostAbstract(trx, content, talkId) {
   const withdraws = ({ id, field, value }) => id === talkId && field === 'withdrawn' && value;
-  const withdrawal = (await listVersions(trx, { congressId, kind: 'edit' })).find(({ marks }) => marks.some(withdraws));
-  return withdrawal && findAbstract(parseProgram(await readVersion(trx, withdrawal.version - 1)).abstracts, talkId);
+  const edits = await listVersions(trx, { congressId: content.congress.id, kind: 'edit' });
+  const withdrawal = edits.find(({ marks }) => marks.some(withdraws));
+  if (!withdrawal) return undefined;
+  const earlier = parseProgram(await readVersion(trx, withdrawal.version - 1));
+  // In a workbook that is used again, the same id was another talk's last year.
+  return isFar(middleDay(earlier.content), middleDay(content)) ? undefined : findAbstract(earlier.abstracts, talkId);
 }
 
 function applyOrRefuse(program, edit) {
@@ -49,7 +54,7 @@ async function writeEdit(trx, account, typed, basedOn) {
   const before = await readCurrent(trx, typed.type);
   await refuseIfChanged(trx, before, typed, basedOn);
   const comesBack = typed.withdrawn === false && findItem(before.content, typed)?.withdrawn;
-  const edit = { ...typed, ...(comesBack && (await lostAbstract(trx, before.content.congress.id, typed.id))) };
+  const edit = { ...typed, ...(comesBack && (await lostAbstract(trx, before.content, typed.id))) };
   const after = applyOrRefuse(before, edit);
   const row = programRow({
     content: continuePublished(before.content, after.content),
