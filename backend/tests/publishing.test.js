@@ -3,7 +3,7 @@ import { jest } from '@jest/globals';
 import { saveDraft } from '../app/services/program/drafts.js';
 import { previewPublish } from '../app/services/program/preview.js';
 import { publish } from '../app/services/program/publishing.js';
-import { loadSampleIfEmpty } from '../app/services/program/sample.js';
+import { loadSampleIfEmpty, readSample } from '../app/services/program/sample.js';
 import { SAMPLE_PASSWORD } from '../database/seeders/sample/index.js';
 import { DATABASE_KINDS } from './support/databases.js';
 import { buildProgram, PASSWORD, tryPassword } from './support/programs.js';
@@ -70,6 +70,16 @@ describe.each(DATABASE_KINDS)('publishing (%s)', (kind) => {
     expect((await get('/program/version')).version).toBe(codes.length ? 1 : 2);
   });
 
+  test("it asks before other abstracts go behind the sample's public password", async () => {
+    const congressId = SAMPLE_CONGRESS_ID;
+    await api.publish(...buildProgram({ congressId, talks: 10 }));
+    const [content, [first, ...rest]] = buildProgram({ congressId, talks: 10 });
+    const corrected = await saveDraft(api.db, { content, abstracts: [{ ...first, bodyJa: '訂正' }, ...rest] });
+    expect(corrected.concerns).toEqual([]);
+    expect((await draft({ congressId, mark: 'real' })).concerns).toMatchObject([{ code: 'keeps_sample_id' }]);
+    await expect(publish(api.db)).rejects.toMatchObject({ code: 'needs_confirmation' });
+  });
+
   test('a yes holds only for the draft that was previewed', async () => {
     await draft();
     const { basis } = await previewPublish(api.db);
@@ -98,8 +108,10 @@ describe.each(DATABASE_KINDS)('publishing (%s)', (kind) => {
   });
 
   test('the sample loads beside a waiting draft, and its password and token open the sample alone', async () => {
-    await draft();
+    const [image] = (await readSample()).images;
+    await draft({}, [image]);
     await loadSampleIfEmpty(api.db);
+    expect((await api.call('GET', `/images/${image.name}`)).status).toBe(200);
     const { token, congressId } = (await tryPassword(api, SAMPLE_PASSWORD)).body;
     expect(congressId).toBe(SAMPLE_CONGRESS_ID);
 

@@ -2,7 +2,7 @@ import { SAMPLE_CONGRESS_ID } from '@congress/core/program/edition.js';
 import { FAR_DAYS, isFar, middleDay } from '@congress/core/publishing/move.js';
 import { versionIn } from './history.js';
 
-const MOST_REMOVED_UNASKED = 1 / 5;
+const MOST_UNASKED = 1 / 5;
 
 const idsOf = (records) => records.map((record) => record.id);
 const KINDS = {
@@ -44,7 +44,7 @@ const move = (id, from, to) =>
 
 const removals = (before, after) =>
   Object.entries(countRecords(before, after))
-    .filter(([, count]) => count.removed > count.before * MOST_REMOVED_UNASKED)
+    .filter(([, count]) => count.removed > count.before * MOST_UNASKED)
     .map(([kind, { removed, before: all }]) =>
       concern(
         `removes_${kind}`,
@@ -53,6 +53,20 @@ const removals = (before, after) =>
       ),
     );
 
+/** A secretariat that starts from the sample's workbook may type over everything but its id. */
+function ownAbstracts(sample, after) {
+  const fictional = new Set(sample.abstracts.map(({ bodyJa }) => bodyJa));
+  const own = after.abstracts.filter(({ bodyJa }) => !fictional.has(bodyJa)).length;
+  if (own <= after.abstracts.length * MOST_UNASKED) return [];
+  const en =
+    `This keeps the sample's congress id, "${SAMPLE_CONGRESS_ID}", whose password is public. Anyone could read your ` +
+    'abstracts. Give the congress its own id in the congress sheet.';
+  const ja =
+    `大会 ID がサンプルのもの（${SAMPLE_CONGRESS_ID}）のままです。パスワードが公開されているため、誰でも抄録を読めます。` +
+    '「大会」シートで独自の ID を付けてください。';
+  return [concern('keeps_sample_id', en, ja)];
+}
+
 /**
  * Signs that the wrong workbook was imported, each `{code, message, texts}`. With any, publishing needs a person's yes.
  * `lastDay` is the middle day that the draft's congress had, if it was published once and then replaced.
@@ -60,6 +74,7 @@ const removals = (before, after) =>
 export function findConcerns(before, after, lastDay) {
   const [was, is] = [before?.congress.id, after.congress.id];
   const [from, to] = [was === is ? middleDay(before) : lastDay, middleDay(after)];
+  if (was === SAMPLE_CONGRESS_ID && is === was) return ownAbstracts(before, after);
   const moves = is !== SAMPLE_CONGRESS_ID && isFar(from, to) ? [move(is, from, to)] : [];
   if (!before || was === SAMPLE_CONGRESS_ID) return moves;
   return [...moves, ...(was === is ? removals(before, after) : [replacement(was, is)])];

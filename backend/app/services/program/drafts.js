@@ -5,13 +5,15 @@ import { parseContent } from './editions.js';
 import { continuePublished, programRow } from './nextProgram.js';
 import { previewPublish } from './preview.js';
 
-/** An image's name is the hash of its bytes, so one that is already stored stays as it is. */
+/** An image's name is the hash of its bytes, so one that is already stored keeps them, and stays published. */
 export async function storeImages(trx, images, { published }) {
   for (const { name, bytes } of images) {
     await trx
       .insertInto('images')
       .values({ name, published: Number(published), bytes: Buffer.from(bytes) })
-      .onConflict((conflict) => conflict.column('name').doNothing())
+      .onConflict((conflict) =>
+        published ? conflict.column('name').doUpdateSet({ published: 1 }) : conflict.doNothing(),
+      )
       .execute();
   }
 }
