@@ -23,7 +23,7 @@ function nameTheOption(error) {
 
 async function set(db, { generate, congress: id }) {
   const { findPasswordOwner, generatePassword, setPassword } = await loadPasswords();
-  const { previewPublish, renewsPassword } = await import('../services/program/preview.js');
+  const { propose, renewsPassword } = await import('../services/program/preview.js');
   const { congressId, congressName, isPublished } = await findPasswordOwner(db, id).catch(nameTheOption);
   const congress = `${congressName} (${congressId})`;
   const question = say({ en: `New password for ${congress}: `, ja: `${congress} の新しいパスワード: ` });
@@ -38,7 +38,7 @@ async function set(db, { generate, congress: id }) {
       ja: `完了: ${congress} のパスワードを設定しました。${isPublished ? '解除済みの端末はそのまま使えます。' : '下書きを公開すると使えるようになります。'}`,
     }),
   );
-  const preview = await previewPublish(db);
+  const { preview } = await propose(db);
   if (preview.congressId !== congressId || !renewsPassword(preview)) return;
   console.log(
     say({
@@ -59,14 +59,12 @@ async function revoke(db) {
 }
 
 export function addPasswordCommands(program) {
-  const password = program
-    .command('password')
-    .description(
-      say({
-        en: 'manage the password printed in the pocket program',
-        ja: `ポケットプログラムに載せるパスワードを管理する`,
-      }),
-    );
+  const password = program.command('password').description(
+    say({
+      en: 'manage the password printed in the pocket program',
+      ja: `ポケットプログラムに載せるパスワードを管理する`,
+    }),
+  );
   password
     .command('set')
     .description(say({ en: 'set it from standard input', ja: `標準入力から設定する` }))

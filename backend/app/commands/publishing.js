@@ -18,14 +18,20 @@ async function confirm(preview, command) {
 
 /** Publishes the draft, or the kept `version` anew, having asked about any concerns unless `yes`. */
 export async function publishAsking(db, { version, yes }) {
-  const { previewPublish } = await import('../services/program/preview.js');
+  const { propose, withChanges } = await import('../services/program/preview.js');
   const { publish } = await import('../services/program/publishing.js');
-  const preview = await previewPublish(db, { version });
+  const proposal = await propose(db, { version });
+  const { preview } = proposal;
   const asks = preview.concerns.length > 0 && !yes;
   // A draft's changes were listed when it was imported.
-  if (version || (asks && process.stdin.isTTY)) console.log(formatPreview(preview));
+  if (version || (asks && process.stdin.isTTY)) console.log(formatPreview(withChanges(proposal)));
   if (asks) await confirm(preview, version ? `rollback ${version}` : 'publish');
-  const { edition } = await publish(db, { version, confirmed: preview.basis, showPassword: printNewPassword });
+  const { edition } = await publish(db, {
+    version,
+    proposal,
+    confirmed: preview.basis,
+    showPassword: printNewPassword,
+  });
   const congress = `${preview.congressName} (${edition.congressId})`;
   console.log(
     say({

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isSample } from '@congress/core/program/edition.js';
 import { AppError } from '../../errors.js';
-import { previewPublish, renewsPassword } from '../program/preview.js';
+import { propose, renewsPassword } from '../program/preview.js';
 import { findReceipt, storeReceipt } from '../program/receipts.js';
 import { normalizePassword } from '../unlock/passwordHash.js';
 import { findPasswordOwner, generatePassword, listCongresses, readPassword, setPassword } from '../unlock/passwords.js';
@@ -31,6 +31,6 @@ export async function changePassword(db, { congressId: named, password: typed, r
     const receipt = await findReceipt(db, requestId);
     if (!receipt?.password) throw receipt ? setSince() : error;
   });
-  const preview = await previewPublish(db);
+  const { preview } = await propose(db);
   return { ...owner, password, replacedOnPublish: preview.congressId === owner.congressId && renewsPassword(preview) };
 }

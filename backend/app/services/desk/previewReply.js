@@ -1,6 +1,6 @@
 import { listChanges } from '@congress/core/publishing/changeList.js';
 import { questionsIn } from '../program/concerns.js';
-import { propose } from '../program/preview.js';
+import { propose, withChanges } from '../program/preview.js';
 
 export const MOST_PROBLEMS_SENT = 1000;
 
@@ -13,7 +13,9 @@ async function warningsOf(draft, language) {
 
 /** The preview of the draft, or of a rollback to `version`, as `previewSchema` has it. */
 export async function previewReply(db, { version, language }) {
-  const { preview, draft, before, after } = await propose(db, { version });
+  const proposal = await propose(db, { version });
+  const { draft, before, after } = proposal;
+  const preview = withChanges(proposal);
   const { hasDraft, congressId, congressName, nextVersion, totals, changes, makesPassword } = preview;
   return {
     ...{ hasDraft, congressId, congressName, nextVersion, totals, changes, makesPassword },

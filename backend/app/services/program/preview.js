@@ -42,20 +42,26 @@ const flat = ({ content, abstracts }) => ({ ...content, abstracts });
 const findUndone = async (edits, ...programs) =>
   edits.length > 0 ? (await import('@congress/core/publishing/conflicts.js')).findUndone(edits, ...programs) : [];
 
+const continues = (before, after) => before?.content.congress.id === after.content.congress.id;
+
+async function weigh(before, after, { edits, password }) {
+  const undoneEdits = await findUndone(edits, before, after);
+  return {
+    concerns: [...findConcerns(before && flat(before), flat(after), password?.lastDay), ...undoing(undoneEdits)],
+    undoneEdits,
+    replacedDay: before && !continues(before, after) ? middleDay(before.content) : undefined,
+  };
+}
+
 /** Ids mean nothing across congresses, so all of another congress counts as added. */
-async function compare(published, next, { edits, password }) {
-  const [before, after] = [published && flat(published), flat(next)];
-  const continues = before?.congress.id === after.congress.id;
-  const diff = diffPrograms(continues ? before : { ...after, sessions: [], talks: [] }, after);
-  const undoneEdits = await findUndone(edits, published, next);
+function compare(published, next) {
+  const [before, after] = [continues(published, next) ? flat(published) : undefined, flat(next)];
+  const diff = diffPrograms(before ?? { ...after, sessions: [], talks: [] }, after);
   return {
     changes: { sessions: countChanges(diff.sessions), talks: countChanges(diff.talks) },
-    concerns: [...findConcerns(before, after, password?.lastDay), ...undoing(undoneEdits)],
-    undoneEdits,
-    replacedDay: before && !continues ? middleDay(before) : undefined,
-    replacesSample: !continues && before?.congress.id === SAMPLE_CONGRESS_ID,
-    totals: countRecords(continues ? before : undefined, after),
-    corrections: findCorrections(continues ? before : after, after),
+    replacesSample: !before && published?.content.congress.id === SAMPLE_CONGRESS_ID,
+    totals: countRecords(before, after),
+    corrections: findCorrections(before ?? after, after),
     diff,
   };
 }
@@ -65,16 +71,15 @@ export const renewsPassword = ({ concerns }) => concerns.some(({ code }) => code
 
 /**
  * What publishing would do: of the kept `version` if one is named, else of the draft, else of the same content anew.
- * Gives the `preview`, the `draft`'s row if it is that, the programs `before` and `after`, and `makeRow()`.
+ * Gives the `draft`'s row if it is that, the programs `before` and `after`, `makeRow()`, and the `preview`:
+ * `{hasDraft, congressId, congressName, nextVersion, basis, makesPassword, concerns, undoneEdits}`.
  */
 export async function propose(db, { version } = {}) {
   const { source, edition, ...known } = await readTransaction(db, (trx) => readRows(trx, version));
   const [before, after] = source ? [edition && parseProgram(edition), parseProgram(source)] : [];
   const checks = version && (await import('./nextProgram.js'));
   if (version) after.content = checks.continuePublished(before.content, after.content);
-  const effects = source
-    ? await compare(before, after, known)
-    : { changes: { sessions: NONE, talks: NONE }, concerns: [], undoneEdits: [] };
+  const effects = source ? await weigh(before, after, known) : { concerns: [], undoneEdits: [] };
   const { congressId, congressName, content, abstracts } = source ?? edition;
   const draft = version ? undefined : source;
   const preview = {
@@ -90,8 +95,10 @@ export async function propose(db, { version } = {}) {
   return { preview, source, draft, before, after, makeRow };
 }
 
-/**
- * `{hasDraft, congressId, congressName, nextVersion, basis, makesPassword, changes, concerns, undoneEdits}`, where
- * `changes` are counts. Unless the content stays the same, every change is listed too.
- */
-export const previewPublish = async (db, options) => (await propose(db, options)).preview;
+/** A proposal's preview with its `changes` counted. Unless the content stays the same, each is listed too. */
+export const withChanges = ({ preview, before, after }) => ({
+  ...preview,
+  ...(after ? compare(before, after) : { changes: { sessions: NONE, talks: NONE } }),
+});
+
+export const previewPublish = async (db, options) => withChanges(await propose(db, options));

@@ -63,7 +63,7 @@ const originOf = ({ hasDraft }, { version, authorId }) =>
     : { kind: hasDraft ? 'upload' : 'republish', authorId };
 
 async function publishProposal(db, requestId, options) {
-  const proposal = await propose(db, options);
+  const proposal = options.proposal ?? (await propose(db, options));
   const { preview } = proposal;
   refuseUnlessAgreed(preview, options);
   const { password, hash } = preview.makesPassword ? await preparePassword(preview.congressId, requestId) : {};
@@ -86,6 +86,7 @@ async function publishProposal(db, requestId, options) {
  * - `orRepublish`: with no draft, publish the same content anew.
  * - `basis`: that of a preview. What it showed is published, or nothing.
  * - `confirmed`: the same, from a person who has also agreed to its concerns.
+ * - `proposal`: that of `propose`, if the caller has just made it.
  * - `requestId`: a random UUID. Sent again, it publishes nothing more and gives the same result.
  * - `showPassword(password)`: awaited before a new password is stored.
  */
