@@ -9,6 +9,7 @@ import fc from 'fast-check';
 import { readPublished } from '../../app/services/program/editions.js';
 import { exportArchive, exportWorkbook } from '../../app/services/workbook/export/exportWorkbook.js';
 import { readUpload, readWorkbook } from '../../app/services/workbook/readWorkbook.js';
+import { templateBytes } from '../../app/services/workbook/template.js';
 import { readSettings } from '../../config/settings.js';
 import { openDatabase } from '../../database/connection.js';
 import { writeSampleWorkbook } from '../../database/seeders/sample/index.js';
@@ -69,6 +70,10 @@ test("the program in 1.2.1's database comes back whole", async () => {
   } finally {
     await db.destroy();
   }
+});
+
+test("the template's examples, published for a trial, come back whole", async () => {
+  await expectRoundTrip(await readUpload([{ bytes: await templateBytes() }]));
 });
 
 test('a text that starts like a formula is a text cell, and stays one when it is edited', async () => {

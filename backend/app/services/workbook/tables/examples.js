@@ -20,11 +20,28 @@ const isUntouched = (kind, row, fields) =>
     ),
   );
 
+/** Whether every row is named as an example is. That holds for their export too, which lists its people one by one. */
+function isUnfilled({ terms, people, ...tables }) {
+  const isExample = (kind) => (row) =>
+    kind === 'congress'
+      ? isUntouched(kind, row, Object.keys(SHEETS[kind].columns))
+      : ['titleJa', 'nameJa', 'label'].some((field) => isMarked(kind, row, field));
+  return (
+    Object.values(tables).some((rows) => rows?.length > 0) &&
+    Object.entries(tables).every(([kind, rows]) => rows?.every(isExample(kind)))
+  );
+}
+
 /**
  * Keeps the template's examples out of a real program: an untouched row is left out, and one that is partly filled in
  * is an error. Only a template with nothing of the user's in it is read as it is, so that the commands can be tried.
  */
 export function withoutExamples(tables, report) {
+  if (isUnfilled(tables)) {
+    report.warn({}, 'template_unfilled', { mark: EXAMPLE });
+    // The example floor names an image that is not there.
+    return { ...tables, floors: [] };
+  }
   const own = { ...tables };
   const leftOut = [];
   for (const [kind, rows] of Object.entries(tables).filter(([, rows]) => rows)) {
@@ -38,11 +55,6 @@ export function withoutExamples(tables, report) {
       for (const field of marked) row.error(field, 'example_in_cell');
       return true;
     });
-  }
-  if (leftOut.length > 0 && Object.entries(own).every(([kind, rows]) => kind === 'terms' || rows?.length === 0)) {
-    report.warn({}, 'template_unfilled', { mark: EXAMPLE });
-    // The example floor names an image that is not there.
-    return { ...tables, floors: [] };
   }
   for (const place of leftOut) report.warn(place, 'example_left_out');
   return own;
