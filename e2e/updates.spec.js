@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { sharedData } from '@congress/core/testing/sharedData.js';
 import { MARKS, PASSWORD, submit, test, unlock } from './support/abstracts.js';
+import { storedFiles } from './support/offlineCopy.js';
 import { button, expect, expectAccessible, openTab, waitUntilReadyOffline } from './support/test.js';
 
 const check = (page) => button(page, 'Check for program update').click();
@@ -102,6 +103,7 @@ test.describe('with the offline cache', () => {
     const server = await startServer({ env: { CONGRESS_WEB_DIR: dir } });
     await page.goto(server.url);
     await waitUntilReadyOffline(page);
+    await expect.poll(() => storedFiles(page)).toContainEqual(expect.stringContaining('ZoomableMap'));
     await page.reload();
 
     await server.kill();

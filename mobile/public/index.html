@@ -13,7 +13,7 @@
     <link rel="icon" href="/favicon.png" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
-    <!-- The app makes this a style sheet after its first paint. scripts/web/page.js supplies the fonts. -->
+    <!-- The app makes this a style sheet once it is stored. scripts/web/page.js supplies the fonts. -->
     <link rel="fonts" href="/fonts/text.css" />
     <style>
       @font-face {

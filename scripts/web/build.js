@@ -11,6 +11,7 @@ const APP = join(ROOT, 'mobile');
 const DIST = join(APP, 'dist');
 const STAMP = '.sources';
 const BRANDED = /\/(favicon|apple-touch-icon|icon-\d+|manifest)\.(png|webmanifest)/;
+const MAP_SCRIPT = /\/ZoomableMap-\w+\.js$/;
 
 const filesIn = (folder) =>
   readdirSync(folder, { recursive: true, withFileTypes: true })
@@ -47,10 +48,16 @@ export async function writeServiceWorker(folder) {
   const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({
     globDirectory: folder,
-    globPatterns: ['**/*.{html,js,css,png,woff2,ttf}'],
-    // A publish can change the icons and the manifest, so their stored copies serve only when the server cannot.
-    globIgnores: ['*.png', `**/${DESK_SCRIPT}*`],
-    runtimeCaching: [{ urlPattern: BRANDED, handler: 'NetworkFirst', options: { networkTimeoutSeconds: 15 } }],
+    // Only what the app cannot open without, since a first visit is not ready offline until all of it has arrived.
+    globPatterns: ['**/*.{html,js,css,png}'],
+    globIgnores: ['*.png', 'assets/fonts/*', '**/ZoomableMap-*', `**/${DESK_SCRIPT}*`],
+    runtimeCaching: [
+      // A publish can change the icons and the manifest, so their stored copies serve only when the server cannot.
+      { urlPattern: BRANDED, handler: 'NetworkFirst', options: { networkTimeoutSeconds: 15 } },
+      // The extras are kept once they have been asked for: see platform/appCache.web.js.
+      { urlPattern: /\/assets\/fonts\//, handler: 'CacheFirst', options: { cacheName: 'fonts' } },
+      { urlPattern: MAP_SCRIPT, handler: 'CacheFirst', options: { cacheName: 'map', expiration: { maxEntries: 2 } } },
+    ],
     swDest: join(folder, 'sw.js'),
     mode: 'production',
     sourcemap: false,
@@ -68,7 +75,7 @@ export async function writeServiceWorker(folder) {
 const compress = (folder, quick) =>
   Promise.all(
     filesIn(folder)
-      .filter((file) => /\.(html|js|css|ttf|webmanifest)$/.test(file))
+      .filter((file) => /\.(html|js|css|webmanifest)$/.test(file))
       .map(async (file) => {
         const bytes = readFileSync(file);
         const params = { [constants.BROTLI_PARAM_QUALITY]: quick ? 4 : 11 };
@@ -85,7 +92,7 @@ export async function buildWeb({ quick = false } = {}) {
   const next = join(APP, 'dist-next');
   await exportWeb('Building the web app (about a minute)', next);
   rmSync(join(next, 'metadata.json'), { force: true });
-  finishPage(next);
+  await finishPage(next);
   await writeServiceWorker(next);
   await compress(next, quick);
   writeFileSync(join(next, STAMP), sources);

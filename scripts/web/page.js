@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { mkdirSync, readFileSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { basename, dirname, join } from 'node:path';
+import { ICON_FONT, inlineIconFont } from './icons.js';
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -9,7 +10,6 @@ const SCRIPTS = '/_expo/static/js/web';
 /** How the name of the staff desk's script starts. Attendees neither load it nor keep it offline. */
 export const DESK_SCRIPT = 'staffDesk-';
 const TEXT_FONTS = ['@fontsource-variable/montserrat/index.css', '@fontsource-variable/noto-sans-jp/index.css'];
-const ICON_FONT = '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
 
 /** `text.replace`, but a tool that changes what it writes fails the build, and does not quietly undo a step here. */
 function rewrite(text, pattern, replacement) {
@@ -34,7 +34,7 @@ export function addFonts(add) {
       (_, path) => `url(${add(basename(path), readFileSync(join(dirname(sheet), path)))})`,
     ),
   );
-  return { text: add('text.css', sheets.join('\n')), icons: add('Ionicons.ttf', readFileSync(resolve(ICON_FONT))) };
+  return { text: add('text.css', sheets.join('\n')), icons: add('Ionicons.ttf', readFileSync(ICON_FONT)) };
 }
 
 /** Names the scripts that the page does not load itself, for platform/scripts.web.js. */
@@ -53,9 +53,10 @@ function compileEagerly(folder) {
 }
 
 /** Adds the fonts to an exported page, and moves its small style sheet inline, where it blocks nothing. */
-export function finishPage(folder) {
+export async function finishPage(folder) {
   const page = join(folder, 'index.html');
-  const fonts = addFonts((name, content) => addAsset(folder, name, content));
+  const icons = await inlineIconFont();
+  const fonts = addFonts((name, content) => (name === basename(ICON_FONT) ? icons : addAsset(folder, name, content)));
   const inline = (_, url) => {
     const css = readFileSync(join(folder, url), 'utf8');
     rmSync(join(folder, url));

@@ -5,7 +5,7 @@ import { useLocale } from '../hooks/useLocale.js';
 import { useProgram } from '../hooks/useProgram.js';
 import { Navigator } from '../navigation/Navigator.js';
 import { afterPaint } from '../platform/afterPaint.js';
-import { loadFonts } from '../platform/appCache.js';
+import { loadFontsAtLaunch } from '../platform/appCache.js';
 import { setPageBrand } from '../platform/pageBrand.js';
 import { loadLateParts } from './loadLateParts.js';
 
@@ -17,7 +17,7 @@ export function Launched() {
   const load = useCallback(() => loadLateParts().then(setModule, () => setFailed(true)), []);
   const loadTheRest = useCallback(() => {
     afterPaint(load);
-    afterPaint(loadFonts);
+    afterPaint(loadFontsAtLaunch);
   }, [load]);
   useEffect(() => (module ? dispatch(module.startBackgroundWork()) : undefined), [dispatch, module]);
   const { congress } = useProgram();

@@ -1,7 +1,9 @@
-// A phone app is installed whole, with its fonts.
+// A phone app is installed whole.
 
-export function loadFonts() {}
+export const cacheApp = async () => 'stored';
 
-export const cacheApp = async () => true;
+export function loadFontsAtLaunch() {}
+
+export async function cacheExtras() {}
 
 export function reloadApp() {}

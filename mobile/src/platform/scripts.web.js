@@ -20,3 +20,5 @@ const loadLinked = (selector) => [...document.querySelectorAll(selector)].map(lo
 export const loadSharedScript = () => Promise.all(loadLinked('link[rel="late-script"][href*="/__common-"]'));
 
 export const loadAllScripts = () => Promise.allSettled(loadLinked('link[rel="late-script"]'));
+
+export const mapScript = () => document.querySelector('link[rel="late-script"][href*="/ZoomableMap-"]')?.href;

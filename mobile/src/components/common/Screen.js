@@ -50,7 +50,7 @@ export function Screen({ title, pageTitle = title, subtitle, actions, back = tru
               size={narrow ? 'base' : 'lg'}
               weight="bold"
               tone="brand"
-              numberOfLines={compact && (offline || narrow) ? 1 : 2}
+              numberOfLines={compact && (offline || narrow || subtitle) ? 1 : 2}
             >
               {title ?? name}
             </Text>

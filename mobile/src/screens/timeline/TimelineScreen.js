@@ -19,6 +19,7 @@ import { useNow } from '../../hooks/useNow.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { useVisit } from '../../hooks/useVisit.js';
 import { selectHasStars } from '../../store/folder/sessionStars.js';
+import { selectFirstCopyStatus } from '../../store/offlineCopy/slice.js';
 import { changeSetting, selectSetting } from '../../store/settings.js';
 
 const CategoryLegend = latePart('CategoryLegend');
@@ -56,6 +57,7 @@ export function TimelineScreen({ navigation }) {
   const [size, onLayout] = useGridSize();
   const hasStars = useSelector(selectHasStars);
   const dims = useSelector((state) => Boolean(selectSetting(state, DIMS))) && hasStars;
+  const copyStatus = useSelector(selectFirstCopyStatus);
   const hint = useTimelineHint();
   // There is one line of banner, which on a congress day says what is on.
   const hintHasLine = !useIsNarrow() && !today;
@@ -76,6 +78,7 @@ export function TimelineScreen({ navigation }) {
     <Screen
       back={false}
       compact
+      subtitle={copyStatus && t(`shell.firstCopy.${copyStatus}`)}
       actions={
         <>
           {hint && !hintHasLine && <HintButton hint={hint} />}

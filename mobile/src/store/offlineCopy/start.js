@@ -1,6 +1,6 @@
 import { fetchImage } from '../../api/program.js';
 import { i18n } from '../../locales/i18n.js';
-import { cacheApp, reloadApp } from '../../platform/appCache.js';
+import { cacheApp, cacheExtras, reloadApp } from '../../platform/appCache.js';
 import { bundledEdition } from '../../platform/bundledProgram.js';
 import { hasImage, keepOnlyImages, storeImage } from '../../platform/images.js';
 import { cameToForeground, reconnected } from '../connection.js';
@@ -9,7 +9,10 @@ import { programOpened, selectSnapshot } from '../program/slice.js';
 import { isProgramStored } from '../program/update.js';
 import { changeSetting, selectSetting } from '../settings.js';
 import { showToast } from '../toasts.js';
-import { imageStored, selectOfflineStatus, statusChanged } from './slice.js';
+import { foundImpossible, imageStored, selectOfflineStatus, statusChanged } from './slice.js';
+
+/** A signal that comes back often raises no event. */
+const RETRY_MS = 10_000;
 
 async function storeImages(dispatch, getState) {
   const urls = Object.keys(selectSnapshot(getState()).imageSizes);
@@ -26,24 +29,43 @@ async function storeImages(dispatch, getState) {
   return true;
 }
 
+/** Resolves to whether it is worth trying again soon. */
 const completeCopy = () => async (dispatch, getState) => {
   const offerReload = () =>
     dispatch(showToast({ text: i18n.t('shell.newBuild'), action: { label: i18n.t('shell.reload'), run: reloadApp } }));
   const announced = selectSetting(getState(), 'readyAnnounced');
-  const parts = await Promise.all(
-    [cacheApp(offerReload), storeImages(dispatch, getState)].map((part) => part.catch(() => false)),
-  );
-  const ready = parts.every(Boolean) && dispatch(isProgramStored());
+  const [app, hasImages] = await Promise.all([
+    cacheApp(offerReload).catch(() => 'interrupted'),
+    storeImages(dispatch, getState).catch(() => false),
+  ]);
+  const ready = app === 'stored' && hasImages && dispatch(isProgramStored());
+  if (app === 'impossible') dispatch(foundImpossible());
   dispatch(statusChanged(ready ? 'ready' : 'incomplete'));
   if (ready && !announced && !bundledEdition) {
     dispatch(showToast({ text: i18n.t('shell.offline.ready'), tone: 'success' }));
     dispatch(changeSetting('readyAnnounced', true));
   }
+  if (app === 'interrupted') return true;
+  cacheExtras({ hasMaps: selectSnapshot(getState()).floorMaps.length > 0 }).catch(() => {}); // Until the next try.
+  return !hasImages && !announced && !bundledEdition;
 };
 
 /** Keeps the app's files and the program's images on the device, and tries again whenever that may help. */
 export const startOfflineCopy = () => (dispatch) => {
-  let queue = dispatch(completeCopy());
-  const again = () => (queue = queue.then(() => dispatch(completeCopy())));
-  return dispatch(listen([programOpened, reconnected, cameToForeground], again));
+  let timer;
+  let isStopped = false;
+  let queue = Promise.resolve();
+  function save() {
+    queue = queue.then(async () => {
+      clearTimeout(timer);
+      if ((await dispatch(completeCopy())) && !isStopped) timer = setTimeout(save, RETRY_MS);
+    });
+  }
+  save();
+  const stopListening = dispatch(listen([programOpened, reconnected, cameToForeground], save));
+  return () => {
+    isStopped = true;
+    clearTimeout(timer);
+    stopListening();
+  };
 };

@@ -17,9 +17,10 @@ const answerWith = (type) => {
 async function openWith(urls) {
   const imageSizes = Object.fromEntries(urls.map((url) => [url, { width: 8, height: 6 }]));
   const store = await openStore(snapshotWith({}, { imageSizes }));
-  store.dispatch(startOfflineCopy());
+  const stop = store.dispatch(startOfflineCopy());
   const status = () => selectOfflineStatus(store.getState());
   await waitFor(() => expect(status()).not.toBe('saving'));
+  stop();
   return [status(), ...(await Promise.all(MAPS.map(hasImage)))];
 }
 
