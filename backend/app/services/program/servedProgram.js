@@ -31,6 +31,7 @@ function prepare(db, { edition, snapshotJson, abstractsJson }) {
   return {
     edition,
     version: prepareBody(Buffer.from(JSON.stringify(edition))),
+    snapshot: wholes.snapshot,
     bodySince: createPatches(db, edition, wholes),
     abstractsWithToken(token) {
       if (unlocked?.token !== token) unlocked = { token, body: prepareBody(withFields({ token }, abstractsJson)) };
