@@ -118,13 +118,13 @@ test('an old sign-in is renewed in place, and a code from the desk signs an exhi
     const { press, type, text } = desk;
     await server.congress(['account', 'add', EMAIL, '--role', 'staff']);
     async function signIn() {
-      await type('account.email', EMAIL);
       await press('account.sendCode');
       await page.getByLabel('6-digit code').waitFor();
       await page.getByLabel('6-digit code').fill(smtp.codeFor(EMAIL));
       await press('account.signIn');
     }
     await page.goto(`${server.url}/staff/accounts`);
+    await type('account.email', EMAIL);
     await signIn();
     await type('staff.accounts.booth', 'A Medical');
     await type('account.email', 'booth@example.com');

@@ -176,7 +176,7 @@ async function receiveUpdate({ page, server, press, more, tab, choose, text, see
   const { body: snapshot } = await server.call('GET', '/program/snapshot');
   const edition = { version: 2, publishedAt: new Date(Date.parse(snapshot.publishedAt) + 1000).toISOString() };
   snapshot.sessions.find(({ id }) => id === 'SY1').end = '2027-07-17T11:45:00+09:00';
-  await page.route('**/program/{version,snapshot}', (route) =>
+  await page.route('**/program/{version,snapshot}*', (route) =>
     route.fulfill({ json: { ...snapshot, ...edition, congressId: snapshot.congress.id } }),
   );
   await more('shell.more.settings');

@@ -12,10 +12,10 @@ import { Text } from '../common/Text.js';
 import { TextField } from '../common/TextField.js';
 
 /** Asks for an email and its code. `redeem(email, code)` is the thunk that uses them, and `action` its Button's props. */
-export function SignInForm({ why, redeem, action, onDone }) {
+export function SignInForm({ why, knownEmail = '', redeem, action, onDone }) {
   const { t } = useLocale();
   const { attempt, busy, problem } = useAttempt();
-  const [typedEmail, setTypedEmail] = useState(useSelector(selectSession).expired ?? '');
+  const [typedEmail, setTypedEmail] = useState(useSelector(selectSession).expired ?? knownEmail);
   const [typedCode, setTypedCode] = useState('');
   const [step, setStep] = useState('email');
   const [isFlawed, setFlawed] = useState(false);
