@@ -7,7 +7,7 @@ import { readTransaction, writeTransaction } from '../../../database/transaction
 import { AppError } from '../../errors.js';
 import { startNewEpoch } from '../epoch.js';
 import { readEdition } from '../program/editions.js';
-import { waitForServers } from '../program/servedProgram.js';
+import { waitForServers } from '../program/freshness.js';
 import { readBackupFile, readBackupHeader, writeBackupFile } from './backupFile.js';
 import { readEndings, repeatEndings } from './carryOver.js';
 

@@ -1,7 +1,7 @@
 // A publish that is sent again under its request id gets its first result, so a lost reply loses nothing.
 import { createHash, randomUUID } from 'node:crypto';
 import { generatePassword, readPassword } from '../unlock/passwords.js';
-import { waitForServers } from './servedProgram.js';
+import { waitForServers } from './freshness.js';
 
 // A password that the publish made follows from the id, so the id itself is not kept.
 const hashOf = (requestId) => createHash('sha256').update(requestId).digest('base64url');

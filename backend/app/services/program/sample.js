@@ -5,7 +5,7 @@ import { writeTransaction } from '../../../database/transactions.js';
 import { preparePassword, storePassword } from '../unlock/passwords.js';
 import { readEdition } from './editions.js';
 import { writeEdition } from './history.js';
-import { waitForServers } from './servedProgram.js';
+import { waitForServers } from './freshness.js';
 
 /** The sample congress, through the importer that any workbook goes through. */
 export async function readSample() {

@@ -1,18 +1,13 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { withinMs } from '../../../database/outage.js';
 import { noProgram, readImage, readPublished, withFields } from './editions.js';
+import { FRESH_FOR_MS } from './freshness.js';
 import { createPatches } from './patches.js';
 import { prepareBody } from './preparedBody.js';
 
-// How long a server answers from memory before it asks the database whether another process has published.
-const FRESH_FOR_MS = 50;
 // How long a request waits for the answer before it is served from memory.
 const PATIENCE_MS = 1000;
 // The server also asks unprompted, so that what it holds when the database fails is no older than this.
 const CHECK_EVERY_MS = 250;
-
-/** Whoever changes the edition or its password waits for this, so that by the time they report success every server shows it. */
-export const waitForServers = () => sleep(FRESH_FOR_MS + 2);
 
 function prepare(db, { edition, snapshotJson, abstractsJson }) {
   const images = new Map();

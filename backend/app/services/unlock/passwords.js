@@ -3,7 +3,7 @@ import { SAMPLE_CONGRESS_ID } from '@congress/core/program/edition.js';
 import { writeTransaction } from '../../../database/transactions.js';
 import { AppError } from '../../errors.js';
 import { noteAccessChange } from '../accessChanges.js';
-import { waitForServers } from '../program/servedProgram.js';
+import { waitForServers } from '../program/freshness.js';
 import { hashPassword, normalizePassword } from './passwordHash.js';
 
 const MIN_LENGTH = 8;
