@@ -2,14 +2,20 @@
 
 const BETWEEN_PARTS = /[\s,，、・･]+/;
 // In these capitals only: Do, Ma and Ms can be names, and MR and MS are valve diseases.
-const BEFORE_NAME = /^(?:[Dd][Rr]|[Pp]rof(?:essor)?|Mrs?|Ms)(?:\.|$)/;
+const BEFORE_NAME = /^(?:[Dd][Rr]|[Pp]rof(?:essor)?|Mrs?|Ms)(?:\.|$|(?=[ぁ-鿿]))/;
 const AFTER_NAME = /^(?:[JS]r|II|III|IV|M\.?D|Ph\.?D|PHD|MPH|MSc|MBBS|DPT|R?PT|RN|F(?:ACC|AHA|ESC|JCC|JCS|RCP))\.?$/;
-const HONORIFIC =
-  /(?:先生|せんせい|(?:名誉|准|助)?教授|講師|博士|医師|さん|さま|くん|様|氏|君|殿|-?(?:sensei|san|sama))$/i;
+const POST =
+  '(?:名誉|特任|客員)?(?:[准助]?教授|講師|助教)|副?(?:病?院|部|科|医|師|技[師士]|理事|大?会|センター)長|座長|主任';
+const POLITE = '先生|せんせい|センセイ|博士|医師|看護師|さん|さま|くん|様|氏|君|殿|-?(?:sensei|san|sama)';
+const HONORIFIC = new RegExp(`(?:${POST}|${POLITE})$`, 'i');
+// Hospital staff also write 山田Dr and 山田PT.
+const PROFESSION_AFTER_JAPANESE = /([ぁ-鿿])(?:dr|pt|ot|st|ns)\.?$/i;
 
 /** A typed word less its title or honorific: '山田' for 山田先生, and '' for Dr. or PhD. */
 export const withoutHonorific = (word) =>
-  AFTER_NAME.test(word) ? '' : word.replace(BEFORE_NAME, '').replace(HONORIFIC, '');
+  AFTER_NAME.test(word)
+    ? ''
+    : word.replace(BEFORE_NAME, '').replace(HONORIFIC, '').replace(PROFESSION_AFTER_JAPANESE, '$1');
 
 const isTitle = (word) => AFTER_NAME.test(word) || word.replace(BEFORE_NAME, '') === '';
 

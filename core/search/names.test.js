@@ -45,6 +45,7 @@ test.each([
     'yamadataro | taroyamada | Yamada, Taro | yamada tarou | TAROH YAMADA | たろうやまだ | 太郎、山田 | 山田たろう | yamadat',
   ],
   ['yamada', '山田先生 | 山田 先生 | 山田太郎教授 | やまださん | Dr. Yamada | Dr.Yamada | yamada-sensei | 山田 taro'],
+  ['yamada', '山田部長 | 山田 副院長 | 山田特任教授 | 山田Dr. | Dr山田 | 山田PT | ヤマダセンセイ | 「山田 太郎」'],
   ['sato', 'sato shogo | satou | satoh | syogo | Satō Shōgo | SATOHSHOHGO | satô syôgo | shougosatoo'],
   ['ohno', 'ohno | oono | Ōno | O\u0304no | ai ono | ohnoai'],
   ['oyamada', 'tarouoyamada | たろうおやまだ'],

@@ -45,6 +45,13 @@ test.each([
   ]);
 });
 
+test.each(['"フレイル"', '“フレイル”', '「フレイル」', 'フレイル。', 'フレイル？'])(
+  '%s finds the bare word',
+  (query) => {
+    expect(search(query, '高齢者のフレイル評価')).toEqual(['高齢者の【フレイル】評価']);
+  },
+);
+
 test.each([
   ['heart', 'state of the art'],
   ['かん', 'がん'],

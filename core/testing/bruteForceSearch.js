@@ -88,7 +88,10 @@ export function bruteForceSearch(snapshot, { abstracts = [], notices = [] } = {}
 
   const withPeople = bruteForceNames(snapshot.people);
   return (query) => {
-    const typed = query.split(/[\s、､;；]|[,，](?![0-9０-９]{3})/).filter((word) => naiveLetters(word).bare);
+    const typed = query
+      .split(/[\s、､;；]|[,，](?![0-9０-９]{3})/)
+      .map((word) => /^[「『“”"]*([^]*?)[」』“”"。？?]*$/.exec(word)[1] || word)
+      .filter((word) => naiveLetters(word).bare);
     const equivalents = equivalentsOf(typed, snapshot.terms);
     const words = withPeople(typed)
       .map((word, n) => ({

@@ -5,6 +5,8 @@ import { equivalentsOf } from './terms.js';
 
 // Not the comma of 1,000.
 const SEPARATORS = /(?:[\s、､;；]|[,，](?![0-9０-９]{3}))+/;
+// Around a pasted word or one meant as a phrase, or put in by dictation. Alone they are searched for.
+const WRAPPING = /^[「『“”"]+|[」』“”"。？?]+$/g;
 // The counter of 3か所 and 6ヶ月, which has as many spellings as writers.
 const HAS_COUNTER = /[かけカケｶｹヵヶゕゖ箇个][月所国年条]/;
 const COUNTER = /(^|[0-9〇一二三四五六七八九十百千数何幾])[かけ箇个](?=[月所国年条])/g;
@@ -25,7 +27,7 @@ function ownSpellings(typed) {
  * and its `equivalents` from the program's `terms`.
  */
 export function queryWords(query, terms = NO_TERMS) {
-  const pieces = query.split(SEPARATORS);
+  const pieces = query.split(SEPARATORS).map((piece) => piece.replace(WRAPPING, '') || piece);
   const words = (pieces.length > MAX_TYPED_WORDS ? [...new Set(pieces)] : pieces)
     .map((typed) => ({ typed, spellings: ownSpellings(typed) }))
     .filter((word) => word.spellings[0].text !== '');

@@ -1,4 +1,6 @@
 import { readFileSync } from 'node:fs';
+import { searchable } from '@congress/core/testing/searchable.js';
+import { buildSnapshot, buildTalk } from '@congress/core/testing/snapshots.js';
 import { loosen } from '@congress/core/text/loose.js';
 import { STANDARD_TERMS } from '../../app/services/workbook/standardTerms.js';
 import { contentOf, importCsv, workbook } from '../support/workbookImports.js';
@@ -20,6 +22,16 @@ test.each([
   ['too_many_terms', Array(5001).fill('a; b')],
 ])('refuses with %s', async (code, cells) => {
   expect((await importTerms(...cells)).errors).toMatchObject([{ code }]);
+});
+
+test.each([
+  ['大動脈弁狭窄症', '重症AS患者', 1],
+  ['冠動脈バイパス術', 'CABG後の離床', 1],
+  ['タンパク質', '蛋白質の摂取', 1],
+  ['心筋梗塞', '動機づけ面接（MI）', 0],
+])('with the standard terms, %s finds %s %i times', (query, titleJa, count) => {
+  const { find } = searchable(buildSnapshot({ talks: [buildTalk('t1', 's1', { titleJa })], terms: STANDARD_TERMS }));
+  expect(find(query)).toHaveLength(count);
 });
 
 test('the sample brings the standard terms, in which no spelling stands twice', () => {
