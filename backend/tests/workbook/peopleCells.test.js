@@ -31,7 +31,7 @@ test.each([
     ['○勅使河原 健太郎', 'Smith, John A.', 'Ana de la Cruz Andrade', 'John Roe III, Jr.', 'Yun (Vivian) Chen', '演者1'],
   ],
   [
-    '阿部 雄大、佐藤 慶大、仁科 博士、伊集院 学、足立大、森 正氏',
+    '阿部 雄大、佐藤 慶大、仁科 博士、伊集院 学; 足立大、森 正氏',
     ['○阿部 雄大', '佐藤 慶大', '仁科 博士', '伊集院 学', '足立大', '森 正氏'],
   ],
   [
@@ -193,6 +193,27 @@ test.each([
     ].map((affiliations) => `林 健2)、森 恵1) // ${affiliations}`),
     ['○林 健|B病院(東京)', '森 恵|A大学 第2内科'],
   ),
+  ...each(
+    [
+      '山田 太郎⑴、佐藤 花子⑵ // ⑴A大 ⑵B大',
+      '山田 太郎＜A大＞、佐藤 花子〈B大〉',
+      '山田 太郎（A大）と佐藤 花子（B大）．',
+      'A大1)，B大2)\n○山田 太郎1)，佐藤 花子2)',
+      '1) A大\n2) B大\n山田 太郎1)\n佐藤 花子2)',
+    ],
+    APART,
+  ),
+  ...each(['山田 太郎．佐藤 花子．', '山田 太郎＆佐藤 花子ら', '山田 太郎 および 佐藤 花子 外2名、該当なし'], PAIR),
+  ...each(['林 健、⚪︎山田 太郎', '林 健、（○）山田 太郎', '林 健、山田 太郎（○）'], ['林 健', '○山田 太郎']),
+  ...each(
+    [
+      '山田 太郎（責任著者）、佐藤 花子（慢性心不全看護認定看護師） // A大学',
+      '山田 太郎（循環器内科医）、佐藤 花子（非会員） // A大学',
+      '理学療法士：山田 太郎、看護師：佐藤 花子 // A大学',
+      '山田（やまだ） 太郎（たろう）、佐藤 花子／さとう はなこ // A大学',
+    ],
+    TOGETHER,
+  ),
 ])('%j is read without a warning', async (line, expected) => {
   const result = await importLine(line);
   expect(authorsIn(result)).toEqual([expected]);
@@ -224,6 +245,14 @@ test.each([
   ['山田 太郎2', 'name_doubtful', ['○山田 太郎2']],
   ['山田 太郎、佐藤 花子*', 'signs_ignored', PAIR],
   ['?橋 一郎', 'name_lost_character', ['○?橋 一郎']],
+  ['山田 太郎、花王', 'people_doubtful', ['○山田 太郎', '花王']],
+  ['Mary Holt (Mayo Clinic), USA', 'people_doubtful', ['○Mary Holt|Mayo Clinic', 'USA']],
+  ['山田 太郎／ヤマダ タロウ', 'people_doubtful', ['○山田 太郎']],
+  ['山田 太郎 / Taro Yamada', 'bracket_doubtful', ['○山田 太郎']],
+  ['山田 太郎（依頼中） // A大学', 'affiliation_doubtful', ['○山田 太郎|A大学']],
+  ['山田 太郎（東京） // A大学', 'affiliation_doubtful', ['○山田 太郎|東京']],
+  ['林 健 ()→山田 太郎', 'name_doubtful', ['○林 健', '→山田 太郎']],
+  ['林 健／森 恵 // A大学／B病院', 'affiliations_unnumbered', ['○林 健|A大学／B病院', '森 恵|A大学／B病院']],
 ])('%j is read with the warning %s', async (line, code, expected) => {
   const result = await importLine(line);
   expect(authorsIn(result)).toEqual([expected]);
@@ -250,7 +279,7 @@ test.each([
   ['山田 太郎A大学', 'affiliation_as_person'],
   ['Mary Holt Northfield University', 'affiliation_as_person'],
   ['(A大学)', 'affiliation_as_person'],
-  ['山田 太郎、佐藤 花子＜B大学＞', 'affiliation_as_person'],
+  ['山田 太郎、佐藤 花子＠B大学', 'affiliation_as_person'],
   ['座長山田太郎', 'name_has_role'],
   ['Moderator Mary Holt', 'name_has_role'],
   ['座長：山田 太郎', 'role_among_authors'],
@@ -265,6 +294,7 @@ test.each([
   ['山田 太郎1) // 1) A大学 1) B病院', 'affiliation_number_twice'],
   ['山田 太郎1) // A大学 2) B病院', 'affiliations_misnumbered'],
   ['山田 太郎 // 同上', 'ditto_without_original'],
+  ['同上', 'ditto_without_original'],
 ])('%j is refused as %s', async (line, code) => {
   expect((await importLine(line)).errors).toMatchObject([{ row: 2, code }]);
 });
@@ -298,6 +328,8 @@ test.each([
   [{ 発表者: '山田 太郎、佐藤 花子' }, PAIR],
   [{ 発表者: '林 健', 著者: '山田 太郎' }, ['○林 健', '山田 太郎'], 'speaker_not_author'],
   [{ 筆頭演者: '山田 太郎', 共同演者: '○佐藤 花子' }, ['山田 太郎', '○佐藤 花子'], 'speaker_doubtful'],
+  [{ '筆頭著者（姓）': '山田', '筆頭著者（名）': '太郎', '共著者1（姓）': '佐藤', '共著者1（名）': '花子' }, PAIR],
+  [{ '演者（日本語）': '山田 太郎', 演者所属機関名: 'A大', 共同演者2: '佐藤 花子', 共同演者2所属: 'B大' }, APART],
 ])('the columns %j', async (cells, expected, ...codes) => {
   const result = await importTalks([cells]);
   expect(authorsIn(result)).toEqual([expected]);

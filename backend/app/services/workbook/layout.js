@@ -47,10 +47,17 @@ export const SHEETS = {
     required: [['id'], ['titleJa', 'titleEn'], ['category'], ['room'], ['date'], ['start'], ['end']],
     columns: {
       id: ['セッションID', 'sessionId'],
-      ...inBothLanguages('title', ['セッション名', 'タイトル', '題名', 'セッションタイトル', 'sessionTitle']),
+      ...inBothLanguages('title', [
+        'セッション名',
+        'セッション名称',
+        'タイトル',
+        '題名',
+        'セッションタイトル',
+        'sessionTitle',
+      ]),
       category: ['カテゴリ', 'カテゴリー', '区分', '種別', '分類', 'セッション種別'],
       room: ['会場', '会場名', '部屋', 'rooms'],
-      date: ['日付', '開催日', '日程', '年月日'],
+      date: ['日付', '開催日', '日程', '年月日', '月日'],
       ...TIMES,
       ...CHAIR_COLUMNS,
       // 備考 is no name for the note: secretariats keep private remarks under it, and the note is public.

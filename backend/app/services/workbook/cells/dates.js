@@ -18,6 +18,8 @@ const MONTHS = [
 const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 const WEEKDAY =
   /\(([日月火水木金土])(?:曜日?)?(?:[・,]?祝日?)?\)|([日月火水木金土])曜日?|(?<=[日 ])([日月火水木金土])$|\(?\b(sun|mon|tue|wed|thu|fri|sat)[a-z]*\.?\)?,?/;
+// The day of the congress, and the year told again by its era.
+const ASIDE = /[([【]?(?:第\d日目?|(?<![\d月/.-])\d日目|day ?\d(?!\d))[)\]】]?:?|(?<=\d{4}年?) ?\(令和\d\d?年?\)/g;
 const YEAR_BEFORE_REIWA = 2018;
 
 /** Half-width, lower case, single spaces and one kind of dash: the form that the patterns for dates and times expect. */
@@ -71,8 +73,10 @@ function splitDate(text, written) {
   if ((match = /^(\d\d?)[-/](\d\d?)$/.exec(text))) {
     return [undefined, ...monthAndDay(match[1], match[2], written, { monthFirst: /[日月火水木金土]/.test(written) })];
   }
-  if ((match = /^(\d\d?)[- ]([a-z]{3,9})$/.exec(text))) return [undefined, monthNumber(match[2]), match[1]];
-  if ((match = /^([a-z]{3,9})\.? (\d\d?)$/.exec(text))) return [undefined, monthNumber(match[1]), match[2]];
+  if ((match = /^(\d\d?)(?:st|nd|rd|th)?[- ]([a-z]{3,9})$/.exec(text)))
+    return [undefined, monthNumber(match[2]), match[1]];
+  if ((match = /^([a-z]{3,9})\.? (\d\d?)(?:st|nd|rd|th)?$/.exec(text)))
+    return [undefined, monthNumber(match[1]), match[2]];
   if (/^\d{5}(\.\d+)?$/.test(text)) {
     throw new Refusal('date_is_number', { text: written });
   }
@@ -86,7 +90,10 @@ const isWeekday = (date, weekday) => ['日月火水木金土', WEEKDAYS].some((n
  * `possibleYears(hasWeekday)` lists those that it may be in, and the weekday chooses among them.
  */
 export function parseDate(written, possibleYears = () => []) {
-  const text = evenOut(written).replace(/[ t]0?0:00(:00(\.0+)?)?( am)?z?$| 12:00(:00)? am$/, '');
+  const text = evenOut(written)
+    .replace(ASIDE, '')
+    .trim()
+    .replace(/[ t]0?0:00(:00(\.0+)?)?( am)?z?$| 12:00(:00)? am$/, '');
   const weekday = WEEKDAY.exec(text)?.slice(1).find(Boolean);
   const [stated, month, day] = splitDate(text.replace(WEEKDAY, '').replace(/^ |,? ?$/g, ''), written).map(Number);
   const dateIn = (year) => new Date(Date.UTC(year, month - 1, day));

@@ -23,7 +23,8 @@ function fromExcel(date, day) {
 }
 
 function parseClock(text, written) {
-  const match = CLOCK.exec(text);
+  // A range that is split over two cells may leave its tilde in either.
+  const match = CLOCK.exec(text.replace(/^[~〜] ?| ?[~〜]$/g, ''));
   if (!match) {
     throw new Refusal(/^[\d.,]+$/.test(text) ? 'time_is_number' : 'time_invalid', { text: written });
   }

@@ -30,8 +30,8 @@ export default {
     'に、氏名のない番号や記号があります。「山田 太郎1,2)、佐藤 花子3)」のように、氏名のすぐ後に番号を書いてください。',
   ),
   name_has_tag: refusal(
-    'has a tag in the name. Remove the tag.',
-    'の氏名にタグが入っています。タグを削除してください。',
+    'has a tag in the name. Remove the tag and, if it marks the speaker, put ○ before the name.',
+    'の氏名にタグが入っています。タグを削除してください。発表者の印であれば、代わりに氏名の前に ○ を付けます。',
   ),
   name_has_role: refusal(
     'has a role inside the name. Write the role before a colon, as in 座長: 山田 太郎. If it is the name, put { } around it.',
@@ -66,8 +66,8 @@ export default {
     'は、所属と番号が1対1になっていません。「1) A大学 2) B病院」のように書き、氏名の後にも同じ番号を付けてください。',
   ),
   ditto_without_original: refusal(
-    'says "the same", but no affiliation stands before it in this cell. Write it in full.',
-    'の「同」が指す所属が、このセルにありません。省略せずに書いてください。',
+    'says "the same", but nothing that it could repeat stands before it in this cell. Write it in full.',
+    'の「同」が指すものが、このセルにありません。省略せずに書いてください。',
   ),
   too_many_people: {
     en: ({ most }) =>
@@ -114,8 +114,8 @@ export default {
     '違う場合は、人と人の間に ; を入れ、所属は ( ) に入れ、1人の氏名は { } で囲んでください。',
   ),
   name_doubtful: doubt(
-    'A name is that of a group, or ends in a number. Put an affiliation in ( ) after its person, close its number as in 山田 太郎1), or put { } around a name that is right.',
-    '団体名か、数字で終わる氏名があります。所属なら氏名の後の ( ) に入れ、所属番号なら「山田 太郎1)」と書き、このままでよければ { } で囲んでください。',
+    'A name is that of a group, or holds a number or sign. Put an affiliation in ( ) after its person, close its number as in 山田 太郎1), remove what is not the name, or put { } around a name that is right.',
+    '団体名か、数字や記号の入った氏名があります。所属なら氏名の後の ( ) に入れ、所属番号なら「山田 太郎1)」と書き、氏名でない部分は削除し、このままでよければ { } で囲んでください。',
   ),
   affiliation_doubtful: doubt(
     "If that is wrong, write each person's affiliation in brackets, or ( ) for none: 山田 太郎 (A大学); 佐藤 花子 ().",

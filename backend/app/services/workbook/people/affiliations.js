@@ -3,7 +3,7 @@ import { isNothing, narrow } from '../cells/text.js';
 import { Refusal } from '../report.js';
 import { maskBrackets, splitOutside, tidy, trimSeparators, unseal } from './listText.js';
 import { toLabels } from './marks.js';
-import { INSTITUTION_JA, isInstitution } from './vocabulary.js';
+import { INSTITUTION_JA, isInstitution, isPlace } from './vocabulary.js';
 
 const MARK =
   /<sup>[*※ ]*(?:\d{1,3}|[a-z])[. ]*<\/sup>\)?|[*※]?\d{1,3}\)|⁽?[⁰¹²³⁴-⁹]{1,3}[⁾)]?|[①-⑳]|[*※]\d{1,2}(?!\d)/gi;
@@ -100,6 +100,17 @@ const BRACKETED_LIST = new RegExp(
   'iu',
 );
 
+const HAS_FIRST_MARK = new RegExp(String.raw`${FIRST_MARK}|(?<!\d)1\)`, 'i');
+
+/** Where a list ends that stands above the names, as in a book of abstracts, or 0. */
+function endOfListAbove(even) {
+  const lines = even.split('\n');
+  const count = lines.findIndex((line) => !isPlace(line));
+  const startsWithPlace = isPlace(/^(?:\(?1\) ?)?([^ (]*)/.exec(even)[1]);
+  if (count < 1 || !startsWithPlace || !HAS_FIRST_MARK.test(lines[0]) || lines.slice(count).some(isPlace)) return 0;
+  return lines.slice(0, count).join('\n').length;
+}
+
 /** Takes a numbered list of affiliations out of a cell of people: `[the people, the list or '']`. */
 export function withoutList(text) {
   if (!/[\n(（[［【]/.test(text)) return [text, ''];
@@ -112,6 +123,8 @@ export function withoutList(text) {
       .replace(/^[(（[【]([^]*\D)[)）\]】]$/, '$1')
       .trim(),
   ];
+  const above = endOfListAbove(even);
+  if (above) return cut(0, above);
   const below = LIST_BELOW.exec(even);
   if (below) return cut(below.index, text.length);
   const count = (pattern, from) => even.slice(from).match(pattern)?.length ?? 0;

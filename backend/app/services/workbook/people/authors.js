@@ -27,10 +27,11 @@ function withoutRepeats(people) {
 /** One list from the cells of one language. A speaker column that stands alone is a list of authors. */
 function combine({ cells }) {
   if (cells.length < 2) return withoutRepeats(cells[0]?.people ?? []);
-  const [speakerCell, authorsCell, coauthorsCell] = ['speaker', 'authors', 'coauthors'].map((name) =>
-    cells.find(({ field }) => field.startsWith(name)),
+  const cellsOf = (name) => cells.filter(({ field }) => field.startsWith(name));
+  const [speakerCell] = cellsOf('speaker');
+  const [speakers, authors, coauthors] = ['speaker', 'authors', 'coauthor'].map((name) =>
+    cellsOf(name).flatMap((cell) => cell.people),
   );
-  const [speakers, authors, coauthors] = [speakerCell, authorsCell, coauthorsCell].map((cell) => cell?.people ?? []);
   if (speakers.length > 0) {
     const marked = [...speakers, ...authors, ...coauthors].filter((person) => person.speaker);
     const keys = new Set(authors.map(sameKey));

@@ -20,11 +20,18 @@ function attempt(row, field, work) {
   }
 }
 
+/** The text of a cell of people, with the family name if that has a column of its own. */
+function readNames(row, { field, family }, { givenNameFirst }) {
+  if (!row.has(family)) return row.read(field, toListText);
+  const parts = [family, field].filter((part) => row.has(part)).map((part) => row.read(part, toListText));
+  return parts.includes(undefined) ? undefined : (givenNameFirst ? parts.reverse() : parts).join(' ');
+}
+
 /** The lists of one row and its cells in pieces, or null if any is refused. */
 function cutRow(row, layout, otherList) {
   const cells = layout.cells
-    .filter(({ field }) => row.has(field))
-    .map(({ field, list }) => ({ row, field, listField: list, written: row.read(field, toListText) }));
+    .filter(({ field, family }) => row.has(field) || row.has(family))
+    .map((cell) => ({ row, field: cell.field, listField: cell.list, written: readNames(row, cell, layout) }));
   const pointedAt = cells.some(({ written }) => POINTS.test(written ?? ''));
   const readList = (field) =>
     field && row.has(field) ? row.read(field, (cell) => toList(toListText(cell), pointedAt)) : NO_LIST;

@@ -18,12 +18,16 @@ const SOFT_GAPS = ',・/& ';
 const SHORT_FORM = /^(?!II|IV)[A-Z]{3,6}$|^\S{2,4}[大研]$/;
 const TOWNS = /^(New|San|Santa|Los|Las|St\.?|United|South|North|Hong|Republic) /;
 
-/** NTT, ソニー or 日本光電 after a name that has no affiliation, and looks otherwise. */
-function mayBePlace(piece, before) {
-  if (!before || before.places.length + before.labels.length > 0 || piece.notes.length + piece.labels.length > 0)
-    return false;
+// A sign that no name holds, or a number before one.
+const STRAY_SIGN = /[^\p{L}\p{M}\p{Co}\p{Cf}\d .,'’‘´`"“”()・･·=゠?#‐‑–-]|^[\d#]/u;
+
+/** NTT, ソニー or 日本光電: one word with no affiliation, after a name that looks otherwise. */
+function mayBePlace(piece, before, { style, hasList }) {
+  if (!before || piece.notes.length + piece.labels.length + piece.signs.length > 0) return false;
   if (/[ ,・.\x01]/.test(piece.even) || !/\s/.test(before.name)) return false;
-  return '\n/'.includes(piece.gap) || /^\p{Lu}+$/u.test(piece.even);
+  if (!style.unspaced && !hasList && piece.gap !== ';') return true;
+  const lacksPlace = before.places.length + before.labels.length === 0;
+  return lacksPlace && ('\n/'.includes(piece.gap) || /^\p{Lu}+$/u.test(piece.even));
 }
 
 const isSoft = (piece) => SOFT_GAPS.includes(piece.gap);
@@ -96,9 +100,9 @@ export function toLine(all, { style, chairs, hasList }) {
       else person.signs.push(sign);
     }
     doubt(piece.doubt);
-    if (!person.exact && words.isGroup(piece.even)) doubt('name_doubtful');
+    if (!person.exact && (words.isGroup(piece.even) || STRAY_SIGN.test(piece.even))) doubt('name_doubtful');
     if (!person.exact && piece.whole && /[\d０-９]$/.test(name)) doubt('name_doubtful');
-    if (mayBePlace(piece, people.at(-1))) doubt('people_doubtful');
+    if (mayBePlace(piece, people.at(-1), context)) doubt('people_doubtful');
     people.push(person);
     [leadingUsed, inTail] = [true, false];
     addNotes(person, piece, next);

@@ -21,7 +21,14 @@ function seal(_braced, inner) {
 const open = (_sealed, inner) =>
   Buffer.from(Array.from(inner, (character) => character.charCodeAt(0) - PRIVATE_USE)).toString('utf16le');
 
-const toCircled = (digit) => String.fromCharCode('①'.charCodeAt(0) + ((digit.charCodeAt(0) - '❶'.charCodeAt(0)) % 10));
+// Each of these counts from 1, as ① does.
+const FIRST_NUMERALS = ['➊', '➀', '❶', '⒈', '⑴'];
+const NUMERALS = /[⑴-⒛❶-➓]/g;
+
+function toCircled(numeral) {
+  const first = FIRST_NUMERALS.find((one) => one <= numeral);
+  return String.fromCharCode('①'.charCodeAt(0) + numeral.charCodeAt(0) - first.charCodeAt(0));
+}
 
 export const isSealed = (text) => text.includes('\x01');
 
@@ -30,7 +37,7 @@ export const unseal = (text) => (isSealed(text) ? text.replace(SEALED, open) : t
 /** Of Excel's own formatting, only raised marks mean something here. */
 export function toListText(cell) {
   const tagged = cell.marked?.replace(/<\/?(I|SUB)>/g, '') ?? toTagged(cell);
-  const text = resolveReferences(tagged.replace(BRACED, seal)).replace(/[❶-❿➀-➓]/g, toCircled);
+  const text = resolveReferences(tagged.replace(BRACED, seal)).replace(NUMERALS, toCircled);
   if (!text.includes('<')) return text.trim();
   return (
     text

@@ -21,6 +21,7 @@ export function identify(written) {
 }
 
 function faultOf(even) {
+  if (/^(同[上左前]?|〃)$/.test(even)) return 'ditto_without_original';
   if (!/\p{L}/u.test(even)) return 'name_missing';
   if (/<\/?[a-z]+[^<>]*>/i.test(even)) return 'name_has_tag';
 

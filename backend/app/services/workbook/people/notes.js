@@ -15,6 +15,9 @@ function isKana(even, name) {
 /** やまだ たろう, in two words as no company is. */
 export const isSpacedReading = (text, name) => /^\S+\s+\S+$/.test(text) && isKana(narrow(text), name);
 
+export const isRomajiName = (even, name) =>
+  words.isJapanese(name) && ROMAJI_NAME.test(even) && !/japan|nippon|tokyo/i.test(even) && !words.isPlace(even);
+
 /**
  * One of `{place}`, `{role}`, `{reading}`, `{nameEn}`, `{unaffiliated}` or, for a profession, `{}`; with `doubt` where
  * it could be another. `hasList` says that the row gives its affiliations elsewhere.
@@ -22,20 +25,20 @@ export const isSpacedReading = (text, name) => /^\S+\s+\S+$/.test(text) && isKan
 function readPart(text, name, { style, hasList }) {
   const even = narrow(text);
   if (isSealed(text)) return { place: text };
-  if (!even || words.isNobody(even)) return { unaffiliated: true };
-  if (words.isTitle(even) || words.isOthers(even)) return {};
   if (words.isRemark(even)) return { doubt: 'affiliation_doubtful' };
+  if (!even || words.isNobody(even)) return { unaffiliated: true };
   if (words.isRoleWord(even)) return { role: text };
+  if (words.isTitle(even) || words.isStanding(even) || words.isOthers(even)) return {};
   if (isSpacedReading(text, name)) return { reading: tidy(text) };
   if (isKana(even, name) && even.length >= name.replace(/ /g, '').length) {
     // やまだたろう is a reading and トヨタ a company, but the reverse is possible.
     if (style.readings) return { reading: text };
     if (HIRAGANA.test(even) || hasList) return { reading: text, doubt: 'bracket_doubtful' };
   }
-  if (words.isJapanese(name) && ROMAJI_NAME.test(even) && !/japan|nippon|tokyo/i.test(even) && !words.isPlace(even)) {
-    return { nameEn: tidy(text), doubt: 'bracket_doubtful' };
-  }
-  return { place: tidy(text) };
+  if (isRomajiName(even, name)) return { nameEn: tidy(text), doubt: 'bracket_doubtful' };
+  // Beside a cell of affiliations, a bracket is more often a remark, and would take their place.
+  const mayBeRemark = hasList && !words.isPlace(even) && !words.mayBeShortPlace(even);
+  return { place: tidy(text), doubt: mayBeRemark ? 'affiliation_doubtful' : undefined };
 }
 
 /** As `readPart`, also for a bracket that holds several things: （やまだ たろう、PT、A病院）. */

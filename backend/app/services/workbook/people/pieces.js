@@ -4,7 +4,11 @@ import { Refusal } from '../report.js';
 import { isBalanced, isSealed, maskBrackets, unseal } from './listText.js';
 import { BARE_MARKS, isOnlyNumbers, MARKS, NAMESAKE, toLabels } from './marks.js';
 import { cutAtSpaces } from './spaces.js';
+import { inUsualForms } from './usualForms.js';
 import * as words from './vocabulary.js';
+
+// After Japanese or a bracket, these end no initial and join no company's name.
+const BETWEEN_JAPANESE = String.raw`(?<=[\p{sc=Han})])(?:\.(?!\d)|&(?=\p{sc=Han}))|(?<=[ )])(?:および|及び)|(?<=\))と(?=\p{sc=Han})`;
 
 const tokens = (marks) =>
   new RegExp(
@@ -13,13 +17,25 @@ const tokens = (marks) =>
       String.raw`([(\[【〔]_*[)\]】〕])`,
       `(${marks})`,
       String.raw`([○◯◎★●]|(?<![\p{L}])〇|(?<![ÄÅ])[*†‡§]{1,4}|[☆△▲◇◆□■※])`,
-      String.raw`([;\n|、､,・･/:]|(?<=[ ,])(?:and|&)(?= )|(?<= )[-–—](?= ))`,
+      String.raw`([;\n|、､,・･/:]|(?<=[ ,])(?:and|&)(?= )|(?<= )[-–—](?= )|${BETWEEN_JAPANESE})`,
     ].join('|'),
     'gu',
   );
 const TOKENS = tokens(MARKS);
 const TOKENS_WITH_BARE = tokens(`${MARKS}|${BARE_MARKS}`);
-const GAPS = { '|': ';', '､': '、', '･': '・', and: '&', '-': ':', '–': ':', '—': ':' };
+const GAPS = {
+  '|': ';',
+  '､': '、',
+  '･': '・',
+  '.': '、',
+  and: '&',
+  と: '&',
+  および: '&',
+  及び: '&',
+  '-': ':',
+  '–': ':',
+  '—': ':',
+};
 // Where several separators meet, as in ", and", the first of these counts.
 const STRONGEST_FIRST = [':', '\n', ';', '、', '&', ',', '/', '・', ' '];
 const ABBREVIATION = /^([株有医独例同社財]|[公一][財社])$/;
@@ -157,7 +173,7 @@ function kindOf(even) {
   if (isSealed(even)) return 'name';
   if (words.isRoleWord(even)) return 'role';
   if (words.isNobody(even)) return 'nobody';
-  if (words.isTitle(even) || words.isOthers(even)) return 'title';
+  if (words.isTitle(even) || words.isOthers(even) || words.isRemark(even)) return 'title';
   return words.isPlace(even) ? 'place' : 'name';
 }
 
@@ -178,7 +194,8 @@ function classify(piece, even = narrow(piece.text)) {
  * and half-width, whether that looks like a whole name, the separator before it by kind and as written, the signs
  * around it such as ○, its marks, and the brackets after it.
  */
-export function toPieces(text, bareMarks) {
+export function toPieces(cell, bareMarks) {
+  const text = inUsualForms(cell);
   const pieces = [];
   let placesLead;
   for (const piece of scan(text, bareMarks)) {

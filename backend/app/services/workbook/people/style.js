@@ -16,16 +16,19 @@ function commaUse(before, piece, next) {
 
 /**
  * What cells, each given as its pieces, show of their style: how often a comma `lists` people, `inverts` a name, or
- * stands in `pairs` that could be either; whether a separator `leadsToPlace`; and whether brackets hold `readings`.
+ * stands in `pairs` that could be either; whether a separator `leadsToPlace`; whether brackets hold `readings`;
+ * and whether names of one word, such as 山田太郎, are usual: `unspaced`.
  */
 export function surveyPieces(cells) {
   const commas = { lists: 0, inverts: 0, pairs: 0 };
   const toPlace = {};
   const toName = {};
   let readings = 0;
+  const names = { spaced: 0, unspaced: 0 };
   for (const pieces of cells) {
     pieces.forEach((piece, at) => {
       if (piece.notes.some((note) => isSpacedReading(note.text, piece.even))) readings += 1;
+      if (piece.kind === 'name') add(names, piece.even.includes(' ') ? 'spaced' : 'unspaced');
       const before = pieces[at - 1];
       if (before?.kind !== 'name') return;
       if (isBare(before) && piece.kind === 'place') add(toPlace, piece.gap);
@@ -38,6 +41,7 @@ export function surveyPieces(cells) {
     listsByComma: commas.lists + (commas.pairs >= ENOUGH ? commas.pairs : 0) > commas.inverts * 10,
     leadsToPlace: (gap) => toPlace[gap] >= 2 && toPlace[gap] > ENOUGH * (toName[gap] ?? 0),
     readings: readings >= 2,
+    unspaced: names.unspaced >= ENOUGH && names.unspaced * 10 > names.spaced,
   };
 }
 
