@@ -83,8 +83,8 @@ export function addProgramCommands(program) {
     .command('import <path>')
     .description(
       say({
-        en: 'check a workbook (.xlsx or a folder of CSV files), store it as the draft and preview the changes',
-        ja: `ブック（.xlsx、または CSV のフォルダー）を検査して下書きに保存し、変更点を表示する`,
+        en: 'check a workbook (.xlsx, .zip or a folder of CSV files), store it as the draft and preview the changes',
+        ja: `ブック（.xlsx、.zip、または CSV のフォルダー）を検査して下書きに保存し、変更点を表示する`,
       }),
     )
     .addOption(

@@ -40,6 +40,12 @@ test.each([
   expect(await readUpload(files())).toEqual(expected);
 });
 
+test('a .zip on the disk is read as an uploaded one is', async () => {
+  const path = scratch('.zip');
+  await writeFile(path, zipSync({ 'p.xlsx': xlsx, '地図.png': MAP }));
+  expect(await readWorkbook(path)).toEqual(expected);
+});
+
 test('the names in a .zip from Japanese Windows are read', async () => {
   const bytes = Buffer.from(zipSync({ 'p.xlsx': xlsx, 'XXXX.png': MAP }));
   const name = Buffer.from(Encoding.convert('地図', { from: 'UNICODE', to: 'SJIS', type: 'array' }));

@@ -40,7 +40,7 @@ async function read(open, { language = 'en', ...options } = {}) {
 }
 
 /**
- * Reads an .xlsx file or a folder of CSV files into `{content, abstracts, images, errors, warnings}`, all plain data.
+ * Reads an .xlsx file, a .zip or a folder of CSV files into `{content, abstracts, images, errors, warnings}`, all plain data.
  * A fault in the workbook never throws: it is listed in `errors`, and then `content` is null. The options are the
  * messages' `language`, 'en' or 'ja', and whether to 'include' or 'skip' `hidden` rows and sheets.
  * `storedImage(name)` gives the bytes of an image that the server has. `withCells` adds `startCells`: the place of each talk's start, by id.

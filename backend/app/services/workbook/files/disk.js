@@ -1,8 +1,9 @@
 import { readdir, readFile, realpath, stat } from 'node:fs/promises';
 import { basename, dirname, isAbsolute, join, relative, sep } from 'node:path';
+import { LIMITS } from '../limits.js';
 import { Refusal } from '../report.js';
 import { sheetKindOfFile } from './readSheets.js';
-import { EXCEL_FILE, isLitter, TEXT_FILE } from './sourceFiles.js';
+import { EXCEL_FILE, isLitter, readBounded, TEXT_FILE } from './sourceFiles.js';
 
 const CAUSES = { ENOENT: 'file_missing', ENOTDIR: 'file_missing', EACCES: 'file_forbidden', EBUSY: 'file_locked' };
 
@@ -42,11 +43,14 @@ async function listFolder(folder) {
   return Promise.all(textNames.map((textName) => fileAt(join(folder, textName), textName)));
 }
 
-/** The source at a path, which is an .xlsx file or a folder of CSV files. */
+/** The source at a path, which is an .xlsx file, a folder of CSV files, or a .zip such as the desk takes. */
 export async function openPath(path) {
   if ((await onDisk(path, stat(path))).isDirectory()) {
     return { textFiles: await listFolder(path), findImage: imagesIn(path) };
   }
   if (TEXT_FILE.test(path)) throw new Refusal('single_csv');
-  return { workbook: await fileAt(path, basename(path)), findImage: imagesIn(dirname(path)) };
+  const file = await fileAt(path, basename(path));
+  if (!/\.zip$/i.test(path)) return { workbook: file, findImage: imagesIn(dirname(path)) };
+  const { openUpload } = await import('./upload.js');
+  return openUpload([{ name: file.name, bytes: await readBounded(file, LIMITS.uploadBytes) }]);
 }
