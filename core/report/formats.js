@@ -8,7 +8,7 @@ const DETAILS = FIELDS.filter((field) => !HEADLINE.includes(field) && field !== 
 export const headlineOf = (entry) =>
   HEADLINE.map((field) => entry[field])
     .filter(Boolean)
-    .join('  ');
+    .join(' | ');
 
 export const detailsOf = (entry, { words }) =>
   DETAILS.filter((field) => entry[field]).map((field) => `${words.fields[field]}: ${entry[field]}`);

@@ -98,7 +98,7 @@ test('notes too long for a cell go on in the next row, and a control character b
 
 test('as text, nothing that a spreadsheet would make a cell of begins like a formula', () => {
   const text = reportText(report);
-  expect(text).toContain('● 09:30頃  1-2  VO2の変化\nspeaker: 髙橋 花子\naffiliation: 青葉大学\n');
+  expect(text).toContain('● 09:30頃 | 1-2 | VO2の変化\nspeaker: 髙橋 花子\naffiliation: 青葉大学\n');
   expect(text).toContain('> =1+1\n> <b>太字</b> & "x" =2+2\n> -3');
   expect(text.split(/[\t\r\n]/).filter((cell) => /^[=+\-@"]/.test(cell))).toEqual([]);
 });

@@ -1,13 +1,17 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import { at, buildPerson, buildSession, buildSnapshot, buildTalk } from '@congress/core/testing/snapshots.js';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { signOut } from '../src/store/account/leaving.js';
+import { signInAs } from '../src/store/account/testing.js';
 import { star, unstar } from '../src/store/folder/favorites.js';
-import { folderSwitched } from '../src/store/folder/folderSlice.js';
 import { saveNote } from '../src/store/folder/notes.js';
 import { programOpened } from '../src/store/program/slice.js';
-import { launchApp, setClock, settle } from './support/app.js';
+import { createStandIn, launchApp, setClock, settle } from './support/app.js';
 import { device } from './support/device.js';
 
 const edition = (changes = {}) =>
@@ -32,8 +36,9 @@ async function press(name, role = 'button') {
   await settle();
 }
 
-async function open(path, ids) {
-  const store = await launchApp({ snapshot: edition(), path });
+async function open(path, ids, { server } = {}) {
+  const store = await launchApp({ snapshot: edition(), path, server });
+  if (server) await act(() => signInAs(store, server, 'hana@example.org'));
   for (const id of ids) await act(() => store.dispatch(star(id.includes('-') ? 'talk' : 'session', id)));
   return store;
 }
@@ -65,8 +70,8 @@ test("a speaker's duties become her day, where a clash is settled for good and a
   expect(await screen.findByTestId('session-lunch')).toBeTruthy();
 });
 
-test('reminders are off until asked for, and follow the stars, the program and whose folder is shown', async () => {
-  const store = await open('/folder', ['A-2', 'lunch', 'late']);
+test('reminders are off until asked for, and follow the stars, the program and a sign-out', async () => {
+  const store = await open('/folder', ['A-2', 'lunch', 'late'], { server: createStandIn({ snapshot: edition() }) });
   expect([scheduled(), device().notifications.permission]).toEqual([[], undefined]);
   await press('Reminders');
   await press('10 minutes before', 'radio');
@@ -82,7 +87,7 @@ test('reminders are off until asked for, and follow the stars, the program and w
 
   const { scheduled: pending, shown } = device().notifications;
   pending.forEach((request, id) => shown.set(id, request));
-  await act(async () => store.dispatch(folderSwitched('another')));
+  await act(() => store.dispatch(signOut({ keepCopy: false })));
   await expectScheduled([]);
   await waitFor(() => expect(shown.size).toBe(0));
 });
@@ -106,7 +111,36 @@ test('the report goes to the share sheet, the printer and a file, with a note as
   device().folders.add('file:///cache');
   await press('Report');
   for (const way of ['Share', 'Print', 'Excel']) await press(way);
-  expect(share.mock.calls[0][0].message).toMatch(/about 09:30 {2}A-2 {2}A-2\nSpeaker: Hanako Sato\n[^]*> =1\+1 <b>\n/);
+  expect(share.mock.calls[0][0].message).toMatch(/about 09:30 \| A-2 \| A-2\nSpeaker: Hanako Sato\n[^]*> =1\+1 <b>\n/);
   expect(printAsync.mock.calls[0][0].html).toContain('=1+1 &lt;b&gt;');
   expect([...device().files.get(shareAsync.mock.calls[0][0]).slice(0, 2)]).toEqual([0x50, 0x4b]);
+});
+
+const NLP2025 = join(__dirname, '../../../shared/programs/nlp2025');
+
+// The importer runs on Node alone.
+const importWorkbook = (path) =>
+  JSON.parse(
+    execFileSync(process.execPath, [join(__dirname, 'support/importWorkbook.mjs'), path], { maxBuffer: Infinity }),
+  );
+
+const dayShown = async () =>
+  (await screen.findAllByTestId(/^day-(talk|session)-/)).map(({ props }) => props.testID.replace(/^day-\w+-/, ''));
+
+(existsSync(NLP2025) ? test : test.skip)('planning a real meeting that prints no times for talks', async () => {
+  setClock(at('08:00', '2025-03-11'));
+  const store = await launchApp({ snapshot: importWorkbook(NLP2025), path: '/folder' });
+  for (const id of ['P1-10', 'P1-2', 'A1-2', 'B1-2', 'C1-3']) await act(() => store.dispatch(star('talk', id)));
+  await waitFor(async () => expect(await dayShown()).toEqual(['P1-2', 'P1-10', 'A1-2', 'B1-2', 'C1-3']));
+  expect(screen.getAllByText('Clash')).toHaveLength(2);
+  expect(screen.getByTestId('day-talk-C1-3')).toHaveTextContent(/^about 09:00/);
+});
+
+test('planning the sample: a talk inside a starred session clashes only with what is elsewhere', async () => {
+  const store = await launchApp({ path: '/folder' });
+  await act(() => store.dispatch(star('session', 'SY1')));
+  await act(() => store.dispatch(star('talk', 'SY1-2')));
+  expect([await dayShown(), screen.queryByText('Clash')]).toEqual([['SY1', 'SY1-2'], null]);
+  await act(() => store.dispatch(star('session', 'PD1')));
+  expect(await screen.findAllByText('Clash')).toHaveLength(3);
 });

@@ -25,7 +25,7 @@ export default {
   },
   en: {
     clash: 'Clash',
-    overlapping: 'These {{number}} overlap',
+    overlapping: 'Overlaps among these {{number}}',
     settled: 'You chose among these {{number}}',
     choose: 'Choose',
     chooseInstead: 'Choose instead',

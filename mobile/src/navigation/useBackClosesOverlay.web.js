@@ -1,6 +1,7 @@
 import { getPathFromState, NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { openOverlays } from '../components/common/openOverlays.js';
+import { passBackStep } from '../platform/backStep.web.js';
 import { linkConfig } from './routes.js';
 
 /**
@@ -18,6 +19,7 @@ export function useBackClosesOverlay() {
       const wasReturning = Boolean(returningTo);
       returningTo = undefined;
       const overlay = openOverlays.at(-1);
+      if (!overlay) passBackStep();
       const shown = new URL(getPathFromState(root.getRootState(), linkConfig), location.origin).pathname;
       // The navigator also walks the history itself, after it has left the screen.
       if (wasReturning || overlay?.path !== shown) return;

@@ -9,10 +9,9 @@ export const shareText = (title, text) =>
 
 export const saveFile = async (name, bytes, mimeType) => download(name, bytes, mimeType);
 
-/** From a frame of its own, in which no script can run. */
+/** From a frame of its own, so that nothing of the app is printed. */
 export async function printPage(html) {
   const frame = document.createElement('iframe');
-  frame.sandbox = 'allow-same-origin allow-modals';
   frame.className = 'absolute h-0 w-0 border-0';
   frame.inert = true;
   frame.srcdoc = html;

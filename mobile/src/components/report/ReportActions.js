@@ -19,7 +19,11 @@ export function ReportActions({ report }) {
       kind="secondary"
       icon={icon}
       label={t(`report.${name}`)}
-      onPress={() => run().catch(() => say('failed', 'danger'))}
+      onPress={() =>
+        Promise.resolve()
+          .then(run)
+          .catch(() => say('failed', 'danger'))
+      }
     />
   );
   return (

@@ -8,6 +8,7 @@ import { Text } from '../../components/common/Text.js';
 import { StarAllButton } from '../../components/day/StarAllButton.js';
 import { ShareButton } from '../../components/details/ShareButton.js';
 import { TargetRow } from '../../components/program/TargetRow.js';
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
 import { NotFoundScreen } from '../NotFoundScreen.js';
@@ -18,6 +19,7 @@ export function PersonScreen({ route }) {
   const { id } = route.params;
   const person = program.person(id);
   const appearances = useMemo(() => appearancesOf(program, id), [program, id]);
+  const nameSize = useIsNarrow() ? 'lg' : '2xl';
   if (!person) return <NotFoundScreen />;
 
   const name = text(person, 'name');
@@ -31,7 +33,7 @@ export function PersonScreen({ route }) {
     >
       <ScrollPage>
         <Card className="gap-1">
-          <Text heading selectable size="2xl" weight="bold">
+          <Text heading selectable size={nameSize} weight="bold">
             {name}
           </Text>
           {otherNames.length > 0 && (

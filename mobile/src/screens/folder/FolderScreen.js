@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { FolderOffer } from '../../components/account/FolderOffer.js';
+import { IconButton } from '../../components/common/IconButton.js';
 import { Message } from '../../components/common/Message.js';
 import { Pill } from '../../components/common/Pill.js';
 import { Screen } from '../../components/common/Screen.js';
@@ -11,6 +12,7 @@ import { FavoriteList } from '../../components/folder/FavoriteList.js';
 import { NoteList } from '../../components/folder/NoteList.js';
 import { TagList } from '../../components/folder/TagList.js';
 import { WhenFolderReady } from '../../components/folder/WhenFolderReady.js';
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { selectSession } from '../../store/account/slice.js';
 import { dayRequested } from '../../store/folder/day.js';
@@ -26,9 +28,10 @@ export function FolderScreen({ navigation }) {
   const { account, owner } = useSelector(selectSession);
   const options = Object.keys(SEGMENTS).map((value) => ({ value, label: t(`folder.segments.${value}`) }));
   const Segment = SEGMENTS[segment];
+  const ReportButton = useIsNarrow() ? IconButton : Pill;
   const actions = (
     <>
-      <Pill label={t('report.open')} icon="document-text-outline" onPress={() => navigation.push('Report')} />
+      <ReportButton label={t('report.open')} icon="document-text-outline" onPress={() => navigation.push('Report')} />
       <ReminderButton />
     </>
   );

@@ -16,7 +16,7 @@ export function GapScreen({ route: { params } }) {
   if (sessions.length === 0) return <NotFoundScreen />;
   return (
     <Screen title={t('day.gapTitle')} subtitle={when(congressTime(program, from), congressTime(program, to))}>
-      <SessionList sessions={sessions} />
+      <SessionList sessions={sessions} fromNow />
     </Screen>
   );
 }
