@@ -57,6 +57,7 @@ test('her day opens at now, leads to the map, and reminds her by banner and cale
     .getAllSubcomponents('vevent')
     .map((event) => String(event.getFirstSubcomponent('valarm').getFirstPropertyValue('trigger')));
   expect(triggers).toEqual(inRoom.map(() => '-PT5M'));
+  await button(page, 'Go to now').click();
   await page.getByTestId(`star-session-${last.id}`).click();
   await expect(page.getByTestId('reminder')).toHaveCount(0);
   // The sheet has left no step behind in the history.

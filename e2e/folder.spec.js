@@ -132,7 +132,7 @@ test.describe('when the program changes', () => {
 
     await update(page, 'removed', others);
     await expect(page.getByText('No longer in program')).toBeVisible();
-    await expect(page.getByText(corrected.titleJa)).toBeVisible();
+    await expect(page.getByRole('main').getByText(corrected.titleJa)).toBeVisible();
     await expectAccessible(page);
     await openSegment(page, 'Notes');
     await expect(page.getByRole('button', { name: /ramp protocol/ })).toContainText('No longer in program');

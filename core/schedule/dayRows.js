@@ -4,7 +4,7 @@
 //   clash  count, isSettled: heads the items that clash with one another
 //   item   item, and under such a heading inClash, isSettled, endsClash
 //   gap    start, end, from, to
-//   now    where the present is
+//   now    where the present is, with inClash and isSettled if that is among the items of a clash
 import { dayOf, MINUTE } from '../time/clock.js';
 import { takesTime } from './day.js';
 import { collide, spanOf } from './overlap.js';
@@ -108,5 +108,7 @@ export function withNow(rows, today, instant) {
     row.kind === 'day' ? row.day === null || row.day > today : row.until > instant,
   );
   const index = found === -1 ? rows.length : found;
-  return { rows: [...rows.slice(0, index), { key: 'now', kind: 'now' }, ...rows.slice(index)], index };
+  const { inClash, isSettled } = rows[index] ?? {};
+  const now = { key: 'now', kind: 'now', inClash, isSettled };
+  return { rows: [...rows.slice(0, index), now, ...rows.slice(index)], index };
 }

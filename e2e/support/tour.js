@@ -58,6 +58,14 @@ async function planAndRead({ page, press, tab, choose, type, text, see }) {
   await press('common.cancel');
   await tab('Folder');
   await see('favorites', page.getByTestId('session-SY1'));
+  await choose('folder.byTime');
+  await see('my day', page.getByTestId('day-session-SY1'));
+  await press('reminders.title');
+  await see('reminders', text('reminders.inBrowser'));
+  await press('common.close');
+  await press('report.open');
+  await see('trip report', text('report.hint'));
+  await press('common.back');
   await choose('folder.segments.notes');
   await see('notes', page.getByTestId('note'));
   await choose('folder.segments.tags');

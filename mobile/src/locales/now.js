@@ -51,7 +51,7 @@ export default {
     bannerRunning_other: '{{count}} sessions are on now',
     bannerBreak: 'Break: sessions resume at {{time}}',
     bannerNext: 'Next: {{item}}',
-    bannerShort: 'Now',
+    bannerShort: 'On now',
     bannerToday: 'Today starts at {{time}}',
   },
 };

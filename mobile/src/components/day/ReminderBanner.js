@@ -26,8 +26,7 @@ function DueReminder({ minutes, onOpen }) {
     <View testID="reminder" role="alert">
       <HintBar
         icon="notifications"
-        title={t('reminders.soon', { what: due.body })}
-        detail={due.title}
+        title={t('reminders.soon', { what: `${due.body} · ${due.title}` })}
         onPress={open}
         onDismiss={dismiss}
       />
