@@ -1,5 +1,5 @@
 // What the app does for Safari and for browsers inside other apps, as far as Chromium can play them.
-import { button, expect, openTab, test } from './support/test.js';
+import { BEFORE_THE_SAMPLE, button, expect, openTab, test } from './support/test.js';
 import { block } from './support/timeline.js';
 
 const WEBKIT = 'AppleWebKit/605.1.15 (KHTML, like Gecko)';
@@ -53,6 +53,7 @@ test.describe('on an iPad', () => {
   test.use({ userAgent: `Mozilla/5.0 (Macintosh; Intel Mac OS X 10_15_7) ${WEBKIT} Version/17.5 Safari/605.1.15` });
 
   test('the hint about the password waits for the one about the Home Screen', async ({ page, sample }) => {
+    await page.clock.setSystemTime(BEFORE_THE_SAMPLE);
     await page.addInitScript(() => Object.defineProperty(navigator, 'maxTouchPoints', { value: 5 }));
     await page.goto(sample.url);
     await expect(hint(page, /^Add to your Home Screen first/)).toBeVisible();

@@ -1,6 +1,6 @@
 import { SAMPLE_PASSWORD } from '../backend/database/seeders/sample/index.js';
 import { lockAgain, MARKS, PASSWORD, passwordField, submit, test, unlock } from './support/abstracts.js';
-import { button, expect, expectAccessible, openTab, waitUntilReadyOffline } from './support/test.js';
+import { BEFORE_THE_SAMPLE, button, expect, expectAccessible, openTab, waitUntilReadyOffline } from './support/test.js';
 
 const PROMPT = 'Enter the password printed in the pocket program';
 
@@ -67,6 +67,7 @@ test('the hint on Timeline opens the sheet, which pastes, shows, and tries again
   sample,
 }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.clock.setSystemTime(BEFORE_THE_SAMPLE);
   await page.goto(sample.url);
   await page.getByText('Unlock while you are online').click();
   await page.evaluate((text) => navigator.clipboard.writeText(text), `${SAMPLE_PASSWORD}\n`);
@@ -85,6 +86,7 @@ test('the hint on Timeline opens the sheet, which pastes, shows, and tries again
 });
 
 test('the dismissed hint stays away', async ({ page, sample }) => {
+  await page.clock.setSystemTime(BEFORE_THE_SAMPLE);
   await page.goto(sample.url);
   await button(page, 'Dismiss this hint').click();
   await page.reload();

@@ -45,7 +45,7 @@ function namesBoard({ number, board }, words) {
   const typed = words.map((word) => word.typed);
   return (
     Boolean(board) &&
-    (!number || [...typed, typed.join(' ')].some((text) => /\p{N}/u.test(text) && isUnder(board, text)))
+    (!number || [...typed, typed.join(' ')].some((text) => /[0-9０-９]/.test(text) && isUnder(board, text)))
   );
 }
 

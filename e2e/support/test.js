@@ -41,6 +41,9 @@ export const test = base.extend({
 
 export { expect };
 
+/** On a congress day the timeline's banner gives way to what is on. */
+export const BEFORE_THE_SAMPLE = '2027-07-01T09:00:00+09:00';
+
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
