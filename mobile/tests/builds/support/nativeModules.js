@@ -42,7 +42,7 @@ export function reactNativeModules({ values, later, onError }) {
       isTouchExplorationEnabled: isOff,
       announceForAccessibility: nothing,
     },
-    Appearance: { ...emitter, getColorScheme: () => 'light' },
+    Appearance: { ...emitter, getColorScheme: () => 'light', setColorScheme: nothing },
     ExceptionsManager: {
       reportException: ({ message, stack }) => onError(`${message} ${JSON.stringify(stack?.slice(0, 6))}`),
     },
