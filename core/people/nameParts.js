@@ -9,7 +9,7 @@ const POST =
 const POLITE = '先生|せんせい|センセイ|博士|医師|看護師|さん|さま|くん|様|氏|君|殿|-?(?:sensei|san|sama)';
 const HONORIFIC = new RegExp(`(?:${POST}|${POLITE})$`, 'i');
 // Hospital staff also write 山田Dr and 山田PT.
-const PROFESSION_AFTER_JAPANESE = /([ぁ-鿿])(?:dr|pt|ot|st|ns)\.?$/i;
+const PROFESSION_AFTER_JAPANESE = /([々ぁ-鿿])(?:dr|pt|ot|st|ns)\.?$/i;
 
 /** A typed word less its title or honorific: '山田' for 山田先生, and '' for Dr. or PhD. */
 export const withoutHonorific = (word) =>

@@ -19,6 +19,8 @@ const ROLES = [
   ['シンポジスト', 'Symposium Speaker'],
   ['審査委員長', 'Head Judge', '審査員長'],
   ['審査員', 'Judge', '審査委員'],
+  ['講評', 'Reviewer', '講評者'],
+  ['タイムキーパー', 'Timekeeper', '計時'],
   ['演者', 'Speaker', '講演者', '登壇者'],
   ['発表者', 'Presenter', 'Presenting Author'],
   ['講師', 'Lecturer'],

@@ -210,10 +210,14 @@ test.each([
       '山田 太郎（責任著者）、佐藤 花子（慢性心不全看護認定看護師） // A大学',
       '山田 太郎（循環器内科医）、佐藤 花子（非会員） // A大学',
       '理学療法士：山田 太郎、看護師：佐藤 花子 // A大学',
-      '山田（やまだ） 太郎（たろう）、佐藤 花子／さとう はなこ // A大学',
+      '山田（やまだ） 太郎（たろう）、佐藤 花子 // A大学',
+      '山田 太郎係長、佐藤 花子研究員（所属：A大学）',
     ],
     TOGETHER,
   ),
+  ['林 咲ら（自治医）', ['○林 咲ら|自治医']],
+  ['林 健1-3) // 1)A大学 医学部 2)同大学院 3)同 附属病院', ['○林 健|A大学 医学部|A大学 大学院|A大学 附属病院']],
+  ['林 健1,2) // 1)A大学大学院医学研究科 2)同大学附属病院', ['○林 健|A大学大学院医学研究科|A大学附属病院']],
 ])('%j is read without a warning', async (line, expected) => {
   const result = await importLine(line);
   expect(authorsIn(result)).toEqual([expected]);
@@ -253,6 +257,8 @@ test.each([
   ['山田 太郎（東京） // A大学', 'affiliation_doubtful', ['○山田 太郎|東京']],
   ['林 健 ()→山田 太郎', 'name_doubtful', ['○林 健', '→山田 太郎']],
   ['林 健／森 恵 // A大学／B病院', 'affiliations_unnumbered', ['○林 健|A大学／B病院', '森 恵|A大学／B病院']],
+  ['山田 太郎\nやまだ たろう', 'people_doubtful', ['○山田 太郎', 'やまだ たろう']],
+  ['Taro Yamada（山田 太郎）', 'affiliation_doubtful', ['○Taro Yamada|山田 太郎']],
 ])('%j is read with the warning %s', async (line, code, expected) => {
   const result = await importLine(line);
   expect(authorsIn(result)).toEqual([expected]);
@@ -369,6 +375,7 @@ test.each([
   [{ 座長1: '山田 太郎', 座長1所属: 'A大', 座長２: '佐藤 花子（B大）' }, CHAIRS],
   [{ 座長: '山田 太郎、佐藤 花子', 座長所属: 'A大\nB大' }, CHAIRS],
   [{ chairs: 'コメンテーター: 山田 太郎; 佐藤 花子' }, ['コメンテーター:山田 太郎', '佐藤 花子'], 'role_doubtful'],
+  [{ chairs: '山田 太郎（講評）、林 健（タイムキーパー）' }, ['講評:山田 太郎', 'タイムキーパー:林 健']],
 ])('the chairs %j', async (cells, expected, ...codes) => {
   const result = await importSessions([cells]);
   expect(chairsIn(result)).toEqual([expected]);

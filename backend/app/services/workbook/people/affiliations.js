@@ -61,14 +61,14 @@ export function toList(text, pointedAt) {
 
 const DITTO =
   /^(?:同上?$|〃$|[同〃][\s・]+|同(?=院|大学|病院|センター|研究所)|同(?=.*(?:[科部室課]|センター|講座|病棟)$))/;
-const INSTITUTIONS = new RegExp(`^.*(?:${INSTITUTION_JA})`);
+const INSTITUTIONS = new RegExp(`^.*(?:${INSTITUTION_JA})院?`);
 const LONGEST_DITTO = 200;
 
 /** What 同 stands for after `previous`: A病院 in A病院 内科 and in A病院内科. */
 function parentOf(previous) {
   const head = previous.replace(/\s\S*$/, '');
   const last = previous.slice(head.length);
-  if (last && !/病院|大学/.test(last) && (isInstitution(head) || !isInstitution(last))) return head;
+  if (last && !/病院|大学(?!院)/.test(last) && (isInstitution(head) || !isInstitution(last))) return head;
   return INSTITUTIONS.exec(previous)?.[0] ?? previous;
 }
 
@@ -76,12 +76,13 @@ function resolveDitto(name, previous) {
   const ditto = name.length <= LONGEST_DITTO && DITTO.exec(name);
   if (!ditto) return name;
   const rest = name.slice(ditto[0].length);
-  const [kind] = ditto[0] === '同' ? (/^(院|大学|病院|センター|研究所)/.exec(rest) ?? []) : [];
+  const [kind] = ditto[0] === '同' ? (/^(院|大学院?|病院|センター|研究所)/.exec(rest) ?? []) : [];
   // 同志社大学 医学部 and 同愛記念病院 内科 are names of their own.
   if (ditto[0] === '同' && !kind && /大学|病院|医院|クリニック|会\s/.test(rest)) return name;
   if (!previous || previous.length > LONGEST_DITTO) throw new Refusal('ditto_without_original', { written: name });
   if (!rest) return previous;
-  const at = kind ? previous.lastIndexOf(kind) : -1;
+  // A 大学院 is neither the 大学 nor the 院 that is meant.
+  const at = kind ? (kind === '大学院' ? previous : previous.replaceAll('大学院', '___')).lastIndexOf(kind) : -1;
   return at >= 0 ? previous.slice(0, at) + rest : `${parentOf(previous)} ${rest}`;
 }
 

@@ -47,7 +47,7 @@ export function withoutFillers(all) {
     } else if (isSameNameAgain(last, piece, all)) {
       last.notes.push({ text: piece.text, written: piece.text });
       handOver(piece, last);
-      if (words.isKatakana(piece.even)) last.doubt = 'people_doubtful';
+      if (!isRomajiName(piece.even, last.even)) last.doubt = 'people_doubtful';
     } else if (piece.kind === 'title' && last?.kind === 'name') {
       const isInitials = !last.whole && piece.gap === ',' && /^[A-Z]\.? ?[A-Z]\.?$/.test(piece.even) && !last.titled;
       const isGivenName =

@@ -8,7 +8,7 @@ import { toNames } from './commas.js';
 import { withoutFillers } from './fillers.js';
 import { isSealed, tidy, unseal } from './listText.js';
 import { toName } from './names.js';
-import { readNote } from './notes.js';
+import { isRomajiName, isSpacedReading, readNote } from './notes.js';
 import { isBare } from './pieces.js';
 import { createRoles } from './roles.js';
 import * as words from './vocabulary.js';
@@ -29,6 +29,13 @@ function mayBePlace(piece, before, { style, hasList }) {
   const lacksPlace = before.places.length + before.labels.length === 0;
   return lacksPlace && ('\n/'.includes(piece.gap) || /^\p{Lu}+$/u.test(piece.even));
 }
+
+/** A name and, on the line above or below, what may be its reading or its romaji. */
+const mayBeSameName = ({ gap, text, even }, before) =>
+  gap === '\n' &&
+  before !== undefined &&
+  before.places.length + before.labels.length === 0 &&
+  (isSpacedReading(text, before.name) || isSpacedReading(before.name, text) || isRomajiName(even, before.name));
 
 const isSoft = (piece) => SOFT_GAPS.includes(piece.gap);
 
@@ -102,7 +109,7 @@ export function toLine(all, { style, chairs, hasList }) {
     doubt(piece.doubt);
     if (!person.exact && (words.isGroup(piece.even) || STRAY_SIGN.test(piece.even))) doubt('name_doubtful');
     if (!person.exact && piece.whole && /[\d０-９]$/.test(name)) doubt('name_doubtful');
-    if (mayBePlace(piece, people.at(-1), context)) doubt('people_doubtful');
+    if (mayBePlace(piece, people.at(-1), context) || mayBeSameName(piece, people.at(-1))) doubt('people_doubtful');
     people.push(person);
     [leadingUsed, inTail] = [true, false];
     addNotes(person, piece, next);

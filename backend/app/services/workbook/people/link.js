@@ -3,7 +3,7 @@ import { spellingKey } from '../cells/text.js';
 import { isInstitution } from './vocabulary.js';
 
 const holdsSeveral = (name) =>
-  name.split(/[、，,／/・]/).filter((part) => isInstitution(part) && /大学|病院/.test(part)).length > 1;
+  name.split(/[、，,／/・#＃]/).filter((part) => isInstitution(part) && /大学|病院/.test(part)).length > 1;
 
 /** Gives the people who point into one list their `entries` of it. Each has the `cell` that it came from. */
 function pointInto({ names, labels }, entries, people, row) {

@@ -5,6 +5,7 @@ import * as words from './vocabulary.js';
 
 const HIRAGANA = /^[\p{sc=Hiragana}ー ]+$/u;
 const KATAKANA = /^[\p{sc=Katakana}ﾞﾟ ]+$/u;
+const KANJI_NAME = /^\p{sc=Han}{1,3} \p{sc=Han}{1,3}$/u;
 const ROMAJI_WORD = "(?:(?:[kgnhbpmr]y?|sh?|ch|ts?|[zjdfwy])?[aiueoāīūēō]|[nmh']|k(?=k)|s(?=s)|t(?=[tc])|p(?=p)){2,12}";
 const ROMAJI_NAME = new RegExp(`^${ROMAJI_WORD},? ${ROMAJI_WORD}$`, 'i');
 
@@ -37,8 +38,12 @@ function readPart(text, name, { style, hasList }) {
   }
   if (isRomajiName(even, name)) return { nameEn: tidy(text), doubt: 'bracket_doubtful' };
   // Beside a cell of affiliations, a bracket is more often a remark, and would take their place.
-  const mayBeRemark = hasList && !words.isPlace(even) && !words.mayBeShortPlace(even);
-  return { place: tidy(text), doubt: mayBeRemark ? 'affiliation_doubtful' : undefined };
+  // After a name in romaji it may be that name in kanji.
+  const mayBeOther =
+    (hasList || (KANJI_NAME.test(even) && isRomajiName(name, even))) &&
+    !words.isPlace(even) &&
+    !words.mayBeShortPlace(even);
+  return { place: tidy(text).replace(/^所属 ?[:：] ?/, ''), doubt: mayBeOther ? 'affiliation_doubtful' : undefined };
 }
 
 /** As `readPart`, also for a bracket that holds several things: （やまだ たろう、PT、A病院）. */

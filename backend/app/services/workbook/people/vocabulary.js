@@ -34,8 +34,8 @@ export const isGroup = (text) =>
   /(研究会|研究班|委員会|グループ|チーム|一同|参加者)$|\b(group|team|investigators|consortium|committee)$/i.test(text);
 
 const TITLE_JA =
-  anyOf(`先生 (?:名誉|特任|客員|主任|特命|臨床)?(?:准?教授|講師|助教) 医学博士 大学院生 学生 研修医 専門医 主任
-  (?:名誉|副|総|統括|担当)?(?:病?院|(?:看護|診療|薬剤)?部|センター|理事|大?会|医|科|技[師士]|(?:看護)?師)長 (?:認定|専門)?看護師
+  anyOf(`先生 (?:名誉|特任|客員|主任|特命|臨床)?(?:准?教授|講師|助教) 医学博士 大学院生 学生 研修医 専門医 主任 助手 研究員 (?:代表)?取締役
+  (?:名誉|副|総|統括|担当)?(?:病?院|(?:看護|診療|薬剤)?部|センター|理事|大?会|[医科課係室所局学]|技[師士]|(?:看護)?師)長 (?:認定|専門)?看護師
   (?:歯科)?医師 保健師 薬剤師 (?:管理)?栄養士 (?:理学|作業)療法士 言語聴覚士 (?:臨床検査|診療放射線)技師 臨床工学技士
   公認心理師 臨床心理士 (?:社会|介護)福祉士 健康運動指導士 心不全療養指導士 心(?:臓リハビリテーション|リハ)指導士`);
 // These are also given names or their ends, so they count only after a whole name.
@@ -50,7 +50,7 @@ const TITLE_BEFORE =
   /^(?:(?:(?:Assoc|Asst|Sir|Prof|Dr|Mr|Mrs|Ms)(?:\. ?| )|(?:med|phil)\. ?|(?:Associate |Assistant )?Professor )){1,3}/;
 const TITLE_AFTER = new RegExp(` ?(?:${TITLE_JA})$`);
 const TITLE_AFTER_WHOLE_NAME = new RegExp(
-  `(?: ?(?:${WEAK_TITLE_JA})| (?:${DEGREE})\\.?| ?(?:ほか|他)(?:\\d+名)?| ?外\\d+名|(?<=[一-鿿])ら)$`,
+  `(?: ?(?:${WEAK_TITLE_JA})| (?:${DEGREE})\\.?| ?(?:ほか|他)(?:\\d+名)?| ?外\\d+名|(?<=[一-鿿]{2})ら)$`,
 );
 const OTHERS_AFTER = / (?:et\.? ?al\.?|(?:ほか|他)\d*名?)$/i;
 
@@ -59,8 +59,9 @@ export const isTitle = (text) => text.length < 60 && TITLE.test(text);
 
 /** In a bracket, where no name can stand, a profession or a standing is known by its ending. */
 export const isStanding = (text) =>
-  /^[^ ,、・/]{0,20}(?:[科導修攻門治]医|看護師|[法導養技]士|技師|著者|代表者|責任者|会員)$/.test(text) &&
-  !isInstitution(text);
+  /^[^ ,、・/]{0,20}(?:(?:[内外児急ハ]科|指導|研修|専攻|専門|認定|主治|開業|産業)医|看護師|[法導養技]士|技師|著者|代表者|責任者|会員)$/.test(
+    text,
+  ) && !isInstitution(text);
 
 export const isOthers = (text) =>
   /^(?:(?:その)?他|ほか)(?: ?\d+名)?$|^外\d+名$|^(?:et\.? ?al\.?|others|etc\.?)$/i.test(text);
