@@ -45,10 +45,14 @@ function clashGroups(items) {
   const groups = new Map();
   for (const item of items.filter(({ rivals }) => rivals.length > 0)) {
     if (!groups.has(item)) {
-      const linked = new Set([item]);
-      for (const member of linked) for (const rival of member.rivals) linked.add(rival);
       const group = [];
-      for (const member of linked) groups.set(member, group);
+      const waiting = [item];
+      const reach = (rival) => {
+        if (groups.has(rival)) return;
+        groups.set(rival, group);
+        waiting.push(rival);
+      };
+      while (waiting.length > 0) waiting.pop().rivals.forEach(reach);
     }
     groups.get(item).push(item);
   }

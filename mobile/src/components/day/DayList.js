@@ -90,7 +90,7 @@ export function DayList({ items, onRemove, ...props }) {
     <List
       testID="my-day"
       data={rows}
-      rowHeight={140}
+      rowHeight={160}
       initialScrollIndex={opensAt}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}

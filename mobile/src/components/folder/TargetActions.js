@@ -7,6 +7,7 @@ import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useOpenNote } from '../../hooks/useOpenNote.js';
 import { useProgram } from '../../hooks/useProgram.js';
+import { afterPaint } from '../../platform/afterPaint.js';
 import { exportToCalendar } from '../../store/folder/calendar.js';
 import { markSeen, star } from '../../store/folder/favorites.js';
 import { selectNotes } from '../../store/folder/selectors.js';
@@ -59,7 +60,8 @@ export function TargetActions({ target }) {
   const [isPicking, setPicking] = useState(false);
 
   async function starAndPick() {
-    if (await dispatch(star(type, id))) setPicking(true);
+    // The star shows at once, and does not wait for the sheet to be drawn.
+    if (await dispatch(star(type, id))) afterPaint(() => setPicking(true));
   }
 
   async function addToCalendar(destination) {
