@@ -3,7 +3,7 @@ import { nextItem } from '@congress/core/schedule/day.js';
 import { formatStart } from '@congress/core/schedule/talkTimes.js';
 import { plainText } from '@congress/core/text/markup.js';
 import { clockOf, congressTime, dayOf } from '@congress/core/time/clock.js';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useLocale } from '../../hooks/useLocale.js';
@@ -50,7 +50,9 @@ export function NowBanner() {
   const now = useNow();
   const narrow = useIsNarrow();
   const text = message(program, now, t);
-  const next = useSelector((state) => (text ? nextItem(selectDay(state), now)?.slot : undefined));
+  // While the timeline is covered, a star on another screen need not wait for her day to be worked out.
+  const isShown = useIsFocused() && Boolean(text);
+  const next = useSelector((state) => (isShown ? nextItem(selectDay(state), now)?.slot : undefined));
   if (!text) return null;
   const hasNext = next && dayOf(next.start) === dayOf(congressTime(program, now));
   return (
