@@ -24,7 +24,7 @@ for (const language of ['en', 'ja']) {
           await page.getByTestId('block-SY1').waitFor();
           check(await gridBox(page));
           await context.setOffline(true);
-          await page.getByText(/^(Offline|オフライン)/).waitFor();
+          await page.getByText(/^(Offline|オフライン)( ?[(（]|$)/).waitFor();
           check(await gridBox(page));
           await context.setOffline(false);
         }
