@@ -65,6 +65,7 @@ function scheduled(type, id, context, marker) {
     // A talk is not found by its room, so a mark there would mislead.
     place: talk ? place : marker.mark(place),
     byline: byline(marker, people, talk ? talk.speakerIds.map(program.person) : [], context),
+    sponsor: talk ? [] : marker.mark(plain(localized(session, 'sponsor', language))),
   };
   marker.quote(parseMarkup(record.titleJa));
   marker.quote(parseMarkup(record.titleEn));

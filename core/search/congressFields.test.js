@@ -44,6 +44,12 @@ test("a card has the session's code, the poster's board or the exhibitor's booth
   expect([title, stand, place].map(bracketed)).toEqual(['【青波】器械', 'E-1', '展示ホール']);
 });
 
+test("a session's card names its sponsor once, whatever found it", () => {
+  expect(bracketed(cards('多職種')[0].sponsor)).toBe('架空製薬');
+  const [{ sponsor, excerpts }] = cards('架空製薬');
+  expect([bracketed(sponsor), excerpts]).toEqual(['【架空製薬】', []]);
+});
+
 test('markup in a description is quoted as text', () => {
   expect(cards('議論')[0].excerpts.map(({ runs }) => bracketed(runs))).toEqual(['多職種で<b>【議論】</b>する']);
 });

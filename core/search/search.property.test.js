@@ -71,18 +71,29 @@ test('every card marks every word of the query, or what stands for it', () => {
       for (const one of typed) {
         const { words, isKeyed } = ask(one);
         const keys = find(one).map((key) => key.split(':'));
-        cards(one, language, 10).forEach(({ record, title, label, stand, alias, place, byline, excerpts }, n) => {
-          const lines = [title, label, stand, alias, place, byline, ...excerpts.map((excerpt) => excerpt.runs)];
-          const marked = lines
-            .map((runs = []) => naiveLetters(runs.map((run) => (run.hit ? run.text : '|')).join('')).bare)
-            .join('|');
-          const personIds = [record.id, ...(record.authorIds ?? record.chairIds ?? [])];
-          const isShown = (word) =>
-            [...word.spellings, ...word.equivalents].some(({ text }) => marked.includes(text)) ||
-            (lines.flat().some((run) => run?.hit) &&
-              (isKeyed(word, keys[n][0], record.id) || personIds.some((id) => isKeyed(word, 'person', id))));
-          expect(words.filter((word) => !isShown(word))).toEqual([]);
-        });
+        cards(one, language, 10).forEach(
+          ({ record, title, label, stand, alias, place, byline, sponsor, excerpts }, n) => {
+            const lines = [
+              title,
+              label,
+              stand,
+              alias,
+              place,
+              byline,
+              sponsor,
+              ...excerpts.map((excerpt) => excerpt.runs),
+            ];
+            const marked = lines
+              .map((runs = []) => naiveLetters(runs.map((run) => (run.hit ? run.text : '|')).join('')).bare)
+              .join('|');
+            const personIds = [record.id, ...(record.authorIds ?? record.chairIds ?? [])];
+            const isShown = (word) =>
+              [...word.spellings, ...word.equivalents].some(({ text }) => marked.includes(text)) ||
+              (lines.flat().some((run) => run?.hit) &&
+                (isKeyed(word, keys[n][0], record.id) || personIds.some((id) => isKeyed(word, 'person', id))));
+            expect(words.filter((word) => !isShown(word))).toEqual([]);
+          },
+        );
       }
     }),
     { numRuns: 25 },

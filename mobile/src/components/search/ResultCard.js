@@ -19,7 +19,7 @@ const MARGINS = 'mx-3 mb-2 roomy:mx-4';
 export const ResultCard = memo(function ResultCard({ type, id, context, onOpen }) {
   const locale = useLocale();
   const { t, day } = locale;
-  const { record, title, label, stand, place, alias, byline, count, excerpts } = resultCard(type, id, context);
+  const { record, title, label, stand, place, alias, byline, sponsor, count, excerpts } = resultCard(type, id, context);
   const size = count !== undefined && t(type === 'affiliation' ? 'search.people' : 'search.sessions', { count });
   const target = (type === 'session' || type === 'talk') && resolveTarget(context.program, type, id);
   const status = target && statusText(target, locale);
@@ -43,6 +43,7 @@ export const ResultCard = memo(function ResultCard({ type, id, context, onOpen }
       {heading.length > 0 && <RichText runs={heading} size="sm" tone="brand" />}
       <RichText runs={title} weight="semibold" className={status ? 'line-through' : ''} />
       {details.length > 0 && <RichText runs={details} size="sm" tone="soft" />}
+      {sponsor?.length > 0 && <RichText runs={[...plain(t('details.sponsor')), ...sponsor]} size="sm" tone="soft" />}
       {excerpts.map(({ runs, fromAbstract }, line) => (
         <RichText
           key={line}
