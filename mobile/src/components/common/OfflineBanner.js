@@ -25,7 +25,7 @@ export function OfflineText(props) {
 /** Offline is normal in a congress hall, so this is calm and covers nothing. */
 export function OfflineBanner() {
   return (
-    <View className="flex-row items-center justify-center gap-1.5 bg-sunken px-3 py-1">
+    <View className="flex-row items-center justify-center gap-1.5 bg-sunken px-3 py-1 web:print:hidden">
       <Icon name="cloud-offline-outline" size={14} tone="soft" />
       <OfflineText className="shrink" />
     </View>
