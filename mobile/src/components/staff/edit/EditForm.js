@@ -17,6 +17,8 @@ import { NoticeOffer, chosenNotice } from './NoticeOffer.js';
 import { Outcome } from './Outcome.js';
 import { Subject } from './Subject.js';
 
+const NEVER_CLASH = ['title', 'abstract', 'cancel', 'withdraw'];
+
 const useFields = (start) => {
   const [fields, setFields] = useState(start);
   return [fields, (changed) => setFields((last) => ({ ...last, ...changed }))];
@@ -88,7 +90,7 @@ export function EditForm({ kind, target, abstract, onClose }) {
       )}
       {Fields ? <Fields {...{ target, values, change }} /> : <Text>{t(`staff.edit.effects.${kind}`)}</Text>}
       {outcome?.refusal && <Message>{outcome.refusal[language]}</Message>}
-      {offered && !['title', 'abstract'].includes(kind) && <Outcome outcome={outcome} />}
+      {offered && !NEVER_CLASH.includes(kind) && <Outcome outcome={outcome} />}
       {offered && <NoticeOffer offered={offered} choice={choice} change={changeChoice} />}
     </Sheet>
   );

@@ -5,6 +5,7 @@ import { Message } from '../../common/Message.js';
 import { RichText } from '../../common/RichText.js';
 import { Text } from '../../common/Text.js';
 import { View } from '../../common/views.js';
+import { fullTitle } from './Subject.js';
 
 /** What `previewEdit` found: the new times of the sessions that move, and the clashes that the edit makes. */
 export function Outcome({ outcome: { moved, clashes } }) {
@@ -19,7 +20,7 @@ export function Outcome({ outcome: { moved, clashes } }) {
           {inOrder.map((session) => (
             <View key={session.id}>
               <Text weight="bold" tone="brand">{`${span(program.session(session.id))} → ${span(session)}`}</Text>
-              {moved.length > 1 && <RichText size="sm" tone="soft" source={text(session, 'title')} />}
+              {moved.length > 1 && <RichText size="sm" tone="soft" source={fullTitle(session, text)} />}
             </View>
           ))}
         </View>
