@@ -1,40 +1,12 @@
 import { readFileSync, readdirSync } from 'node:fs';
-import { basename } from 'node:path';
-import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { startMailServer } from '../backend/tests/support/mailServer.js';
 import { buildSheets } from '../backend/tests/support/programs.js';
 import { writeXlsxWorkbook } from '../backend/tests/support/workbooks.js';
 import { DESKTOP, PHONE } from './support/browser.js';
 import { controls } from './support/controls.js';
+import { EMAIL, chooseFile, download, dropFiles, makeFirstAccount, scan } from './support/desk.js';
 import { button, expect, expectAccessible, test, waitUntilReadyOffline } from './support/test.js';
-
-const EMAIL = 'office@example.org';
-
-/** Follows the link that the server printed. */
-async function makeFirstAccount({ page, type, press, text }, server) {
-  await page.goto(server.logs().match(/http\S+\/staff\/setup\S+/)[0]);
-  await type('account.email', EMAIL);
-  await press('staff.first.create');
-  await expect(text('staff.menu.sample')).toBeVisible();
-}
-
-async function dropFiles(page, paths) {
-  const dataTransfer = await page.evaluateHandle(
-    (files) => {
-      const transfer = new DataTransfer();
-      for (const [name, bytes] of files) transfer.items.add(new File([new Uint8Array(bytes)], name));
-      return transfer;
-    },
-    paths.map((path) => [basename(path), [...readFileSync(path)]]),
-  );
-  await page.dispatchEvent('body', 'drop', { dataTransfer });
-}
-
-async function scan(picture) {
-  const { data, info } = await sharp(picture).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
-  return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data;
-}
 
 test.describe('on a laptop, in Japanese', () => {
   test.use({ viewport: DESKTOP, locale: 'ja-JP' });
@@ -49,6 +21,7 @@ test.describe('on a laptop, in Japanese', () => {
     const { press, text } = desk;
     await makeFirstAccount(desk, server);
     await expect(page).toHaveURL(/\/staff$/);
+    await expect(text('staff.menu.sample')).toBeVisible();
     await expectAccessible(page);
 
     const sheets = buildSheets();
@@ -59,16 +32,14 @@ test.describe('on a laptop, in Japanese', () => {
     const faulty = { ...sheets, sessions: [sheets.sessions[0], { ...sheets.sessions[1], end: '昼ごろ' }] };
     const path = test.info().outputPath('プログラム.xlsx');
     await press('staff.menu.upload.title');
-    const [template] = await Promise.all([page.waitForEvent('download'), press('staff.upload.template')]);
-    expect(readFileSync(await template.path(), 'latin1')).toMatch(/^PK/);
+    expect((await download(desk, 'staff.upload.template')).bytes.toString('latin1')).toMatch(/^PK/);
     await dropFiles(page, [await writeXlsxWorkbook(path, faulty), logo]);
     await expect(page.getByText(/^sessions\s+G3$/)).toBeVisible();
     await expect(page.getByText(/昼ごろ.*[ぁ-ん]/)).toBeVisible();
     await expectAccessible(page);
 
     await writeXlsxWorkbook(path, sheets);
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press('staff.upload.choose')]);
-    await chooser.setFiles(path);
+    await chooseFile(desk, path);
     await expect(text('staff.findings.readAs')).toBeVisible();
     await expectAccessible(page);
 
