@@ -3,7 +3,7 @@
 //
 // Most grams share rows, by hash. The commonest have rows to themselves, which also hold all that reading would tell
 // of the gram as a word. That keeps the shared rows sparse, and answers the words with most results without any reading.
-import { isKana, LONG, marksFrom } from '../text/loose.js';
+import { isKana, isLatin, LONG, marksFrom } from '../text/loose.js';
 import { fit, NO_MATCH, spellingOf, WHOLE } from '../text/spelling.js';
 import { BLOCK, NONE } from './masks.js';
 import { BREAK, countOf, firstMarkAt, textAt, titleEndAt } from './records.js';
@@ -26,6 +26,12 @@ const MIN_SHARE = 0.08;
 const gramOf = (first, second) => first * 0x10000 + second;
 // A kana and its long mark, which the text leaves out.
 const longGramOf = (kana) => gramOf(kana, 0x30fc);
+// With so few Latin letters, most pairs of them are in most texts, so three in a row are a gram too.
+const latinGramAt = (text, last) => {
+  const first = text.charCodeAt(last - 2);
+  const second = text.charCodeAt(last - 1);
+  return isLatin(first) && isLatin(second) ? gramOf(0x10000 + (first << 7) + second, text.charCodeAt(last)) : 0;
+};
 const textOfGram = (gram) => String.fromCharCode(...[gram >>> 16, gram & 0xffff].filter(Boolean));
 
 // Fibonacci hashing, which spreads runs of neighbouring characters evenly.
@@ -100,6 +106,8 @@ export function* buildFilter(records, model) {
         set(unit, i);
         if (isKana(unit) && marksFrom(records.marks, firstMark + i) & LONG) set(longGramOf(unit), i);
         if (previous !== BREAK_UNIT) set(gramOf(previous, unit), i - 1);
+        const latinGram = isLatin(unit) && latinGramAt(text, i);
+        if (latinGram) set(latinGram, i - 2);
       }
       previous = unit;
     }
@@ -135,6 +143,8 @@ export function probeOf(spelling) {
   for (let i = 0; i < text.length && i < ROWS_PER_WORD; i += 1) {
     grams.push(text.charCodeAt(i));
     if (i > 0) grams.unshift(gramOf(text.charCodeAt(i - 1), text.charCodeAt(i)));
+    const latinGram = isLatin(text.charCodeAt(i)) && latinGramAt(text, i);
+    if (latinGram) grams.unshift(latinGram);
   }
   const sureLongs = (spelling.longs & spelling.own) | spelling.needed;
   for (let i = 0; i < 2; i += 1) {

@@ -8,7 +8,7 @@ import { rebuildSegment } from './reuse.js';
 import { buildSegment } from './segment.js';
 
 /** Part of a stored index's key. Raise it with any change to folding, to the fields or to a segment's shape. */
-export const INDEX_FORMAT = 6;
+export const INDEX_FORMAT = 7;
 
 const NO_ABSTRACT = { bodyJa: '', bodyEn: '' };
 
