@@ -11,6 +11,8 @@ export const IS_CHECKOUT = existsSync(join(ROOT, 'mobile/src')) || existsSync(jo
 // npm replaces an installed package's folder on every upgrade, so data must not live there.
 export const DEFAULT_DATA_DIR = IS_CHECKOUT ? join(ROOT, 'data') : join(homedir(), '.congress');
 export const WEB_BUILD_DIR = join(ROOT, 'mobile/dist');
+/** The module in a web build that draws the first screen. Its dot keeps it from being served. */
+export const FIRST_SCREEN = '.firstScreen.mjs';
 export const BUNDLED_PROGRAM_DIR = join(ROOT, 'mobile/assets/program');
 
 /** Every other address is the web app's. */

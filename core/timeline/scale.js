@@ -26,6 +26,9 @@ export function timelineScale(zoom, viewWidth, fontScale) {
   };
 }
 
+/** How far below the top the now line is put, to show what has just begun. Less in a low window. */
+export const nowMargin = (view) => Math.min(120, view.height / 3);
+
 /** The scroll position in layout `to` that has the same time at the top, and the same room at the left, as in `from`. */
 export function carryPosition({ x, y }, from, to) {
   // By id, since the layouts may be of two versions. If a room has gone, the next one takes its place.

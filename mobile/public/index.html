@@ -16,11 +16,6 @@
     <!-- The app makes this a style sheet once it is stored. scripts/web/page.js supplies the fonts. -->
     <link rel="fonts" href="/fonts/text.css" />
     <style>
-      @font-face {
-        font-family: Ionicons;
-        src: url(/fonts/Ionicons.ttf);
-        font-display: block;
-      }
       /* Android finds a system font by its PostScript name, and not by its family's. */
       @font-face {
         font-family: 'Android Japanese';
@@ -92,6 +87,10 @@
         -webkit-box-orient: vertical;
         overflow: clip;
       }
+      /* The server's drawing of the timeline lays out only the blocks in view. */
+      #first-screen [data-name^='block-'] {
+        content-visibility: auto;
+      }
       .icon {
         flex: none;
         width: 1em;
@@ -99,9 +98,6 @@
         overflow: hidden;
         font-family: Ionicons;
         line-height: 1;
-      }
-      .icon::before {
-        content: attr(data-glyph);
       }
       /* Paper cannot scroll, so a screen that does is unrolled. Any other, such as the timeline, takes one sheet. */
       @media print {
@@ -150,5 +146,16 @@
   <body>
     <noscript>このアプリにはJavaScriptが必要です。 This app needs JavaScript.</noscript>
     <div id="root"></div>
+    <!-- Last, since the build puts the font itself here, and the first screen need not wait for it. -->
+    <style>
+      @font-face {
+        font-family: Ionicons;
+        src: url(/fonts/Ionicons.ttf);
+        font-display: block;
+      }
+      .icon::before {
+        content: attr(data-glyph);
+      }
+    </style>
   </body>
 </html>

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Provider, useSelector } from 'react-redux';
 import { ErrorBoundary } from './components/common/ErrorBoundary.js';
@@ -8,6 +8,7 @@ import { LocaleContext, createLocale } from './hooks/useLocale.js';
 import { PrintingContext } from './hooks/usePrinting.js';
 import { Launched } from './launch/Launched.js';
 import { i18n } from './locales/i18n.js';
+import { takeOverFromPage } from './platform/firstVisit.js';
 import { watchPrinting } from './platform/printing.js';
 import { InsetsProvider } from './platform/safeArea.js';
 import { hideSplash } from './platform/system.js';
@@ -21,6 +22,15 @@ function Stage() {
   }, [stage]);
   if (stage === 'reading') return <View className="flex-1 bg-page" />;
   return stage === 'done' ? <Launched /> : <FirstVisitScreen failed={stage === 'failed'} />;
+}
+
+/** Outside the error boundary, so that the page's drawing never hides a failure. */
+function TakeOver() {
+  const stage = useSelector(selectLaunchStage);
+  useLayoutEffect(() => {
+    if (stage === 'done' || stage === 'failed') takeOverFromPage();
+  }, [stage]);
+  return null;
 }
 
 export function App({ store }) {
@@ -37,6 +47,7 @@ export function App({ store }) {
               <ErrorBoundary>
                 <Stage />
               </ErrorBoundary>
+              <TakeOver />
             </InsetsProvider>
           </ThemeProvider>
         </PrintingContext>

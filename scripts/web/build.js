@@ -5,6 +5,7 @@ import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { ROOT, step } from '../shell.js';
+import { writeFirstScreen } from './firstScreen.js';
 import { DESK_SCRIPT, finishPage } from './page.js';
 
 const APP = join(ROOT, 'mobile');
@@ -93,6 +94,7 @@ export async function buildWeb({ quick = false } = {}) {
   await exportWeb('Building the web app (about a minute)', next);
   rmSync(join(next, 'metadata.json'), { force: true });
   await finishPage(next);
+  await writeFirstScreen(next);
   await writeServiceWorker(next);
   await compress(next, quick);
   writeFileSync(join(next, STAMP), sources);

@@ -3,3 +3,6 @@
  * from the earlier names at launch.
  */
 export const STORAGE_FORMAT = 'congress-1';
+
+/** A value that tells the served page, which cannot wait for IndexedDB, that this device has a program. */
+export const VISITED_KEY = 'visited';

@@ -1,14 +1,7 @@
-import { isInApp, isIos, isLine } from './userAgent.js';
+import { VISITED_KEY } from '../constants/storage.js';
+import { isLine, kindOfBrowser } from './userAgent.js';
 
-/**
- * Which kind this is of the browsers that keep a site's data apart, or not for long: 'inApp' inside another app,
- * 'ios' for a browser's tab on an iPhone or iPad, and 'homeScreen' for the site added from there. Otherwise null.
- */
-export function browserKind() {
-  if (isInApp(navigator)) return 'inApp';
-  if (!isIos(navigator)) return null;
-  return navigator.standalone ? 'homeScreen' : 'ios';
-}
+export const browserKind = () => kindOfBrowser(navigator);
 
 /** LINE hands an address with this parameter to the real browser. */
 const OUTSIDE = 'openExternalBrowser';
@@ -24,5 +17,6 @@ export const wayOutOfApp = () => (isLine(navigator) ? () => openOutside('/timeli
 
 /** Only before anything is stored here, since that would stay behind. */
 export function leaveLineAtFirstVisit() {
-  if (isLine(navigator) && localStorage.length === 0 && !location.search.includes(OUTSIDE)) openOutside(location.href);
+  if (!isLine(navigator) || location.search.includes(OUTSIDE)) return;
+  if (Object.keys(localStorage).every((key) => key.endsWith(VISITED_KEY))) openOutside(location.href);
 }

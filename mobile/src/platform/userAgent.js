@@ -11,3 +11,13 @@ export const isInApp = (browser) =>
   isLine(browser) ||
   /FBAN|FBAV|Instagram|MicroMessenger|; wv\)/.test(browser.userAgent) ||
   (isIos(browser) && !browser.standalone && !browser.userAgent.includes('Safari/'));
+
+/**
+ * Which kind it is of the browsers that keep a site's data apart, or not for long: 'inApp' inside another app,
+ * 'ios' for a browser's tab on an iPhone or iPad, and 'homeScreen' for the site added from there. Otherwise null.
+ */
+export function kindOfBrowser(browser) {
+  if (isInApp(browser)) return 'inApp';
+  if (!isIos(browser)) return null;
+  return browser.standalone ? 'homeScreen' : 'ios';
+}

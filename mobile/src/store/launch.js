@@ -1,9 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { VISITED_KEY } from '../constants/storage.js';
+import { programFromPage } from '../platform/firstVisit.js';
+import { writeValue } from '../platform/keyValue.js';
 import { loadSharedScript } from '../platform/scripts.js';
 import { restoreUnlock } from './abstracts/restore.js';
 import { restoreStars } from './folder/stars.js';
 import { programOpened, selectSnapshot } from './program/slice.js';
-import { readDeviceSnapshot } from './program/stored.js';
+import { readDeviceSnapshot, storeSnapshotText } from './program/stored.js';
 import { loadSettings } from './settings.js';
 
 export const launchSlice = createSlice({
@@ -16,7 +19,16 @@ export const launchSlice = createSlice({
 const { stageChanged } = launchSlice.actions;
 export const selectLaunchStage = launchSlice.selectSlice;
 
-/** Only a browser's first visit needs the network's code before its first screen. */
+/** The page has checked it by its hash, so it needs neither the network's code nor the schema. */
+async function openProgramFromPage(dispatch) {
+  const text = await programFromPage();
+  if (!text) return false;
+  await storeSnapshotText(text);
+  dispatch(programOpened(JSON.parse(text)));
+  return true;
+}
+
+/** For when the page brought none, or there was no room for it. */
 async function downloadFirstProgram(dispatch) {
   await loadSharedScript();
   const { checkForUpdate } = await import('./program/update.js');
@@ -30,8 +42,10 @@ export const launch = () => async (dispatch, getState) => {
     dispatch(programOpened(snapshot));
   } else {
     dispatch(stageChanged('downloading'));
-    await downloadFirstProgram(dispatch).catch(() => {});
+    const isOpen = await openProgramFromPage(dispatch).catch(() => false);
+    if (!isOpen) await downloadFirstProgram(dispatch).catch(() => {});
     if (!selectSnapshot(getState())) return dispatch(stageChanged('failed'));
+    writeValue(VISITED_KEY, true).catch(() => {});
   }
   // The timeline is of use without either, and the background work reads both again.
   await Promise.allSettled([dispatch(restoreStars()), dispatch(restoreUnlock())]);

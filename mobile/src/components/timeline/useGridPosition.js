@@ -1,5 +1,5 @@
 import { columnRange, widenRange } from '@congress/core/timeline/layout.js';
-import { carryPosition } from '@congress/core/timeline/scale.js';
+import { carryPosition, nowMargin } from '@congress/core/timeline/scale.js';
 import { startTransition, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useBlocksAhead } from './useBlocksAhead.js';
 
@@ -8,9 +8,6 @@ const SPARE_COLUMNS = 2;
 
 /** In px between two scroll events. */
 const JUMP = 60;
-
-/** How far below the top the now line is put, to show what has just begun. Less in a low window. */
-const nowMargin = (view) => Math.min(120, view.height / 3);
 
 const clamp = (value, most) => Math.max(0, Math.min(value, most));
 

@@ -3,7 +3,9 @@ import { isEarlierFormat, upgradeProgram } from '@congress/core/program/upgrade.
 import { bundledEdition, loadBundledSnapshot } from '../../platform/bundledProgram.js';
 import { readDocument, replaceDocument } from '../../platform/documents.js';
 
-export const storeSnapshot = (snapshot) => replaceDocument('program', JSON.stringify(snapshot));
+export const storeSnapshotText = (text) => replaceDocument('program', text);
+
+export const storeSnapshot = (snapshot) => storeSnapshotText(JSON.stringify(snapshot));
 
 /** An earlier release dropped the fields that it did not know, so its copy is `partial` until it is downloaded again. */
 const upgrade = (snapshot) => (isEarlierFormat(snapshot) ? { ...upgradeProgram(snapshot), partial: true } : snapshot);
