@@ -92,9 +92,10 @@ test('during the congress the page opens at now, and its titles stay text', asyn
 test('an early swipe and tap are not lost', async ({ page, sample }) => {
   const startApp = await openBeforeApp(page, sample.url);
   await page.unroute('**/lateParts-*.js');
-  const farOff = drawing(page).locator('[data-name^="block-"][style*="left: 784px"]').first();
-  const id = (await farOff.getAttribute('data-name')).slice('block-'.length);
-  await farOff.click();
+  const id = await drawing(page)
+    .locator('[data-name^="block-"]')
+    .evaluateAll((blocks) => blocks.find((block) => block.offsetLeft > 800).dataset.name.slice('block-'.length));
+  await drawn(page, `block-${id}`).click();
   const position = (grid) => [grid.scrollLeft, grid.scrollTop];
   const scrolled = await drawn(page, 'timeline').evaluate(position);
   expect(scrolled[0]).toBeGreaterThan(400);
