@@ -37,7 +37,7 @@ export function App({ store }) {
   const { t } = useTranslation(undefined, { i18n, useSuspense: false });
   const locale = useMemo(() => createLocale(t, i18n.language), [t]);
   const [printing, setPrinting] = useState(false);
-  useEffect(() => watchPrinting(setPrinting), []);
+  useLayoutEffect(() => watchPrinting(setPrinting), []);
   return (
     <Provider store={store}>
       <LocaleContext value={locale}>

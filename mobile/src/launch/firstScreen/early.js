@@ -36,6 +36,7 @@ function fitColumns(grid, { columns }) {
   const viewWidth = grid.offsetWidth - gutter;
   const width = Math.max(viewWidth, columns * timelineScale(DEFAULT_ZOOM, viewWidth, 1).columnWidth);
   const factor = width / (parseFloat(grid.firstChild.style.width) - gutter);
+  if (factor === 1) return;
   for (const row of grid.children) {
     row.style.width = `${gutter + width}px`;
     row.lastChild.style.width = `${width}px`;
@@ -81,9 +82,10 @@ function showScreen() {
     const name = tapped?.dataset.name ?? tapped?.textContent;
     const isTapped = (button) =>
       [button.dataset.testid, button.getAttribute('aria-label'), button.textContent].includes(name);
-    // Once the app has drawn the columns that were scrolled to.
-    const repeatTap = () => [...document.querySelectorAll('button')].find(isTapped)?.click();
-    if (name) afterPaint(() => afterPaint(repeatTap));
+    const findTapped = () => [...document.querySelectorAll('button')].find(isTapped);
+    const repeatTap = () => findTapped()?.click();
+    // A column that was scrolled to takes the app one more frame to draw.
+    if (name) afterPaint(() => (findTapped() ? repeatTap() : afterPaint(repeatTap)));
   };
 }
 
