@@ -49,9 +49,9 @@ test.each([
   const files = [...page.matchAll(/(?:src|href)="(\/[^"]+)"/g)].map(([, path]) => path);
   expect(files).toContainEqual(expect.stringMatching(/^\/_expo\/.*\.js$/));
   for (const path of [...files, '/sw.js']) expect([path, (await server.call('GET', path)).status]).toEqual([path, 200]);
-  // npm leaves some names out of a package, and fonts keep the path that they had under node_modules.
+  // npm leaves some names out of a package.
   const assets = await readdir(join(dir, 'node_modules/congress-companion/mobile/dist'), { recursive: true });
-  expect(assets).toContainEqual(expect.stringMatching(/\.ttf$/));
+  expect(assets).toEqual(expect.arrayContaining([expect.stringMatching(/\.woff2$/), '.firstScreen.mjs']));
 
   expect((await server.congress(['template', 'program.xlsx'])).code).toBe(0);
   await server.publish('program.xlsx');
