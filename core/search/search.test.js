@@ -160,5 +160,5 @@ describe('cards', () => {
 
 test('INDEX_FORMAT is raised whenever an index would come out differently', () => {
   const digest = createHash('sha256').update(JSON.stringify([segments, [...EQUIVALENTS]]));
-  expect([INDEX_FORMAT, digest.digest('hex').slice(0, 12)]).toEqual([6, '55fe9f5ee520']);
+  expect([INDEX_FORMAT, digest.digest('hex').slice(0, 12)]).toEqual([7, '4b4770b65fc9']);
 });
