@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Provider, useSelector } from 'react-redux';
 import { ErrorBoundary } from './components/common/ErrorBoundary.js';
