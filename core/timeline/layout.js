@@ -145,13 +145,3 @@ export function columnRange({ columns }, left, right, extra) {
   const last = after === -1 ? columns.length - 1 : after - 1;
   return [Math.max(0, (first === -1 ? last : first) - extra), Math.min(columns.length - 1, last + extra)];
 }
-
-/** `[first, last]` with columns added on either side in turn, until they hold `blocks` blocks or there are no more. */
-export function widenRange({ columns }, [first, last], blocks) {
-  let held = columns.slice(first, last + 1).reduce((sum, column) => sum + column.blocks.length, 0);
-  while (held < blocks && last - first < columns.length - 1) {
-    if (last < columns.length - 1) held += columns[(last += 1)].blocks.length;
-    if (first > 0) held += columns[(first -= 1)].blocks.length;
-  }
-  return [first, last];
-}

@@ -1,7 +1,6 @@
-import { columnRange, widenRange } from '@congress/core/timeline/layout.js';
+import { columnRange } from '@congress/core/timeline/layout.js';
 import { carryPosition, nowMargin } from '@congress/core/timeline/scale.js';
 import { startTransition, useCallback, useLayoutEffect, useRef, useState } from 'react';
-import { useBlocksAhead } from './useBlocksAhead.js';
 
 /** Columns drawn beyond each edge, so that neither a swipe nor the Tab key outruns the drawing. */
 const SPARE_COLUMNS = 2;
@@ -67,7 +66,6 @@ export function useGridPosition({ layout, view, now, place, opensAtNow, onMove }
     [layout, view, onMove],
   );
 
-  const near = columnRange(layout, x, x + view.width, SPARE_COLUMNS);
-  const [first, last] = widenRange(layout, near, useBlocksAhead(layout));
+  const [first, last] = columnRange(layout, x, x + view.width, SPARE_COLUMNS);
   return { scroller, start, onScroll, columns: layout.columns.slice(first, last + 1) };
 }

@@ -1,2 +1,0 @@
-/** The page's drawing cannot grow, so it holds enough for a wide window and a few swipes. */
-export const useBlocksAhead = () => 120;
