@@ -58,6 +58,14 @@ test('an interrupted copy says so and goes on from where it was, and the extras 
     await expect.poll(() => storedFiles(page)).toContainEqual(expect.stringContaining(extra));
 });
 
+test('a visit that lost its signal before the other screens came goes on by itself', async ({ page, link }) => {
+  link.isCut = (path) => path.includes('/lateParts-');
+  await page.goto(`${link.url}/more`);
+  await expect(button(page, 'Retry')).toBeVisible();
+  link.isCut = () => false;
+  await waitUntilReadyOffline(page);
+});
+
 test('cut at any of ten moments, a first visit reopens whole or had not said that it would', async ({
   browser,
   sample,

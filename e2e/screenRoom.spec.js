@@ -23,6 +23,7 @@ for (const language of ['en', 'ja']) {
           await page.goto(sample.url);
           await page.getByTestId('block-SY1').waitFor();
           check(await gridBox(page));
+          await page.waitForLoadState('networkidle');
           await context.setOffline(true);
           await page.getByText(/^(Offline|オフライン)( ?[(（]|$)/).waitFor();
           check(await gridBox(page));

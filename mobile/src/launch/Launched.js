@@ -9,6 +9,8 @@ import { loadFontsAtLaunch } from '../platform/appCache.js';
 import { setPageBrand } from '../platform/pageBrand.js';
 import { loadLateParts } from './loadLateParts.js';
 
+const RETRY_MS = 10_000;
+
 /** The app once it has a program: its first screen, then the late parts and the fonts, then the background work. */
 export function Launched() {
   const dispatch = useDispatch();
@@ -20,6 +22,11 @@ export function Launched() {
     afterPaint(loadFontsAtLaunch);
   }, [load]);
   useEffect(() => (module ? dispatch(module.startBackgroundWork()) : undefined), [dispatch, module]);
+  // A first visit that lost its signal this early goes on saving once the signal is back.
+  useEffect(() => {
+    const timer = failed && !module ? setInterval(load, RETRY_MS) : undefined;
+    return () => clearInterval(timer);
+  }, [failed, module, load]);
   const { congress } = useProgram();
   const { language } = useLocale();
   useEffect(() => setPageBrand(congress, language), [congress, language]);
