@@ -25,7 +25,7 @@ for (const language of ['en', 'ja']) {
           check(await gridBox(page));
           await page.waitForLoadState('networkidle');
           await context.setOffline(true);
-          await page.getByText(/^(Offline|オフライン)( ?[(（]|$)/).waitFor();
+          await page.getByText(/^(Offline ·|オフライン（)/).waitFor();
           check(await gridBox(page));
           await context.setOffline(false);
         }
