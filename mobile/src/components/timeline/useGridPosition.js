@@ -1,9 +1,7 @@
 import { columnRange } from '@congress/core/timeline/layout.js';
 import { carryPosition, nowMargin } from '@congress/core/timeline/scale.js';
 import { startTransition, useCallback, useLayoutEffect, useRef, useState } from 'react';
-
-/** Columns drawn beyond each edge, so that neither a swipe nor the Tab key outruns the drawing. */
-const SPARE_COLUMNS = 2;
+import { SPARE_COLUMNS } from './spareColumns.js';
 
 /** In px between two scroll events. */
 const JUMP = 60;
