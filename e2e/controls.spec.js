@@ -25,6 +25,15 @@ test('Space and Enter each work a checkbox once', async ({ page, sample }) => {
   await expect(room).toBeHidden();
 });
 
+test('Escape closes a sheet as soon as it is there, and the focus goes back', async ({ page, sample }) => {
+  await page.goto(`${sample.url}/sessions/KL1`);
+  await button(page, 'Favorite').press('Enter');
+  await expect(page.getByRole('dialog').locator(':focus')).toBeAttached();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(button(page, 'In favorites')).toBeFocused();
+});
+
 test('the largest unread badge stays inside its tab at 320 px and 200% text', async ({ page, context, sample }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });

@@ -25,7 +25,7 @@ test.describe('on a small iPhone', () => {
 
     await page.goto(`${sample.url}/sessions/KL1`);
     await button(page, 'Favorite').click();
-    await page.keyboard.press('Escape');
+    await button(page, 'Done').click();
     await openTab(page, 'Timeline');
     await expect(block(page, 'KL1')).toBeVisible();
     await expect(hint(page, /^Add to your Home Screen first/)).toHaveCount(0);
