@@ -129,6 +129,14 @@ export default {
     'A bracket was taken for a reading or an English name. If it is an affiliation, put { } inside it: 山田 太郎 ({さくら}).',
     '括弧の中を、ふりがなか英語の氏名として読みました。所属であれば「山田 太郎 ({さくら})」のように、括弧の中を { } で囲んでください。',
   ),
+  bracket_left_out: doubt(
+    "A bracket was taken for a remark or a profession, and left out. If it is an affiliation, put { } inside it: 山田 太郎 ({花王}). To show a chair's turn, write it as a role: 前半: 山田 太郎.",
+    '括弧の中は注記か職種とみなし、載せません。所属であれば「山田 太郎 ({花王})」のように、括弧の中を { } で囲んでください。座長の担当を載せるには「前半: 山田 太郎」と書きます。',
+  ),
+  bracket_as_affiliation: doubt(
+    'A bracket with no word such as 大学 or Hospital was taken for an affiliation. If it is a remark, remove it. If it is right, { } inside it ends this warning: 山田 太郎 ({花王}).',
+    '「大学」「病院」などの語がない括弧を、所属として読みました。注記であれば削除してください。所属で正しければ、「山田 太郎 ({花王})」のように { } で囲むとこの警告は出なくなります。',
+  ),
   role_doubtful: doubt(
     'If that is wrong, give each person a role, and put an affiliation in brackets: 座長: 山田 太郎 (A大学); コメンテーター: 佐藤 花子.',
     '違う場合は「座長: 山田 太郎 (A大学); コメンテーター: 佐藤 花子」のように1人ずつ役割を書き、所属は括弧に入れてください。',

@@ -2,13 +2,14 @@
 //
 //   line   = { [role ":"] [affiliation] person { separator person } }
 //   person = [sign] name [title] [marks] { bracket } [separator affiliation]
+import { narrow } from '../cells/text.js';
 import { Refusal } from '../report.js';
 import { createDittoReader } from './affiliations.js';
 import { toNames } from './commas.js';
 import { withoutFillers } from './fillers.js';
 import { isSealed, tidy, unseal } from './listText.js';
 import { toName } from './names.js';
-import { isRomajiName, isSpacedReading, readNote } from './notes.js';
+import { isRomajiName, isSpacedReading, namesPlace, readNote } from './notes.js';
 import { isBare } from './pieces.js';
 import { createRoles } from './roles.js';
 import * as words from './vocabulary.js';
@@ -60,8 +61,10 @@ export function toLine(all, { style, chairs, hasList }) {
   }
 
   function addNotes(person, piece, next) {
+    const isPlaced = piece.notes.length > 1 && piece.notes.some(({ text }) => namesPlace(narrow(text)));
+    const around = { style, hasList, invitesRemarks: chairs || isPlaced };
     for (const note of piece.notes) {
-      const { place, role, doubt: code, ...details } = readNote(note, person?.name ?? '', context);
+      const { place, role, doubt: code, ...details } = readNote(note, person?.name ?? '', around);
       doubt(code);
       const opensNext = next?.kind === 'name' && (!person || (next.gap === ' ' && (leading || !piece.text)));
       const headsNext = next?.kind === 'name' && roles.hasStarted() && (next.gap === ' ' || !piece.text);

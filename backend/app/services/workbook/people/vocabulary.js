@@ -57,11 +57,19 @@ const OTHERS_AFTER = / (?:et\.? ?al\.?|(?:ほか|他)\d*名?)$/i;
 /** Titles, degrees and professions, with nothing else. */
 export const isTitle = (text) => text.length < 60 && TITLE.test(text);
 
-/** In a bracket, where no name can stand, a profession or a standing is known by its ending. */
-export const isStanding = (text) =>
-  /^[^ ,、・/]{0,20}(?:(?:[内外児急ハ]科|指導|研修|専攻|専門|認定|主治|開業|産業)医|看護師|[法導養技]士|技師|著者|代表者|責任者|会員)$/.test(
-    text,
-  ) && !isInstitution(text);
+const STANDING =
+  '(?:[内外児急ハ]科|指導|研修|専攻|専門|認定|主治|開業|産業)医|看護師|[法導養技]士|技師|著者|代表者|責任者|会員';
+const QUALIFIER =
+  anyOf(`責任 筆頭 共同? 連絡 研究 非 正 準 学生 名誉 初期 後期 認定 専門 特定 診療 慢性 急性 重症 集中 心不全
+  循環器 心臓 血管 腎臓 呼吸器? 糖尿病 整形 総合 小 救 リ 疾患 看護 ケア 療養`);
+const KNOWN_STANDING = new RegExp(`^(?:${QUALIFIER}){0,5}(?:${STANDING})$`);
+const ENDS_AS_STANDING = new RegExp(`^[^ ,、・/]{0,20}(?:${STANDING})$`);
+
+/** A profession or a standing that is written only in a bracket: 循環器内科医, 非会員. */
+export const isStanding = (text) => KNOWN_STANDING.test(text);
+
+/** What comes before such an ending may be a workplace: さくら訪問看護師. */
+export const endsAsStanding = (text) => ENDS_AS_STANDING.test(text) && !isInstitution(text);
 
 export const isOthers = (text) =>
   /^(?:(?:その)?他|ほか)(?: ?\d+名)?$|^外\d+名$|^(?:et\.? ?al\.?|others|etc\.?)$/i.test(text);
@@ -76,6 +84,17 @@ export const isRemark = (text) =>
   /^(予定|仮|(依頼|交渉|調整)中|代理|代読|オンライン|リモート|録画|ビデオ|web|zoom|online|remote|invited|招待)(参加|講演|登壇|出演|発表)?$/i.test(
     text,
   );
+
+const TURN =
+  anyOf(String.raw`[前後]半 午[前後] 第?[\d一二三]+(?:部|日目|群) (?:演題|[A-Z]{1,3}-?\d)[-\dA-Z ,、・~〜]* \d+[:時].*
+  (?:first|second|1st|2nd)\shalf (?:part|day|talks?)\s?[-\d ,]+ morning afternoon`);
+const ASIDE = new RegExp(
+  `^(?:(?:${TURN})の?(?:部|み|担当|座長)?|欠席|交代|変更|兼任|確認中|キャンセル|tentative|absent)$`,
+  'i',
+);
+
+/** A remark that counts only in a bracket, such as which part of a session a chair takes. */
+export const isAside = (text) => ASIDE.test(text);
 
 export const isJapanese = (text) => /[\p{sc=Han}\p{sc=Hiragana}]/u.test(text);
 
