@@ -45,9 +45,13 @@ test('a screen that was asked for without a signal opens once its script can be 
   await expect(page.getByRole('heading', { name: 'More' })).toBeVisible();
 });
 
-test('a link to a page of More has the More tab under it', async ({ page, sample }) => {
+test('a link to a page of More has the More tab under it, until another is chosen', async ({ page, sample }) => {
   await page.goto(`${sample.url}/more/guide`);
   await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('More');
   await button(page, 'Back').click();
   await expect(page).toHaveURL(`${sample.url}/more`);
+
+  await page.goto(`${sample.url}/more/guide`);
+  await page.getByRole('tab', { name: 'Timeline' }).click();
+  await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Timeline');
 });

@@ -44,16 +44,15 @@ export const PAGES = {
 // The tab to lay under a page that a link opens, by the start of the page's address. Otherwise it is the Timeline.
 const HOME_TABS = { more: 'More', people: 'More', exhibitors: 'More', staff: 'More', folder: 'Folder' };
 
-const tabState = (name) => ({ routes: [{ name }] });
-
 export function stateFromPath(path, config) {
   // The usual launch need not wait for a pattern to be made of every address.
-  if (/^\/?(timeline)?$/.test(path)) return { routes: [{ name: 'Tabs', state: tabState('Timeline') }] };
+  if (/^\/?(timeline)?$/.test(path)) return { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Timeline' }] } }] };
   const state = getStateFromPath(path, config);
   const screen = HOME_TABS[path.match(/[^/?]+/)?.[0]];
   if (!(screen && state?.routes.length > 1)) return state;
   const [tabs, ...pages] = state.routes;
-  return { ...state, routes: [{ ...tabs, state: tabState(screen) }, ...pages] };
+  // Not as state: covered tabs are not drawn yet, so that would outlast the next choice of tab and mislead the tab bar.
+  return { ...state, routes: [{ ...tabs, params: { screen } }, ...pages] };
 }
 
 export const linkConfig = {
