@@ -38,3 +38,12 @@ for (const [locale, last] of [
     });
   });
 }
+
+test("a session's and a talk's names and labels fit a thumb", async ({ page, sample }) => {
+  for (const path of ['/sessions/SY1', '/talks/P6-8']) {
+    await page.goto(sample.url + path);
+    await button(page, 'Add note').waitFor();
+    const heights = await page.getByRole('button').evaluateAll((nodes) => nodes.map((node) => node.offsetHeight));
+    expect(Math.min(...heights)).toBeGreaterThanOrEqual(44);
+  }
+});

@@ -12,7 +12,7 @@ export function Chairs({ session }) {
   if (session.chairIds.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-x-2">
-      <View className="min-h-7 justify-center self-start">
+      <View className="min-h-11 justify-center self-start">
         <Text heading size="xs" weight="bold" tone="soft">
           {t('details.chairs')}
         </Text>

@@ -9,7 +9,7 @@ export function PersonLink({ person, role, detail, brief = false }) {
   const navigation = useNavigation();
   return (
     <Touchable
-      className={`min-h-7 max-w-full flex-row content-center items-center gap-x-1.5 ${brief ? '' : 'flex-wrap'}`}
+      className={`min-h-11 min-w-11 max-w-full flex-row content-center items-center gap-x-1.5 ${brief ? '' : 'flex-wrap'}`}
       onPress={() => navigation.push('Person', { id: person.id })}
     >
       {role ? (

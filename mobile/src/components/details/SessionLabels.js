@@ -38,7 +38,7 @@ export function SessionLabels({ session }) {
   return (
     <>
       {session.labelIds.map((id) => (
-        <Touchable key={id} className="min-h-7 max-w-full justify-center" onPress={() => setOpenId(id)}>
+        <Touchable key={id} className="min-h-11 max-w-full justify-center" onPress={() => setOpenId(id)}>
           <LabelBadge label={program.label(id)} icon="information-circle-outline" />
         </Touchable>
       ))}

@@ -31,10 +31,10 @@ export const TalkRow = memo(function TalkRow({ talk, session, isFirst, isUnderWa
   return (
     <View testID={isUnderWay ? 'under-way' : undefined} className={`flex-row border-line ${isFirst ? '' : 'border-t'}`}>
       {isUnderWay && <View className="absolute bottom-0 left-0 top-0 w-1 bg-danger" />}
-      <View className="flex-1 pb-1 pl-3 roomy:pl-4">
+      <View className="flex-1 pl-3 roomy:pl-4">
         <Touchable
           testID={`talk-${talk.id}`}
-          className={`min-h-11 gap-0.5 pt-2 ${talk.speakerIds.length ? '' : 'pb-1'}`}
+          className={`min-h-11 gap-0.5 pt-2 ${talk.speakerIds.length ? '' : 'pb-2'}`}
           onPress={() => navigation.push('Talk', { id: talk.id })}
         >
           <View className="flex-row flex-wrap items-center gap-x-2">
