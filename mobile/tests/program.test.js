@@ -90,6 +90,15 @@ describe('during the congress', () => {
     expect(belowTop()).toBeCloseTo(119);
   });
 
+  test('the present takes the place of a time on the axis that it would cover', async () => {
+    const isOnAxis = (time) => screen.queryByText(time, { includeHiddenElements: true }) !== null;
+    setClock(at('10:26'));
+    const store = await launchApp();
+    expect(['10:00', '10:26', '10:30'].map(isOnAxis)).toEqual([true, true, false]);
+    await leaveUntil(store, at('10:45'));
+    expect(['10:30', '10:45', '11:00'].map(isOnAxis)).toEqual([true, true, true]);
+  });
+
   test('late in the day, the now line is in view once the grid knows its height', async () => {
     setClock(at('16:15', DAY_2));
     await launchApp();

@@ -1,10 +1,9 @@
 import { layOutDay } from '@congress/core/timeline/layout.js';
 import { timelineScale } from '@congress/core/timeline/scale.js';
-import { clockOf, congressTime } from '@congress/core/time/clock.js';
+import { congressTime } from '@congress/core/time/clock.js';
 import { useMemo } from 'react';
 import { useFontScale } from '../../hooks/useFontScale.js';
 import { useLocale } from '../../hooks/useLocale.js';
-import { Text } from '../common/Text.js';
 import { View } from '../common/views.js';
 import { GridScroller } from './GridScroller.js';
 import { RoomBlocks, RoomName, columnKey } from './RoomColumn.js';
@@ -43,23 +42,7 @@ export function DayGrid({ program, day, zoom, size, now, NowLine, dims, onOpen, 
           ))}
         </View>
       }
-      gutter={
-        <>
-          <TimeLabels layout={layout} program={program} />
-          {nowTime && (
-            <Text
-              aria-hidden
-              size="xs"
-              weight="bold"
-              tone="on-brand"
-              className="absolute left-0 right-0 rounded-sm bg-danger text-center"
-              style={{ top: Math.max(0, nowTop) }}
-            >
-              {clockOf(nowTime)}
-            </Text>
-          )}
-        </>
-      }
+      gutter={<TimeLabels {...{ layout, program, nowTime, nowTop, fontScale }} />}
     >
       {layout.shaded.map(({ session, top, height }) => (
         <View key={session.id} className="absolute left-0 right-0 bg-sunken" style={{ top, height }} />
