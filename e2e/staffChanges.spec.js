@@ -97,6 +97,7 @@ test.describe('on a phone, in Japanese', () => {
     await page.getByRole('checkbox', { name: /当日の変更1件が取り消されます.*中止/ }).click();
     await publish.click();
     await expect(text('staff.publish.done', { version })).toBeVisible();
+    await expect(text('staff.publish.noticesStay')).toBeVisible();
     expect(await published()).toMatchObject({ version, sessions: edited.sessions, talks: edited.talks });
   });
 });
@@ -166,5 +167,10 @@ test.describe('on a laptop', () => {
     await expect(page.getByTestId(`account-${email}`)).toBeHidden();
     const { stdout } = await server.congress(['account', 'list']);
     expect(stdout.match(/\S+@\S+/g)).toEqual([EMAIL]);
+
+    // No app would follow a return to the sample.
+    await page.goto(`${server.url}/staff/version?version=1`);
+    await expect(text('staff.history.kinds.sample')).toBeVisible();
+    await expect(desk.named('button')('staff.history.goBack')).toBeHidden();
   });
 });

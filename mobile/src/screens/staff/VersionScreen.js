@@ -1,3 +1,4 @@
+import { editionOf, isSample } from '@congress/core/program/edition.js';
 import { Button } from '../../components/common/Button.js';
 import { Card } from '../../components/common/Card.js';
 import { Text } from '../../components/common/Text.js';
@@ -15,7 +16,10 @@ export function VersionScreen({ route, navigation }) {
   const { t } = useLocale();
   const { version } = route.params;
   const loading = useDeskData(loadVersion, version);
-  const isLive = useProgram().publishedAt === loading.data?.publishedAt;
+  const live = editionOf(useProgram());
+  const isLive = live.publishedAt === loading.data?.publishedAt;
+  // No app gives up a real congress for the sample, so going back to it would leave attendees on two programs.
+  const canGoBackTo = (kept) => !isLive && (isSample(live) || !isSample(kept));
   return (
     <DeskPage title={t('staff.version', { version })}>
       <Loaded from={loading}>
@@ -26,7 +30,7 @@ export function VersionScreen({ route, navigation }) {
                 {kept.congressName}
               </Text>
               <VersionLine kept={kept} isLive={isLive} />
-              {!isLive && (
+              {canGoBackTo(kept) && (
                 <Button
                   kind="secondary"
                   icon="arrow-undo-outline"

@@ -23,7 +23,11 @@ export function PublishPanel({ preview, version, onPublished, onStale }) {
   const [answers, setAnswers] = useState({});
   const isAccepted = ({ code }) => answers[code] === basis;
   const publish = () =>
-    attempt(publishPreview(preview, version), onPublished, ({ code }) => OVERTAKEN.includes(code) && onStale());
+    attempt(
+      publishPreview(preview, version),
+      (published) => onPublished({ ...published, undidEdits: undoneEdits.length > 0 }),
+      ({ code }) => OVERTAKEN.includes(code) && onStale(),
+    );
 
   return (
     <>

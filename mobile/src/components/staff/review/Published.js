@@ -5,7 +5,7 @@ import { Card } from '../../common/Card.js';
 import { Message } from '../../common/Message.js';
 import { NewPassword } from '../access/NewPassword.js';
 
-export function Published({ published: { version, password } }) {
+export function Published({ published: { version, password, undidEdits } }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   return (
@@ -15,6 +15,12 @@ export function Published({ published: { version, password } }) {
         <Card className="gap-2">
           <NewPassword password={password} />
         </Card>
+      )}
+      {undidEdits && (
+        <>
+          <Message tone="warning">{t('staff.publish.noticesStay')}</Message>
+          <Button label={t('notices.own')} onPress={() => navigation.push('OwnNotices')} />
+        </>
       )}
       <Button kind="secondary" label={t('staff.toMenu')} onPress={() => navigation.popTo('Staff')} />
     </>

@@ -1,0 +1,81 @@
+export default {
+  ja: {
+    signIn: {
+      why: '事務局として登録したメールアドレスでサインインしてください。',
+      notStaff: '{{email}} は事務局のアカウントではありません。',
+      noAccountYet: '事務局のアカウントがまだ一つもない場合は、サーバーの起動時に表示されるリンクを開いてください。',
+    },
+    signInAgain: {
+      title: 'もう一度サインイン',
+      sign_in_again: 'この操作には、{{minutes}}分以内のサインインが必要です。サインインすると続きを行います。',
+      not_signed_in: 'サインインの有効期限が切れました。サインインすると続きを行います。',
+    },
+    first: {
+      title: '最初のアカウントを作成',
+      why: 'このアカウントでプログラムを公開し、ほかの担当者を追加できます。このリンクは一度だけ使えます。',
+      hint: '次回からは、このアドレスに届くコードでサインインします。',
+      create: 'アカウントを作成',
+    },
+    accounts: {
+      new: '追加・変更',
+      list: '登録済みのアカウント',
+      role: '種類',
+      roles: { staff: '事務局', exhibitor: '出展者' },
+      rights: {
+        staff: 'プログラムの公開、パスワードやアカウントの変更など、このデスクのすべてを操作できます。',
+        exhibitor: '自社のお知らせだけを投稿・編集できます。',
+      },
+      booth: '出展者名',
+      boothHint: 'お知らせの差出人として表示されます。',
+      add: '登録する',
+      added: '{{email}} を登録しました',
+      issue: 'コードを発行',
+      code: 'サインインコード',
+      codeNote:
+        '{{minutes}}分間、一度だけ使えます。サインイン画面の「コードをお持ちの方」から入力します。マイフォルダは開きません。',
+      remove: '登録を解除',
+      removeNamed: '{{email}} の登録を解除',
+      removeQuestion: '{{email}} の登録を解除しますか？',
+      removeDetail: 'すぐに一般の参加者になります。本人のマイフォルダは残ります。',
+    },
+  },
+  en: {
+    signIn: {
+      why: 'Sign in with the email address that is registered as staff.',
+      notStaff: '{{email}} is not a staff account.',
+      noAccountYet: 'If there is no staff account yet, open the link that the server prints when it starts.',
+    },
+    signInAgain: {
+      title: 'Sign in again',
+      sign_in_again: 'This needs a sign-in of the last {{minutes}} minutes. It goes ahead once you have signed in.',
+      not_signed_in: 'Your sign-in has ended. This goes ahead once you have signed in.',
+    },
+    first: {
+      title: 'Make the first account',
+      why: 'With it you publish the program and add your colleagues. This link works once.',
+      hint: 'From now on you sign in with a code sent to this address.',
+      create: 'Make the account',
+    },
+    accounts: {
+      new: 'Add or change',
+      list: 'Registered',
+      role: 'Role',
+      roles: { staff: 'Staff', exhibitor: 'Exhibitor' },
+      rights: {
+        staff: 'Can do everything at this desk: publish, and change passwords and accounts.',
+        exhibitor: 'Can post and edit their own notices, and nothing else.',
+      },
+      booth: 'Exhibitor’s name',
+      boothHint: 'Shown as the sender of their notices.',
+      add: 'Register',
+      added: '{{email}} is registered',
+      issue: 'Issue a code',
+      code: 'Sign-in code',
+      codeNote: 'Works once, for {{minutes}} minutes, under “I have a code” at sign-in. It opens nobody’s folder.',
+      remove: 'Remove the role',
+      removeNamed: 'Remove the role of {{email}}',
+      removeQuestion: 'Remove the role of {{email}}?',
+      removeDetail: 'They become an ordinary attendee at once, and keep their folder.',
+    },
+  },
+};

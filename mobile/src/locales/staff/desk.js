@@ -1,0 +1,71 @@
+export default {
+  ja: {
+    otherLanguage: 'English',
+    toMenu: 'メニューに戻る',
+    showMore: 'さらに表示（残り{{number}}件）',
+    version: 'バージョン {{version}}',
+    length: '1〜{{max}}文字で入力してください。',
+    menu: {
+      published: 'バージョン {{version}} を公開中（{{time}}）',
+      sample: 'いま公開されているのは架空のサンプルです。ワークブックを取り込んで公開すると置き換わります。',
+      upload: { title: 'ワークブック', detail: 'Excelを取り込む・ダウンロードする' },
+      draft: { title: '確認と公開', detail: '下書きの変更点を確かめて公開する' },
+      edit: {
+        title: '当日の変更',
+        detail: '遅延・会場変更・交代・取り下げ',
+        how: '変更するセッションまたは演題を開き、右上の工具のボタンを押してください。',
+        go: '日程表を開く',
+      },
+      notices: { title: 'お知らせ', detail: '参加者へのお知らせを書く' },
+      password: { title: 'パスワード', detail: '抄録のパスワードを設定する' },
+      sheet: { title: '案内シート', detail: 'ポケットプログラム用のQRコード' },
+      history: { title: '履歴', detail: '変更の記録を見る・元に戻す' },
+      accounts: { title: 'アカウント', detail: '事務局・出展者とサインインコード' },
+    },
+    problems: {
+      unconfirmed:
+        '応答がないため、反映されたかどうか確認できません。もう一度押してください。二重に反映されることはありません。',
+      changed_meanwhile: 'ほかの方が先に変更したため、反映していません。最新の内容を確かめて、もう一度押してください。',
+      needs_confirmation: '確認が必要な点があるため、公開していません。',
+      wrong_key:
+        'このリンクは使用済みか、期限が切れています。アカウントがある場合はサインインし、ない場合はサーバーを再起動して新しいリンクを開いてください。',
+      too_large: 'ファイルが大きすぎます。合計164 MBまでです。',
+      unreadable_file: 'ファイルを読み込めませんでした。フォルダではなく、中のファイルか .zip を選んでください。',
+      no_draft: 'この下書きは、すでに公開または破棄されています。',
+    },
+  },
+  en: {
+    otherLanguage: '日本語',
+    toMenu: 'Back to the menu',
+    showMore: 'Show more ({{number}} left)',
+    version: 'Version {{version}}',
+    length: 'Write 1 to {{max}} characters.',
+    menu: {
+      published: 'Version {{version}}, published {{time}}',
+      sample: 'What is published now is a fictional sample. Upload your workbook and publish it to replace that.',
+      upload: { title: 'Workbook', detail: 'Upload or download the Excel file' },
+      draft: { title: 'Review and publish', detail: 'See what the draft changes' },
+      edit: {
+        title: 'Same-day edits',
+        detail: 'Delay, move, replace or withdraw',
+        how: 'Open the session or the talk, and press the tools button at the top right.',
+        go: 'Open the timeline',
+      },
+      notices: { title: 'Notices', detail: 'Write to the attendees' },
+      password: { title: 'Password', detail: 'Set the one that opens the abstracts' },
+      sheet: { title: 'Printed sheet', detail: 'The QR code for the pocket program' },
+      history: { title: 'History', detail: 'See who changed what, and go back' },
+      accounts: { title: 'Accounts', detail: 'Staff, exhibitors and sign-in codes' },
+    },
+    problems: {
+      unconfirmed: 'No clear reply came, so it may or may not be done. Press again: it will not be done twice.',
+      changed_meanwhile: 'Somebody changed this before you, so nothing was done. Check how it is now, and press again.',
+      needs_confirmation: 'Something needs your yes first, so nothing was published.',
+      wrong_key:
+        'This link has been used or has expired. If there is an account, sign in. If not, restart the server for a new link.',
+      too_large: 'The files are too large. An upload takes 164 MB in all.',
+      unreadable_file: 'A file could not be read. Instead of a folder, choose the files in it, or a .zip.',
+      no_draft: 'This draft has been published or discarded.',
+    },
+  },
+};

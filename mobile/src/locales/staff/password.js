@@ -1,0 +1,91 @@
+export default {
+  ja: {
+    password: {
+      title: '抄録のパスワード',
+      writeDown: '再表示できません。必ず控えてください。',
+      toSheet: '案内シートを作る',
+      replacedOnPublish:
+        '下書きで会期が大きく変わるため、公開するとこのパスワードは作り直されます。印刷は公開の後にしてください。',
+      sample: 'サンプルのパスワードは変更できません。先にワークブックを取り込んでください。',
+      isSet: 'パスワードは設定済みです。安全のため、表示することはできません。',
+      isNotSet: 'まだ設定されていません。設定しなければ、公開時に自動で作られます。',
+      ways: { generated: '自動で作る', typed: '自分で決める' },
+      field: '新しいパスワード',
+      rule: '8文字以上。大文字と小文字は区別されます。',
+      set: 'パスワードを設定',
+      replace: 'パスワードを変更',
+      question: 'パスワードを変更しますか？',
+      consequence: '印刷済みのパスワードは使えなくなります。解除済みの端末は、そのまま抄録を読めます。',
+      leak: 'パスワードが漏れたとき',
+      leakHow: '先にパスワードを変更し、そのあとで全端末の解除を取り消してください。',
+      revoke: {
+        label: '全端末の解除を取り消す',
+        question: '全端末の解除を取り消しますか？',
+        detail: '端末に保存済みの抄録は読めますが、更新を受け取るにはパスワードの再入力が必要になります。',
+      },
+      revoked: '全端末の解除を取り消しました。',
+    },
+    sheet: {
+      print: '印刷・PDFに保存',
+      saveCode: 'QRコードを保存（SVG）',
+      printInBrowser: '印刷するには、ブラウザで事務局デスクを開いてください。',
+      noPassword: 'パスワードが入るのは、作成した直後だけです。控えたパスワードを空欄に書き入れてください。',
+      unfitAddress:
+        'QRコードには {{address}} が入ります。印刷用には、参加者が使う https のアドレスでこの画面を開いてください。',
+      heading: '大会アプリのご案内',
+      qr: 'アプリのQRコード',
+      steps: {
+        scan: 'スマートフォンのカメラでQRコードを読み取ります。',
+        wait: '「オフラインで使えます」と表示されたら、電波がなくても使えます。',
+        unlock: '演題を開いて「パスワードを入力」を押し、下のパスワードを入力すると抄録が読めます。',
+      },
+      password: 'パスワード',
+      keep: '大文字と小文字は区別されます。参加者以外には教えないでください。',
+    },
+  },
+  en: {
+    password: {
+      title: 'Password for the abstracts',
+      writeDown: 'Write it down: it cannot be shown again.',
+      toSheet: 'Make the printed sheet',
+      replacedOnPublish:
+        'The draft moves the congress so far that publishing it will replace this password. Print after you publish.',
+      sample: 'The sample’s password cannot be changed. Upload your workbook first.',
+      isSet: 'A password is set. It is stored so that nobody can read it back.',
+      isNotSet: 'None is set yet. Unless you set one, publishing makes one.',
+      ways: { generated: 'Make one for me', typed: 'Choose my own' },
+      field: 'New password',
+      rule: '8 or more characters. Case matters.',
+      set: 'Set the password',
+      replace: 'Change the password',
+      question: 'Change the password?',
+      consequence: 'The printed one stops working. Devices that are unlocked stay unlocked.',
+      leak: 'If the password has leaked',
+      leakHow: 'Change the password first, and then revoke all unlocks.',
+      revoke: {
+        label: 'Revoke all unlocks',
+        question: 'Revoke every device’s unlock?',
+        detail: 'Devices keep the abstracts that they have, and need the password again for updates.',
+      },
+      revoked: 'All unlocks are revoked.',
+    },
+    sheet: {
+      print: 'Print or save as PDF',
+      saveCode: 'Save the QR code (SVG)',
+      printInBrowser: 'To print, open the staff desk in a browser.',
+      noPassword:
+        'The password is filled in only just after it is made. Write the one that you noted in the empty box.',
+      unfitAddress:
+        'The QR code leads to {{address}}. For print, open this page at the https address that attendees will use.',
+      heading: 'The congress app',
+      qr: 'The app’s QR code',
+      steps: {
+        scan: 'Scan the QR code with your phone’s camera.',
+        wait: 'Once it says “Ready offline”, it works without a signal.',
+        unlock: 'To read abstracts, open a talk, tap “Enter password” and type the password below.',
+      },
+      password: 'Password',
+      keep: 'Case matters. Please keep it among attendees.',
+    },
+  },
+};

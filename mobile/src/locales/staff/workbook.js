@@ -1,0 +1,71 @@
+export default {
+  ja: {
+    upload: {
+      drop: 'ワークブックをここにドロップ',
+      pick: 'ワークブックを取り込む',
+      kinds: '.xlsx と画像をまとめて、または .zip を一つ。公開するまで参加者には見えません。',
+      choose: 'ファイルを選ぶ',
+      sending: '送信中 {{percent}}%',
+      reading: '内容を確認しています…',
+      startOver: '選択を解除',
+      replaces: '未公開の下書きがあります。新しく取り込むと置き換わります。',
+      refused:
+        'まだ取り込まれていません。下の箇所をExcelで直して保存し、もう一度選んでください。画像を選び直す必要はありません。',
+      hidden: {
+        question: '非表示の行やシートがあります。プログラムに含めますか？',
+        rows: '「{{sheet}}」シートの {{rows}} 行目',
+        sheet: '「{{sheet}}」シート全体',
+        include: '含めて取り込む',
+        skip: '除いて取り込む',
+      },
+      downloads: 'ダウンロード',
+      downloadsHint: '初めてならテンプレートに記入します。公開後の修正は、当日の変更も入った公開中のワークブックから。',
+      template: 'テンプレート',
+      workbook: '公開中のワークブック',
+    },
+    findings: {
+      errors: '修正が必要な箇所（{{number}}件）',
+      warnings: '確認してほしい箇所（{{number}}件）',
+      row: '{{row}}行目',
+      onlyFirst: '最初の{{number}}件を表示しています。',
+      written: 'セルの内容',
+      readAs: '読み取った結果',
+      speaker: '演者',
+    },
+  },
+  en: {
+    upload: {
+      drop: 'Drop the workbook here',
+      pick: 'Upload a workbook',
+      kinds: 'An .xlsx together with its images, or one .zip. Attendees see nothing until you publish.',
+      choose: 'Choose files',
+      sending: 'Sending: {{percent}}%',
+      reading: 'Checking the workbook…',
+      startOver: 'Clear',
+      replaces: 'A draft is waiting. A new upload replaces it.',
+      refused:
+        'Nothing has been taken in yet. Correct these in Excel, save, and choose the file again. The images need not be chosen again.',
+      hidden: {
+        question: 'Some rows or sheets are hidden. Are they part of the program?',
+        rows: 'Sheet “{{sheet}}”, rows: {{rows}}',
+        sheet: 'All of the sheet “{{sheet}}”',
+        include: 'Include them',
+        skip: 'Skip them',
+      },
+      downloads: 'Download',
+      downloadsHint:
+        'The first time, fill in the template. After that, start from the current workbook, which has the same-day edits in it.',
+      template: 'Template',
+      workbook: 'Current workbook',
+    },
+    findings: {
+      errors: 'To correct ({{number}})',
+      warnings: 'To check ({{number}})',
+      row: 'row {{row}}',
+      onlyFirst: 'These are the first {{number}}.',
+      written: 'The cell says',
+      readAs: 'Read as',
+      speaker: 'Speaker',
+    },
+  },
+};
