@@ -113,10 +113,11 @@ function wordsFor(before, after, edit, language) {
 export function describeEdit(before, after, edit) {
   const [ja, en] = ['ja', 'en'].map((language) => wordsFor(before, after, edit, language));
   const inJapanese = cut(`【${ja.heading}】${ja.item}`, JAPANESE_HEADING_LENGTH);
+  const inEnglish = en.item === ja.item ? en.heading : `${en.heading}: ${en.item}`;
   return {
     summary: { ja: ja.sentence, en: en.sentence },
     notice: {
-      title: cut(`${inJapanese} / ${en.heading}: ${en.item}`, NOTICE_LIMITS.title),
+      title: cut(`${inJapanese} / ${inEnglish}`, NOTICE_LIMITS.title),
       body: `${ja.sentence}\n\n${en.sentence}`,
     },
   };

@@ -57,6 +57,12 @@ test('a delay takes its talks along, and names the room and the speaker that it 
   });
 });
 
+test("a notice's title names an item once if it has one name", () => {
+  expect(previewEdit(content, ofSession('delay', 'second', { minutes: 5 })).notice.title).toBe(
+    '【時間変更】second / New time',
+  );
+});
+
 test("the rest of the room's day moves too, and no other room or day", () => {
   const { moved, clashes } = previewEdit(content, delay(20, true));
   expect(moved.map(({ id }) => id)).toEqual(['first', 'second']);

@@ -77,7 +77,7 @@ async function bundle() {
 export function addProgramCommands(program) {
   program
     .command('template <path>')
-    .description(say({ en: 'write a workbook to fill in', ja: `記入用のブック（ひな形）を書き出す` }))
+    .description(say({ en: 'write a workbook to fill in', ja: `記入用のブック（テンプレート）を書き出す` }))
     .action(template);
   program
     .command('import <path>')

@@ -25,8 +25,8 @@ export default {
   },
   en: {
     clash: 'Clash',
-    overlapping: 'Overlaps among these {{number}}',
-    settled: 'You chose among these {{number}}',
+    overlapping: 'These {{number}} clash',
+    settled: 'You chose from these {{number}}',
     choose: 'Choose',
     chooseInstead: 'Choose instead',
     chosen: 'Going',

@@ -5,7 +5,7 @@ export const REMARK = '※';
 export const EXAMPLE = '（例）';
 
 const ENGLISH = '英語表示用。省略できます。';
-const IMAGE = 'このファイルと同じフォルダに置いた PNG・JPEG・WebP のファイル名。';
+const IMAGE = 'PNG・JPEG・WebP のファイル名。画像はこのファイルと同じフォルダに置き、一緒に取り込みます。';
 const COLOR = '#2B6CB0 のような色コード。空欄なら自動で決まります。';
 const PERMANENT = '必須。重複しない記号。お気に入りとメモが紐づくため、公開後は変えないでください。';
 const TITLE = '日本語・英語の少なくとも一方が必須。<SUP> <SUB> <I> <B> <U> <BR> が使えます。';
@@ -15,7 +15,7 @@ export const HELP = {
     id: '必須。大会ごとの半角英数字（jacr2027 など）。公開後は変えないでください。',
     nameJa: '必須。アプリに表示する大会名。',
     nameEn: ENGLISH,
-    shortNameJa: 'ヘッダーとホーム画面のアイコンに出す短い名前。12字程度まで。空欄なら大会名です。',
+    shortNameJa: 'ヘッダーとホーム画面のアイコンに出す短い名前。全角6字（英字なら12字）程度まで。空欄なら大会名です。',
     shortNameEn: ENGLISH,
     color: 'アプリの基調色。#14606E のような色コード。空欄なら標準の紺色です。',
     logo: `${IMAGE}正方形で 512 ピクセル以上がアイコンに向きます。`,

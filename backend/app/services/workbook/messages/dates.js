@@ -109,9 +109,9 @@ export default {
   },
   end_before_start: {
     en: ({ start, end, nextDay }) =>
-      `The end, ${end}, is before the start, ${start}. Correct one of them or, if it ends on the next day, write ${nextDay}.`,
+      `The end, ${end}, is before the start, ${start}. Correct one of them, by the 24-hour clock. If it ends on the next day, write ${nextDay}.`,
     ja: ({ start, end, nextDay }) =>
-      `終了（${end}）が開始（${start}）より前です。どちらかを直してください。翌日に終わる場合は ${nextDay} と入力します。`,
+      `終了（${end}）が開始（${start}）より前です。どちらかを24時間制で直してください。翌日に終わる場合は ${nextDay} と入力します。`,
   },
   end_without_start: {
     en: 'The talk has an end but no start. Enter the start, or remove the end.',

@@ -115,8 +115,8 @@ export default {
     'はブックのフォルダーの外にあります。画像をブックと同じフォルダーに置き、ファイル名を入力してください。',
   ),
   image_not_uploaded: aboutFile(
-    'is not among the uploaded files. Check its name, and upload the workbook and its images together in a .zip.',
-    'がアップロードされたファイルにありません。名前を確認し、ブックと画像を1つの .zip にまとめてアップロードしてください。',
+    'is not among the uploaded files. Check its name, and upload it with the workbook, or both in one .zip.',
+    'がアップロードされたファイルにありません。名前を確認し、ブックと一緒に（または1つの .zip にまとめて）アップロードしてください。',
   ),
   image_invalid: aboutFile(
     'is not a PNG, JPEG or WebP image, or it is damaged. Save it again as PNG or JPEG.',

@@ -101,17 +101,18 @@ export default {
 
   example_in_cell: {
     en: "The cell still holds the template's example. Type over it, or clear it.",
-    ja: 'ひな形の記入例が残っています。上書きするか、消してください。',
+    ja: 'テンプレートの記入例が残っています。上書きするか、消してください。',
   },
   example_left_out: {
     harm: HARM.untidy,
     en: 'This example from the template was left out. You can delete the row.',
-    ja: 'ひな形の記入例のため、取り込んでいません。この行は削除してかまいません。',
+    ja: 'テンプレートの記入例のため、取り込んでいません。この行は削除してかまいません。',
   },
   template_unfilled: {
     harm: HARM.wrong,
     en: ({ mark }) =>
       `This is the template with nothing filled in, so the program is its examples. Type over the rows marked ${mark}.`,
-    ja: ({ mark }) => `未記入のひな形のため、記入例をプログラムとして取り込みました。${mark}の行を上書きしてください。`,
+    ja: ({ mark }) =>
+      `未記入のテンプレートのため、記入例をプログラムとして取り込みました。${mark}の行を上書きしてください。`,
   },
 };
