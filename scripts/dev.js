@@ -23,21 +23,23 @@ function stop(code) {
   process.exit(code);
 }
 
-/** Starts a server, and prints all that it says but the line with its private address. Resolves at that line. */
-function startServer(args, { cwd, env, ready }) {
+/** Starts a server, and has `print` show all that it says but the line with its private address. Resolves at that line. */
+function startServer(args, { cwd, env, ready, print = console.log }) {
   const stdio = ['ignore', 'pipe', 'inherit'];
   const child = spawn(process.execPath, args, { cwd, env: { ...process.env, ...env }, stdio });
   children.push(child.on('exit', (code) => stop(code ?? 0)));
   return new Promise((resolve) => {
-    createInterface(child.stdout).on('line', (line) => (ready.test(line) ? resolve() : console.log(line)));
+    createInterface(child.stdout).on('line', (line) => (ready.test(line) ? resolve() : print(line)));
   });
 }
 
-const startBackend = (port) =>
+/** Its link for the first account must lead to `url`, where the app is, and it need not ask for a build. */
+const startBackend = (port, url) =>
   startServer(['--watch', '--watch-preserve-output', 'backend/bin/congress.js', 'serve'], {
     cwd: ROOT,
     env: { PORT: port, HOST: '127.0.0.1', LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn' },
     ready: BACKEND_READY,
+    print: (line) => line.includes('npm run build') || console.log(line.replace(`http://127.0.0.1:${port}`, url)),
   });
 
 const startExpo = (port) =>
@@ -96,6 +98,7 @@ await main(async () => {
   const front = (await createFront({ backend, expo })).listen(port, host);
   await once(front, 'listening');
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stop(0));
-  await Promise.all([startBackend(backend.port), startExpo(expo.port)]);
-  console.log(`Ready at http://${host}:${front.address().port}\nThe first page takes a minute or two to build.`);
+  const url = `http://${host}:${front.address().port}`;
+  await Promise.all([startBackend(backend.port, url), startExpo(expo.port)]);
+  console.log(`Ready at ${url}\nThe first page takes a minute or two to build.`);
 });
