@@ -40,6 +40,16 @@ describeContract('patches', (api) => {
     }
   });
 
+  test('a body that a version left as it was gets its new stamp alone', async () => {
+    const held = { snapshot: await get('snapshot'), abstracts: await get('abstracts') };
+    await publish();
+    for (const [part, body] of Object.entries(held)) {
+      const { patch } = await get(part, sinceOf(body));
+      expect(patch.lists).toEqual({});
+      expect(applyPatch(body, patch)).toEqual(await get(part));
+    }
+  });
+
   test("an unknown version, a restored server's and another congress's get the whole", async () => {
     const first = await get('snapshot');
     await publish();
