@@ -3,10 +3,12 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
 // Brotli's top two levels take ten to twenty times as long, which the first request after a publish would wait for.
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+// Level 9 takes about 15 ms to start, which gains a short body nothing, and a shared link's page is made for each visit.
+const SHORT_BYTES = 100_000;
+const brotliFor = ({ length }) => ({ params: { [constants.BROTLI_PARAM_QUALITY]: length < SHORT_BYTES ? 6 : 9 } });
 
 const COMPRESSORS = {
-  br: (bytes) => promisify(brotliCompress)(bytes, BROTLI),
+  br: (bytes) => promisify(brotliCompress)(bytes, brotliFor(bytes)),
   gzip: (bytes) => promisify(gzip)(bytes, { level: 9 }),
 };
 
