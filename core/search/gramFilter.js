@@ -3,7 +3,7 @@
 //
 // Most grams share rows, by hash. The commonest have rows to themselves, which also hold all that reading would tell
 // of the gram as a word. That keeps the shared rows sparse, and answers the words with most results without any reading.
-import { isKana, isLatin, LONG, marksFrom } from '../text/loose.js';
+import { GAP, isKana, isLatin, LONG, marksFrom } from '../text/loose.js';
 import { fit, NO_MATCH, spellingOf, WHOLE } from '../text/spelling.js';
 import { BLOCK, NONE } from './masks.js';
 import { BREAK, countOf, firstMarkAt, textAt, titleEndAt } from './records.js';
@@ -27,11 +27,7 @@ const gramOf = (first, second) => first * 0x10000 + second;
 // A kana and its long mark, which the text leaves out.
 const longGramOf = (kana) => gramOf(kana, 0x30fc);
 // With so few Latin letters, most pairs of them are in most texts, so three in a row are a gram too.
-const latinGramAt = (text, last) => {
-  const first = text.charCodeAt(last - 2);
-  const second = text.charCodeAt(last - 1);
-  return isLatin(first) && isLatin(second) ? gramOf(0x10000 + (first << 7) + second, text.charCodeAt(last)) : 0;
-};
+const latinGramOf = (first, second, third) => gramOf(0x10000 + (first << 7) + second, third);
 const textOfGram = (gram) => String.fromCharCode(...[gram >>> 16, gram & 0xffff].filter(Boolean));
 
 // Fibonacci hashing, which spreads runs of neighbouring characters evenly.
@@ -85,11 +81,20 @@ export function* buildFilter(records, model) {
     const firstMark = firstMarkAt(records, place);
     const block = Math.floor(place / BLOCK);
     const bit = 1 << (place % BLOCK);
-    const set = (gram, at) => {
+    // A gram that begins inside a Latin word, as most Latin ones do, is neither whole nor leading.
+    const set = (gram, at, isInWord) => {
       const row = common.get(gram);
-      const cell = (row ?? sharedRow(gram, shared)) * blocks + block;
+      if (row === undefined) {
+        bits[sharedRow(gram, shared) * blocks + block] |= bit;
+        return;
+      }
+      const cell = row * blocks + block;
+      const hasNothingToAdd =
+        at < titleEnd
+          ? isInWord && bits[cell + ROW.inTitle * blocks] & bit
+          : bits[cell + (isInWord ? ROW.anywhere : ROW.whole) * blocks] & bit;
+      if (hasNothingToAdd) return;
       bits[cell] |= bit;
-      if (row === undefined || (at >= titleEnd && bits[cell + ROW.whole * blocks] & bit)) return;
       const grade = fit(spellings.get(gram), text, at, records.marks, firstMark);
       if (grade === NO_MATCH) return;
       bits[cell + ROW.anywhere * blocks] |= bit;
@@ -99,17 +104,21 @@ export function* buildFilter(records, model) {
       if (grade === WHOLE) bits[cell + ROW.wholeInTitle * blocks] |= bit;
       if (at === 0 || text[at - 1] === BREAK) bits[cell + ROW.leading * blocks] |= bit;
     };
-    for (let i = 0, previous = BREAK_UNIT; i < text.length; i += 1) {
+    let [earlier, previous, latinCount, wasInWord] = [BREAK_UNIT, BREAK_UNIT, 0, false];
+    for (let i = 0, length = text.length; i < length; i += 1) {
       const unit = text.charCodeAt(i);
+      latinCount = isLatin(unit) ? latinCount + 1 : 0;
+      const isInWord = latinCount > 1 && !(marksFrom(records.marks, firstMark + i) & GAP);
       // No word holds a BREAK, and its grams would fill their shared rows.
       if (unit !== BREAK_UNIT) {
-        set(unit, i);
-        if (isKana(unit) && marksFrom(records.marks, firstMark + i) & LONG) set(longGramOf(unit), i);
-        if (previous !== BREAK_UNIT) set(gramOf(previous, unit), i - 1);
-        const latinGram = isLatin(unit) && latinGramAt(text, i);
-        if (latinGram) set(latinGram, i - 2);
+        set(unit, i, isInWord);
+        if (previous !== BREAK_UNIT) set(gramOf(previous, unit), i - 1, wasInWord);
+        if (latinCount > 2) set(latinGramOf(earlier, previous, unit), i - 2);
+        else if (isKana(unit) && marksFrom(records.marks, firstMark + i) & LONG) set(longGramOf(unit), i);
       }
+      earlier = previous;
       previous = unit;
+      wasInWord = isInWord;
     }
     yield;
   }
@@ -140,11 +149,12 @@ function intersect({ blocks, bits }, rows, within) {
 export function probeOf(spelling) {
   const { text } = spelling;
   const grams = [];
-  for (let i = 0; i < text.length && i < ROWS_PER_WORD; i += 1) {
-    grams.push(text.charCodeAt(i));
-    if (i > 0) grams.unshift(gramOf(text.charCodeAt(i - 1), text.charCodeAt(i)));
-    const latinGram = isLatin(text.charCodeAt(i)) && latinGramAt(text, i);
-    if (latinGram) grams.unshift(latinGram);
+  for (let i = 0, latinCount = 0; i < text.length && i < ROWS_PER_WORD; i += 1) {
+    const unit = text.charCodeAt(i);
+    latinCount = isLatin(unit) ? latinCount + 1 : 0;
+    grams.push(unit);
+    if (i > 0) grams.unshift(gramOf(text.charCodeAt(i - 1), unit));
+    if (latinCount > 2) grams.unshift(latinGramOf(text.charCodeAt(i - 2), text.charCodeAt(i - 1), unit));
   }
   const sureLongs = (spelling.longs & spelling.own) | spelling.needed;
   for (let i = 0; i < 2; i += 1) {

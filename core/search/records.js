@@ -8,9 +8,25 @@ export const BREAK = '\n';
 // A record is its titles, its details and its id. `bounds` has the start of each part, and lastly the end of all.
 export const PARTS = 3;
 
+// Names and affiliations come again and again, and are most of a program's text. Longer texts seldom do.
+const MAX_REPEATED_LENGTH = 150;
+
+/** Gives a `loosen` that remembers short texts. */
+function createLoosener() {
+  const known = new Map();
+  return (field) => {
+    if (known.has(field)) return known.get(field);
+    const { text, marks } = loosen(field);
+    const loose = { text, marks };
+    if (field.length <= MAX_REPEATED_LENGTH) known.set(field, loose);
+    return loose;
+  };
+}
+
 /** A generator that returns `{text, marks, bounds}`. `textsOf(record)` gives `[titles, details]`, two lists of plain texts. */
 export function* layOutRecords(records, textsOf) {
   const pieces = [];
+  const loosenOnce = createLoosener();
   const bounds = new Int32Array(PARTS * records.length + 1);
   let marks = createMarks(0);
   let length = 0;
@@ -27,7 +43,7 @@ export function* layOutRecords(records, textsOf) {
   }
   for (const record of records) {
     for (const fields of textsOf(record)) {
-      for (const loose of fields.map(loosen)) append(loose.text + BREAK, loose.marks);
+      for (const loose of fields.map(loosenOnce)) append(loose.text + BREAK, loose.marks);
       bounds[(part += 1)] = length;
     }
     // An id can hold any character, and as JSON it holds none that a file would lose.
