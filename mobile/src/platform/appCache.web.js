@@ -1,5 +1,5 @@
 import { loadAllScripts, mapScript } from './scripts.web.js';
-import { lacksJapaneseFont, loadFonts, japaneseFontFiles } from './textFonts.web.js';
+import { fontFiles, lacksJapaneseFont, loadFonts } from './textFonts.web.js';
 
 /**
  * Has the service worker store what the app needs to open, going on from what an earlier try stored. Resolves to
@@ -48,7 +48,7 @@ export function loadFontsAtLaunch() {
 export async function cacheExtras({ hasMaps }) {
   loadFonts();
   if (!navigator.serviceWorker?.controller) return;
-  const urls = [hasMaps && mapScript(), ...(lacksJapaneseFont() ? await japaneseFontFiles() : [])];
+  const urls = [hasMaps && mapScript(), ...(lacksJapaneseFont() ? await fontFiles() : [])];
   for (const url of urls.filter(Boolean)) {
     if (!(await caches.match(url))) await (await fetch(url, { priority: 'low' })).blob();
   }

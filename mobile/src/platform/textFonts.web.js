@@ -18,7 +18,7 @@ export function lacksJapaneseFont() {
   return lacksJapanese;
 }
 
-export async function japaneseFontFiles() {
+export async function fontFiles() {
   const css = await (await fetch(sheet().href)).text();
-  return css.match(/\/assets\/fonts\/[\w-]+noto-sans-jp[\w.-]+/g) ?? [];
+  return css.match(/\/assets\/fonts\/[\w.-]+/g) ?? [];
 }
