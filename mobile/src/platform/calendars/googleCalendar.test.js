@@ -1,4 +1,4 @@
-import { checkExchange, hasDiscovery } from '@congress/core/testing/googleDiscovery.js';
+import { checkExchange } from '@congress/core/testing/googleContract.js';
 import { startGoogleServer } from '@congress/core/testing/googleServer.js';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { createGoogleAccount } from './googleAccount.js';
@@ -9,7 +9,6 @@ jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-crypto', () => require('./testing/crypto.js'));
 
 const SCOPE = 'https://www.googleapis.com/auth/calendar.events.owned';
-const testWithDiscovery = hasDiscovery ? test : test.skip;
 
 const event = {
   key: '0123456789abcdef0123456789abcdef',
@@ -166,7 +165,7 @@ test("a captive portal's page is neither a saved event nor a removed one", async
   await expect(writer.remove({ event })).rejects.toMatchObject({ reason: 'unavailable' });
 });
 
-testWithDiscovery("the app's calls and the stand-in's replies agree with Google's discovery document", async () => {
+test("the app's calls and the stand-in's replies agree with Google's own client", async () => {
   const writer = await connectedWriter();
   for (const digit of '123') await writer.save({ event: { ...event, key: digit.repeat(32) } });
   await writer.save({ event });
@@ -181,12 +180,13 @@ testWithDiscovery("the app's calls and the stand-in's replies agree with Google'
   const wrong = {
     method: 'POST',
     url: '/calendar/v3/calendars/primary/events?q=1',
-    resource: { title: '', end: { dateTime: 9 } },
+    resource: { title: '', start: { dateTime: '09:00' }, end: { dateTime: 9 } },
   };
-  expect(checkExchange(wrong, SCOPE).faults).toEqual([
+  expect(checkExchange(wrong, 'https://www.googleapis.com/auth/calendar.readonly').faults).toEqual([
+    'not in scope',
     'no parameter q',
-    'request lacks start',
     'request.title is unknown',
+    'request.start.dateTime is no date-time',
     'request.end.dateTime is no string',
   ]);
 });
