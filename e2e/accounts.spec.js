@@ -120,7 +120,7 @@ test('a mail failure is shown and can be retried, and a deleted account is gone'
   expect((await server.call('GET', '/account', { token })).status).toBe(401);
 });
 
-test('staff edit a notice, and are asked before text is discarded', async ({ page, startServer }) => {
+test('staff edit a notice, and are asked before text is discarded @slow', async ({ page, startServer }) => {
   const workbook = test.info().outputPath('first');
   await writeCsvWorkbook(workbook, buildSheets());
   const server = await startServer({ workbook, env: { SMTP_URL: smtp.url } });

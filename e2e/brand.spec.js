@@ -52,6 +52,7 @@ test('the chosen theme wins over the system, and lasts', async ({ page, sample }
   const expectScheme = (scheme) => expect(page.locator('html')).toHaveCSS('color-scheme', scheme);
   await page.goto(`${sample.url}/more/settings`);
   await page.getByRole('radio', { name: 'Dark' }).click();
+  await expectScheme('dark');
   await page.reload();
   await expectScheme('dark');
   await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(15, 22, 27)');
@@ -65,7 +66,7 @@ test('the chosen theme wins over the system, and lasts', async ({ page, sample }
 test.describe('with the app stored', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test("a publish changes its name, icon and color, and an exhibitor's hall shows offline", async ({
+  test("a publish changes its name, icon and color, and an exhibitor's hall shows offline @slow", async ({
     page,
     context,
     startServer,

@@ -3,10 +3,7 @@ import ICAL from 'ical.js';
 import { button, expect, test } from './support/test.js';
 
 async function downloadEvents(page, name) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download', { timeout: 20_000 }),
-    button(page, name).click(),
-  ]);
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
   const calendar = new ICAL.Component(ICAL.parse(await readFile(await download.path(), 'utf8')));
   return calendar.getAllSubcomponents('vevent').map((component) => {
     const [uid, sequence, status] = ['uid', 'sequence', 'status'].map((key) => component.getFirstPropertyValue(key));

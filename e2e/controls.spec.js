@@ -1,5 +1,5 @@
 import { SAMPLE_CONGRESS_ID } from '@congress/core/program/edition.js';
-import { button, expect, test, waitUntilReadyOffline } from './support/test.js';
+import { button, expect, test } from './support/test.js';
 
 const NOTICE = {
   congressId: SAMPLE_CONGRESS_ID,
@@ -43,7 +43,7 @@ test('the largest unread badge stays inside its tab at 320 px and 200% text', as
   );
   await page.goto(sample.url);
   const tab = page.getByRole('tab', { name: 'More' });
-  const [badge, label] = await Promise.all(['99+', 'More'].map((text) => tab.getByText(text).boundingBox()));
+  const [badge, label] = [await tab.getByText('99+').boundingBox(), await tab.getByText('More').boundingBox()];
   expect(badge.x + badge.width).toBeLessThanOrEqual(320);
   expect(badge.y + badge.height).toBeLessThanOrEqual(label.y);
 });
@@ -53,7 +53,6 @@ test.describe(() => {
 
   test('a toast with no action lets taps through, and leaves by itself', async ({ page, sample }) => {
     await page.goto(sample.url);
-    await waitUntilReadyOffline(page);
     const toast = page.getByText('Ready offline');
     const reachesTimeline = await toast.evaluate((text) => {
       const { x, y } = text.getBoundingClientRect();

@@ -4,6 +4,7 @@ import ExcelJS from 'exceljs';
 import ICAL from 'ical.js';
 import { noteInput, openSegment, storeStars } from './support/folder.js';
 import { button, expect, expectAccessible, openTab, test } from './support/test.js';
+import { openFully } from './support/waiting.js';
 
 test.use({ timezoneId: 'America/Los_Angeles', permissions: ['clipboard-read', 'clipboard-write'] });
 
@@ -43,6 +44,7 @@ test('her day opens at now, leads to the map, and reminds her by banner and cale
   await expect(page.getByTestId('selected-hotspot')).toBeVisible();
   await page.goBack();
 
+  await expect(row).toBeVisible();
   await expect(page.getByTestId('reminder')).toHaveCount(0);
   await button(page, 'Reminders').click();
   await expect(page.getByText(/only while this page is open/)).toBeVisible();
@@ -111,7 +113,7 @@ test('a double tap opens one screen or sheet, and Back closes a sheet before it 
   page,
   sample,
 }) => {
-  await page.goto(`${sample.url}/timeline`);
+  await openFully(page, `${sample.url}/timeline`);
   await page.evaluate(() => document.body.addEventListener('click', () => (window.taps = (window.taps ?? 0) + 1)));
   await doubleTap(page, page.getByTestId('block-SY1'), page.getByTestId('talk-SY1-1'));
   expect(await page.evaluate(() => window.taps)).toBe(1);

@@ -1,6 +1,7 @@
 import { writeCsvWorkbook } from '../backend/tests/support/workbooks.js';
 import { DESKTOP, PHONE } from './support/browser.js';
 import { expect, test, waitUntilReadyOffline } from './support/test.js';
+import { openFully } from './support/waiting.js';
 
 const IPHONE = 'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) Version/18.0 Mobile/15E148 Safari/604.1';
 
@@ -15,7 +16,7 @@ async function openBeforeApp(page, url) {
   await page.goto(url, { waitUntil: 'commit' });
   await expect(drawing(page)).toBeVisible();
   // So that the two are compared in one font and at one step of saving.
-  await page.route('**/lateParts-*.js', () => {}, { times: 1 });
+  for (const held of ['**/lateParts-*.js', '**/*.woff2']) await page.route(held, () => {});
   return async () => {
     release();
     await expect(drawing(page)).toHaveCount(0);
@@ -35,8 +36,7 @@ const boxes = (root, attribute) =>
       .map(({ id, left, top, width, height }) => ({ id, left, top, width, height }));
   }, attribute);
 
-async function expectNoJump(page, url) {
-  const startApp = await openBeforeApp(page, url);
+async function expectNoJump(page, startApp) {
   const before = await boxes(drawing(page), 'data-name');
   expect(before.length).toBeGreaterThan(4);
   await expect(page.getByRole('button').or(page.getByTestId('timeline'))).toHaveCount(0);
@@ -55,7 +55,8 @@ for (const [name, options] of [
 ]) {
   test.describe(name, () => {
     test.use(options);
-    test('the app takes over from the page without a jump', ({ page, sample }) => expectNoJump(page, sample.url));
+    test('the app takes over from the page without a jump', async ({ page, sample }) =>
+      expectNoJump(page, await openBeforeApp(page, sample.url)));
   });
 }
 
@@ -80,13 +81,10 @@ test('during the congress the page opens at now, and its titles stay text', asyn
   const title = '</template><img src=x> "$&" role="tab"';
   const server = await serveToday(startServer, title);
   await page.clock.setFixedTime(Date.now());
-  await expectNoJump(page, server.url);
-  expect(await page.getByTestId('timeline').evaluate((grid) => grid.scrollTop)).toBeGreaterThan(400);
-
-  await page.evaluate(() => localStorage.clear());
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await openBeforeApp(page, server.url);
+  const startApp = await openBeforeApp(page, server.url);
   await expect(drawn(page, 'block-A12')).toContainText(`${title} A12`);
+  await expectNoJump(page, startApp);
+  expect(await page.getByTestId('timeline').evaluate((grid) => grid.scrollTop)).toBeGreaterThan(400);
 });
 
 test('an early swipe and tap are not lost', async ({ page, sample }) => {
@@ -117,9 +115,7 @@ for (const serviceWorkers of ['allow', 'block']) {
     test.use({ serviceWorkers });
 
     test('a device that has a program is never shown a drawing', async ({ page, sample }) => {
-      await page.goto(sample.url);
-      await expect(page.getByTestId('timeline')).toBeVisible();
-      if (serviceWorkers === 'allow') await waitUntilReadyOffline(page);
+      await Promise.all([openFully(page, sample.url), serviceWorkers === 'allow' && waitUntilReadyOffline(page)]);
       await page.addInitScript(() => {
         const watcher = new MutationObserver(
           () => (window.wasDrawn ||= Boolean(document.querySelector('#first-screen'))),

@@ -38,7 +38,10 @@ test('with no font and no map code, the app is ready within 1,000 kB, has its ic
   expect(loaded).toBe(1);
 });
 
-test('an interrupted copy says so and goes on from where it was, and the extras follow it', async ({ page, link }) => {
+test('an interrupted copy says so and goes on from where it was, and the extras follow it @slow', async ({
+  page,
+  link,
+}) => {
   let release;
   const held = new Promise((resolve) => (release = resolve));
   await page.route('**/lateParts-*.js', (route) => held.then(() => route.continue()));
@@ -58,7 +61,7 @@ test('an interrupted copy says so and goes on from where it was, and the extras 
     await expect.poll(() => storedFiles(page)).toContainEqual(expect.stringContaining(extra));
 });
 
-test('a visit that lost its signal before the other screens came goes on by itself', async ({ page, link }) => {
+test('a visit that lost its signal before the other screens came goes on by itself @slow', async ({ page, link }) => {
   link.isCut = (path) => path.includes('/lateParts-');
   await page.goto(`${link.url}/more`);
   await expect(button(page, 'Retry')).toBeVisible();
@@ -66,7 +69,7 @@ test('a visit that lost its signal before the other screens came goes on by itse
   await waitUntilReadyOffline(page);
 });
 
-test('cut at any of ten moments, a first visit reopens whole or had not said that it would', async ({
+test('cut at any of ten moments, a first visit reopens whole or had not said that it would @slow', async ({
   browser,
   sample,
 }) => {

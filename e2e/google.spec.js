@@ -64,6 +64,6 @@ test('Google Calendar: consent, a failed add and its retry, renewed consent, and
   expect(await storedText(page)).toContain('token-');
   await button(page, 'Disconnect').click();
   await expect(button(page, 'Connect')).toBeVisible();
-  expect(await storedText(page)).not.toContain('token-');
+  await expect.poll(() => storedText(page)).not.toContain('token-');
   expect(google.liveEvents()).toMatchObject([event]);
 });

@@ -3,15 +3,22 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { writeSampleWorkbook } from '../backend/database/seeders/sample/index.js';
 import { button, expect, expectAccessible, test, waitUntilReadyOffline } from './support/test.js';
+import { openFully, settled } from './support/waiting.js';
 
 const frameOf = (page) => page.getByRole('img', { name: /^Map of/ });
 const mapBox = (page) => page.getByTestId('map').boundingBox();
 const pictureHeight = (locator) => locator.locator('img').evaluate((image) => image.naturalHeight);
 
+/** Until the code that moves it has come, a map is a still picture. */
+async function boxAtRest(page) {
+  await expect(button(page, 'Zoom in')).toBeEnabled();
+  return settled(page, () => mapBox(page));
+}
+
 async function openMap(page, server) {
-  await page.goto(`${server.url}/more/map`);
+  await openFully(page, `${server.url}/more/map`);
   await expect.poll(() => pictureHeight(frameOf(page))).toBe(2000);
-  const whole = await mapBox(page);
+  const whole = await boxAtRest(page);
   const expectZoom = (zoom) => expect.poll(async () => (await mapBox(page)).width / whole.width).toBeCloseTo(zoom, 1);
   return { whole, expectZoom, center: { x: whole.x + whole.width / 2, y: whole.y + whole.height / 2 } };
 }
@@ -22,13 +29,14 @@ test("the guide's contents lead to a page, whose picture zooms", async ({ page, 
   await button(page, 'Getting to the venue').click();
   const heading = page.getByRole('heading', { name: 'Getting to the venue' });
   await expect(heading).toBeInViewport();
+  await expect(page).toHaveURL(/\?id=/);
   await page.reload();
   await expect(heading).toBeInViewport();
   await expect(page.getByAltText('Picture: Getting to the venue')).toHaveJSProperty('naturalWidth', 2000);
   await expectAccessible(page);
 
   await button(page, 'Enlarge the picture: Getting to the venue').click();
-  const { width } = await mapBox(page);
+  const { width } = await boxAtRest(page);
   await button(page, 'Zoom in').click();
   await expect.poll(async () => (await mapBox(page)).width / width).toBeCloseTo(1.5, 1);
   await page.goBack();
@@ -72,7 +80,7 @@ test('the map zooms by buttons, keys and wheel, and a drag moves it without sele
   await frameOf(page).press('+');
   await expectZoom(2.25);
 
-  const before = await mapBox(page);
+  const before = await boxAtRest(page);
   await page.mouse.move(center.x, center.y - 100);
   await page.mouse.down();
   await page.mouse.move(center.x + 120, center.y - 100, { steps: 8 });
@@ -98,7 +106,7 @@ test.describe('on a touch screen', () => {
     await expectZoom(2.25);
     const point = { x: center.x + 30, y: center.y - 40 };
     const placeOnMap = ({ x, y, width, height }) => [(point.x - x) / width, (point.y - y) / height];
-    const before = placeOnMap(await mapBox(page));
+    const before = placeOnMap(await boxAtRest(page));
     const fingers = (gap) => [-gap, gap].map((dx, id) => ({ id, x: point.x + dx, y: point.y }));
     await input.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: fingers(60) });
     for (let gap = 64; gap <= 140; gap += 4) {
@@ -106,14 +114,20 @@ test.describe('on a touch screen', () => {
     }
     await input.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await expect.poll(async () => (await mapBox(page)).width / whole.width).toBeGreaterThan(3.5);
-    expect(placeOnMap(await mapBox(page))).toEqual(before.map((share) => expect.closeTo(share, 1.7)));
+    expect(placeOnMap(await settled(page, () => mapBox(page)))).toEqual(
+      before.map((share) => expect.closeTo(share, 1.7)),
+    );
   });
 });
 
 test.describe('offline', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('a map that came in an update shows without ever having been opened', async ({ page, context, startServer }) => {
+  test('a map that came in an update shows without ever having been opened @slow', async ({
+    page,
+    context,
+    startServer,
+  }) => {
     const server = await startServer();
     await page.goto(`${server.url}/more`);
     await waitUntilReadyOffline(page);

@@ -2,6 +2,7 @@ import { writeCsvWorkbook } from '../backend/tests/support/workbooks.js';
 import { PASSWORD, submit } from './support/abstracts.js';
 import { button, expect, expectAccessible, openTab, test } from './support/test.js';
 import { block } from './support/timeline.js';
+import { openFully, runClockToNextCheck, settled } from './support/waiting.js';
 
 const STAFF = 'staff@example.org';
 const range = (length) => Array.from({ length }, (_, n) => n);
@@ -27,7 +28,7 @@ const SHEETS = {
   })),
 };
 
-/** An attendee's page on a congress day, and `change(path, body)`, which staff send before half a minute passes. */
+/** An attendee's page on a congress day, and `change(path, body)`, which staff send before its next check. */
 async function openHall({ page, startServer }, info, path) {
   const workbook = await writeCsvWorkbook(info.outputPath('workbook'), SHEETS);
   const server = await startServer({ workbook, password: PASSWORD });
@@ -35,19 +36,12 @@ async function openHall({ page, startServer }, info, path) {
   const [code] = /\b\d{6,8}\b/.exec((await server.congress(['account', 'code', STAFF])).stdout);
   const { token } = (await server.call('POST', '/auth/otp/verify', { body: { email: STAFF, code } })).body;
 
-  const pending = new Set();
-  page.on('request', (request) => pending.add(request));
-  for (const end of ['requestfinished', 'requestfailed']) page.on(end, (request) => pending.delete(request));
   await page.clock.install({ time: new Date('2027-07-17T08:00:00+09:00') });
-  const firstCheck = page.waitForResponse(/\/notices/);
-  await page.goto(server.url + path);
-  await firstCheck;
+  await openFully(page, server.url + path);
 
   async function change(url, body) {
     expect((await server.call('POST', url, { token, body })).status).toBeLessThan(300);
-    // A jump of the clock would time out a call that is under way.
-    await expect.poll(() => pending.size).toBe(0);
-    await page.clock.fastForward(25_000);
+    await runClockToNextCheck(page);
   }
   async function edit(fields) {
     const basedOn = (await server.call('GET', '/program/version')).body;
@@ -62,8 +56,7 @@ async function openHall({ page, startServer }, info, path) {
 /** Runs `update`, and expects what `locator` finds to be where it was. */
 async function expectStill(locator, update) {
   const place = async () => Object.values(await locator.boundingBox()).map(Math.round);
-  let before;
-  await expect.poll(async () => String(before) === String((before = await place()))).toBe(true);
+  const before = await settled(locator.page(), place);
   await update();
   await expect.poll(place).toEqual(before);
 }
@@ -95,8 +88,11 @@ test('an edit and an urgent notice reach the open timeline and list, and move ne
   await row(1).hover();
   await expect(async () => {
     await page.mouse.wheel(0, 300);
-    await expect(row(20)).toBeInViewport({ timeout: 500 });
-  }).toPass();
+    await settled(page, () =>
+      page.getByTestId(/^session-/).evaluateAll((rows) => rows.map((r) => r.getBoundingClientRect().top)),
+    );
+    await expect(row(20)).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
   await expectStill(row(20), () => edit(delay('S2', 400)));
 
   await page.getByText('Fire drill at noon').click();

@@ -1,5 +1,6 @@
 import { button, expect, openTab, test } from './support/test.js';
 import { block, showDay } from './support/timeline.js';
+import { openFully } from './support/waiting.js';
 
 const at = (day, clock) => new Date(`2027-07-${16 + day}T${clock}:00+09:00`);
 const nowLine = (page) => page.getByTestId('now-line');
@@ -19,12 +20,9 @@ async function leaveUntil(page, time) {
   await setHidden(page, false);
 }
 
-/** Waits for the check for a new version, which starts together with the watch on the foreground. */
 async function openAt(page, url, time) {
   await page.clock.setFixedTime(time);
-  await page.goto(url);
-  await page.getByRole('tab').first().waitFor();
-  await Promise.all([page.waitForRequest('**/program/version'), page.reload()]);
+  await openFully(page, url);
 }
 
 test('the timeline keeps its place over a short absence, and goes to now after a long one or a tap', async ({
@@ -48,6 +46,7 @@ test('the timeline keeps its place over a short absence, and goes to now after a
 
   // The absence may also begin on a page above the timeline, or be spent on another tab.
   await block(page, 'SY2').click();
+  await expect(button(page, 'Back')).toBeVisible();
   await leaveUntil(page, at(2, '16:00'));
   await button(page, 'Back').click();
   await expect(page.getByRole('img', { name: 'Now, 16:00' })).toBeInViewport();

@@ -3,7 +3,10 @@ import { button, expect, expectAccessible, openTab, test } from './support/test.
 
 const [HANA, KEN] = ['hana@example.org', 'ken@example.org'];
 
-test('two people share a browser, and neither’s notes reach the other’s account', async ({ page, startServer }) => {
+test('two people share a browser, and neither’s notes reach the other’s account @slow', async ({
+  page,
+  startServer,
+}) => {
   const server = await startServer();
   await server.congress(['account', 'add', KEN, '--role', 'staff']);
   const dialog = page.getByRole('dialog');
@@ -48,7 +51,7 @@ test('two people share a browser, and neither’s notes reach the other’s acco
   }
   const sync = (email) => server.call('POST', '/sync', { token: tokens[email], body: {} });
   const inAccount = (email) =>
-    expect.poll(async () => (await sync(email)).body.changes.notes.map(({ text }) => text).sort(), { timeout: 30_000 });
+    expect.poll(async () => (await sync(email)).body.changes.notes.map(({ text }) => text).sort());
 
   await page.goto(server.url);
   await signIn(HANA, 'Sign in to sync');

@@ -1,6 +1,7 @@
 import { writeCsvWorkbook } from '../backend/tests/support/workbooks.js';
 import { sharedData } from '../core/testing/sharedData.js';
 import { button, expect, expectAccessible, openTab, test } from './support/test.js';
+import { openFully, settled } from './support/waiting.js';
 
 const pill = (page, name) => page.getByRole('checkbox', { name, exact: typeof name === 'string' });
 const listed = (page) =>
@@ -33,8 +34,7 @@ test('labels filter and explain themselves, and stars from rows mark the timelin
   context,
   sample,
 }) => {
-  await page.goto(`${sample.url}/sessions`);
-  await page.getByTestId('session-KL1').waitFor();
+  await openFully(page, `${sample.url}/sessions`);
   await context.setOffline(true);
   await pill(page, 'Booking required').click();
   await pill(page, /^Day 2/).click();
@@ -65,14 +65,15 @@ test('labels filter and explain themselves, and stars from rows mark the timelin
 });
 
 test('a room chosen in the sheet comes into view, and stays there when it is turned off', async ({ page, sample }) => {
-  await page.goto(`${sample.url}/sessions`);
+  await openFully(page, `${sample.url}/sessions`);
   await page.getByRole('button', { name: 'Choose: Room' }).click();
   await pill(page.getByRole('dialog'), 'Exhibition Hall').click();
   await page.getByRole('button', { name: 'Show 2 sessions' }).click();
   await expect(pill(page, 'Exhibition Hall')).toBeInViewport({ ratio: 1 });
-  const place = (await pill(page, 'Exhibition Hall').boundingBox()).x;
+  const place = () => settled(page, async () => (await pill(page, 'Exhibition Hall').boundingBox()).x);
+  const before = await place();
   await pill(page, 'Exhibition Hall').uncheck();
-  expect((await pill(page, 'Exhibition Hall').boundingBox()).x).toBeLessThanOrEqual(place);
+  expect(await place()).toBeLessThanOrEqual(before);
 });
 
 test('one room among 106 is found by name, and filters that nothing meets say so', async ({ page, startServer }) => {
@@ -144,7 +145,8 @@ test('at 320 px and 200% text, a 100-character title wraps and every action can 
   await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
   await page.goto((await startServer({ workbook })).url);
   await page.getByTestId('block-a/b 1').click();
-  await page.reload();
+  await expect(page).toHaveURL(/\/sessions\//);
+  await openFully(page, page.url());
 
   const heading = page.getByRole('heading', { name: title });
   await expect(heading).toHaveCSS('font-size', '34px');
@@ -173,6 +175,6 @@ test('during the congress the list opens at the current time, and its heading st
   await expect(async () => {
     await page.mouse.wheel(0, 300);
     await expect(session).not.toBeInViewport({ timeout: 3000 });
-  }).toPass({ timeout: 15_000 });
+  }).toPass();
   await expect(page.getByText('Sat, Jul 17 14:10').first()).toBeInViewport();
 });

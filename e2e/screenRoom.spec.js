@@ -2,6 +2,7 @@
 import { SAMPLE_PASSWORD } from '../backend/database/seeders/sample/index.js';
 import { controls } from './support/controls.js';
 import { expect, test } from './support/test.js';
+import { openFully } from './support/waiting.js';
 
 const DURING = new Date('2027-07-17T10:30:00+09:00');
 const BEFORE = new Date('2027-07-01T10:30:00+09:00');
@@ -12,7 +13,7 @@ for (const language of ['en', 'ja']) {
   test.describe(language, () => {
     test.use({ locale: language });
 
-    test('the grid starts in the top fifth, and at 320 px with 200% text has half the screen', async ({
+    test('the grid starts in the top fifth, and at 320 px with 200% text has half the screen @slow', async ({
       page,
       context,
       sample,
@@ -20,10 +21,8 @@ for (const language of ['en', 'ja']) {
       async function inEveryState(check) {
         for (const time of [BEFORE, DURING]) {
           await page.clock.setFixedTime(time);
-          await page.goto(sample.url);
-          await page.getByTestId('block-SY1').waitFor();
+          await openFully(page, sample.url);
           check(await gridBox(page));
-          await page.waitForLoadState('networkidle');
           await context.setOffline(true);
           await page.getByText(/^(Offline ·|オフライン（)/).waitFor();
           check(await gridBox(page));
@@ -50,7 +49,7 @@ for (const language of ['en', 'ja']) {
       await type('abstracts.password', SAMPLE_PASSWORD);
       await press('abstracts.unlock');
       await text('abstracts.unlocked').waitFor();
-      await page.reload();
+      await openFully(page, page.url());
       const firstLine = await page.locator('main [lang]').first().boundingBox();
       const tabs = await page.getByRole('tablist').boundingBox();
       expect(tabs.y - firstLine.y).toBeGreaterThan(4 * 26);

@@ -2,7 +2,7 @@ import { findClipped } from './support/clipping.js';
 import { button, expect, expectAccessible, test } from './support/test.js';
 import { tour } from './support/tour.js';
 
-test('at 320 px and 200% text, every screen is accessible and nothing is clipped', async ({
+test('at 320 px and 200% text, every screen is accessible and nothing is clipped @slow', async ({
   page,
   context,
   startServer,

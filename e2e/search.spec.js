@@ -1,5 +1,6 @@
 import { SAMPLE_PASSWORD } from '../backend/database/seeders/sample/index.js';
 import { expect, expectAccessible, openTab, test } from './support/test.js';
+import { settled } from './support/waiting.js';
 
 const field = (page) => page.getByRole('searchbox');
 const snapshotOf = async (server) => (await fetch(`${server.url}/program/snapshot`)).json();
@@ -17,8 +18,9 @@ const inShownOrder = (rows) =>
 const cachedText = (page) =>
   page.evaluate(async () => {
     const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const { name } = (await indexedDB.databases()).find((database) => database.name.endsWith('-search'));
-    const database = await done(indexedDB.open(name));
+    const found = (await indexedDB.databases()).find(({ name }) => name.endsWith('-search'));
+    if (!found) return '';
+    const database = await done(indexedDB.open(found.name));
     const stored = await done(database.transaction('indexes').objectStore('indexes').getAll());
     return stored.map((index) => index.text).join();
   });
@@ -35,14 +37,14 @@ test('the query and the place in an expanded group survive Back, and the query a
   await page.getByRole('button', { name: /^Show all \d+ talks$/ }).click();
   await page.mouse.move(195, 500);
   await expect(page.getByTestId('result-session')).toHaveCount(0);
-  await page.mouse.wheel(0, 600);
   const talks = page.getByTestId('result-talk');
-  await expect.poll(async () => (await inShownOrder(talks))[0].top).toBeLessThan(0);
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    expect((await settled(page, () => inShownOrder(talks)))[0].top).toBeLessThan(0);
+  }).toPass();
   const onScreen = async () => (await inShownOrder(talks)).filter(({ top }) => top > 250 && top < 600);
-  // The list draws the rows that it scrolled to a moment later.
-  await page.waitForTimeout(1000);
   await expect.poll(onScreen).not.toEqual([]);
-  const before = await onScreen();
+  const before = await settled(page, onScreen);
   await page.mouse.click(195, before[0].top + 10);
   await expect(page).toHaveURL(/\/talks\/.+q=HEART/);
 

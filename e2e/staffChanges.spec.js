@@ -13,7 +13,7 @@ const byId = (records, id) => records.find((record) => record.id === id);
 test.describe('on a phone, in Japanese', () => {
   test.use({ locale: 'ja-JP' });
 
-  test('each same-day edit is published, and an older workbook undoes one only after a yes', async ({
+  test('each same-day edit is published, and an older workbook undoes one only after a yes @slow', async ({
     page,
     startServer,
   }) => {
@@ -105,7 +105,7 @@ test.describe('on a phone, in Japanese', () => {
 test.describe('on a laptop', () => {
   test.use({ viewport: DESKTOP });
 
-  test('a draft is discarded, the password changed and revoked, the QR code saved and a role removed', async ({
+  test('a draft is discarded, the password changed and revoked, the QR code saved and a role removed @slow', async ({
     page,
     startServer,
   }) => {

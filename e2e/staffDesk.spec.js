@@ -7,6 +7,7 @@ import { DESKTOP, PHONE } from './support/browser.js';
 import { controls } from './support/controls.js';
 import { EMAIL, chooseFile, download, dropFiles, makeFirstAccount, scan } from './support/desk.js';
 import { button, expect, expectAccessible, test, waitUntilReadyOffline } from './support/test.js';
+import { openFully, runClockToNextCheck } from './support/waiting.js';
 
 test.describe('on a laptop, in Japanese', () => {
   test.use({ viewport: DESKTOP, locale: 'ja-JP' });
@@ -58,10 +59,10 @@ test.describe('on a laptop, in Japanese', () => {
     await press('staff.password.toSheet');
     await expect(text('staff.sheet.print')).toBeVisible();
     await page.emulateMedia({ media: 'print' });
-    const printed = await page.locator('body').innerText();
+    const printed = () => page.locator('body').innerText();
     for (const part of ['テスト学術集会', password, 'QRコードを読み取り', 'Scan the QR code'])
-      expect(printed).toContain(part);
-    expect(printed).not.toContain(desk.t('staff.sheet.print'));
+      await expect.poll(printed).toContain(part);
+    expect(await printed()).not.toContain(desk.t('staff.sheet.print'));
     const address = await scan(await page.screenshot());
     expect(address).toBe(`${server.url}/?openExternalBrowser=1`);
     expect((await page.pdf({ format: 'A4' })).toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
@@ -78,7 +79,7 @@ test.describe('on a laptop, in Japanese', () => {
   });
 });
 
-test('an old sign-in is renewed in place, and a code from the desk signs an exhibitor in', async ({
+test('an old sign-in is renewed in place, and a code from the desk signs an exhibitor in @slow', async ({
   page,
   startServer,
 }) => {
@@ -124,7 +125,7 @@ test('an old sign-in is renewed in place, and a code from the desk signs an exhi
   }
 });
 
-test("a delay takes four taps, reaches an attendee's open screen, and is rolled back", async ({
+test("a delay takes four taps, reaches an attendee's open screen, and is rolled back @slow", async ({
   page,
   browser,
   startServer,
@@ -140,11 +141,12 @@ test("a delay takes four taps, reaches an attendee's open screen, and is rolled 
 
   const attendee = await (await browser.newContext()).newPage();
   await attendee.clock.install({ time: new Date('2027-07-17T08:00:00+09:00') });
-  await Promise.all([attendee.waitForResponse('**/notices*'), attendee.goto(`${server.url}/sessions/SY1`)]);
+  await openFully(attendee, `${server.url}/sessions/SY1`);
   await expect(attendee.getByTestId('talk-SY1-1')).toBeVisible();
   await expect(newTime(attendee)).toBeHidden();
   await expect(button(attendee, 'Same-day edit')).toBeHidden();
   await attendee.clock.pauseAt(new Date('2027-07-17T08:10:00+09:00'));
+  await runClockToNextCheck(attendee);
 
   await page.goto(`${server.url}/sessions/SY1`);
   await press('account.edit');
@@ -155,11 +157,11 @@ test("a delay takes four taps, reaches an attendee's open screen, and is rolled 
   await expect(text('staff.publish.done', { version: 2 })).toBeVisible();
 
   // Under 30 seconds pass on her clock, however slow the machine.
-  await attendee.clock.runFor(25_000);
+  expect(await runClockToNextCheck(attendee)).toBeLessThanOrEqual(27);
   await expect(async () => {
     await attendee.clock.runFor(50);
     await expect(newTime(attendee)).toBeVisible({ timeout: 500 });
-  }).toPass({ timeout: 30_000 });
+  }).toPass();
   await attendee.context().close();
 
   await page.goto(`${server.url}/staff/history`);

@@ -3,6 +3,7 @@ import { sharedData } from '../core/testing/sharedData.js';
 import { DESKTOP } from './support/browser.js';
 import { expect, expectAccessible, openTab, test, waitUntilReadyOffline } from './support/test.js';
 import { block, expectEverySessionOnTimeline, showDay } from './support/timeline.js';
+import { openFully } from './support/waiting.js';
 
 const snapshotOf = async (server) => (await fetch(`${server.url}/program/snapshot`)).json();
 const clock = (minutes) => `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
@@ -59,7 +60,7 @@ test.describe('hard cases', () => {
       workbook: await writeCsvWorkbook(test.info().outputPath('workbook'), HARD_CASES),
     });
     await page.clock.setFixedTime(new Date(time));
-    await page.goto(server.url);
+    await openFully(page, server.url);
   }
 
   test('blocks lie at their times, side by side where they meet, and each can be tapped', async ({
@@ -130,7 +131,7 @@ test.describe('hard cases', () => {
 
 test('a session near its end still shows its title when the timeline opens', async ({ page, sample }) => {
   await page.clock.setFixedTime(new Date('2027-07-17T11:29:00+09:00'));
-  await page.goto(sample.url);
+  await openFully(page, sample.url);
   const room = await page.getByTestId('timeline').getByText('Room 1', { exact: true }).boundingBox();
   expect((await block(page, 'SY1').boundingBox()).y).toBeLessThan(room.y);
   const title = await block(page, 'SY1')
@@ -153,6 +154,7 @@ test('zoom goes from three rooms to one and to six, and the legend leads to a ca
   await expect.poll(roomsInView).toBe(6);
 
   await page.getByRole('button', { name: 'Category legend' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
   await expectAccessible(page);
   await page
     .getByRole('dialog')
@@ -162,7 +164,7 @@ test('zoom goes from three rooms to one and to six, and the legend leads to a ca
 });
 
 for (const [name, count] of Object.entries({ nlp2025: 70, fosdem2021: 773, '36c3-before': 1028, '36c3-after': 1348 })) {
-  test(`every session of ${name} is on the timeline`, async ({ page, startServer }) => {
+  test(`every session of ${name} is on the timeline @slow`, async ({ page, startServer }) => {
     const workbook = sharedData(`programs/${name}`);
     test.skip(!workbook, 'The shared data is not here.');
     const server = await startServer({ workbook });

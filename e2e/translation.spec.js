@@ -40,7 +40,7 @@ test('on a translated page, the next talk replaces all of the last', async ({ pa
   }
 });
 
-test('every screen works on a translated page', async ({ page, startServer }) => {
+test('every screen works on a translated page @slow', async ({ page, startServer }) => {
   test.slow();
   await tour({ page, server: await startServer(), language: 'en', look: async () => {} });
 });

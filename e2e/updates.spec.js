@@ -3,8 +3,11 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { sharedData } from '@congress/core/testing/sharedData.js';
 import { MARKS, PASSWORD, submit, test, unlock } from './support/abstracts.js';
-import { storedFiles } from './support/offlineCopy.js';
+import { storedFiles, whileWorkersIdle } from './support/offlineCopy.js';
 import { button, expect, expectAccessible, openTab, waitUntilReadyOffline } from './support/test.js';
+import { openFully } from './support/waiting.js';
+
+const NEW_BUILD = 'A new version of the app is ready';
 
 const check = (page) => button(page, 'Check for program update').click();
 
@@ -43,7 +46,8 @@ test('a manual check says "up to date" only when the server said so', async ({ p
   await page.unrouteAll();
   await check(page);
   await button(page, 'Dismiss this message').click();
-  await expect(page.getByText('The program was updated')).toBeHidden({ timeout: 3000 });
+  // The click itself takes it away. A wait would also pass once it had left by itself.
+  expect(await page.getByText('The program was updated').count()).toBe(0);
   await expect(page.getByText('Data version 2')).toBeVisible();
 });
 
@@ -59,7 +63,7 @@ test('after a revoke the stored abstracts stay, and the password refreshes them'
   await expect(page.getByText('A corrected abstract.')).toBeVisible();
 });
 
-test('36c3, before and after: the app counts what the import preview counts', async ({ page, startServer }) => {
+test('36c3, before and after: the app counts what the import preview counts @slow', async ({ page, startServer }) => {
   const [before, after] = ['before', 'after'].map((name) => sharedData(`programs/36c3-${name}`));
   test.skip(!before, 'The real programs are not at hand');
   const server = await startServer({ workbook: before });
@@ -93,7 +97,7 @@ async function rebuild(dir) {
 test.describe('with the offline cache', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('a new build replaces the cached one, and an open tab goes on working', async ({
+  test('a new build replaces the cached one, and an open tab goes on working @slow', async ({
     page,
     context,
     startServer,
@@ -104,15 +108,18 @@ test.describe('with the offline cache', () => {
     await page.goto(server.url);
     await waitUntilReadyOffline(page);
     await expect.poll(() => storedFiles(page)).toContainEqual(expect.stringContaining('ZoomableMap'));
-    await page.reload();
+    const other = await context.newPage();
+    for (const tab of [page, other]) await openFully(tab, server.url);
 
+    await context.setOffline(true);
+    await expect(other.getByText(/^Offline ·/)).toBeVisible();
     await server.kill();
     await rebuild(dir);
     await server.start();
-    const other = await context.newPage();
-    await other.goto(server.url);
-    await expect(other.getByText('A new version of the app is ready')).toBeVisible({ timeout: 60_000 });
-    await expect(page.getByText('A new version of the app is ready')).toBeVisible();
+    await whileWorkersIdle(page, async () => {
+      await context.setOffline(false);
+      await Promise.all([page, other].map((tab) => expect(tab.getByText(NEW_BUILD)).toBeVisible({ timeout: 60_000 })));
+    });
 
     // The first tab's scripts are now gone from both the server and the cache.
     await server.kill();

@@ -1,4 +1,5 @@
-// The browser checks of .ci/run: the phones' files in Chromium, dark mode, and WebKit. Arguments go to Playwright.
+// The browser checks of .ci/run: the slow tests, the phones' files in Chromium, dark mode, and WebKit.
+// Arguments go to Playwright.
 import { buildPhoneFiles } from '../e2e/release/phoneFiles/build.js';
 import { main, step } from './shell.js';
 import { buildWeb } from './web/build.js';

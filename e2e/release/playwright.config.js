@@ -11,7 +11,7 @@ export default defineConfig({
   fullyParallel: true,
   projects: [
     { name: 'phone files', grep: /acceptance check|walk\.spec|phoneFiles\.spec/, use: { webDir: PHONE_FILES_DIR } },
-    { name: 'web', testMatch: 'walk.spec.js', grep: /dark/ },
+    { name: 'web', grep: /@slow|walk\.spec.* dark/ },
     { name: 'WebKit', testMatch: 'webkit.spec.js' },
   ],
 });

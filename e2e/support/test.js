@@ -53,11 +53,14 @@ export const waitUntilReadyOffline = (page) =>
   expect(page.getByText(/^(Ready offline|オフラインで使えます)$/).first()).toBeVisible({ timeout: 60_000 });
 
 // The legacy mode differs only for frames, which the app has none of, and spares opening a second page.
-export async function expectAccessible(page) {
+async function findBarriers(page) {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(serious.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`))).toEqual([]);
+  return serious.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
 }
+
+/** It looks again, since a toast that is fading in or out has too little contrast. */
+export const expectAccessible = (page) => expect.poll(() => findBarriers(page)).toEqual([]);

@@ -7,7 +7,7 @@ import { expect } from './test.js';
 async function browse({ page, press, tab, text, see }) {
   await see('timeline', page.getByTestId('block-SY1'));
   await press('program.legend');
-  await see('legend');
+  await see('legend', page.getByRole('dialog'));
   await page.getByRole('dialog').getByRole('button').nth(1).click();
   await see('category', page.getByTestId(/^session-/));
   await tab('Program');
