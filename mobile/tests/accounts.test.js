@@ -75,9 +75,14 @@ test("a second person on the device sees and changes nothing of the first one's 
   expect(screen.getByText(/^Favorites: 0, notes: 1, tags: 0/)).toBeTruthy();
   await press('Don’t add');
   await writeNote('for the staff');
-  await open('more/settings');
+  await open('search?q=staff');
+  await screen.findByTestId('result-note');
+  await press('More');
+  await press('Settings');
   await press('Sign out');
   await press('Remove it and sign out');
+  await press('Search');
+  await waitFor(() => expect(screen.getByRole('searchbox').props.defaultValue).toBe(''));
 
   // The kept copy is back, and anybody may write over it.
   await writeNote('a stranger’s');

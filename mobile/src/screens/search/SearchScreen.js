@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Screen } from '../../components/common/Screen.js';
@@ -14,7 +14,8 @@ import { useLinkedQuery } from '../../hooks/useLinkedQuery.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useSearch } from '../../hooks/useSearch.js';
 import { useSearchFilters } from '../../hooks/useSearchFilters.js';
-import { rememberSearch } from '../../store/search/recent.js';
+import { listen } from '../../store/listen.js';
+import { rememberSearch, searchesForgotten } from '../../store/search/recent.js';
 
 const DESTINATIONS = {
   session: ({ id }) => ['Session', { id }],
@@ -33,6 +34,7 @@ export function SearchScreen({ route, navigation }) {
   const { t } = useLocale();
   const dispatch = useDispatch();
   const { query, fieldKey, type, fill } = useLinkedQuery(route, navigation);
+  useEffect(() => dispatch(listen([searchesForgotten], () => fill(''))), [dispatch, fill]);
   const { filters, toggle, clear } = useSearchFilters();
   const { groups, context, advice, abstractsGap } = useSearch(query, filters);
   const isBlank = context.words.length === 0;

@@ -1,4 +1,5 @@
 import { fold } from '@congress/core/text/fold.js';
+import { createAction } from '@reduxjs/toolkit';
 import { changeSetting, selectSetting } from '../settings.js';
 
 const SETTING = 'recentSearches';
@@ -16,4 +17,10 @@ export const rememberSearch = (typed) => (dispatch, getState) => {
   dispatch(changeSetting(SETTING, [query, ...others].slice(0, MAX_RECENT)));
 };
 
-export const forgetSearches = () => changeSetting(SETTING, NONE);
+export const searchesForgotten = createAction('search/forgotten');
+
+/** The one that the Search tab still shows goes too. */
+export const forgetSearches = () => (dispatch) => {
+  dispatch(searchesForgotten());
+  return dispatch(changeSetting(SETTING, NONE));
+};
