@@ -5,7 +5,7 @@ import { View } from './views.js';
 export function Skeleton() {
   const { t } = useLocale();
   return (
-    <View role="progressbar" aria-label={t('common.loading')} className="gap-3 p-4">
+    <View role="progressbar" aria-label={t('common.loading')} className="w-full max-w-reading gap-3 self-center p-4">
       <View className="h-5 w-2/3 rounded-sm bg-line" />
       <View className="h-4 rounded-sm bg-sunken" />
       <View className="h-4 rounded-sm bg-sunken" />
