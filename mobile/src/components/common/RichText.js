@@ -44,13 +44,13 @@ export function RichText({ source, ranges, runs = parseMarkup(source), ...props 
       <BareText
         key={index}
         testID={run.hit ? 'hit' : undefined}
-        style={[
-          run.b && { fontWeight: '700' },
-          run.i && { fontStyle: 'italic' },
-          run.u && { textDecorationLine: 'underline' },
-          run.hit && { backgroundColor: colors.highlight, color: colors.ink },
-          (run.sup || run.sub) && scriptStyle(run, fontSize),
-        ]}
+        style={{
+          ...(run.b && { fontWeight: '700' }),
+          ...(run.i && { fontStyle: 'italic' }),
+          ...(run.u && { textDecorationLine: 'underline' }),
+          ...(run.hit && { backgroundColor: colors.highlight, color: colors.ink }),
+          ...((run.sup || run.sub) && scriptStyle(run, fontSize)),
+        }}
       >
         {run.sup && Platform.OS !== 'web' ? raise(run.text) : run.text}
       </BareText>

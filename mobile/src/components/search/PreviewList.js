@@ -2,9 +2,19 @@ import { Fragment, startTransition, useEffect, useLayoutEffect, useRef, useState
 import { useWindowDimensions } from 'react-native';
 import { ScrollView, View } from '../common/views.js';
 
-// With the header, the field and the tabs taken off, one row for this much window about fills the screen.
-const ROW_HEIGHT = 100;
+/** About what the header, the field, the chips and the tab bar take. */
+const BARS = 215;
+const CARD_HEIGHTS = { talk: 130, session: 100 };
 const PAUSE_MS = 300;
+
+const usualHeight = (row) => (row.kind === 'result' ? (CARD_HEIGHTS[row.type] ?? 70) : 48);
+
+/** The rows that begin within `room` px. */
+function screenful(rows, room) {
+  let count = 0;
+  for (let top = 0; count < rows.length && top < room; count += 1) top += usualHeight(rows[count]);
+  return rows.slice(0, count);
+}
 
 /**
  * A few dozen rows at most, which change with every keystroke. A virtualized list would measure and redraw them several
@@ -25,7 +35,7 @@ export function PreviewList({ query, rows, renderRow, children, ...props }) {
     if (isScrolled.current) scroller.current.scrollTo({ y: 0, animated: false });
   }, [query]);
 
-  const shown = settledQuery === query ? rows : rows.slice(0, Math.round(height / ROW_HEIGHT));
+  const shown = settledQuery === query ? rows : screenful(rows, Math.max(height - BARS, height / 2));
   return (
     <ScrollView
       ref={scroller}
