@@ -43,51 +43,54 @@ export const sessionsDuring = (program, gap) =>
 /** For each item that clashes, the list of all that are linked to it by clashes, in the order of `items`. */
 function clashGroups(items) {
   const groups = new Map();
-  for (const item of items.filter(({ rivals }) => rivals.length > 0)) {
+  for (const item of items) {
+    if (item.rivals.length === 0) continue;
     if (!groups.has(item)) {
       const group = [];
-      const waiting = [item];
-      const reach = (rival) => {
-        if (groups.has(rival)) return;
-        groups.set(rival, group);
-        waiting.push(rival);
-      };
-      while (waiting.length > 0) waiting.pop().rivals.forEach(reach);
+      const linked = new Set([item]);
+      // A Set's forEach also visits what is added meanwhile.
+      linked.forEach((one) => {
+        groups.set(one, group);
+        one.rivals.forEach(linked.add, linked);
+      });
     }
     groups.get(item).push(item);
   }
   return groups;
 }
 
-const itemRow = (item, fields) => ({
-  key: item.favorite.id,
-  kind: 'item',
-  item,
-  until: takesTime(item) ? item.slot.to : -Infinity,
-  ...fields,
-});
+const untilOf = (item) => (takesTime(item) ? item.slot.to : -Infinity);
 
 function clashRows(group) {
   const isSettled = group.every((item) => item.state !== 'clash');
-  const rows = group.map((item, index) =>
-    itemRow(item, { inClash: true, isSettled, endsClash: index === group.length - 1 }),
-  );
+  const last = group[group.length - 1];
   const heading = {
-    key: `clash ${rows[0].key}`,
+    key: `clash ${group[0].favorite.id}`,
     kind: 'clash',
     count: group.length,
     isSettled,
-    until: rows.find((row) => row.until > -Infinity)?.until ?? -Infinity,
+    until: group.find(takesTime)?.slot.to ?? -Infinity,
   };
-  return [heading, ...rows];
+  const toRow = (item) => ({
+    key: item.favorite.id,
+    kind: 'item',
+    item,
+    until: untilOf(item),
+    inClash: true,
+    isSettled,
+    endsClash: item === last,
+  });
+  return [heading].concat(group.map(toRow));
 }
 
 export function dayRows(items) {
   const groups = clashGroups(items);
   const gaps = new Map(gapsOf(items).map(({ before, ...gap }) => [before, gap]));
-  const gapRow = (item) =>
-    gaps.has(item) ? [{ key: `gap ${item.favorite.id}`, kind: 'gap', ...gaps.get(item), until: item.slot.from }] : [];
   const rows = [];
+  function addGapBefore(item) {
+    if (gaps.has(item))
+      rows.push({ key: `gap ${item.favorite.id}`, kind: 'gap', ...gaps.get(item), until: item.slot.from });
+  }
   let day;
   for (const item of items) {
     const group = groups.get(item);
@@ -96,12 +99,11 @@ export function dayRows(items) {
       day = dayOfItem(item);
       rows.push({ key: `day ${day}`, kind: 'day', day, until: -Infinity });
     }
-    if (!group) rows.push(...gapRow(item), itemRow(item));
-    else {
-      // A choice can free some time among the items of a clash. That is offered after them, so that they stay together.
-      const first = group.find(takesTime);
-      rows.push(...gapRow(first), ...clashRows(group), ...group.filter((one) => one !== first).flatMap(gapRow));
-    }
+    const first = group ? group.find(takesTime) : item;
+    addGapBefore(first);
+    rows.push(...(group ? clashRows(group) : [{ key: item.favorite.id, kind: 'item', item, until: untilOf(item) }]));
+    // A choice can free some time among the items of a clash. That is offered after them, so that they stay together.
+    group?.filter((one) => one !== first).forEach(addGapBefore);
   }
   return rows;
 }
