@@ -55,3 +55,23 @@ test('a link to a page of More has the More tab under it, until another is chose
   await page.getByRole('tab', { name: 'Timeline' }).click();
   await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Timeline');
 });
+
+test('a session is read before the later scripts have come, and nothing moves when they do', async ({
+  page,
+  sample,
+}) => {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.route('**/lateParts-*.js', (route) => held.then(() => route.continue()));
+  // Our own fonts would come at about the same time, and rewrap the text.
+  await page.route('**/*text.css', (route) => route.abort());
+  await page.goto(`${sample.url}/sessions/SY1`, { waitUntil: 'commit' });
+  const talk = page.getByTestId('talk-SY1-2');
+  await expect(talk).toBeVisible();
+  await expect(button(page, 'Favorite')).toHaveCount(0);
+  const before = await talk.boundingBox();
+  release();
+  await expect(button(page, 'Favorite')).toBeVisible();
+  await expect(page.getByTestId('star-talk-SY1-2')).toBeVisible();
+  expect(await talk.boundingBox()).toEqual(before);
+});

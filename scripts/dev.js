@@ -11,6 +11,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { isApiPath } from '../backend/config/paths.js';
 import { readSettings } from '../backend/config/settings.js';
 import { freePort, installPackages, main, ROOT } from './shell.js';
+import { allIcons } from './web/icons.js';
 import { addFonts } from './web/page.js';
 
 const BACKEND_READY = /^Ready at /;
@@ -62,7 +63,7 @@ async function untilListening({ host, port }) {
 
 /** The font files by URL, which a build would have put beside the page. */
 function readFonts() {
-  const files = new Map();
+  const files = new Map([['/fonts/icons.css', allIcons()]]);
   addFonts((name, content) => {
     files.set(`/fonts/${name}`, content);
     return `/fonts/${name}`;

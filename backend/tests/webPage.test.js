@@ -9,7 +9,7 @@ const TAGS = {
   preload: '<link rel="preload" href="/app.css" as="style">',
   stylesheet: '<link rel="stylesheet" href="/app.css">',
   text: '<link rel="fonts" href="/fonts/text.css">',
-  Ionicons: '<style>@font-face{src:url(/fonts/Ionicons.ttf)}</style>',
+  icons: '<link rel="stylesheet" href="/fonts/icons.css" />',
   head: '</head>',
   __common: `<script src="${SCRIPTS}/__common-1.js" defer></script>`,
 };

@@ -147,15 +147,6 @@
     <noscript>このアプリにはJavaScriptが必要です。 This app needs JavaScript.</noscript>
     <div id="root"></div>
     <!-- Last, since the build puts the font itself here, and the first screen need not wait for it. -->
-    <style>
-      @font-face {
-        font-family: Ionicons;
-        src: url(/fonts/Ionicons.ttf);
-        font-display: block;
-      }
-      .icon::before {
-        content: attr(data-glyph);
-      }
-    </style>
+    <link rel="stylesheet" href="/fonts/icons.css" />
   </body>
 </html>

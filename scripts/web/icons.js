@@ -8,23 +8,30 @@ const require = createRequire(import.meta.url);
 const VENDOR = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 const SOURCE = join(ROOT, 'mobile/src');
 
-export const ICON_FONT = require.resolve(`${VENDOR}/Fonts/Ionicons.ttf`);
+const FONT = require.resolve(`${VENDOR}/Fonts/Ionicons.ttf`);
+const glyphs = () => require(`${VENDOR}/glyphmaps/Ionicons.json`);
 
 /** Every quoted word of the app's code that names an icon, and its outline, which code gets by adding to the name. */
 function iconsInUse() {
-  const glyphs = require(`${VENDOR}/glyphmaps/Ionicons.json`);
   const words = readdirSync(SOURCE, { recursive: true })
     .filter((file) => file.endsWith('.js'))
     .flatMap((file) => readFileSync(join(SOURCE, file), 'utf8').match(/(?<=['"`])[a-z-]+(?=['"`$])/g) ?? []);
-  return words
-    .flatMap((word) => [word, `${word}-outline`])
-    .filter((name) => Object.hasOwn(glyphs, name))
-    .map((name) => String.fromCodePoint(glyphs[name]));
+  return [...new Set(words.flatMap((word) => [word, `${word}-outline`]))].filter((name) =>
+    Object.hasOwn(glyphs(), name),
+  );
 }
 
-/** The icon font as a data URL. Cut to the icons in use, it is a twentieth of its size, and can be part of the page. */
-export async function inlineIconFont() {
+const styleSheet = (font, format, names) =>
+  `@font-face{font-family:Ionicons;src:url(data:font/${format};base64,${font.toString('base64')});font-display:block}` +
+  names.map((name) => `.ion-${name}:before{content:"\\${glyphs()[name].toString(16)}"}`).join('');
+
+/** The CSS behind Icon.web.js, with the font in it. */
+export const allIcons = () => styleSheet(readFileSync(FONT), 'ttf', Object.keys(glyphs()));
+
+/** The same for the icons in use, which is a twentieth of the size and can be part of the page. */
+export async function usedIcons() {
   const { default: subsetFont } = await import('subset-font');
-  const font = await subsetFont(readFileSync(ICON_FONT), iconsInUse().join(''), { targetFormat: 'woff2' });
-  return `data:font/woff2;base64,${font.toString('base64')}`;
+  const names = iconsInUse();
+  const characters = String.fromCodePoint(...names.map((name) => glyphs()[name]));
+  return styleSheet(await subsetFont(readFileSync(FONT), characters, { targetFormat: 'woff2' }), 'woff2', names);
 }

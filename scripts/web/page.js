@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { mkdirSync, readFileSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { basename, dirname, join } from 'node:path';
-import { ICON_FONT, inlineIconFont } from './icons.js';
+import { usedIcons } from './icons.js';
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -25,7 +25,7 @@ function addAsset(folder, name, content) {
   return url;
 }
 
-/** Hands every font file to `add(name, content)`, which gives its URL. Gives those of the two that the page links. */
+/** Hands every file of the text fonts to `add(name, content)`, which gives its URL. Gives that of their style sheet. */
 export function addFonts(add) {
   const sheets = TEXT_FONTS.map((name) => resolve(name)).map((sheet) =>
     rewrite(
@@ -34,7 +34,7 @@ export function addFonts(add) {
       (_, path) => `url(${add(basename(path), readFileSync(join(dirname(sheet), path)))})`,
     ),
   );
-  return { text: add('text.css', sheets.join('\n')), icons: add('Ionicons.ttf', readFileSync(ICON_FONT)) };
+  return add('text.css', sheets.join('\n'));
 }
 
 /** Names the scripts that the page does not load itself, for platform/scripts.web.js. */
@@ -55,16 +55,16 @@ function compileEagerly(folder) {
 /** Adds the fonts to an exported page, and moves its small style sheet inline, where it blocks nothing. */
 export async function finishPage(folder) {
   const page = join(folder, 'index.html');
-  const icons = await inlineIconFont();
-  const fonts = addFonts((name, content) => (name === basename(ICON_FONT) ? icons : addAsset(folder, name, content)));
+  const icons = await usedIcons();
+  const fonts = addFonts((name, content) => addAsset(folder, name, content));
   const inline = (_, url) => {
     const css = readFileSync(join(folder, url), 'utf8');
     rmSync(join(folder, url));
     return `<style>${css}</style>`;
   };
   let html = readFileSync(page, 'utf8');
-  html = rewrite(html, /\/fonts\/text\.css/, fonts.text);
-  html = rewrite(html, /\/fonts\/Ionicons\.ttf/, fonts.icons);
+  html = rewrite(html, /\/fonts\/text\.css/, fonts);
+  html = rewrite(html, /<link [^>]*\/fonts\/icons\.css[^>]*>/, () => `<style>${icons}</style>`);
   html = rewrite(html, /<link rel="preload"[^>]*as="style"[^>]*>/g, '');
   html = rewrite(html, /<link rel="stylesheet" href="([^"]+)"[^>]*>/g, inline);
   html = rewrite(html, /<script src="[^"]*\/__common-[^>]*><\/script>/, '');

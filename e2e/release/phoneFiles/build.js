@@ -34,6 +34,6 @@ export async function buildPhoneFiles() {
   });
   const page = join(PHONE_FILES_DIR, 'index.html');
   const bare = readFileSync(page, 'utf8').replace(WEB_STYLES, '');
-  writeFileSync(page, bare.replace('</head>', `${phoneStyles(addFonts(addFont).text)}</head>`));
+  writeFileSync(page, bare.replace('</head>', `${phoneStyles(addFonts(addFont))}</head>`));
   await writeServiceWorker(PHONE_FILES_DIR);
 }

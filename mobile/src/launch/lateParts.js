@@ -1,18 +1,23 @@
-// All that the first timeline does not need. On the web this is the second script, loaded after the first paint.
+// All that the timeline and a session's facts do not need. On the web this is the second script, loaded after the first paint.
 // Each part's module runs when the part is first shown.
+import '../locales/lateTexts.js';
 import { UnlockSheet } from '../components/abstracts/UnlockSheet.js';
+import { LinkedText } from '../components/common/LinkedText.js';
 import { Logo } from '../components/common/Logo.js';
 import { Banners } from '../components/banners/Banners.js';
 import { ToastHost } from '../components/common/ToastHost.js';
 import { ReminderBanner } from '../components/day/ReminderBanner.js';
+import { LabelSheet } from '../components/details/LabelSheet.js';
+import { ShareButton } from '../components/details/ShareButton.js';
+import { StarButton } from '../components/folder/StarButton.js';
 import { TagPickerHost } from '../components/folder/TagPickerHost.js';
+import { TargetActions } from '../components/folder/TargetActions.js';
 import { CategoryLegend } from '../components/timeline/CategoryLegend.js';
 import { NowLine } from '../components/timeline/NowLine.js';
 import { UnreadBadge } from '../navigation/UnreadBadge.js';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen.js';
 import { SignInScreen } from '../screens/account/SignInScreen.js';
 import { PersonScreen } from '../screens/details/PersonScreen.js';
-import { SessionScreen } from '../screens/details/SessionScreen.js';
 import { TalkScreen } from '../screens/details/TalkScreen.js';
 import { ExhibitorScreen } from '../screens/exhibitors/ExhibitorScreen.js';
 import { ExhibitorsScreen } from '../screens/exhibitors/ExhibitorsScreen.js';
@@ -45,7 +50,6 @@ export const parts = {
   Folder: () => FolderScreen,
   Search: () => SearchScreen,
   More: () => MoreScreen,
-  Session: () => SessionScreen,
   Talk: () => TalkScreen,
   People: () => NameIndexScreen,
   Person: () => PersonScreen,
@@ -75,11 +79,16 @@ export const parts = {
   NotFound: () => NotFoundScreen,
   Banners: () => Banners,
   CategoryLegend: () => CategoryLegend,
+  LabelSheet: () => LabelSheet,
+  LinkedText: () => LinkedText,
   Logo: () => Logo,
   EditSheet: () => LateEditSheet,
   NowLine: () => NowLine,
   ReminderBanner: () => ReminderBanner,
+  ShareButton: () => ShareButton,
+  StarButton: () => StarButton,
   TagPickerHost: () => TagPickerHost,
+  TargetActions: () => TargetActions,
   ToastHost: () => ToastHost,
   UnlockSheet: () => UnlockSheet,
   UnreadBadge: () => UnreadBadge,

@@ -8,6 +8,7 @@ import details from './details.js';
 import exhibitors from './exhibitors.js';
 import folder from './folder.js';
 import guide from './guide.js';
+import hints from './hints.js';
 import install from './install.js';
 import notices from './notices.js';
 import now from './now.js';
@@ -32,6 +33,7 @@ export const areas = {
   exhibitors,
   folder,
   guide,
+  hints,
   install,
   notices,
   now,

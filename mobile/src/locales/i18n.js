@@ -1,6 +1,6 @@
 import { systemLanguages } from '../platform/system.js';
-import { areas } from './areas.js';
 import { i18n } from './instance.js';
+import { launchAreas } from './launchAreas.js';
 
 export { i18n };
 
@@ -10,9 +10,15 @@ export const LANGUAGES = ['ja', 'en'];
 export const resolveLanguage = (setting) =>
   [setting, ...systemLanguages()].find((language) => LANGUAGES.includes(language)) ?? 'en';
 
-const textsIn = (language) => Object.fromEntries(Object.entries(areas).map(([name, area]) => [name, area[language]]));
+/** `areas` are `{ja, en}` by name. Only a fast refresh changes a text on screen, so only that draws the app again. */
+export function addTexts(areas) {
+  for (const language of LANGUAGES) {
+    const texts = Object.fromEntries(Object.entries(areas).map(([name, area]) => [name, area[language]]));
+    i18n.addResourceBundle(language, 'translation', texts, false, true, { silent: !__DEV__, skipCopy: true });
+  }
+}
 
-for (const language of LANGUAGES) i18n.addResourceBundle(language, 'translation', textsIn(language));
+addTexts(launchAreas);
 if (!i18n.language) i18n.changeLanguage(resolveLanguage('system'));
 
 // In development, an edited text shows without a reload.

@@ -10,8 +10,6 @@ export default {
     },
     ios: {
       title: 'ホーム画面に追加',
-      hint: 'まずホーム画面に追加しましょう',
-      hintDetail: 'お気に入りやメモが消えにくくなります',
       why: 'Safariは、7日間開かなかったサイトの保存データを消すことがあります。ホーム画面のアプリでは消えませんが、保存場所が別のため、空の状態から始まります。',
       steps:
         'ブラウザの共有ボタンから「ホーム画面に追加」を選びます。\n通信できるうちにホーム画面から開き、「オフラインで使えます」と出るまで待ちます。\n抄録のパスワードをそこで入力し、以後はホーム画面から開きます。',
@@ -24,8 +22,6 @@ export default {
     },
     inApp: {
       title: 'ブラウザで開く',
-      hint: 'オフラインで使うにはブラウザで開きます',
-      hintDetail: 'アプリ内ブラウザでは、圏外で開けません',
       why: 'LINEなどのアプリ内ブラウザで開いています。電波のない会場でも使うには、SafariかChromeで開いてください。',
       steps:
         'このアプリのメニュー（… や ⋮）から「ブラウザで開く」を選びます。\n「オフラインで使えます」と出るまで待ちます。\n抄録のパスワードをそこで入力し、以後はそのブラウザから開きます。',
@@ -41,8 +37,6 @@ export default {
     },
     ios: {
       title: 'Add to Home Screen',
-      hint: 'Add to your Home Screen first',
-      hintDetail: 'So that Safari does not erase your notes',
       why: 'Safari may erase what a site has saved after 7 days without a visit. A Home Screen app is spared, but it has storage of its own, and starts empty.',
       steps:
         'Tap the browser’s Share button, then “Add to Home Screen”.\nWhile you are online, open it from the Home Screen and wait for “Ready offline”.\nEnter the abstracts’ password there, and use that icon from now on.',
@@ -55,8 +49,6 @@ export default {
     },
     inApp: {
       title: 'Open in your browser',
-      hint: 'Open in your browser to use it offline',
-      hintDetail: 'Inside another app, it needs a signal',
       why: 'This is the browser inside another app, such as LINE. To use the program in a hall with no signal, open it in Safari or Chrome.',
       steps:
         'In this app’s menu (… or ⋮), choose “Open in browser”.\nWait for “Ready offline”.\nEnter the abstracts’ password there, and use that browser from now on.',

@@ -8,6 +8,9 @@ i18n.init({
   fallbackLng: false,
   initAsync: false,
   showSupportNotice: false,
+  // Tests fail on this, as when the first script shows a text that only comes later.
+  saveMissing: true,
+  missingKeyHandler: (languages, namespace, key) => console.error(`There is no text ${key} in ${languages}.`),
   // React never reads text as HTML.
   interpolation: { escapeValue: false },
   react: { bindI18nStore: 'added' },

@@ -13,6 +13,7 @@ import { latePart, lateScreen } from '../components/common/latePart.js';
 import { View } from '../components/common/views.js';
 import { useColors } from '../hooks/useColors.js';
 import { linkSource } from '../platform/system.js';
+import { SessionScreen } from '../screens/details/SessionScreen.js';
 import { TimelineScreen } from '../screens/timeline/TimelineScreen.js';
 import { listen } from '../store/listen.js';
 import { changesRequested } from '../store/program/changesSlice.js';
@@ -30,9 +31,12 @@ const Banners = latePart('Banners');
 const ToastHost = latePart('ToastHost');
 const UnlockSheet = latePart('UnlockSheet');
 
-const screens = Object.fromEntries(
-  Object.keys({ ...TABS, ...PAGES }).map((name) => [name, name === 'Timeline' ? TimelineScreen : lateScreen(name)]),
-);
+const screens = {
+  ...Object.fromEntries(Object.keys({ ...TABS, ...PAGES }).map((name) => [name, lateScreen(name)])),
+  Timeline: TimelineScreen,
+  // On a first visit this is where the first tap leads, and it must not wait for the late parts.
+  Session: SessionScreen,
+};
 
 // Each screen draws its own header.
 const OPTIONS = { headerShown: false };

@@ -2,10 +2,16 @@
 import 'expo/src/Expo.fx';
 import { createRoot } from 'react-dom/client';
 import { leaveLineAtFirstVisit } from './browser.web.js';
-import { finishGoogleConsent } from './calendars/finishConsent.js';
+import { loadSharedScript } from './scripts.web.js';
 
-export function mount(createApp) {
+async function finishGoogleConsent() {
+  await loadSharedScript();
+  (await import('./calendars/google.js')).finishConsent();
+}
+
+export async function mount(createApp) {
   leaveLineAtFirstVisit();
-  finishGoogleConsent();
+  // Before navigation rewrites the address.
+  if (location.pathname === '/oauthredirect') await finishGoogleConsent().catch(console.error);
   createRoot(document.getElementById('root')).render(createApp());
 }

@@ -24,7 +24,7 @@ export function HintBar({ icon, title, detail, onPress, onDismiss }) {
           </Text>
         )}
       </Touchable>
-      <IconButton icon="close" label={t('abstracts.dismissHint')} onPress={onDismiss} />
+      <IconButton icon="close" label={t('hints.dismiss')} onPress={onDismiss} />
     </View>
   );
 }

@@ -10,11 +10,11 @@ export const LatePartsContext = createContext({});
 
 const draw = (module, name, props) => <module.Themed>{createElement(module.parts[name](), props)}</module.Themed>;
 
-/** A component of the late parts, which draws nothing until they have loaded. */
-export const latePart = (name) =>
+/** A component of the late parts, whose place a `StandIn` keeps until they have loaded. */
+export const latePart = (name, StandIn = () => null) =>
   memo(function LatePart(props) {
     const { module } = useContext(LatePartsContext);
-    return module ? draw(module, name, props) : null;
+    return module ? draw(module, name, props) : <StandIn {...props} />;
   });
 
 /** A screen of the late parts, which asks for them at once. */

@@ -1,6 +1,6 @@
 import { Card } from '../common/Card.js';
 import { View } from '../common/views.js';
-import { TargetActions } from '../folder/TargetActions.js';
+import { TargetActions } from './lateControls.js';
 import { Title } from './Title.js';
 
 /** The top of a session's or a talk's screen: a row of `badges`, the title, `children` and the actions. */

@@ -12,9 +12,9 @@ import { RichText } from '../common/RichText.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 import { View } from '../common/views.js';
-import { StarButton } from '../folder/StarButton.js';
 import { BoardNumber } from '../program/BoardNumber.js';
 import { underWayText } from '../program/targetTexts.js';
+import { StarButton } from './lateControls.js';
 import { PersonLink } from './PersonLink.js';
 
 // An English title is about twice as wide as its Japanese one.

@@ -26,8 +26,8 @@ function useInstallHint() {
   if (!shouldMove || dismissed) return null;
   return {
     icon: 'phone-portrait-outline',
-    title: t(`install.${browser}.hint`),
-    detail: t(`install.${browser}.hintDetail`),
+    title: t(`hints.${browser}.title`),
+    detail: t(`hints.${browser}.detail`),
     onPress: () => navigation.push('Install'),
     onDismiss: () => dispatch(changeSetting(INSTALL_DISMISSED[browser], true)),
   };
@@ -43,8 +43,8 @@ function useUnlockHint() {
   return {
     icon: 'lock-closed-outline',
     word: t('program.unlock'),
-    title: t('abstracts.hint'),
-    detail: t('abstracts.hintDetail'),
+    title: t('hints.unlock.title'),
+    detail: t('hints.unlock.detail'),
     onPress: () => dispatch(openUnlockSheet()),
     onDismiss: () => dispatch(changeSetting(UNLOCK_DISMISSED, congress.id)),
   };

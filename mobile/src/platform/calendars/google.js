@@ -1,4 +1,5 @@
 import { applicationId } from 'expo-application';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { createGoogleAccount } from './googleAccount.js';
 import { createGoogleApi } from './googleApi.js';
@@ -17,3 +18,6 @@ export function createGoogle(clientId) {
   const account = createGoogleAccount({ clientId, redirectUri, endpoints: ENDPOINTS, vault, tokenOnly: isWeb });
   return { account, calendar: createGoogleCalendar(createGoogleApi({ apiUrl: API_URL, account })) };
 }
+
+/** In a browser, Google sends its consent popup back to this app, which hands the answer to the window that opened it. */
+export const finishConsent = () => maybeCompleteAuthSession();

@@ -3,7 +3,6 @@ import { plainText } from '@congress/core/text/markup.js';
 import { EditButton } from '../../components/account/EditButton.js';
 import { Badge } from '../../components/common/Badge.js';
 import { Card } from '../../components/common/Card.js';
-import { LinkedText } from '../../components/common/LinkedText.js';
 import { Screen } from '../../components/common/Screen.js';
 import { ScrollPage } from '../../components/common/ScrollPage.js';
 import { Section } from '../../components/common/Section.js';
@@ -11,15 +10,14 @@ import { Text } from '../../components/common/Text.js';
 import { View } from '../../components/common/views.js';
 import { Chairs } from '../../components/details/Chairs.js';
 import { HeadCard } from '../../components/details/HeadCard.js';
+import { LinkedText, NotFoundScreen, ShareButton } from '../../components/details/lateControls.js';
 import { SessionLabels } from '../../components/details/SessionLabels.js';
-import { ShareButton } from '../../components/details/ShareButton.js';
 import { TalkList } from '../../components/details/TalkList.js';
 import { WhenAndWhere } from '../../components/details/WhenAndWhere.js';
 import { CategoryLabel } from '../../components/program/CategoryLabel.js';
 import { sponsorText } from '../../components/program/targetTexts.js';
 import { useLocale } from '../../hooks/useLocale.js';
 import { useProgram } from '../../hooks/useProgram.js';
-import { NotFoundScreen } from '../NotFoundScreen.js';
 
 export function SessionScreen({ route }) {
   const locale = useLocale();

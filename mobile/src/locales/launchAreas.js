@@ -1,0 +1,1 @@
+export { areas as launchAreas } from './areas.js';
