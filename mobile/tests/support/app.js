@@ -21,8 +21,11 @@ export function setClock(time) {
   jest.useFakeTimers({ now: new Date(time), advanceTimers: true, doNotFake: [...timers, ...others] });
 }
 
-/** Lets timers and promises that are due run. */
-export const settle = (ms = 100) => act(() => new Promise((resolve) => setTimeout(resolve, ms)));
+/** Lets timers and promises that are due run. In steps, so that a stalled machine gives chains of them as many turns. */
+export const settle = (ms = 100) =>
+  act(async () => {
+    for (let left = ms; left >= 0; left -= 10) await new Promise((resolve) => setTimeout(resolve, Math.min(left, 10)));
+  });
 
 export const setNetwork = (isConnected) =>
   act(async () => device().networkListeners.forEach((listener) => listener({ isConnected })));
