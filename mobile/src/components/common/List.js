@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View as NativeView } from 'react-native';
 import { View } from './views.js';
 
@@ -25,12 +25,17 @@ function Cell({ onLayout, ...props }) {
  * in px, which only the web's list needs. The rows in view stay where they are when others come or go above them, until
  * `subject` says that the list is of something else.
  */
-export function List({ rowHeight: _, subject = '', ...props }) {
+export function List({ rowHeight: _, subject = '', renderItem, ...props }) {
   // At the top, holding the rows would hide one that is added there. Held before the first drag, a list that opens
   // midway could lose its opening row.
   const [draggedOn, setDraggedOn] = useState(null);
   const [isAtTop, setAtTop] = useState(!props.initialScrollIndex);
   const holdsRows = draggedOn === subject && !isAtTop;
+  // A screen reader meets a pinned heading in its own place in the list.
+  const drawRow = useCallback(
+    (row) => (row.target === 'StickyHeader' ? <View aria-hidden>{renderItem(row)}</View> : renderItem(row)),
+    [renderItem],
+  );
   return (
     <View className="w-full max-w-reading flex-1 self-center">
       <FlashList
@@ -39,6 +44,7 @@ export function List({ rowHeight: _, subject = '', ...props }) {
         onScrollBeginDrag={() => setDraggedOn(subject)}
         onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y <= 0)}
         CellRendererComponent={Cell}
+        renderItem={drawRow}
         {...props}
       />
     </View>
