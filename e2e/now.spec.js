@@ -72,7 +72,7 @@ test('the now line is in view at launch until the end of the day, and on a timel
   await expect(page.getByRole('img', { name: /^Now, 15:0/ })).toBeInViewport();
 });
 
-test('the program list opens above every running session, and comes back to now', async ({ page, sample }) => {
+test('the program list opens above every running session, and comes back to now @phone', async ({ page, sample }) => {
   const { sessions } = await (await fetch(`${sample.url}/program/snapshot`)).json();
   const firstRunning = (time) => {
     // The exhibition is open all day.

@@ -162,7 +162,7 @@ test('at 320 px and 200% text, a 100-character title wraps and every action can 
   }
 });
 
-test('during the congress the list opens at the current time, and its heading stays in view', async ({
+test('during the congress the list opens at the current time, and its heading stays in view @phone', async ({
   page,
   sample,
 }) => {
@@ -176,5 +176,5 @@ test('during the congress the list opens at the current time, and its heading st
     await page.mouse.wheel(0, 300);
     await expect(session).not.toBeInViewport({ timeout: 3000 });
   }).toPass();
-  await expect(page.getByText('Sat, Jul 17 14:10').first()).toBeInViewport();
+  await expect(page.locator('[aria-hidden]').getByText('Sat, Jul 17 14:10')).toBeInViewport();
 });

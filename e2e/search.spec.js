@@ -25,7 +25,10 @@ const cachedText = (page) =>
     return stored.map((index) => index.text).join();
   });
 
-test('the query and the place in an expanded group survive Back, and the query a reload', async ({ page, sample }) => {
+test('the query and the place in an expanded group survive Back, and the query a reload @phone', async ({
+  page,
+  sample,
+}) => {
   await page.goto(`${sample.url}/search`);
   await expect(page.getByText('Search the whole program')).toBeVisible();
   await expectAccessible(page);

@@ -10,7 +10,11 @@ export default defineConfig({
   outputDir: '../../test-results',
   fullyParallel: true,
   projects: [
-    { name: 'phone files', grep: /acceptance check|walk\.spec|phoneFiles\.spec/, use: { webDir: PHONE_FILES_DIR } },
+    {
+      name: 'phone files',
+      grep: /acceptance check|@phone|walk\.spec|phoneFiles\.spec/,
+      use: { webDir: PHONE_FILES_DIR },
+    },
     { name: 'web', grep: /@slow|walk\.spec.* dark/ },
     { name: 'WebKit', testMatch: 'webkit.spec.js' },
   ],

@@ -15,6 +15,11 @@ const phoneStyles = (fonts) => `<link rel="stylesheet" href="${fonts}">
   #root { display: flex }
   /* A phone takes a covered tab off the screen. In a browser the library only lays it underneath. */
   [style*="z-index: -1"]:has(> [aria-hidden="true"]) { visibility: hidden }
+  /* A covered screen keeps its size on a phone, and so its lists keep their place. */
+  [style*="inset: 0px; display: none"] { display: flex !important; visibility: hidden }
+  /* If it is as tall as the body, the stack lets a linked screen grow, and a list would draw every row. */
+  body { padding-bottom: 1px }
+  * { overflow-anchor: none }
 </style>`;
 
 /** Gives the text fonts the family names that they have on a phone. */
