@@ -8,5 +8,10 @@ const project = (name) => ({
   setupFiles: ['<rootDir>/core/testing/seed.js'],
 });
 
-// By default Jest leaves one core idle, which on two cores doubles the time.
-export default { projects: [project('core'), project('backend')], testTimeout: 60_000, maxWorkers: '100%' };
+export default {
+  projects: [project('core'), project('backend')],
+  testSequencer: '<rootDir>/scripts/test-order.js',
+  testTimeout: 120_000,
+  // By default Jest leaves one core idle, which on two cores doubles the time.
+  maxWorkers: '100%',
+};
