@@ -6,6 +6,8 @@ import { useRowInPlace } from './useRowInPlace.web.js';
 
 /** In px beyond each edge, so that neither a swipe nor the Tab key outruns the drawing. */
 const SPARE = 400;
+/** About what the header, the controls above a list and the tab bar take of the window. */
+const BARS = 210;
 const HEADER = [0];
 const COLUMN = 'view mx-auto w-full max-w-reading';
 
@@ -73,7 +75,9 @@ export function List({
   // The first frame has about a screenful of plain rows, and so waits for nothing to be measured.
   const drawScreenful = () => {
     const first = opensAt ? opensAt + 1 : 0;
-    const count = Math.min(length - first, Math.round(window.innerHeight / rowHeight));
+    const fitting = Math.ceil(Math.max(window.innerHeight - BARS, rowHeight) / rowHeight);
+    // The header may be empty, so it does not count.
+    const count = Math.min(length - first, first === 0 ? fitting + 1 : fitting);
     return Array.from({ length: count }, (_, row) => drawRow(_, first + row));
   };
   const onScreen = (
