@@ -63,7 +63,7 @@ async function expectStill(locator, update) {
 
 const delay = (id, minutes) => ({ kind: 'delay', type: 'session', id, minutes });
 
-test('an edit and an urgent notice reach the open timeline and list, and move neither', async ({
+test('an edit and an urgent notice reach the open timeline and list, and move neither @slow', async ({
   page,
   startServer,
 }, info) => {

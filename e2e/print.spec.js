@@ -12,7 +12,10 @@ async function print(page) {
   return { sheets: pdf.toString('latin1').match(/\/Type\s*\/Page\b/g).length, text: await page.evaluate('printed') };
 }
 
-test('the program, a session and My Folder print whole, and the screen stays as it was', async ({ page, sample }) => {
+test('the program, a session and My Folder print whole, and the screen stays as it was @slow', async ({
+  page,
+  sample,
+}) => {
   const { body: snapshot } = await sample.call('GET', '/program/snapshot');
   const missingIn = (text, records) =>
     records.filter(({ titleEn }) => !titleEn.includes('<') && !text.includes(titleEn));

@@ -144,7 +144,7 @@ test('another tab follows in unlocking and in Lock again', async ({ page, contex
   await expect(other.getByText(PROMPT)).toBeVisible();
 });
 
-test('the text size follows keyboard and pointer, in the preview and in the reader', async ({ page, marked }) => {
+test('the text size follows keyboard and pointer, in the preview and in the reader @slow', async ({ page, marked }) => {
   await unlock(page, marked);
   await page.goto(`${marked.url}/more/settings`);
   const slider = page.getByRole('slider', { name: 'Abstract text size' });
