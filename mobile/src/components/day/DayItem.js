@@ -66,50 +66,55 @@ export function DayItem({ item, moment, isOver }) {
     isUpdated(program, favorite) && { tone: 'warning', label: t('folder.updated') },
   ].filter(Boolean);
   const isQuiet = isOver || state === 'aside' || !item.isOn;
+  // The time stands in this margin, unless the text is too large for one.
+  const indent = narrow ? 'pl-3' : 'pl-20';
 
   return (
     <Card flush testID={`day-${type}-${id}`}>
-      <View className="flex-row">
-        <Touchable
-          testID={`${type}-${id}`}
-          label={[name, time, byline, ...badges.map(({ label }) => label)].filter(Boolean).join(', ')}
-          onPress={() => navigation.push(talk ? 'Talk' : 'Session', { id })}
-          className={`flex-1 gap-x-2 pl-3 pt-3 ${narrow ? '' : 'flex-row'} ${rooms.length > 0 ? '' : 'pb-3'}`}
+      <Touchable
+        testID={`${type}-${id}`}
+        label={[name, time, byline, ...badges.map(({ label }) => label)].filter(Boolean).join(', ')}
+        onPress={() => navigation.push(talk ? 'Talk' : 'Session', { id })}
+        className={`mr-11 min-h-16 gap-1 pt-3 ${indent} ${rooms.length > 0 ? '' : 'pb-3'}`}
+      >
+        <Text
+          size="sm"
+          weight="bold"
+          tone={isQuiet ? 'muted' : 'brand'}
+          className={narrow ? '' : 'absolute left-3 top-3.5 w-16'}
         >
-          <Text size="sm" weight="bold" tone={isQuiet ? 'muted' : 'brand'} className={narrow ? '' : 'w-16 pt-0.5'}>
-            {time}
-          </Text>
-          <View className={`gap-1 ${narrow ? '' : 'flex-1'}`}>
-            {badges.length > 0 && (
-              <View className="flex-row flex-wrap gap-1">
-                {badges.map((badge) => (
-                  <Badge key={badge.label} {...badge} />
-                ))}
-              </View>
-            )}
-            <RichText
-              source={title}
-              weight={isQuiet ? 'regular' : 'semibold'}
-              tone={isQuiet ? 'muted' : 'ink'}
-              className={status ? 'line-through' : ''}
-            />
-            {byline ? (
-              <Text size="sm" tone={isQuiet ? 'muted' : 'soft'}>
-                {byline}
-              </Text>
-            ) : null}
-            {tags.length > 0 && (
-              <View className="flex-row flex-wrap gap-x-3">
-                {tags.map((tag) => (
-                  <TagName key={tag.id} tag={tag} size="sm" tone="soft" />
-                ))}
-              </View>
-            )}
+          {time}
+        </Text>
+        {badges.length > 0 && (
+          <View className="flex-row flex-wrap gap-1">
+            {badges.map((badge) => (
+              <Badge key={badge.label} {...badge} />
+            ))}
           </View>
-        </Touchable>
+        )}
+        <RichText
+          source={title}
+          weight={isQuiet ? 'regular' : 'semibold'}
+          tone={isQuiet ? 'muted' : 'ink'}
+          className={status ? 'line-through' : ''}
+        />
+        {byline ? (
+          <Text size="sm" tone={isQuiet ? 'muted' : 'soft'}>
+            {byline}
+          </Text>
+        ) : null}
+        {tags.length > 0 && (
+          <View className="flex-row flex-wrap gap-x-3">
+            {tags.map((tag) => (
+              <TagName key={tag.id} tag={tag} size="sm" tone="soft" />
+            ))}
+          </View>
+        )}
+      </Touchable>
+      <View className="absolute right-0 top-0">
         <StarButton type={type} id={id} name={name} />
       </View>
-      <View className={`flex-row flex-wrap items-center justify-between gap-x-3 pr-3 ${narrow ? 'pl-3' : 'pl-20'}`}>
+      <View className={`flex-row flex-wrap items-center justify-between gap-x-3 pr-3 ${indent}`}>
         {rooms.map((room) => (
           <RoomLink key={room.id} room={room} />
         ))}
