@@ -7,7 +7,7 @@ import { compileStyle } from '../../styles/compileStyle.js';
 const DOM_PROP = /^(children|role|id|lang|tabIndex|aria-.+)$/;
 // What React DOM reads as React Native does. Any other style goes through react-native-web's compiler.
 const SAME_IN_CSS =
-  /^(top|left|(min|max)?(width|height)|padding(top|bottom|left|right)|\w*color|font(size|weight)|boxshadow)$/i;
+  /^(top|left|(min|max)?(width|height)|padding(top|bottom|left|right)|\w*color|font(size|weight)|boxshadow|borderradius|flexgrow)$/i;
 const TAGS = { main: 'main', navigation: 'nav' };
 
 const tagOf = ({ role, 'aria-level': level }, other) => (role === 'heading' ? `h${level}` : (TAGS[role] ?? other));
