@@ -62,14 +62,21 @@ const originOf = ({ hasDraft }, { version, authorId }) =>
     ? { kind: 'rollback', authorId, details: { to: version } }
     : { kind: hasDraft ? 'upload' : 'republish', authorId };
 
+async function prepareRow(proposal) {
+  const row = proposal.makeRow();
+  return { row, pieces: cutUp(row) };
+}
+
 async function publishProposal(db, requestId, options) {
   const proposal = options.proposal ?? (await propose(db, options));
   const { preview } = proposal;
   refuseUnlessAgreed(preview, options);
-  const { password, hash } = preview.makesPassword ? await preparePassword(preview.congressId, requestId) : {};
+  // The hash is made on another thread meanwhile.
+  const [{ password, hash }, { row, pieces }] = await Promise.all([
+    preview.makesPassword ? preparePassword(preview.congressId, requestId) : {},
+    prepareRow(proposal),
+  ]);
   if (password) await options.showPassword?.(password);
-  const row = proposal.makeRow();
-  const pieces = cutUp(row);
   return writeTransaction(db, async (trx) => {
     await takeSource(trx, proposal, options.version);
     const edition = await writeEdition(trx, row, originOf(preview, options), pieces);

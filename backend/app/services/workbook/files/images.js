@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
 import { posix, win32 } from 'node:path';
-import { imageSize } from 'image-size';
 import { isNothing, toText } from '../cells/text.js';
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../report.js';
@@ -23,7 +22,8 @@ const IS_WHOLE = {
   webp: (bytes) => bytes.length >= bytes.readUInt32LE(4) + 8,
 };
 
-function measure(bytes, name) {
+async function measure(bytes, name) {
+  const { imageSize } = await import('image-size');
   try {
     // The library knows many formats that the app cannot show, so only ours reach it.
     if (SIGNATURE.test(bytes.toString('latin1', 0, 12))) {
@@ -57,7 +57,7 @@ export function createImageStore(findImage) {
     const bytes = await readBounded(await findImage(path), LIMITS.imageBytes, 'image_too_heavy');
     total += bytes.length;
     if (total > LIMITS.allImageBytes) throw new Refusal('images_too_heavy');
-    const { type, size, whole } = measure(bytes, path);
+    const { type, size, whole } = await measure(bytes, path);
     if (!whole) throw new Refusal('image_cut_off', { name: path });
     if (Math.max(size.width, size.height) > LIMITS.imageSide) throw new Refusal('image_too_wide', { name: path });
     const name = `${createHash('sha256').update(bytes).digest('hex').slice(0, 32)}.${type}`;
