@@ -81,7 +81,7 @@ export function DayItem({ item, moment, isOver }) {
           size="sm"
           weight="bold"
           tone={isQuiet ? 'muted' : 'brand'}
-          className={narrow ? '' : 'absolute left-3 top-3.5 w-16'}
+          className={narrow ? '' : 'absolute left-3 top-3 w-16 pt-0.5'}
         >
           {time}
         </Text>
