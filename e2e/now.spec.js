@@ -48,6 +48,9 @@ test('the timeline keeps its place over a short absence, and goes to now after a
   await block(page, 'SY2').click();
   await expect(button(page, 'Back')).toBeVisible();
   await leaveUntil(page, at(2, '16:00'));
+  await expect(nowLine(page)).toHaveAttribute('aria-label', 'Now, 16:00');
+  // As when Chromium drops the scroll of a covered screen, which it does about one time in five.
+  await grid.evaluate((node) => node.scrollTo(0, 0));
   await button(page, 'Back').click();
   await expect(page.getByRole('img', { name: 'Now, 16:00' })).toBeInViewport();
   await grid.evaluate((node) => node.scrollTo(0, 0));

@@ -1,4 +1,5 @@
 import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { scrollEvenIfCovered } from './scrollEvenIfCovered.web.js';
 
 const STICK = { x: { left: 'var(--gutter)', alignSelf: 'flex-start' }, y: { top: 'var(--header)' } };
 
@@ -30,9 +31,9 @@ export function GridScroller({
 }) {
   const area = useRef(null);
   const [first] = useState(start);
-  useImperativeHandle(ref, () => ({ scrollTo: ({ x, y }) => area.current.scrollTo(x, y) }), []);
+  useImperativeHandle(ref, () => ({ scrollTo: (position) => scrollEvenIfCovered(area.current, position) }), []);
   useLayoutEffect(() => {
-    if (first.x || first.y) area.current.scrollTo(first.x, first.y);
+    if (first.x || first.y) scrollEvenIfCovered(area.current, first);
   }, [first]);
 
   const row = { width: gutterWidth + width, transform: PAINT_ONCE };
